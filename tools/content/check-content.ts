@@ -1,0 +1,25 @@
+import path from 'node:path';
+
+import type { InputError } from '../input-error';
+import { listedVerbs, verbForms } from '../verbs/verb-forms';
+import { checkEntry, findBrokenReferences, findDuplicates } from './check-entries';
+import { readEntries } from './entries';
+import { loadSpellingCheck } from './spelling';
+
+/** Checks the named files, or with none named, all the content and its cross-references. */
+export async function checkContent(files: string[] = []): Promise<string[]> {
+  const named = files.map((file) => path.relative(process.cwd(), file));
+  const isChecked = (text: string): boolean =>
+    named.length === 0 || named.some((file) => text.startsWith(file));
+
+  const problems: InputError[] = [];
+  const allEntries = readEntries((error) => problems.push(error));
+  const entries = allEntries.filter(({ file }) => isChecked(file));
+  const misspelledIn = await loadSpellingCheck(listedVerbs().flatMap(verbForms));
+  problems.push(
+    ...findDuplicates(entries, allEntries),
+    ...entries.flatMap((entry) => checkEntry(entry, misspelledIn)),
+    ...(named.length === 0 ? findBrokenReferences(entries) : []),
+  );
+  return problems.map(({ message }) => message).filter(isChecked);
+}

@@ -1,0 +1,7 @@
+/** A fault in a file that the builder reads. Its message names the file and the line. */
+export class InputError extends Error {
+  constructor(file: string, line: number | null, problem: string) {
+    super(`${file}${line === null ? '' : `:${line}`}: ${problem}`);
+    this.name = 'InputError';
+  }
+}
