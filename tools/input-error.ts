@@ -5,3 +5,8 @@ export class InputError extends Error {
     this.name = 'InputError';
   }
 }
+
+/** The builder's way with a fault: stop at the first. */
+export function stopAt(error: InputError): never {
+  throw error;
+}

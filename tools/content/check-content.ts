@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import type { InputError } from '../input-error';
 import { listedVerbs, verbForms } from '../verbs/verb-forms';
+import { readArticles, readSections } from './articles';
+import { checkArticle, checkReference } from './check-articles';
 import { checkEntry, findBrokenReferences, findDuplicates } from './check-entries';
 import { readEntries } from './entries';
 import { loadSpellingCheck } from './spelling';
@@ -15,11 +17,17 @@ export async function checkContent(files: string[] = []): Promise<string[]> {
   const problems: InputError[] = [];
   const allEntries = readEntries((error) => problems.push(error));
   const entries = allEntries.filter(({ file }) => isChecked(file));
+  const articles = readArticles((error) => problems.push(error));
+  const sections = readSections();
   const misspelledIn = await loadSpellingCheck(listedVerbs().flatMap(verbForms));
   problems.push(
     ...findDuplicates(entries, allEntries),
     ...entries.flatMap((entry) => checkEntry(entry, misspelledIn)),
-    ...(named.length === 0 ? findBrokenReferences(entries) : []),
+    ...articles.flatMap((article) => checkArticle(article, sections, misspelledIn)),
   );
+  if (named.length === 0) {
+    const headwords = new Set(entries.map(({ headword }) => headword));
+    problems.push(...findBrokenReferences(entries), ...checkReference(articles, sections, headwords));
+  }
   return problems.map(({ message }) => message).filter(isChecked);
 }

@@ -8,7 +8,7 @@ import { isLabel } from '@/core/dictionary/labels';
 import type { Label } from '@/core/dictionary/labels';
 import type { Example, Gender, LemmaName, Sense, WordClass } from '@/core/dictionary/model';
 
-import { InputError } from '../input-error';
+import { InputError, stopAt } from '../input-error';
 import type { ListedForms } from '../packs/lemma-forms';
 import { CONTENT_DIR } from '../paths';
 
@@ -91,7 +91,7 @@ function parseLabels(column: string): Pick<Sense, 'labels' | 'pattern'> {
   const patternStart = tokens.findIndex((token) => !isLabel(token));
   const labels = (patternStart < 0 ? tokens : tokens.slice(0, patternStart)) as Label[];
   const pattern = tokens.slice(labels.length).join(' ');
-  const unknown = /^[\p{L}.]+\.(?= |$)/u.exec(pattern)?.[0];
+  const unknown = /^[\p{L}.]+\.(?= [^+]|$)/u.exec(pattern)?.[0];
   if (unknown !== undefined) throw new Error(`unknown label "${unknown}"`);
   return { ...(labels.length > 0 && { labels }), ...(pattern !== '' && { pattern }) };
 }
@@ -165,12 +165,8 @@ export function dictionaryFiles(): string[] {
     .map((name) => path.join(folder, name));
 }
 
-function stop(error: InputError): never {
-  throw error;
-}
-
 /** All of the core dictionary. By default the first bad row throws. */
-export function readEntries(report: (error: InputError) => void = stop): WrittenEntry[] {
+export function readEntries(report: (error: InputError) => void = stopAt): WrittenEntry[] {
   return dictionaryFiles().flatMap((file) =>
     parseEntries(readFileSync(file, 'utf8'), path.relative(process.cwd(), file), report),
   );

@@ -1,0 +1,84 @@
+/** Reads the reference's files. docs/writing-articles.md describes the format. */
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import YAML from 'yaml';
+import { z } from 'zod';
+
+import { LEVELS } from '@/core/reference/model';
+import type { Article, Section } from '@/core/reference/model';
+import { TENSES } from '@/core/spanish/slots';
+
+import { InputError, stopAt } from '../input-error';
+import { CONTENT_DIR } from '../paths';
+import { parseBlocks } from './markdown';
+
+const REFERENCE_DIR = path.join(CONTENT_DIR, 'reference');
+
+const text = z.string().min(1);
+const trilingual = z.strictObject({ zh: text, en: text, es: text });
+const frontMatter = z.strictObject({
+  title: trilingual,
+  summary: trilingual,
+  level: z.enum(LEVELS),
+  keywords: z.array(z.coerce.string()).min(5),
+  related: z.array(text).min(1),
+  words: z.array(text).default([]),
+  tense: z.enum(TENSES).optional(),
+});
+const contents = z.array(
+  z.strictObject({
+    id: text,
+    part: z.enum(['pronunciation', 'grammar']),
+    title: trilingual,
+    articles: z.array(text),
+  }),
+);
+
+export type WrittenArticle = Article & z.infer<typeof frontMatter> & { file: string };
+
+function parseYaml<Value>(source: string, schema: z.ZodType<Value>, file: string): Value {
+  try {
+    return schema.parse(YAML.parse(source));
+  } catch (error) {
+    const problem = error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message;
+    throw new InputError(file, 1, problem);
+  }
+}
+
+export function parseArticle(
+  source: string,
+  file: string,
+  report: (error: InputError) => void,
+): WrittenArticle {
+  const [head = '', yaml = ''] = /^\uFEFF?---\r?\n(.*?)\r?\n---\r?\n/s.exec(source) ?? [];
+  const firstLine = head.split('\n').length;
+  return {
+    id: path.basename(file, '.md'),
+    file,
+    ...parseYaml(yaml, frontMatter, file),
+    blocks: parseBlocks(source.slice(head.length).normalize('NFC'), (line, problem) => {
+      report(new InputError(file, firstLine + line, problem));
+    }),
+  };
+}
+
+export function readSections(): Section[] {
+  const file = path.join(REFERENCE_DIR, 'contents.yaml');
+  return parseYaml(readFileSync(file, 'utf8'), contents, file);
+}
+
+/** All the articles. By default the first fault throws. */
+export function readArticles(report: (error: InputError) => void = stopAt): WrittenArticle[] {
+  const folder = path.join(REFERENCE_DIR, 'articles');
+  return readdirSync(folder).flatMap((name) => {
+    const file = path.relative(process.cwd(), path.join(folder, name));
+    try {
+      return [parseArticle(readFileSync(file, 'utf8'), file, report)];
+    } catch (error) {
+      if (!(error instanceof InputError)) throw error;
+      report(error);
+      return [];
+    }
+  });
+}
