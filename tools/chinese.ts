@@ -18,3 +18,20 @@ export function traditionalCharacters(text: string): string[] {
 export function toSimplified(text: string): string {
   return traditionalCharacters(text).length === 0 ? text : fromTaiwan(text);
 }
+
+let simplifiedByTraditional: Map<string, string> | undefined;
+
+/** The character table that index keys and queries are both folded by. */
+export function hanziTable(): Map<string, string> {
+  simplifiedByTraditional ??= new Map(
+    Array.from({ length: 0x9fff - 0x3400 }, (_, offset) => String.fromCodePoint(0x3400 + offset))
+      .map((character): [string, string] => [character, fromTaiwan(character)])
+      .filter(([character, simplified]) => character !== simplified),
+  );
+  return simplifiedByTraditional;
+}
+
+export function foldHanziWithTable(text: string): string {
+  const table = hanziTable();
+  return text.replace(/[\u3400-\u9fff]/g, (character) => table.get(character) ?? character);
+}

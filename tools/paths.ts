@@ -15,6 +15,10 @@ export function dataDir(): string {
   return path.resolve(process.env.DATA_DIR ?? userFolders.data);
 }
 
+export function packsDir(): string {
+  return path.join(dataDir(), 'packs');
+}
+
 /** Where `npm run sources` puts what it downloads. */
 export function downloadDir(): string {
   return path.join(dataDir(), 'sources');

@@ -1,4 +1,5 @@
 /** What a dictionary holds, as the builder writes it and the app reads it. */
+import type { Form } from '../spanish/slots';
 import type { Label } from './labels';
 
 /** `unclassed` holds what a source says of a spelling without naming its class. */
@@ -88,6 +89,8 @@ export interface Credited {
 /** Everything that one pack says about one lemma. */
 export interface LemmaBody {
   senses: Sense[];
+  /** The plural and other forms of a word that is no verb. */
+  forms?: Form[];
   note?: Credited;
   etymology?: Credited;
   /** Examples that belong to the word and not to one sense. */

@@ -60,3 +60,26 @@ export interface Section {
 export function plainText(text: RichText): string {
   return text.map((span) => span.text).join('');
 }
+
+/** One phoneme of the sound chart. */
+export interface Sound {
+  ipa: string;
+  spellings: string[];
+  words: string[];
+  /** How it compares with pinyin, in Chinese. */
+  hint: string;
+  article: string;
+}
+
+/** Words that differ in one sound, for listening drills. */
+export interface Contrast {
+  id: string;
+  title: Trilingual;
+  article: string;
+  pairs: [string, string][];
+}
+
+export interface SoundGuide {
+  groups: { title: Trilingual; sounds: Sound[] }[];
+  contrasts: Contrast[];
+}

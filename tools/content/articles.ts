@@ -2,7 +2,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import YAML from 'yaml';
 import { z } from 'zod';
 
 import { LEVELS } from '@/core/reference/model';
@@ -12,11 +11,10 @@ import { TENSES } from '@/core/spanish/slots';
 import { InputError, stopAt } from '../input-error';
 import { CONTENT_DIR } from '../paths';
 import { parseBlocks } from './markdown';
+import { parseYaml, text, trilingual } from './yaml';
 
 const REFERENCE_DIR = path.join(CONTENT_DIR, 'reference');
 
-const text = z.string().min(1);
-const trilingual = z.strictObject({ zh: text, en: text, es: text });
 const frontMatter = z.strictObject({
   title: trilingual,
   summary: trilingual,
@@ -36,15 +34,6 @@ const contents = z.array(
 );
 
 export type WrittenArticle = Article & z.infer<typeof frontMatter> & { file: string };
-
-function parseYaml<Value>(source: string, schema: z.ZodType<Value>, file: string): Value {
-  try {
-    return schema.parse(YAML.parse(source));
-  } catch (error) {
-    const problem = error instanceof z.ZodError ? z.prettifyError(error) : (error as Error).message;
-    throw new InputError(file, 1, problem);
-  }
-}
 
 export function parseArticle(
   source: string,

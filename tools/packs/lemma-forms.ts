@@ -33,6 +33,8 @@ function verbPhraseForms(phrase: string): Form[] {
 /** Every spelling that leads to a lemma, with the slot that it fills. */
 export function lemmaForms(lemma: LemmaName & ListedForms): Form[] {
   const { headword, pos, feminine, pluralOnly, variants = [] } = lemma;
+  // An affix is no word: it is found as a completion, so that -ano does not answer ano.
+  if (pos === 'affix') return [];
   if (pos === 'verb') {
     const variantForms = variants.flatMap(verbPhraseForms).map(({ text }) => text);
     return [...verbPhraseForms(headword), ...fill('variant', [...new Set(variantForms)])];

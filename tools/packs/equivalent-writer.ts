@@ -1,0 +1,98 @@
+/** Writes the index from Chinese, pinyin, English and collocations to senses. */
+import { pinyin } from 'pinyin-pro';
+
+import { splitGloss } from '@/core/dictionary/glosses';
+import { isMarginal, labelKind } from '@/core/dictionary/labels';
+import { rarity } from '@/core/dictionary/lemma-rows';
+import type { Lemma, Sense } from '@/core/dictionary/model';
+import { chineseKey, englishKey, pinyinKey } from '@/core/dictionary/tokens';
+import type { EquivalentLanguage } from '@/core/dictionary/tokens';
+import { hasChinese, keyOf } from '@/core/spanish/text';
+
+import { foldHanziWithTable } from '../chinese';
+import { CORE_SOURCE } from '../content/entries';
+import type { PackDatabase } from './pack-writer';
+
+/** What counts against a word being the everyday translation, on the scale of `rarity`. */
+const COSTS = {
+  laterSense: 1.5,
+  laterEquivalent: 1.6,
+  narrowed: 0.4,
+  region: 0.2,
+  register: 1.2,
+  marginal: 3,
+  collocation: 3.5,
+  imported: 4,
+  withoutParticle: 0.3,
+};
+/** Longer English is a definition and not an equivalent. */
+const LONGEST_ENGLISH = 4;
+const LONGEST_CHINESE = 12;
+
+function senseCost({ labels = [], source }: Sense, place: number): number {
+  const kinds = labels.map(labelKind);
+  return (
+    COSTS.laterSense * Math.log(place + 1) +
+    (kinds.includes('region') ? COSTS.region : 0) +
+    (kinds.includes('register') ? COSTS.register : 0) +
+    (isMarginal(labels) ? COSTS.marginal : 0) +
+    (source === CORE_SOURCE ? 0 : COSTS.imported)
+  );
+}
+
+interface Key {
+  language: EquivalentLanguage;
+  key: string;
+  text: string;
+  pinyin?: string;
+  cost: number;
+}
+
+function chineseKeys(text: string, cost: number): Key[] {
+  if (!hasChinese(text) || text.length > LONGEST_CHINESE) return [];
+  // 快 should find rápido, whose gloss is 快的.
+  const bare = /^(?:.+(?<![目标有别])的|..+地)$/.test(text) ? [text.slice(0, -1)] : [];
+  return [text, ...bare].flatMap((word): Key[] => {
+    const reading = pinyin(word, { nonZh: 'consecutive' });
+    const shared = { text: word, pinyin: reading, cost: cost + (word === text ? 0 : COSTS.withoutParticle) };
+    return [
+      { language: 'zh', key: chineseKey(foldHanziWithTable(word)), ...shared },
+      { language: 'pinyin', key: pinyinKey(reading), ...shared },
+    ];
+  });
+}
+
+function englishKeys(text: string, cost: number): Key[] {
+  const key = englishKey(text);
+  const word = text.replace(/^(?:to|an?|the) (?=.)/, '');
+  return key.split(' ').length > LONGEST_ENGLISH ? [] : [{ language: 'en', key, text: word, cost }];
+}
+
+function glossKeys({ zh = '', en = '' }: Pick<Sense, 'zh' | 'en'>): Key[] {
+  const keysOf = (gloss: string, makeKeys: typeof chineseKeys): Key[] =>
+    splitGloss(gloss).flatMap(({ text, narrowed }, place) =>
+      makeKeys(text, COSTS.laterEquivalent * Math.log(place + 1) + (narrowed ? COSTS.narrowed : 0)),
+    );
+  return [...keysOf(zh, chineseKeys), ...keysOf(en, englishKeys)];
+}
+
+export function equivalentWriter(db: PackDatabase): (id: number, lemma: Lemma, senses: Sense[]) => void {
+  const insert = db.prepare('INSERT OR IGNORE INTO equivalent VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
+  return (id, lemma, senses) => {
+    senses.forEach((sense, place) => {
+      const write = (keys: Key[], extra: number, gloss?: string, collocation?: string): void => {
+        for (const { language, key, text, pinyin: reading, cost } of keys) {
+          if (key === '') continue;
+          const total = Math.round(10 * (rarity(lemma.rank) + senseCost(sense, place) + cost + extra));
+          insert.run(language, key, total, id, place, text, reading ?? null, gloss ?? null, collocation ?? null);
+        }
+      };
+      write(glossKeys(sense), 0, sense.zh);
+      for (const collocation of sense.collocations ?? []) {
+        const { es, zh } = collocation;
+        const spanish: Key = { language: 'es', key: keyOf(es), text: es, cost: 0 };
+        write([spanish, ...glossKeys(collocation)], COSTS.collocation, zh, es);
+      }
+    });
+  };
+}

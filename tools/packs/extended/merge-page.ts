@@ -1,0 +1,137 @@
+/** Turns all the source rows of one spelling into lemmas. */
+import { uniqueBy } from '@/core/collections';
+import { UNCOMMON_RANK } from '@/core/dictionary/lemma-rows';
+import { lemmaId } from '@/core/dictionary/model';
+import type { Lemma, LemmaBody, LemmaName, Sense, WordClass } from '@/core/dictionary/model';
+
+import { MATCHED } from '../../importers/matched-chinese';
+import type { SourceWord } from '../../importers/source-word';
+import { INFINITIVE, listedPronominal } from '../../verbs/verb-forms';
+import { spellingRank } from '../frequency';
+import { lemmaForms } from '../lemma-forms';
+import { rowGloss } from '../row-gloss';
+import type { Word } from '../word-writer';
+import type { KnownWord } from './known-words';
+import { mergeSenses } from './merge-senses';
+
+interface Draft extends LemmaName {
+  known?: KnownWord;
+  rows: SourceWord[];
+}
+
+/** Sources draw the lines between these classes differently. */
+const GRAMMAR_CLASSES: WordClass[] = ['determiner', 'article', 'pronoun', 'numeral', 'contraction', 'adjective'];
+/** Ranks past the frequency list: for words that another list attests, and for the rest. */
+const ATTESTED_RANK = UNCOMMON_RANK + 25_000;
+const UNATTESTED_RANK = 150_000;
+
+function findDraft(drafts: Draft[], { headword, pos, gender, senses }: SourceWord): Draft | undefined {
+  const sameClass = drafts.filter((draft) => draft.pos === pos);
+  if (sameClass.length === 0) {
+    // A phrase is one lemma whatever class a source gives it.
+    if (headword.includes(' ')) return drafts[0];
+    const isGrammar = (other: WordClass): boolean => GRAMMAR_CLASSES.includes(other);
+    return isGrammar(pos) ? drafts.find((draft) => isGrammar(draft.pos) && draft.known !== undefined) : undefined;
+  }
+  if (pos !== 'noun') return sameClass[0];
+  if (gender === undefined) return sameClass.length === 1 ? sameClass[0] : undefined;
+  const agreeing = sameClass.find((draft) => (draft.gender === 'f') === (gender === 'f'));
+  // The lists with definitions mistake genders (gato as feminine), so they make no second noun.
+  return agreeing ?? (senses === undefined && sameClass[0]?.known === undefined ? undefined : sameClass[0]);
+}
+
+function draftsOf(headword: string, rows: SourceWord[], known: KnownWord[]): Draft[] {
+  const drafts: Draft[] = known.map((word) => ({ ...word.lemma, known: word, rows: [] }));
+  const page: Draft = { headword, pos: 'unclassed', gender: null, rows: [] };
+  for (const row of [...rows.filter(({ addsOnly }) => addsOnly !== true), ...rows.filter(({ addsOnly }) => addsOnly)]) {
+    const draft = findDraft(drafts, row);
+    const isAmbiguous = row.pos === 'noun' && row.gender === undefined && drafts.some(({ pos }) => pos === 'noun');
+    if (draft !== undefined) draft.rows.push(row);
+    else if (row.pos === 'unclassed' || isAmbiguous) page.rows.push(row);
+    else if (row.addsOnly !== true) drafts.push({ headword, pos: row.pos, gender: row.gender ?? null, rows: [row] });
+  }
+  const isWord = drafts.length > 0 || page.rows.some(({ addsOnly }) => addsOnly !== true);
+  return isWord ? [...drafts, page] : [];
+}
+
+function firstOf<Key extends keyof SourceWord>(rows: SourceWord[], key: Key): SourceWord[Key] | undefined {
+  return rows.find((row) => row[key] !== undefined)?.[key];
+}
+
+function rankOf({ headword, pos, rows }: Draft): number {
+  const place = firstOf(rows, 'frequencyPlace');
+  if (place !== undefined && pos !== 'properNoun') return UNCOMMON_RANK + place;
+  const attested = pos === 'unclassed' ? undefined : spellingRank(headword);
+  return attested === undefined ? UNATTESTED_RANK : ATTESTED_RANK + Math.min(attested, 100_000);
+}
+
+function lemmaOf(draft: Draft, senses: Sense[]): Lemma {
+  const { headword, pos, rows } = draft;
+  const isPronominal = senses.some(({ labels }) => labels?.includes('prnl.'));
+  const pronominal = listedPronominal(headword) ?? (isPronominal ? 'also' : null);
+  return {
+    headword,
+    pos,
+    gender: pos === 'noun' ? draft.gender : null,
+    feminine: firstOf(rows, 'feminine') ?? null,
+    pluralOnly: rows[0]?.pluralOnly ?? false,
+    pronominal: pos === 'verb' && INFINITIVE.test(headword) ? pronominal : null,
+    rank: rankOf(draft),
+    band: null,
+    gloss: rowGloss(senses),
+    glossMatched: senses.find(({ zh }) => zh !== undefined)?.source === MATCHED,
+  };
+}
+
+/** Leaves out empty lists, which most imported senses are full of. */
+function compact<Value extends object>(value: Value): Value {
+  const entries = Object.entries(value).filter(([, item]) => !(Array.isArray(item) && item.length === 0));
+  return Object.fromEntries(entries) as Value;
+}
+
+function bodyOf({ headword, rows }: Draft, senses: Sense[], hasPage: (word: string) => boolean): LemmaBody {
+  const links = (words: string[] = []): string[] => words.filter((word) => word !== headword && hasPage(word));
+  const relations = rows.flatMap((row) => row.relations ?? []).filter(({ word }) => links([word]).length > 0);
+  return {
+    ...compact({
+      etymology: firstOf(rows, 'etymology'),
+      examples: uniqueBy(rows.flatMap((row) => row.examples ?? []), ({ es }) => es),
+      relations: uniqueBy(relations, ({ kind, word }) => kind + word),
+    }),
+    senses: senses.map((sense) => compact({ ...sense, synonyms: links(sense.synonyms), antonyms: links(sense.antonyms) })),
+  };
+}
+
+/** `hasPage` says whether a word has an entry, since only those are linked to. */
+export function mergePage(
+  headword: string,
+  rows: SourceWord[],
+  known: KnownWord[],
+  hasPage: (word: string) => boolean,
+): Word[] {
+  const shown = known.flatMap(({ body }) => body.senses);
+  const pageLead = shown[0] ?? rows.flatMap(({ senses = [] }) => senses)[0];
+  const words = draftsOf(headword, rows, known).flatMap((draft): Word[] => {
+    const imported = draft.rows.flatMap(({ senses = [] }) => senses);
+    // Joined Chinese is a last resort, for pages that have no other.
+    const hasChinese = [...shown, ...imported].some(({ zh, source }) => zh !== undefined && source !== MATCHED);
+    const candidates = imported.filter(({ source }) => source !== MATCHED || !hasChinese);
+    const earlier = draft.pos === 'unclassed' ? shown : (draft.known?.body.senses ?? []);
+    const senses = mergeSenses(candidates, earlier, pageLead);
+    shown.push(...senses);
+    const body = bodyOf(draft, senses, hasPage);
+    const isEmpty = JSON.stringify(body) === '{"senses":[]}';
+    // A word list's extra class or gender for a core word adds nothing without a meaning.
+    if (isEmpty && (known.length > 0 || draft.pos === 'unclassed')) return [];
+    const lemma = draft.known?.lemma ?? lemmaOf(draft, senses);
+    const isSilent = draft.pos === 'unclassed' && senses.length === 0;
+    const plurals = firstOf(draft.rows, 'plurals');
+    const ownForms = draft.known?.body.forms;
+    const forms =
+      ownForms === undefined
+        ? lemmaForms({ ...lemma, plurals })
+        : [{ text: headword, slot: 'base' as const }, ...ownForms];
+    return [{ lemma, forms: isSilent ? [] : forms, body }];
+  });
+  return uniqueBy(words, ({ lemma }) => lemmaId(lemma));
+}

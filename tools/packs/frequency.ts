@@ -1,0 +1,47 @@
+/** How common each spelling is, from the subtitle and Wikipedia lists of zxcvbn-ts. */
+import { dictionary } from '@zxcvbn-ts/language-es-es';
+
+const LISTS = [
+  { words: dictionary['commonWords-es-es'], weight: 0.6 },
+  { words: dictionary['wikipedia-es-es'], weight: 0.4 },
+];
+
+let shares: Map<string, number> | undefined;
+
+/** The lists give only an order, so Zipf's law turns each place into a share of running text. */
+export function spellingShares(): Map<string, number> {
+  if (shares !== undefined) return shares;
+  shares = new Map();
+  for (const { words, weight } of LISTS) {
+    for (const [place, word] of words.entries()) {
+      shares.set(word, (shares.get(word) ?? 0) + weight / (place + 1));
+    }
+  }
+  return shares;
+}
+
+/** A spelling's place in frequency order, or undefined if neither list has it. */
+export function spellingRank(spelling: string): number | undefined {
+  const share = spellingShares().get(spelling.toLowerCase());
+  return share === undefined ? undefined : Math.round(1 / share);
+}
+
+/**
+ * Each lemma's share of running text. A spelling that several lemmas have (como, vino) is divided
+ * among them by their `prior` and then by what their other forms show.
+ */
+export function lemmaShares(lemmas: { spellings: string[]; prior: number }[]): number[] {
+  const counted = spellingShares();
+  const attested = lemmas.map(({ spellings }) => [...new Set(spellings)].filter((text) => counted.has(text)));
+  const divide = (weights: number[]): number[] => {
+    const claims = new Map<string, number>();
+    attested.forEach((spellings, i) => {
+      for (const text of spellings) claims.set(text, (claims.get(text) ?? 0) + (weights[i] ?? 0));
+    });
+    return attested.map((spellings, i) =>
+      spellings.reduce((sum, text) => sum + ((counted.get(text) ?? 0) * (weights[i] ?? 0)) / (claims.get(text) ?? 1), 0),
+    );
+  };
+  const priors = lemmas.map(({ prior }) => prior);
+  return divide(divide(priors).map((share, i) => share * (priors[i] ?? 0)));
+}

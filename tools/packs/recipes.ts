@@ -1,0 +1,152 @@
+/** Which packs there are beyond the core, and what goes into each. */
+import type { Credit } from '@/core/dictionary/pack';
+import type { Sentence } from '@/core/dictionary/sentences';
+
+import { readMatchedChinese } from '../importers/matched-chinese';
+import { readParallelText } from '../importers/parallel-text';
+import { readPinnedRecordings, readRecordingManifest } from '../importers/recordings';
+import { readCommonWords, readFirstSenses } from '../importers/wikcionario';
+import { readWiktextract } from '../importers/wiktextract';
+import { readEnglishSpanish, readSpanishEnglish } from '../importers/wiktionary-2015';
+import { readWiktionary2026 } from '../importers/wiktionary-2026';
+import { readDerivations, readFrequency, readThesaurus, readWordClasses } from '../importers/word-lists';
+import { CREDITS } from '../sources/credits';
+import type { SourceFiles } from '../sources/pins';
+import { writeExtendedWords } from './extended/extended-words';
+import type { WordSource } from './extended/extended-words';
+import type { Imports } from './imports';
+import type { PackDatabase } from './pack-writer';
+import { writeRecordings } from './recording-writer';
+import { writeSentences } from './sentence-writer';
+
+export interface Recipe {
+  id: string;
+  /** The operator's files that it reads. Pinned files cannot change, so they are not listed. */
+  inputs: string[];
+  /** Whatever else the pack depends on. */
+  settings?: unknown;
+  fill(db: PackDatabase): Promise<Credit[]>;
+}
+
+function oneFile(files: SourceFiles): (...query: Parameters<SourceFiles>) => string {
+  return (id, pattern) => {
+    const [file] = files(id, pattern);
+    if (file === undefined) throw new Error(`${id} pins no file that matches ${pattern.source}`);
+    return file;
+  };
+}
+
+function pinnedWords(files: SourceFiles): { lists: WordSource[]; dictionaries: WordSource[] } {
+  const file = oneFile(files);
+  const englishSpanish = file('wiktionary-2015', /en-es-/);
+  const lists = [
+    readWordClasses(file('word-classes', /noms-fdic/), 'noun'),
+    readWordClasses(file('word-classes', /adjectius-fdic/), 'adjective'),
+    readWordClasses(file('word-classes', /verbs-fdic/), 'verb'),
+    readFrequency(file('frequency', /frequency\.csv/)),
+  ];
+  const dictionaries = [
+    readWiktionary2026(files('wiktionary-2026', /chunk-/)),
+    readSpanishEnglish(file('wiktionary-2015', /es-en-/)),
+    readFirstSenses(files('wikcionario-first-senses', /shards/)),
+    readCommonWords(file('wikcionario-common-words', /es\.grande/)),
+    readEnglishSpanish(englishSpanish),
+    readMatchedChinese({
+      englishSpanish,
+      englishChinese: file('wiktionary-2015', /en-cmn-/),
+      spanishWordnets: [...files('wordnet-spanish', /spa\.tab/), ...files('wordnet-chinese', /spa\.tab/)],
+      chineseWordnets: files('wordnet-chinese', /cmn\.tab/),
+    }),
+    readThesaurus(file('thesaurus', /\.dat$/)),
+    readDerivations(file('derivations', /spa\.derivations/)),
+  ];
+  return { lists, dictionaries };
+}
+
+function extendedRecipe(files: SourceFiles | null, { wiktextract }: Imports, corePack: string): Recipe {
+  return {
+    id: 'extended',
+    inputs: wiktextract.map(({ file }) => file),
+    settings: { wiktextract, pinned: files !== null },
+    async fill(db) {
+      const { lists = [], dictionaries = [] } = files === null ? {} : pinnedWords(files);
+      const complete = wiktextract.map(({ file, edition }) => readWiktextract(file, edition));
+      await writeExtendedWords(db, [...lists, ...complete, ...dictionaries], corePack);
+      const { wikcionario, wiktionary, matched, tatoeba, wordClasses, frequency, thesaurus, derivations } = CREDITS;
+      return [
+        wikcionario,
+        wiktionary,
+        ...(files === null ? [] : [matched, tatoeba, wordClasses, frequency, thesaurus, derivations]),
+        ...(wiktextract.some(({ edition }) => edition === 'zh') ? [CREDITS.chineseWiktionary] : []),
+      ];
+    },
+  };
+}
+
+async function* pinnedSentences(files: SourceFiles): AsyncGenerator<Sentence> {
+  const file = oneFile(files);
+  // The newest release comes first, so that its translation is the one kept.
+  for (const spanish of files('tatoeba-and-flores', /tatoeba-test.*\.spa$/).reverse()) {
+    const release = /v[\d-]+/.exec(spanish.slice(spanish.lastIndexOf('tatoeba-test')))?.[0] ?? '';
+    const chinese = file('tatoeba-and-flores', new RegExp(`${release}\\.zho$`));
+    const languages = file('tatoeba-and-flores', new RegExp(`${release}\\.zho\\.labels$`));
+    yield* readParallelText({ spanish, chinese, languages }, CREDITS.tatoeba.id);
+  }
+  const flores = { spanish: file('tatoeba-and-flores', /spa_Latn/), chinese: file('tatoeba-and-flores', /zho_Hans/) };
+  yield* readParallelText(flores, CREDITS.flores.id);
+  yield* readParallelText({ spanish: file('news', /spa\.txt/), chinese: file('news', /zho-CN/) }, CREDITS.news.id);
+}
+
+function pinnedRecipes(files: SourceFiles): Recipe[] {
+  return [
+    {
+      id: 'sentences',
+      inputs: [],
+      async fill(db) {
+        await writeSentences(db, pinnedSentences(files));
+        return [CREDITS.tatoeba, CREDITS.flores, CREDITS.news];
+      },
+    },
+    {
+      id: 'recordings',
+      inputs: [],
+      async fill(db) {
+        const listed = readPinnedRecordings(oneFile(files)('recordings', /manifest/), files('recordings', /\.mp3$/));
+        await writeRecordings(db, listed, CREDITS.recordings.id);
+        return [CREDITS.recordings];
+      },
+    },
+  ];
+}
+
+function operatorRecipes({ sentences, recordings }: Imports): Recipe[] {
+  return [
+    ...sentences.map(({ spanish, chinese, ...credit }): Recipe => ({
+      id: credit.id,
+      inputs: [spanish, chinese],
+      settings: credit,
+      async fill(db) {
+        await writeSentences(db, readParallelText({ spanish, chinese }, credit.id));
+        return [{ ...credit, origin: 'people' }];
+      },
+    })),
+    ...recordings.map(({ manifest, ...credit }): Recipe => ({
+      id: credit.id,
+      inputs: [manifest],
+      settings: credit,
+      async fill(db) {
+        await writeRecordings(db, readRecordingManifest(manifest), credit.id);
+        return [{ ...credit, origin: 'people' }];
+      },
+    })),
+  ];
+}
+
+/** `files` is null when the pinned sources are not at hand. */
+export function downloadRecipes(files: SourceFiles | null, imports: Imports, corePack: string): Recipe[] {
+  return [
+    ...(files !== null || imports.wiktextract.length > 0 ? [extendedRecipe(files, imports, corePack)] : []),
+    ...(files === null ? [] : pinnedRecipes(files)),
+    ...operatorRecipes(imports),
+  ];
+}
