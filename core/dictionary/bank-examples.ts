@@ -1,5 +1,5 @@
-import { groupBy, unique } from '../collections';
-import { readForms } from './entry';
+import { groupBy } from '../collections';
+import { readSpellings } from './entry';
 import type { Entry } from './entry';
 import type { Pack } from './pack';
 import { findForms } from './search/forms';
@@ -8,16 +8,9 @@ import { readingsOf } from './search/readings';
 import { sentencesWithSpanish } from './sentences';
 import type { Sentence } from './sentences';
 
-export interface BankExamples {
-  /** Every form of the word, in lower case, for showing it in bold. */
-  forms: string[];
-  sentences: Sentence[];
-}
-
 /** Sentences that hold any form of an entry's word, besides those that its senses show. */
-export async function readBankExamples(packs: readonly Pack[], entry: Entry, limit: number): Promise<BankExamples> {
-  const found = await readForms(packs, entry.headword);
-  const forms = unique(found.map(({ text }) => text.toLowerCase()));
+export async function readBankExamples(packs: readonly Pack[], entry: Entry, limit: number): Promise<Sentence[]> {
+  const forms = await readSpellings(packs, entry.headword);
   const shown = new Set(
     entry.sections.flatMap(({ senses }) => senses.flatMap(({ examples = [] }) => examples.map(({ es }) => es))),
   );
@@ -28,5 +21,5 @@ export async function readBankExamples(packs: readonly Pack[], entry: Entry, lim
     .map(([form]) => form);
   const own = forms.filter((form) => !stolen.includes(form));
   const sentences = await sentencesWithSpanish(packs, own, limit + shown.size);
-  return { forms, sentences: sentences.filter(({ es }) => !shown.has(es)).slice(0, limit) };
+  return sentences.filter(({ es }) => !shown.has(es)).slice(0, limit);
 }

@@ -89,7 +89,7 @@ export async function readForms(packs: readonly Pack[], headword: string, verbsO
   return [];
 }
 
-/** Every source that a page draws on. */
-export function sourcesOf(items: readonly { source: string }[]): string[] {
-  return unique(items.map(({ source }) => source));
+/** Every spelling of a page's word, in lower case. */
+export async function readSpellings(packs: readonly Pack[], headword: string): Promise<string[]> {
+  return unique((await readForms(packs, headword)).map(({ text }) => text.toLowerCase()));
 }

@@ -1,6 +1,7 @@
 /** The page of a Chinese or English word: its Spanish equivalents, grouped by meaning. */
 import { groupBy, sortBy, unique, uniqueBy } from '../collections';
 import { cleanText } from '../spanish/text';
+import type { Entry } from './entry';
 import { splitGloss } from './glosses';
 import { foldHanzi } from './hanzi';
 import { lemmaId } from './model';
@@ -88,9 +89,9 @@ const MOST_GLOSSES = 40;
 /** For each Chinese gloss of a page's senses, the other Spanish words that translate it. */
 export async function readAlternatives(
   packs: readonly Pack[],
-  headword: string,
-  senses: Sense[],
+  { headword, sections }: Entry,
 ): Promise<Alternatives[]> {
+  const senses = sections.flatMap((section) => section.senses);
   const glosses = senses.flatMap(({ zh = '' }) => splitGloss(zh).map(({ text }) => chineseKey(text)));
   const keys = unique(glosses).slice(0, MOST_GLOSSES);
   const [matches = []] = await findEquivalents(packs, [{ language: 'zh', key: keys, limit: 1000 }]);

@@ -15,3 +15,6 @@ export const packListingSchema = z.object({
 export type PackListing = z.infer<typeof packListingSchema>;
 
 export const catalogueSchema = z.array(packListingSchema);
+
+/** Where the builder leaves the catalogue for the server, in the packs' folder. */
+export const CATALOGUE_FILE = 'catalogue.json';

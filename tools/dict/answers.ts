@@ -58,7 +58,7 @@ function describeSection({ lemma, senses, note, etymology }: EntrySection): { se
 async function describeEntry(packs: Pack[], entry: Entry): Promise<object[]> {
   const sections = entry.sections.filter(({ lemma, senses }) => lemma.pos !== 'unclassed' || senses.length > 0);
   const described = sections.map(describeSection);
-  const alternatives = await readAlternatives(packs, entry.headword, sections.flatMap(({ senses }) => senses));
+  const alternatives = await readAlternatives(packs, entry);
   described[0]?.senses.push(
     ...alternatives.map(({ chinese, words }) => ({
       tab: 'zhEs',
@@ -67,7 +67,7 @@ async function describeEntry(packs: Pack[], entry: Entry): Promise<object[]> {
     })),
     ...relationsOf(entry).map(({ word, ...relation }) => ({ tab: 'related', text: word, ...relation })),
   );
-  described[0]?.examples.push(...(await readBankExamples(packs, entry, BANK_EXAMPLES)).sentences);
+  described[0]?.examples.push(...(await readBankExamples(packs, entry, BANK_EXAMPLES)));
   return described;
 }
 

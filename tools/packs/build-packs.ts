@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 
 import { CORE_PACK, PACK_FORMAT } from '@/core/dictionary/pack';
-import { packListingSchema } from '@/core/protocol/packs';
+import { CATALOGUE_FILE, packListingSchema } from '@/core/protocol/packs';
 import type { PackListing } from '@/core/protocol/packs';
 
 import { BUILD_DIR, packsDir } from '../paths';
@@ -94,6 +94,6 @@ export async function ensurePacks(): Promise<BuiltPack[]> {
     downloads.push(await ensurePack(packsDir(), recipe, recipe.id === 'extended' ? ['content/dictionary'] : []));
   }
   mkdirSync(packsDir(), { recursive: true });
-  writeFileSync(path.join(packsDir(), 'catalogue.json'), JSON.stringify(downloads.map(({ listing }) => listing)));
+  writeFileSync(path.join(packsDir(), CATALOGUE_FILE), JSON.stringify(downloads.map(({ listing }) => listing)));
   return [core, ...downloads];
 }

@@ -1,0 +1,1 @@
+export { VerbListScreen as default } from '@/lib/conjugation/verb-list-screen';

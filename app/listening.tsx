@@ -1,0 +1,1 @@
+export { ListeningScreen as default } from '@/lib/pronunciation/listening-screen';

@@ -1,0 +1,1 @@
+export { MissedScreen as default } from '@/lib/reference/missed-screen';

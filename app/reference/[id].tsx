@@ -1,0 +1,1 @@
+export { ArticleScreen as default } from '@/lib/reference/article-screen';

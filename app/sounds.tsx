@@ -1,0 +1,1 @@
+export { SoundsScreen as default } from '@/lib/pronunciation/sounds-screen';

@@ -1,0 +1,1 @@
+export { SpeakingScreen as default } from '@/lib/pronunciation/speaking-screen';

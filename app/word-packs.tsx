@@ -1,0 +1,1 @@
+export { PacksScreen as default } from '@/lib/packs/packs-screen';

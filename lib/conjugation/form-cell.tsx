@@ -1,0 +1,60 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+
+import type { Cell, Variant } from '@/core/spanish/conjugation/table';
+
+import { showToast } from '../components/toast';
+import { Touchable } from '../components/touchable';
+import { speak, startPlaying } from '../speech/player';
+import { CHANGE_COLORS } from './reasons';
+
+/** A changed form takes a colour, and its changed letters are bold and underlined too. */
+function marked({ text, change }: Variant): ReactNode {
+  if (change === null) return text;
+  return (
+    <Text key={text} className={CHANGE_COLORS[change.kind]}>
+      {text.slice(0, change.start)}
+      <Text className="font-bold underline">{text.slice(change.start, change.end)}</Text>
+      {text.slice(change.end)}
+    </Text>
+  );
+}
+
+interface FormCellProps {
+  /** Who or what the form is for. */
+  label: string;
+  cell: Cell;
+  /** `row` puts the label beside the form, `stack` above it, and `bare` only reads it out. */
+  layout: 'row' | 'stack' | 'bare';
+  isCurrent?: boolean;
+}
+
+/** A tap plays the form, and a long press copies it. */
+export function FormCell({ label, cell, layout, isCurrent = false }: FormCellProps): ReactElement {
+  const { t } = useTranslation();
+  const texts = cell.map(({ text }) => text);
+  const copy = async (): Promise<void> => {
+    const isCopied = await setStringAsync(texts.join(' / '));
+    showToast(isCopied ? t('conjugation.copied', { text: texts.join(' / ') }) : t('conjugation.copyFailed'));
+  };
+  const shape = layout === 'row' ? 'flex-row items-center gap-2 px-4' : 'flex-1 justify-center px-2';
+  return (
+    <Touchable
+      aria-label={`${label}: ${texts.length === 0 ? t('conjugation.noForm') : texts.join(' / ')}`}
+      aria-current={isCurrent}
+      disabled={cell.length === 0}
+      className={`py-1 ${shape} ${isCurrent ? 'bg-tint' : ''}`}
+      onPress={() => { startPlaying(speak(texts.join(', '))); }}
+      onLongPress={() => void copy()}
+    >
+      {layout !== 'bare' && (
+        <Text className={`text-muted ${layout === 'row' ? 'w-[42%] text-sm' : 'text-xs'}`}>{label}</Text>
+      )}
+      <Text className={`text-base text-ink ${layout === 'row' ? 'flex-1' : ''} ${isCurrent ? 'font-bold' : ''}`}>
+        {cell.length === 0 ? '—' : cell.flatMap((variant, place) => [place > 0 ? '\n' : '', marked(variant)])}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+
+import { groupBy } from '@/core/collections';
+import type { Reason } from '@/core/spanish/conjugation/changes';
+
+import { openArticle } from '../shell/links';
+
+export const CHANGE_COLORS: Record<Reason['kind'], string> = { irregular: 'text-wrong', spelling: 'text-hint' };
+
+export const IRREGULARITY_ARTICLES: Record<Extract<Reason, { kind: 'irregular' }>['reason'], string> = {
+  'e-ie': 'stem-changes',
+  'o-ue': 'stem-changes',
+  'e-i': 'stem-changes',
+  'o-u': 'stem-changes',
+  'u-ue': 'stem-changes',
+  'i-ie': 'stem-changes',
+  'c-zc': 'irregular-present',
+  'y-added': 'irregular-present',
+  'g-added': 'irregular-present',
+  'stress-shift': 'spelling-changes',
+  unique: 'irregular-present',
+  'preterite-stem': 'irregular-preterite',
+  'future-stem': 'irregular-future',
+  participle: 'participle',
+  'short-command': 'affirmative-imperative',
+};
+
+/** Why forms change: a line for true irregularities, and one for spelling. Each reason opens its article. */
+export function ReasonLines({ reasons }: { reasons: Reason[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {Array.from(groupBy(reasons, ({ kind }) => kind), ([kind, group]) => (
+        <Text key={kind} className={`text-sm ${CHANGE_COLORS[kind]}`}>
+          <Text className="font-semibold">{t(`conjugation.${kind}`)}</Text>
+          {group.map((each, place) => (
+            <Text key={each.reason}>
+              {place > 0 && t('common.listSeparator')}
+              <Text
+                role="link"
+                className="underline"
+                onPress={() => { openArticle(each.kind === 'spelling' ? 'spelling-changes' : IRREGULARITY_ARTICLES[each.reason]); }}
+              >
+                {t(`reasons.${each.reason}`)}
+              </Text>
+            </Text>
+          ))}
+        </Text>
+      ))}
+    </>
+  );
+}

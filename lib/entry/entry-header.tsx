@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import type { Entry } from '@/core/dictionary/entry';
+import type { Hit } from '@/core/dictionary/search/ranking';
+import { pronounce } from '@/core/spanish/pronunciation';
+
+import { Chip } from '../components/buttons';
+import { Badge } from '../components/surfaces';
+import { IpaLine } from '../pronunciation/word-sound';
+import { openConjugation } from '../shell/links';
+import { SpeakButton } from '../speech/speak-button';
+import { citationForm, feminineMark } from '../words/notation';
+import { FormLine } from '../words/word-row';
+import { PronunciationSheet } from './pronunciation-sheet';
+
+const BAND_SIZES = [1000, 2000, 4000, 6000];
+
+interface EntryHeaderProps {
+  entry: Entry;
+  /** The reading of the form that led here. */
+  typed: Hit | undefined;
+}
+
+export function EntryHeader({ entry: { headword, sections }, typed }: EntryHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const lemmas = sections.map(({ lemma }) => lemma);
+  const [lead] = lemmas;
+  const word = lead === undefined ? headword : citationForm(lead);
+  const pronunciation = lead?.pos === 'abbreviation' ? null : pronounce(word);
+  const bandSize = BAND_SIZES[Math.min(...lemmas.map(({ band }) => band ?? Infinity)) - 1];
+  const isVerb = lemmas.some(({ pos }) => pos === 'verb') && !headword.includes(' ');
+  const via = typed?.via ?? null;
+  return (
+    <View className="px-4 pb-1">
+      <View className="flex-row items-center">
+        <Text role="heading" className="flex-1 text-3xl font-bold text-ink">
+          {word}
+          {lead !== undefined && <Text className="text-xl font-normal text-muted">{feminineMark(lead)}</Text>}
+        </Text>
+        <SpeakButton large text={word} />
+      </View>
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        {pronunciation !== null && <IpaLine pronunciation={pronunciation} />}
+        {bandSize !== undefined && !headword.includes(' ') && <Badge>{t('entry.band', { size: bandSize })}</Badge>}
+      </View>
+      {typed !== undefined && via !== null && (
+        <View className="mt-2 rounded-card bg-tint px-3 py-2">
+          <FormLine lemma={typed.lemma} via={via} />
+        </View>
+      )}
+      <View className="mt-1 flex-row flex-wrap gap-x-2">
+        {isVerb && (
+          <Chip icon="table-large" label={t('conjugation.title')} onPress={() => { openConjugation(headword, typed?.lemma.pos === 'verb' ? via : null); }} />
+        )}
+        <Chip icon="account-voice" label={t('speech.title')} onPress={() => { setSheetOpen(true); }} />
+      </View>
+      {isSheetOpen && <PronunciationSheet word={word} onClose={() => { setSheetOpen(false); }} />}
+    </View>
+  );
+}

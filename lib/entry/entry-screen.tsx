@@ -1,0 +1,78 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { readEntry, readSpellings } from '@/core/dictionary/entry';
+import type { Entry } from '@/core/dictionary/entry';
+import type { Pack } from '@/core/dictionary/pack';
+import type { Hit } from '@/core/dictionary/search/ranking';
+import { lookUp } from '@/core/dictionary/search/search';
+
+import { ReadError } from '../components/notice';
+import { Screen, Scroller } from '../components/screen';
+import { TabStrip } from '../components/tab-strip';
+import { usePackQuery } from '../hooks/use-query';
+import { useSetting } from '../settings/setting-controls';
+import { CHOICES } from '../settings/settings';
+import type { Settings } from '../settings/settings';
+import { ChineseTab } from './chinese-tab';
+import { EntryHeader } from './entry-header';
+import { MissingWord } from './missing-word';
+import { RelatedTab } from './related-tab';
+import { SensesTab } from './senses-tab';
+
+const LANGUAGES = { esZh: 'zh', esEs: 'es', esEn: 'en' } as const;
+
+interface Page {
+  entry: Entry;
+  forms: string[];
+  typed: Hit | undefined;
+}
+
+async function readPage(packs: Pack[], word: string, typed = word): Promise<Page | null> {
+  const [entry, hits, spellings] = await Promise.all([readEntry(packs, word), lookUp(packs, typed), readSpellings(packs, word)]);
+  if (entry === null) return null;
+  const forms = entry.headword === word ? spellings : await readSpellings(packs, entry.headword);
+  return { entry, forms, typed: hits.find(({ lemma }) => lemma.headword === entry.headword) };
+}
+
+function TabContent({ tab, page: { entry, forms } }: { tab: Settings['entryTab']; page: Page }): ReactElement {
+  if (tab === 'zhEs') return <ChineseTab entry={entry} />;
+  if (tab === 'related') return <RelatedTab entry={entry} />;
+  return <SensesTab key={tab} entry={entry} language={LANGUAGES[tab]} forms={forms} />;
+}
+
+function EntryPage({ page }: { page: Page }): ReactElement {
+  const { t } = useTranslation();
+  // Each page keeps its own tab, so that going back finds it as it was left.
+  const [lastTab, setLastTab] = useSetting('entryTab');
+  const [tab, setTab] = useState(lastTab);
+  const select = (next: Settings['entryTab']): void => {
+    setTab(next);
+    setLastTab(next);
+  };
+  return (
+    <Scroller padded={false} stickyHeaderIndices={[1]}>
+      <EntryHeader entry={page.entry} typed={page.typed} />
+      <View>
+        <TabStrip tabs={CHOICES.entryTab.map((value) => ({ value, label: t(`entry.tabs.${value}`) }))} selected={tab} onSelect={select} />
+      </View>
+      <View role="tabpanel" className="px-4">
+        <TabContent tab={tab} page={page} />
+      </View>
+    </Scroller>
+  );
+}
+
+export function EntryScreen(): ReactElement {
+  const { word, typed } = useLocalSearchParams<{ word: string; typed?: string }>();
+  const { value: page, error } = usePackQuery(readPage, word, typed);
+  return (
+    <Screen ground="card">
+      <ReadError error={error} />
+      {page === null ? <MissingWord word={word} /> : page !== undefined && <EntryPage page={page} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+
+import type { Label } from '@/core/dictionary/labels';
+
+import { showToast } from '../components/toast';
+import { isGrammarLabel, labelMark, labelMeaning } from '../words/notation';
+
+/** A sense's labels, inside a `Text`. Each says what it means when it is tapped. */
+export function LabelMarks({ labels = [] }: { labels?: Label[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {labels.map((label) => (
+        <Text
+          key={label}
+          className={`text-sm font-normal ${isGrammarLabel(label) ? 'italic text-muted' : 'text-hint'}`}
+          onPress={() => {
+            showToast(`${labelMark(label, t)} ${labelMeaning(label, t)}`);
+          }}
+        >
+          {`${labelMark(label, t)} `}
+        </Text>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { Fragment } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { groupBy, unique } from '@/core/collections';
+import { readSections, relationsOf } from '@/core/dictionary/entry';
+import type { Entry } from '@/core/dictionary/entry';
+import { splitGloss } from '@/core/dictionary/glosses';
+import type { Relation, RelationKind } from '@/core/dictionary/model';
+import type { Pack } from '@/core/dictionary/pack';
+import { hasChinese } from '@/core/spanish/text';
+
+import { Chip } from '../components/buttons';
+import { Notice, ReadError } from '../components/notice';
+import { Heading } from '../components/surfaces';
+import { useGradualCount } from '../hooks/use-gradual';
+import { usePackQuery } from '../hooks/use-query';
+import { openEntry } from '../shell/links';
+import { SourceLine } from '../words/source-line';
+
+const KINDS: RelationKind[] = ['synonym', 'antonym', 'base', 'derivative', 'associated', 'phrase'];
+const MOST_OF_A_KIND = 40;
+
+/** Each related word with its first Chinese meaning, where the core dictionary has one. */
+async function readRelated(packs: Pack[], entry: Entry): Promise<(Relation & { meaning: string })[]> {
+  const relations = relationsOf(entry);
+  const sections = await readSections(packs.slice(0, 1), relations.map(({ word }) => word));
+  const pages = groupBy(sections, ({ lemma }) => lemma.headword);
+  return relations.map((relation) => {
+    const meaning = splitGloss(pages.get(relation.word)?.[0].lemma.gloss ?? '')[0]?.text ?? '';
+    return { ...relation, meaning: hasChinese(meaning) ? meaning : '' };
+  });
+}
+
+export function RelatedTab({ entry }: { entry: Entry }): ReactElement {
+  const { t } = useTranslation();
+  const { value: relations, error } = usePackQuery(readRelated, entry);
+  const shown = useGradualCount(relations, 10);
+  const byKind = groupBy(relations ?? [], ({ kind }) => kind);
+  return (
+    <>
+      <ReadError error={error} />
+      {relations?.length === 0 && <Notice icon="book-remove-outline" title={t('entry.empty.related')} />}
+      {KINDS.map((kind) => {
+        const group = byKind.get(kind)?.slice(0, Math.min(shown, MOST_OF_A_KIND));
+        if (group === undefined) return null;
+        return (
+          <Fragment key={kind}>
+            <Heading>{t(`relations.${kind}`)}</Heading>
+            <View className="-mt-2 flex-row flex-wrap gap-x-2">
+              {group.map(({ word, affix = '', meaning }) => (
+                <Chip key={word} label={word} detail={`${affix} ${meaning}`.trim()} onPress={() => { openEntry(word); }} />
+              ))}
+            </View>
+            <View className="flex-row flex-wrap justify-end gap-x-3 border-b border-rule pb-2">
+              {unique(group.map(({ source }) => source)).map((source) => (
+                <SourceLine key={source} source={source} />
+              ))}
+            </View>
+          </Fragment>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { startTransition, useEffect, useState } from 'react';
+
+/** Waits this long before the rest is drawn, so that quick typing never pays for it. */
+const REST_DELAY_MS = 120;
+
+/**
+ * How many items of a list to draw: a screenful at once, and all of them a moment later.
+ * A new `list` starts again.
+ */
+export function useGradualCount(list: unknown, first: number): number {
+  const [settled, setSettled] = useState<unknown>(undefined);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      startTransition(() => {
+        setSettled(list);
+      });
+    }, REST_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+    };
+  }, [list]);
+  return settled === list ? Infinity : first;
+}

@@ -1,0 +1,43 @@
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+
+import en from '@/locales/en.json';
+import es from '@/locales/es.json';
+import zh from '@/locales/zh.json';
+
+import { announceLanguage } from '../platform/host';
+import { useSettings } from '../settings/settings';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof zh };
+  }
+}
+
+/** A language that lacks one of Chinese's keys fails the type check here. */
+const MESSAGES = { zh, en, es } satisfies Record<string, typeof zh>;
+export type Language = keyof typeof MESSAGES;
+
+const isLanguage = (code: string | null): code is Language => code !== null && code in MESSAGES;
+
+/** Follows the setting, or else the device's first language that the app has. */
+export function applyLanguage(): void {
+  const { language: chosen } = useSettings.getState();
+  const onDevice = getLocales().map(({ languageCode }) => languageCode);
+  const language = chosen === 'system' ? (onDevice.find(isLanguage) ?? 'en') : chosen;
+  if (language !== i18next.language) void i18next.changeLanguage(language);
+  announceLanguage(language === 'zh' ? 'zh-Hans' : language);
+}
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}
+
+void i18next.use(initReactI18next).init({
+  resources: Object.fromEntries(Object.entries(MESSAGES).map(([code, translation]) => [code, { translation }])),
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+applyLanguage();
+useSettings.subscribe(applyLanguage);

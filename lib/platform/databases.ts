@@ -1,0 +1,73 @@
+/** SQLite on phones, through expo-sqlite. */
+import { fetch } from 'expo/fetch';
+import { Asset } from 'expo-asset';
+import { Directory, File, Paths } from 'expo-file-system';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import corePack from '@/build/core.sqlite';
+import { withColons } from '@/core/sql';
+import type { SqlParams } from '@/core/sql';
+
+import { bodyOf, unpack } from '../packs/unpack';
+import type { DatabaseFiles } from './database-files';
+
+function folder(): Directory {
+  const directory = new Directory(Paths.document, 'databases');
+  directory.create({ idempotent: true });
+  return directory;
+}
+
+function removeFile(file: File): void {
+  if (file.exists) file.delete();
+}
+
+async function writeWhole(name: string, write: (partial: File) => Promise<void>): Promise<void> {
+  const partial = new File(folder(), `partial-${name}`);
+  removeFile(partial);
+  try {
+    await write(partial);
+  } catch (error) {
+    removeFile(partial);
+    throw error;
+  }
+  partial.rename(name);
+}
+
+export const databaseFiles: DatabaseFiles = {
+  list: () => Promise.resolve(folder().list().map(({ name }) => name)),
+
+  async open(name) {
+    // FTS5 finalizes its own statements, and closing crashes if expo-sqlite does so first.
+    const options = { useNewConnection: true, finalizeUnusedStatementsBeforeClosing: false };
+    const db = await openDatabaseAsync(name, options, folder().uri);
+    return {
+      all: <Row>(sql: string, params: SqlParams = {}) => db.getAllAsync<Row>(sql, withColons(params)),
+      transact: (script) => db.withTransactionAsync(() => db.execAsync(script)),
+      close: () => db.closeAsync(),
+    };
+  },
+
+  remove(name) {
+    removeFile(new File(folder(), name));
+    return Promise.resolve();
+  },
+
+  // The core pack is bundled as it is: Hermes would take seconds to inflate it.
+  installBundled: (name) =>
+    writeWhole(name, async (partial) => {
+      const asset = await Asset.fromModule(corePack).downloadAsync();
+      await new File(asset.localUri ?? asset.uri).copy(partial);
+    }),
+
+  installDownload: (name, url, listing, onProgress) =>
+    writeWhole(name, async (partial) => {
+      const next = unpack(bodyOf(await fetch(url)), listing, onProgress);
+      partial.create();
+      const handle = partial.open();
+      try {
+        for (let piece = await next(); piece !== undefined; piece = await next()) handle.writeBytes(piece);
+      } finally {
+        handle.close();
+      }
+    }),
+};

@@ -1,0 +1,61 @@
+/** SQLite on the web, through a worker. */
+import { Asset } from 'expo-asset';
+
+import corePack from '@/build/core.pack';
+import type { SqlParams } from '@/core/sql';
+
+import type { OnProgress } from '../packs/unpack';
+import type { DatabaseFiles } from './database-files';
+import type { Operation, Reply } from './sqlite-worker/protocol';
+
+interface Waiting {
+  resolve: (result: unknown) => void;
+  reject: (error: Error) => void;
+  onProgress?: OnProgress;
+}
+
+const waiting = new Map<number, Waiting>();
+let lastId = 0;
+let worker: Worker | undefined;
+
+function startWorker(): Worker {
+  const started = new Worker('/sqlite/worker.js', { type: 'module' });
+  started.onmessage = ({ data: reply }: MessageEvent<Reply>) => {
+    const caller = waiting.get(reply.id);
+    if ('progress' in reply) {
+      caller?.onProgress?.(reply.progress);
+      return;
+    }
+    waiting.delete(reply.id);
+    if ('error' in reply) caller?.reject(new Error(reply.error));
+    else caller?.resolve(reply.result);
+  };
+  started.onerror = () => {
+    for (const { reject } of waiting.values()) reject(new Error('The database worker stopped'));
+    waiting.clear();
+    started.terminate();
+    worker = undefined;
+  };
+  return started;
+}
+
+function call<Result = void>(operation: Operation, onProgress?: OnProgress): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    waiting.set(++lastId, { resolve: resolve as Waiting['resolve'], reject, onProgress });
+    (worker ??= startWorker()).postMessage({ ...operation, id: lastId });
+  });
+}
+
+export const databaseFiles: DatabaseFiles = {
+  list: () => call({ type: 'list' }),
+  open: (name) =>
+    Promise.resolve({
+      all: <Row>(sql: string, params: SqlParams = {}) => call<Row[]>({ type: 'all', name, sql, params }),
+      transact: (script) => call({ type: 'transact', name, script }),
+      close: () => call({ type: 'close', name }),
+    }),
+  remove: (name) => call({ type: 'remove', name }),
+  installBundled: (name, listing, onProgress) =>
+    call({ type: 'install', name, url: Asset.fromModule(corePack).uri, listing }, onProgress),
+  installDownload: (name, url, listing, onProgress) => call({ type: 'install', name, url, listing }, onProgress),
+};

@@ -1,0 +1,94 @@
+/** SQLite on the web. tools/web bundles this file apart from the app, into public/sqlite. */
+import type { Database, PreparedStatement, SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+
+import { withColons } from '@/core/sql';
+import type { SqlParams } from '@/core/sql';
+
+import { bodyOf, unpack } from '../../packs/unpack';
+import type { Reply, Request } from './protocol';
+import { sharePool } from './shared-pool';
+
+interface Connection {
+  db: Database;
+  statements: Map<string, PreparedStatement>;
+}
+
+/** Free files to keep in the pool, for a journal and an install. */
+const SPARE_FILES = 4;
+
+const connections = new Map<string, Connection>();
+
+function close(name: string): void {
+  connections.get(name)?.db.close();
+  connections.delete(name);
+}
+
+const withPool = sharePool(() => {
+  [...connections.keys()].forEach(close);
+});
+
+/** Connections open on use, since a handover to another tab closes them. */
+function connect(pool: SAHPoolUtil, name: string): Connection {
+  const known = connections.get(name);
+  if (known !== undefined) return known;
+  const connection = { db: new pool.OpfsSAHPoolDb(`/${name}`), statements: new Map() };
+  connections.set(name, connection);
+  // Nothing else can touch the file meanwhile, so each query may skip its check for changes.
+  connection.db.exec('PRAGMA locking_mode = EXCLUSIVE');
+  return connection;
+}
+
+function selectAll({ db, statements }: Connection, sql: string, params: SqlParams): unknown[] {
+  const statement = statements.get(sql) ?? db.prepare(sql);
+  statements.set(sql, statement);
+  const rows: unknown[] = [];
+  try {
+    if (statement.parameterCount > 0) statement.bind(withColons(params));
+    while (statement.step()) rows.push(statement.get({}));
+  } finally {
+    statement.reset(true);
+  }
+  return rows;
+}
+
+function reply(message: Reply): void {
+  self.postMessage(message);
+}
+
+async function install(pool: SAHPoolUtil, { id, name, url, listing }: Extract<Request, { type: 'install' }>): Promise<void> {
+  // Another tab may have installed it while this one waited for the pool.
+  if (pool.getFileNames().includes(`/${name}`)) return;
+  await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
+  const next = unpack(bodyOf(await fetch(url, { cache: 'no-store' })), listing, (progress) => {
+    reply({ id, progress });
+  });
+  await pool.importDb(`/${name}`, next);
+}
+
+function perform(pool: SAHPoolUtil, request: Request): unknown {
+  switch (request.type) {
+    case 'list':
+      return pool.getFileNames().map((name) => name.slice(1));
+    case 'all':
+      return selectAll(connect(pool, request.name), request.sql, request.params);
+    case 'transact':
+      return void connect(pool, request.name).db.transaction((db) => db.exec(request.script));
+    case 'install':
+      return install(pool, request);
+    case 'close':
+    case 'remove':
+      close(request.name);
+      return request.type === 'remove' && pool.unlink(`/${request.name}`);
+  }
+}
+
+self.onmessage = ({ data: request }: MessageEvent<Request>) => {
+  withPool((pool) => perform(pool, request)).then(
+    (result) => {
+      reply({ id: request.id, result });
+    },
+    (error: unknown) => {
+      reply({ id: request.id, error: error instanceof Error ? error.message : String(error) });
+    },
+  );
+};

@@ -1,0 +1,103 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import { readArticle, readContents } from '@/core/reference/articles';
+import type { Article, ArticleSummary } from '@/core/reference/model';
+
+import { Chip } from '../components/buttons';
+import { Notice, ReadError } from '../components/notice';
+import { Screen, Scroller } from '../components/screen';
+import { Badge } from '../components/surfaces';
+import { Touchable } from '../components/touchable';
+import { useGradualCount } from '../hooks/use-gradual';
+import { usePackQuery } from '../hooks/use-query';
+import { useLanguage } from '../i18n/i18n';
+import { saveRecords, useRecords } from '../storage/user-database';
+import { ArticleLinks } from './article-links';
+import { BlockView } from './block-view';
+import { markArticle, readArticleMarks } from './progress';
+
+/** The blocks that fill a phone's first screen. */
+const FIRST_BLOCKS = 3;
+
+function Neighbour({ article, label }: { article: ArticleSummary | undefined; label: string }): ReactElement {
+  const language = useLanguage();
+  if (article === undefined) return <View className="flex-1" />;
+  return (
+    <Touchable
+      role="link"
+      className="flex-1 rounded-card bg-tint p-3"
+      onPress={() => { router.replace({ pathname: '/reference/[id]', params: { id: article.id } }); }}
+    >
+      <Text className="text-xs text-link">{label}</Text>
+      <Text className="text-sm font-semibold text-ink">{article.title[language]}</Text>
+    </Touchable>
+  );
+}
+
+function Onward({ article }: { article: Article }): ReactElement {
+  const { t } = useTranslation();
+  const { articles = [] } = usePackQuery(readContents).value ?? {};
+  const place = articles.findIndex(({ id }) => id === article.id);
+  const related = article.related.flatMap((id) => articles.find((each) => each.id === id) ?? []);
+  return (
+    <View>
+      <ArticleLinks outlined title={t('reference.related')} articles={related} />
+      <View className="mt-2 flex-row gap-2">
+        <Neighbour article={articles[place - 1]} label={t('reference.previous')} />
+        <Neighbour article={articles[place + 1]} label={t('reference.next')} />
+      </View>
+      <Text className="mt-4 text-center text-xs text-muted">{t('sources.modelWritten')}</Text>
+    </View>
+  );
+}
+
+function ArticleBody({ article }: { article: Article }): ReactElement {
+  const language = useLanguage();
+  const shown = useGradualCount(article.id, FIRST_BLOCKS);
+  return (
+    <Scroller padded={false}>
+      <View className="gap-3 px-4">
+        <Text role="heading" className="text-2xl font-bold text-ink">{article.title[language]}</Text>
+        <View className="-mt-2 flex-row items-center gap-2">
+          <Badge>{article.level}</Badge>
+          <Text className="shrink text-sm text-muted">{article.title[language === 'es' ? 'zh' : 'es']}</Text>
+        </View>
+        <Text className="overflow-hidden rounded-card bg-tint p-3 text-base text-ink">{article.summary[language]}</Text>
+        {article.blocks.slice(0, shown).map((block, place) => (
+          <BlockView key={place} block={block} article={article.id} />
+        ))}
+        {shown === Infinity && <Onward article={article} />}
+      </View>
+    </Scroller>
+  );
+}
+
+function ReadSwitch({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const isRead = useRecords(readArticleMarks)?.has(id) ?? false;
+  return (
+    <View className="pr-3">
+      <Chip
+        icon={isRead ? 'check-circle' : 'circle-outline'}
+        label={t('reference.read')}
+        checked={isRead}
+        onPress={() => { saveRecords((db) => markArticle(db, id, !isRead)); }}
+      />
+    </View>
+  );
+}
+
+export function ArticleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { value: article, error } = usePackQuery(readArticle, id);
+  return (
+    <Screen ground="card" actions={article !== null && <ReadSwitch id={id} />}>
+      <ReadError error={error} />
+      {article === null ? <Notice icon="link-off" title={t('common.noPage')} /> : article !== undefined && <ArticleBody key={article.id} article={article} />}
+    </Screen>
+  );
+}

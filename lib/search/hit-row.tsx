@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Hit } from '@/core/dictionary/search/ranking';
+
+import { openConjugation, openEntry } from '../shell/links';
+import { saveRecords } from '../storage/user-database';
+import { WordRow } from '../words/word-row';
+import { addToHistory } from './history';
+
+export function remember(query: string, gloss: string): void {
+  saveRecords((db) => addToHistory(db, query, gloss));
+}
+
+function rememberHit({ lemma, via }: Hit): void {
+  remember(via?.form ?? lemma.headword, lemma.gloss);
+}
+
+export function openHit(hit: Hit): void {
+  rememberHit(hit);
+  openEntry(hit.lemma.headword, hit.via?.form);
+}
+
+function asideOf({ equivalent, match }: Hit): string | undefined {
+  if (equivalent === null || equivalent.language === 'es') return undefined;
+  return equivalent.language === 'zh' && match === 'equivalent' ? undefined : equivalent.text;
+}
+
+export function HitRow({ hit }: { hit: Hit }): ReactElement {
+  const { t } = useTranslation();
+  const { lemma, via, equivalent, match } = hit;
+  const isSpelled = match === 'exact' || match === 'accentBlind';
+  const conjugate = (): void => {
+    rememberHit(hit);
+    openConjugation(lemma.headword, via);
+  };
+  return (
+    <WordRow
+      lemma={{ ...lemma, gloss: equivalent?.gloss ?? lemma.gloss }}
+      via={via}
+      collocation={equivalent?.collocation}
+      aside={asideOf(hit)}
+      onPress={() => { openHit(hit); }}
+      action={isSpelled && lemma.pos === 'verb' && !lemma.headword.includes(' ') ? { label: t('search.conjugate'), onPress: conjugate } : undefined}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import { wordOfDay } from '@/core/dictionary/browse';
+
+import { Tiles } from '../components/tiles';
+import { Touchable } from '../components/touchable';
+import { usePackQuery } from '../hooks/use-query';
+import { linkTo, openEntry } from '../shell/links';
+import { classMark, feminineMark } from '../words/notation';
+import { HistoryList } from './history-list';
+
+const MS_A_MINUTE = 60_000;
+const MS_A_DAY = 24 * 60 * MS_A_MINUTE;
+
+function localDay(): number {
+  const now = new Date();
+  return Math.floor((now.getTime() - now.getTimezoneOffset() * MS_A_MINUTE) / MS_A_DAY);
+}
+
+function DailyWord(): ReactElement | null {
+  const { t } = useTranslation();
+  const { value: daily } = usePackQuery(wordOfDay, localDay());
+  if (daily === null) return null;
+  if (daily === undefined) return <View className="min-h-44 rounded-card bg-accent" />;
+  const { lemma, sense } = daily;
+  const [example] = sense.examples ?? [];
+  return (
+    <Touchable role="link" className="min-h-44 justify-center rounded-card bg-accent p-4" onPress={() => { openEntry(lemma.headword); }}>
+      <Text className="text-xs font-semibold text-on-accent">{t('search.wordOfDay')}</Text>
+      <Text className="text-3xl font-bold text-on-accent">
+        {lemma.headword}
+        <Text className="text-xl font-normal">{feminineMark(lemma)}</Text>
+      </Text>
+      <Text className="text-base text-on-accent">
+        <Text className="italic">{classMark(lemma)}</Text> {sense.zh}
+      </Text>
+      <Text className="mt-3 text-sm text-on-accent">{`${example?.es ?? ''}\n${example?.zh ?? ''}`}</Text>
+    </Touchable>
+  );
+}
+
+export function Home({ onPick }: { onPick: (query: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View className="gap-2">
+        <DailyWord />
+        <Tiles
+          tiles={[
+            { label: t('search.tiles.conjugation'), icon: 'table-large', onPress: linkTo('/conjugation') },
+            { label: t('search.tiles.grammar'), icon: 'book-open-page-variant-outline', onPress: linkTo('/reference', { part: 'grammar' }) },
+            { label: t('search.tiles.pronunciation'), icon: 'account-voice', onPress: linkTo('/reference', { part: 'pronunciation' }) },
+          ]}
+        />
+      </View>
+      <HistoryList onPick={onPick} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import { lemmaId } from '@/core/dictionary/model';
+import type { GlossedSegment } from '@/core/dictionary/search/word-by-word';
+
+import { Card, Heading } from '../components/surfaces';
+import { Touchable } from '../components/touchable';
+import { openEntry } from '../shell/links';
+import { describeForm } from '../words/describe-form';
+import { citationForm, classMark } from '../words/notation';
+import { Gloss } from '../words/word-row';
+
+export function WordByWord({ segments }: { segments: GlossedSegment[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Heading>{t('search.wordByWord')}</Heading>
+      <Card className="mb-2">
+        {segments.map(({ text, readings }, place) => (
+          <View key={place} className="-mt-px flex-row gap-3 border-t border-rule px-4">
+            <Text className="w-[30%] py-2 text-base font-semibold text-link">{text}</Text>
+            <View className="flex-1">
+              {readings.length === 0 && <Text className="py-2.5 text-sm text-muted">{t('search.unknownWord')}</Text>}
+              {readings.map(({ lemma, via }) => (
+                <Touchable key={lemmaId(lemma)} role="link" className="py-2" onPress={() => { openEntry(lemma.headword, via?.form); }}>
+                  <Text className="text-base text-ink">
+                    {citationForm(lemma)}
+                    <Text className="text-xs text-muted">{`  ${classMark(lemma)} ${via === null ? '' : describeForm(via, lemma, t)}`}</Text>
+                  </Text>
+                  <Gloss lemma={lemma} lines={1} />
+                </Touchable>
+              ))}
+            </View>
+          </View>
+        ))}
+      </Card>
+    </>
+  );
+}

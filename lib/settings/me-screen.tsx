@@ -1,0 +1,79 @@
+import Constants from 'expo-constants';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native';
+
+import type { IconName } from '../components/icon';
+import { Screen, Scroller } from '../components/screen';
+import { PickerSheet } from '../components/sheet';
+import { Card, Heading, Row } from '../components/surfaces';
+import { linkTo } from '../shell/links';
+import { useSetting } from './setting-controls';
+import { CHOICES } from './settings';
+import type { Settings } from './settings';
+
+type Listed = 'language' | 'theme' | 'accent' | 'speed';
+
+interface SettingRowProps<Name extends Listed> {
+  name: Name;
+  icon: IconName;
+  labelOf: (value: Settings[Name]) => string;
+}
+
+function SettingRow<Name extends Listed>({ name, icon, labelOf }: SettingRowProps<Name>): ReactElement {
+  const { t } = useTranslation();
+  const [value, setValue] = useSetting(name);
+  const [isOpen, setOpen] = useState(false);
+  const title = t(`settings.${name as Listed}`);
+  const choices = CHOICES[name] as readonly string[] as Settings[Name][];
+  return (
+    <>
+      <Row icon={icon} title={title} value={labelOf(value)} onPress={() => { setOpen(true); }} />
+      {isOpen && (
+        <PickerSheet
+          title={title}
+          options={choices.map((choice) => ({ value: choice, label: labelOf(choice) }))}
+          selected={value}
+          onSelect={setValue}
+          onClose={() => { setOpen(false); }}
+        />
+      )}
+    </>
+  );
+}
+
+/** Each language under its own name, so that it can be found from any other. */
+const LANGUAGE_NAMES = { zh: '简体中文', en: 'English', es: 'Español' };
+
+export function MeScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen isTab title={t('tabs.me')}>
+      <Scroller>
+        <Heading>{t('settings.general')}</Heading>
+        <Card>
+          <SettingRow
+            name="language"
+            icon="translate"
+            labelOf={(language) => (language === 'system' ? t('settings.system') : LANGUAGE_NAMES[language])}
+          />
+          <SettingRow name="theme" icon="theme-light-dark" labelOf={(theme) => t(`settings.${theme}`)} />
+        </Card>
+        <Heading>{t('settings.speech')}</Heading>
+        <Card>
+          <SettingRow name="accent" icon="earth" labelOf={(region) => t(`regions.${region}`)} />
+          <SettingRow name="speed" icon="speedometer" labelOf={(speed) => t(`speech.${speed}`)} />
+        </Card>
+        <Heading>{t('settings.dictionary')}</Heading>
+        <Card>
+          <Row icon="bookshelf" title={t('packs.title')} onPress={linkTo('/word-packs')} />
+          <Row icon="copyright" title={t('credits.title')} onPress={linkTo('/credits')} />
+        </Card>
+        <Text className="mt-6 text-center text-xs text-muted">
+          {t('common.appName')} {Constants.expoConfig?.version}
+        </Text>
+      </Scroller>
+    </Screen>
+  );
+}

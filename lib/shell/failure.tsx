@@ -1,0 +1,34 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../components/buttons';
+import { Notice } from '../components/notice';
+import { ThemeScope } from '../theme/theme';
+
+interface FailureProps {
+  title: string;
+  detail: string;
+  onRetry: () => void;
+}
+
+export function Failure({ title, detail, onRetry }: FailureProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="absolute inset-0 justify-center bg-page">
+      <Notice icon="alert-circle-outline" title={title} detail={detail}>
+        <Button label={t('common.retry')} onPress={onRetry} />
+      </Notice>
+    </View>
+  );
+}
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ThemeScope>
+      <Failure title={t('startup.crashed')} detail={error.message} onRetry={() => void retry()} />
+    </ThemeScope>
+  );
+}

@@ -1,0 +1,54 @@
+import '../theme/global.css';
+
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import { CORE_PACK } from '@/core/dictionary/pack';
+
+import { WordBubble } from '../bubble/word-bubble';
+import { ProgressBar } from '../components/surfaces';
+import { Toast } from '../components/toast';
+import { usePackState } from '../packs/packs';
+import { ThemeScope, usePalette, useScheme } from '../theme/theme';
+import { Failure } from './failure';
+import { useStartup } from './use-startup';
+
+function Preparing({ progress }: { progress: number | null }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="absolute inset-0 items-center justify-center gap-4 bg-page px-16">
+      <Text className="text-2xl font-bold text-link">{t('common.appName')}</Text>
+      {progress !== null && (
+        <View className="w-full max-w-72 items-center gap-3">
+          <ProgressBar fraction={progress} label={t('startup.installing')} />
+          <Text className="text-center text-sm text-muted">{t('startup.installing')}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  const { t } = useTranslation();
+  const { isReady, error, retry } = useStartup();
+  const hasCore = usePackState(({ packs }) => packs[0]?.id === CORE_PACK);
+  const transfer = usePackState(({ transfers }) => transfers[CORE_PACK]);
+  const failure = error?.message ?? (!hasCore && transfer?.state === 'failed' ? transfer.reason : null);
+  const contentStyle = { backgroundColor: usePalette().page };
+  return (
+    <ThemeScope>
+      <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
+      {isReady && <Stack screenOptions={{ headerShown: false, animation: 'fade', contentStyle }} />}
+      {failure === null ? (
+        !(isReady && hasCore) && <Preparing progress={transfer?.state === 'downloading' ? transfer.progress : null} />
+      ) : (
+        <Failure title={t('startup.failed')} detail={`${t('startup.failedHint')}\n${failure}`} onRetry={retry} />
+      )}
+      <WordBubble />
+      <Toast />
+    </ThemeScope>
+  );
+}

@@ -1,0 +1,56 @@
+import NotoSans from '@expo-google-fonts/noto-sans/400Regular/NotoSans_400Regular.ttf';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { loadAsync } from 'expo-font';
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { applyLanguage } from '../i18n/i18n';
+import { packManager } from '../packs/packs';
+import { keepOffline } from '../platform/host';
+import { loadSettings } from '../settings/settings';
+import { openUserDatabase, refreshRecords } from '../storage/user-database';
+
+export interface Startup {
+  isReady: boolean;
+  error: Error | null;
+  retry: () => void;
+}
+
+async function start(): Promise<void> {
+  // Search does not wait for fonts, and works without them.
+  void Promise.allSettled([loadAsync({ NotoSans }), MaterialCommunityIcons.loadFont()]);
+  keepOffline();
+  await Promise.all([loadSettings(), openUserDatabase(), packManager.start()]);
+  void packManager.update();
+}
+
+/** The device's language, or another tab's records, may have changed while the app was away. */
+function catchUp(): void {
+  applyLanguage();
+  refreshRecords();
+}
+
+export function useStartup(): Startup {
+  const [state, setState] = useState<Omit<Startup, 'retry'>>({ isReady: false, error: null });
+  const retry = useCallback(() => {
+    setState({ isReady: false, error: null });
+    start().then(
+      () => {
+        setState({ isReady: true, error: null });
+      },
+      (error: unknown) => {
+        setState({ isReady: false, error: error as Error });
+      },
+    );
+  }, []);
+  useEffect(() => {
+    retry();
+    const subscription = AppState.addEventListener('change', (status) => {
+      if (status === 'active') catchUp();
+    });
+    return () => {
+      subscription.remove();
+    };
+  }, [retry]);
+  return { ...state, retry };
+}
