@@ -19,3 +19,18 @@ declare module '@/build/*.json' {
   const content: unknown;
   export default content;
 }
+
+declare namespace NodeJS {
+  /** Expo's types would otherwise leave these as `any`. */
+  interface ProcessEnv {
+    CHROMIUM?: string;
+    DATA_DIR?: string;
+    EVAL_DIR?: string;
+    EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_DEV_API_PORT?: string;
+    PATH?: string;
+    PORT?: string;
+    SOURCES_DIR?: string;
+    SOURCES_URL?: string;
+  }
+}

@@ -18,7 +18,9 @@ export default {
       '3xl': ['30px', '38px'],
     },
     extend: {
-      colors: Object.fromEntries(Object.keys(PALETTES.light).map((name) => [name, `var(--${name})`])),
+      colors: Object.fromEntries(
+        Object.keys(PALETTES.light).map((name) => [name, `var(--${name})`]),
+      ),
       borderRadius: { chip: '5px', card: '8px', sheet: '16px' },
       fontFamily: { ipa: ['NotoSans'] },
       maxWidth: { reading: '760px', wide: '1100px' },

@@ -16,7 +16,10 @@ export async function createServer({ packsDir, webDir }: ServerOptions): Promise
   addPackRoutes(server, packsDir);
   server.setNotFoundHandler((request, reply) => {
     // Every screen's address is the same page.
-    const wantsPage = webDir !== undefined && request.method === 'GET' && request.headers.accept?.includes('text/html') === true;
+    const wantsPage =
+      webDir !== undefined &&
+      request.method === 'GET' &&
+      request.headers.accept?.includes('text/html') === true;
     return wantsPage ? reply.sendFile('index.html') : reply.code(404).send({ error: 'Not found' });
   });
   return server;

@@ -18,7 +18,8 @@ function filesUnder(name: string): string[] {
 /** A digest of the project's files or folders that are named, and of any settings. */
 export function stampOf(names: string[], settings: unknown = null): string {
   const hash = createHash('sha256').update(JSON.stringify(settings));
-  for (const file of names.flatMap(filesUnder)) hash.update(file).update(readFileSync(path.join(ROOT, file)));
+  for (const file of names.flatMap(filesUnder))
+    hash.update(file).update(readFileSync(path.join(ROOT, file)));
   return hash.digest('hex');
 }
 

@@ -9,15 +9,27 @@ import { sentencesWithSpanish } from './sentences';
 import type { Sentence } from './sentences';
 
 /** Sentences that hold any form of an entry's word, besides those that its senses show. */
-export async function readBankExamples(packs: readonly Pack[], entry: Entry, limit: number): Promise<Sentence[]> {
+export async function readBankExamples(
+  packs: readonly Pack[],
+  entry: Entry,
+  limit: number,
+): Promise<Sentence[]> {
   const forms = await readSpellings(packs, entry.headword);
   const shown = new Set(
-    entry.sections.flatMap(({ senses }) => senses.flatMap(({ examples = [] }) => examples.map(({ es }) => es))),
+    entry.sections.flatMap(({ senses }) =>
+      senses.flatMap(({ examples = [] }) => examples.map(({ es }) => es)),
+    ),
   );
   // A form that is also a commoner word (casa, of casar) would bring that word's sentences.
-  const { found: rows } = await findForms(packs, forms.flatMap((form) => hypothesesFor([form], 0, 1).slice(0, 1)));
+  const { found: rows } = await findForms(
+    packs,
+    forms.flatMap((form) => hypothesesFor([form], 0, 1).slice(0, 1)),
+  );
   const stolen = Array.from(groupBy(rows, ({ hypothesis }) => hypothesis.typed))
-    .filter(([form, group]) => form !== entry.headword && readingsOf(group)[0]?.lemma.headword !== entry.headword)
+    .filter(
+      ([form, group]) =>
+        form !== entry.headword && readingsOf(group)[0]?.lemma.headword !== entry.headword,
+    )
     .map(([form]) => form);
   const own = forms.filter((form) => !stolen.includes(form));
   const sentences = await sentencesWithSpanish(packs, own, limit + shown.size);

@@ -19,11 +19,16 @@ const STRIDE = 7919;
 const WRITTEN_WORDS = 8000;
 
 /** A middling word with no register or region, the same for everyone on the same day. */
-export async function wordOfDay(packs: readonly Pack[], day: number): Promise<{ lemma: Lemma; sense: Sense } | null> {
+export async function wordOfDay(
+  packs: readonly Pack[],
+  day: number,
+): Promise<{ lemma: Lemma; sense: Sense } | null> {
   const sql = `SELECT ${LEMMA_COLUMNS}, b.json -> '$.senses[0]' AS sense FROM lemma l JOIN body b ON b.lemma = l.id
     WHERE l.id >= :start AND band IN (2, 3) AND pos IN ('noun', 'adjective')
       AND b.json -> '$.senses[0].labels' IS NULL ORDER BY l.id LIMIT 1`;
   const start = (day * STRIDE) % WRITTEN_WORDS;
-  const [row] = await queryPacks<LemmaRow & { sense: string }>(packs.slice(0, 1), 'words', sql, { start });
+  const [row] = await queryPacks<LemmaRow & { sense: string }>(packs.slice(0, 1), 'words', sql, {
+    start,
+  });
   return row === undefined ? null : { lemma: toLemma(row), sense: JSON.parse(row.sense) as Sense };
 }

@@ -41,7 +41,10 @@ function mergeSections([first, ...later]: [EntrySection, ...EntrySection[]]): En
 }
 
 /** The sections of several pages, each page's in the order that it shows them. */
-export async function readSections(packs: readonly Pack[], headwords: string[]): Promise<EntrySection[]> {
+export async function readSections(
+  packs: readonly Pack[],
+  headwords: string[],
+): Promise<EntrySection[]> {
   const rows = await queryPacks<LemmaRow & { json: string | null }>(packs, 'words', SECTIONS_SQL, {
     headwords: JSON.stringify(headwords),
   });
@@ -49,8 +52,13 @@ export async function readSections(packs: readonly Pack[], headwords: string[]):
     lemma: toLemma(row),
     ...(row.json === null ? { senses: [] } : (JSON.parse(row.json) as LemmaBody)),
   }));
-  const merged = Array.from(groupBy(sections, ({ lemma }) => lemmaId(lemma)).values(), mergeSections);
-  return sortBy(merged, ({ lemma }) => (lemma.pos === 'unclassed' ? 2 : Number(lemma.gloss === '')));
+  const merged = Array.from(
+    groupBy(sections, ({ lemma }) => lemmaId(lemma)).values(),
+    mergeSections,
+  );
+  return sortBy(merged, ({ lemma }) =>
+    lemma.pos === 'unclassed' ? 2 : Number(lemma.gloss === ''),
+  );
 }
 
 /** Opens a headword's page. Any other form (quedarse, embarazada) opens its likeliest lemma's. */
@@ -60,7 +68,10 @@ export async function readEntry(packs: readonly Pack[], word: string): Promise<E
   if (sections.length > 0) return { headword: spelling, sections };
   const [hit] = await lookUp(packs, spelling);
   if (hit === undefined) return null;
-  return { headword: hit.lemma.headword, sections: await readSections(packs, [hit.lemma.headword]) };
+  return {
+    headword: hit.lemma.headword,
+    sections: await readSections(packs, [hit.lemma.headword]),
+  };
 }
 
 /** The words related to an entry, those of its senses first, each kind without repeats. */
@@ -80,7 +91,11 @@ const FORMS_SQL = `SELECT s.text || e.text || s.tail AS text, e.slot FROM lemma 
   WHERE l.headword = :headword AND (:verbsOnly = 0 OR l.pos = 'verb') ORDER BY e.position`;
 
 /** The forms of a page's lemmas, from the first pack that has the page. */
-export async function readForms(packs: readonly Pack[], headword: string, verbsOnly = false): Promise<Form[]> {
+export async function readForms(
+  packs: readonly Pack[],
+  headword: string,
+  verbsOnly = false,
+): Promise<Form[]> {
   for (const pack of packs) {
     const params = { headword, verbsOnly: Number(verbsOnly) };
     const forms = await queryPacks<Form>([pack], 'words', FORMS_SQL, params);

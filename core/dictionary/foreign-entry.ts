@@ -44,14 +44,20 @@ interface Row extends LemmaRow {
 }
 
 /** Two equivalents mean the same when their senses share a word of the third language. */
-function groupByMeaning(translations: Translation[], language: ForeignLanguage): ForeignEntry['meanings'] {
+function groupByMeaning(
+  translations: Translation[],
+  language: ForeignLanguage,
+): ForeignEntry['meanings'] {
   const groups: { words: string[]; members: [Translation, ...Translation[]] }[] = [];
   for (const translation of translations) {
     const { sense, collocation, lemma } = translation;
     const pair = sense.collocations?.find(({ es }) => es === collocation) ?? sense;
-    const third = language === 'zh' ? pair.en : (pair.zh ?? (lemma.glossMatched ? '' : lemma.gloss));
+    const third =
+      language === 'zh' ? pair.en : (pair.zh ?? (lemma.glossMatched ? '' : lemma.gloss));
     const words = splitGloss(third ?? '').map(({ text }) => text);
-    const group = groups.find((each) => words.length > 0 && each.words.some((word) => words.includes(word)));
+    const group = groups.find(
+      (each) => words.length > 0 && each.words.some((word) => words.includes(word)),
+    );
     if (group === undefined) groups.push({ words, members: [translation] });
     else group.members.push(translation);
   }
@@ -92,14 +98,18 @@ export async function readAlternatives(
   { headword, sections }: Entry,
 ): Promise<Alternatives[]> {
   const senses = sections.flatMap((section) => section.senses);
-  const glosses = senses.flatMap(({ zh = '' }) => splitGloss(zh).map(({ text }) => chineseKey(text)));
+  const glosses = senses.flatMap(({ zh = '' }) =>
+    splitGloss(zh).map(({ text }) => chineseKey(text)),
+  );
   const keys = unique(glosses).slice(0, MOST_GLOSSES);
   const [matches = []] = await findEquivalents(packs, [{ language: 'zh', key: keys, limit: 1000 }]);
   const byKey = groupBy(matches, ({ equivalent }) => equivalent.key);
   return keys.flatMap((key) => {
     const group = byKey.get(key) ?? [];
     const others = group
-      .filter(({ lemma, equivalent }) => lemma.headword !== headword && equivalent.collocation === null)
+      .filter(
+        ({ lemma, equivalent }) => lemma.headword !== headword && equivalent.collocation === null,
+      )
       .map(({ lemma, equivalent }) => ({ ...lemma, gloss: equivalent.gloss ?? lemma.gloss }));
     const equivalent = group[0]?.equivalent;
     if (equivalent === undefined || others.length === 0) return [];

@@ -102,7 +102,9 @@ export class DamagedPackError extends Error {
 }
 
 export async function readMeta(db: SqlDatabase, name: string): Promise<unknown> {
-  const [row] = await db.all<{ value: string }>('SELECT value FROM meta WHERE name = :name', { name });
+  const [row] = await db.all<{ value: string }>('SELECT value FROM meta WHERE name = :name', {
+    name,
+  });
   return JSON.parse(row?.value ?? 'null');
 }
 

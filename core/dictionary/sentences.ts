@@ -26,17 +26,26 @@ async function findSentences(
   if (match === '') return [];
   const params = { match, limit: contains === undefined ? limit : limit + PHRASE_CANDIDATES };
   const holders = packs.filter(({ counts }) => counts.sentences > 0);
-  const answers = await Promise.all(holders.map(({ db }) => db.all<Sentence>(SENTENCES_SQL, params)));
+  const answers = await Promise.all(
+    holders.map(({ db }) => db.all<Sentence>(SENTENCES_SQL, params)),
+  );
   const lists = answers.map((rows) => rows.filter(contains ?? (() => true)));
-  const mixed = Array.from({ length: limit }, (_, i) => lists.flatMap((list) => list[i] ?? [])).flat();
+  const mixed = Array.from({ length: limit }, (_, i) =>
+    lists.flatMap((list) => list[i] ?? []),
+  ).flat();
   return uniqueBy(mixed, ({ es }) => es).slice(0, limit);
 }
 
 /** Sentences that hold any of the Spanish words or phrases, short and easy ones first. */
-export function sentencesWithSpanish(packs: readonly Pack[], forms: string[], limit: number): Promise<Sentence[]> {
+export function sentencesWithSpanish(
+  packs: readonly Pack[],
+  forms: string[],
+  limit: number,
+): Promise<Sentence[]> {
   const alternatives = forms.map(queryTokens).filter((tokens) => tokens.length > 0);
   const match = alternatives.map((tokens) => `(${tokens.join(' ')})`).join(' OR ');
-  if (alternatives.every((tokens) => tokens.length === 1)) return findSentences(packs, match, limit);
+  if (alternatives.every((tokens) => tokens.length === 1))
+    return findSentences(packs, match, limit);
   const phrases = forms.map((form) => ` ${keyOf(form)} `);
   return findSentences(packs, match, limit, ({ es }) => {
     const text = ` ${keyOf(es)} `;
@@ -45,7 +54,11 @@ export function sentencesWithSpanish(packs: readonly Pack[], forms: string[], li
 }
 
 /** Sentences whose Chinese holds the text, which must be folded to Simplified. */
-export function sentencesWithChinese(packs: readonly Pack[], text: string, limit: number): Promise<Sentence[]> {
+export function sentencesWithChinese(
+  packs: readonly Pack[],
+  text: string,
+  limit: number,
+): Promise<Sentence[]> {
   const tokens = queryTokens(text);
   if (tokens.length === 1) return findSentences(packs, tokens.join(' '), limit);
   const key = chineseKey(text);

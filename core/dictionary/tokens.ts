@@ -43,6 +43,8 @@ export function indexTokens(text: string): string {
 
 /** The tokens to look for, quoted so that none is read as an operator. */
 export function queryTokens(text: string): string[] {
-  const tokens = tokenize(text, (characters) => (characters.length > 1 ? pairsOf(characters) : characters));
+  const tokens = tokenize(text, (characters) =>
+    characters.length > 1 ? pairsOf(characters) : characters,
+  );
   return [...new Set(tokens)].map((token) => `"${token}"`);
 }

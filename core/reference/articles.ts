@@ -9,7 +9,10 @@ import type { Article, ArticleSummary, Section, SoundGuide } from './model';
 
 const LONGEST_QUERY = 100;
 
-async function summaries(packs: readonly Pack[], ...query: Parameters<Pack['db']['all']>): Promise<ArticleSummary[]> {
+async function summaries(
+  packs: readonly Pack[],
+  ...query: Parameters<Pack['db']['all']>
+): Promise<ArticleSummary[]> {
   const rows = await queryPacks<{ summary: string }>(packs, 'articles', ...query);
   return rows.map(({ summary }) => JSON.parse(summary) as ArticleSummary);
 }
@@ -64,18 +67,33 @@ ORDER BY instr(article.keywords, :keyword) <> 1,
   bm25(article_index, 12, 6, 1) * CASE WHEN instr(article.keywords, :keyword) > 0 THEN 3 ELSE 1 END
 LIMIT :limit`;
 
-function findArticles(packs: readonly Pack[], text: string, match: string, limit: number): Promise<ArticleSummary[]> {
+function findArticles(
+  packs: readonly Pack[],
+  text: string,
+  match: string,
+  limit: number,
+): Promise<ArticleSummary[]> {
   return summaries(packs, SEARCH_SQL, { match, keyword: keywordList([text]), limit });
 }
 
 /** Articles whose title or keywords hold all of the text, which must be folded to Simplified. */
-export async function articlesNamed(packs: readonly Pack[], text: string, limit: number): Promise<ArticleSummary[]> {
+export async function articlesNamed(
+  packs: readonly Pack[],
+  text: string,
+  limit: number,
+): Promise<ArticleSummary[]> {
   const tokens = queryTokens(fold(text));
-  return tokens.length === 0 ? [] : findArticles(packs, text, `{title keywords}: (${tokens.join(' ')})`, limit);
+  return tokens.length === 0
+    ? []
+    : findArticles(packs, text, `{title keywords}: (${tokens.join(' ')})`, limit);
 }
 
 /** Full-text search. Any word may match, so that a whole question finds its article too. */
-export async function searchArticles(packs: readonly Pack[], query: string, limit = 20): Promise<ArticleSummary[]> {
+export async function searchArticles(
+  packs: readonly Pack[],
+  query: string,
+  limit = 20,
+): Promise<ArticleSummary[]> {
   const text = await foldHanzi(packs, cleanText(query.slice(0, LONGEST_QUERY)));
   const tokens = queryTokens(fold(text));
   if (tokens.length === 0) return [];

@@ -3,7 +3,12 @@ import type { Person, Slot } from './slots';
 import { stressAt, stressedVowel } from './syllables';
 
 /** Pronouns come in this order, at most one from each group. */
-const CLITIC_GROUPS = [['se'], ['te', 'os'], ['me', 'nos'], ['lo', 'la', 'le', 'los', 'las', 'les']];
+const CLITIC_GROUPS = [
+  ['se'],
+  ['te', 'os'],
+  ['me', 'nos'],
+  ['lo', 'la', 'le', 'los', 'las', 'les'],
+];
 export const CLITICS = new Set(CLITIC_GROUPS.flat());
 
 export const REFLEXIVE_PRONOUN: Record<Person, string> = {

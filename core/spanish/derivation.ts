@@ -11,13 +11,21 @@ interface SuffixRule {
 }
 
 const SUFFIX_RULES: SuffixRule[] = [
-  { derivation: 'diminutive', pattern: /^(.{2,})(?:it|ill)([oa])s?$/, endings: ['*', 'e', '', 'i*'] },
+  {
+    derivation: 'diminutive',
+    pattern: /^(.{2,})(?:it|ill)([oa])s?$/,
+    endings: ['*', 'e', '', 'i*'],
+  },
   { derivation: 'diminutive', pattern: /^(.{2,})c(?:it|ill)([oa])s?$/, endings: [''] },
   { derivation: 'diminutive', pattern: /^(.{2,})ec(?:it|ill)([oa])s?$/, endings: ['', '*'] },
   // Manita and fotito keep or swap a vowel that does not show gender.
   { derivation: 'diminutive', pattern: /^(man|fot|mot)it[oa]s?$/, endings: ['o'] },
   { derivation: 'diminutive', pattern: /^(.{2,}t)ic([oa])s?$/, endings: ['*'] },
-  { derivation: 'superlative', pattern: /^(.{2,})isim([oa])s?$/, endings: ['*', 'e', '', 'i*', 'os'] },
+  {
+    derivation: 'superlative',
+    pattern: /^(.{2,})isim([oa])s?$/,
+    endings: ['*', 'e', '', 'i*', 'os'],
+  },
   { derivation: 'superlative', pattern: /^(.{2,}b)ilisim[oa]s?$/, endings: ['le'] },
   { derivation: 'superlative', pattern: /^(.{2,}[nr])cisim[oa]s?$/, endings: [''] },
   { derivation: 'adverb', pattern: /^(.{3,})mente$/, endings: [''] },

@@ -63,6 +63,7 @@ function slipCosts(word: string): number[] {
   return Array.from(word, (letter, i) => {
     if (letter === word[i - 1]) return 0.3;
     if (letter === 'h') return 0.4;
+    if (letter === 's' && i === word.length - 1) return 0.6;
     return 'aeiou'.includes(letter) ? 0.7 : 0.9;
   });
 }

@@ -1,12 +1,14 @@
 /** Words that are not said as they are spelled, each respelled as it sounds. */
 
-/** Stems in which x keeps its old sound of j, or the sound of s. */
+/** Where x keeps its old sound of j or sounds as s, and how English stems are adapted. */
 export const RESPELLED_STEMS: [RegExp, string][] = [
   [/m([eé])xi(?=c|qu)/, 'm$1ji'],
   [/^oaxa/, 'oaja'],
   [/^texa(?=s|n)/, 'teja'],
   [/^xalap/, 'jalap'],
   [/^x(?=[aeiouáéíóú])/, 's'],
+  [/^s(?=[ckmnpt])/, 'es'],
+  [/(?<=[aeiou].+)ing$/, 'in'],
 ];
 
 /** Loanwords. A plural in -s follows its singular. */
@@ -14,10 +16,13 @@ export const RESPELLED_WORDS: Record<string, string> = {
   airbag: 'erbag',
   baguette: 'baguet',
   ballet: 'balé',
+  bestseller: 'bestséler',
+  bluetooth: 'blutuz',
+  collage: 'colash',
+  mail: 'meil',
   blues: 'blus',
   boom: 'bum',
   boutique: 'butic',
-  camping: 'campin',
   cookie: 'cuqui',
   croissant: 'cruasán',
   email: 'imeil',
@@ -40,18 +45,15 @@ export const RESPELLED_WORDS: Record<string, string> = {
   marketing: 'márquetin',
   mouse: 'maus',
   online: 'onláin',
-  parking: 'parquin',
   pizza: 'pitsa',
   pizzería: 'pitsería',
   pub: 'pab',
   rally: 'rali',
-  ranking: 'ranquin',
   rock: 'roc',
   sheriff: 'shérif',
   show: 'shou',
   smartphone: 'esmárfon',
   software: 'sófwer',
-  stock: 'estoc',
   thriller: 'tríler',
   whisky: 'wisqui',
 };

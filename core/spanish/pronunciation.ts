@@ -11,6 +11,7 @@ const SOUND_RULES: [RegExp, string][] = [
   [/ch/g, 'C'],
   [/sh/g, 'ʃ'],
   [/(^|\.)hi(?=[aeoáéó])/g, '$1ʝ'],
+  [/([^aeiouáéíóú.])\.h(?=[aeioáéíóú]|u[^aeiáéí])/g, '.$1'],
   [/h/g, ''],
   [/^p(?=[snt])|^g(?=n)|^m(?=n)/, ''],
   [/(?<=[aeiouáéíóú])\.x/g, 'k.s'],
@@ -33,6 +34,7 @@ const SOUND_RULES: [RegExp, string][] = [
   [/ü/g, 'u'],
   [/C/g, 'tʃ'],
   [/([^aeiou.])\1/g, '$1'],
+  [/([fpst])\.\1/g, '.$1'],
 ];
 
 /** Why the stress falls where it does, and why an accent is or is not written. */
@@ -58,7 +60,8 @@ export interface Pronunciation {
 }
 
 /** Words that end in -mente and are no adverbs. */
-const NOT_ADVERB = /^(?:de|cle|incle|vehe|au|ali|co|fo|la|experi|argu|docu|incre|imple|comple|ator|fer|frag|ci|seg|orna|regla|funda)mente$/;
+const NOT_ADVERB =
+  /^(?:de|cle|incle|vehe|au|ali|co|fo|la|experi|argu|docu|incre|imple|comple|ator|fer|frag|ci|seg|orna|regla|funda)mente$/;
 
 function adverbStem(word: string): string | undefined {
   return NOT_ADVERB.test(word) ? undefined : /^(.{3,})mente$/.exec(word)?.[1];
@@ -75,12 +78,20 @@ function transcribe(word: string): string {
   const stem = adverbStem(word);
   // An adverb keeps its adjective's stress beside its own.
   if (stem !== undefined) return `${transcribe(stem).replace('ˈ', 'ˌ')}ˈmen.te`;
-  const spelled = RESPELLED_STEMS.reduce((text, [from, to]) => text.replace(from, to), loanSpelling(word) ?? word);
-  const dotted = SOUND_RULES.reduce((text, [from, to]) => text.replace(from, to), syllabify(spelled).join('.'));
+  const spelled = RESPELLED_STEMS.reduce(
+    (text, [from, to]) => text.replace(from, to),
+    loanSpelling(word) ?? word,
+  );
+  const dotted = SOUND_RULES.reduce(
+    (text, [from, to]) => text.replace(from, to),
+    syllabify(spelled).join('.'),
+  );
   const stress = stressedSyllable(spelled);
   const syllables = removeAcute(dotted).split('.');
   if (syllables.length === 1) return syllables.join('');
-  return syllables.map((syllable, i) => (i === stress ? 'ˈ' : i === 0 ? '' : '.') + syllable).join('');
+  return syllables
+    .map((syllable, i) => (i === stress ? 'ˈ' : i === 0 ? '' : '.') + syllable)
+    .join('');
 }
 
 /** Latin America says s for θ, and two that meet are one: piscina. */
@@ -110,7 +121,8 @@ export function pronounce(text: string): Pronunciation | null {
   if (last === undefined || words.some((word) => /\d/.test(word))) return null;
   const es = words.map(transcribe).join(' ');
   const syllables = words.flatMap(syllabify);
-  const stressInLast = adverbStem(last) === undefined ? stressedSyllable(last) : syllabify(last).length - 2;
+  const stressInLast =
+    adverbStem(last) === undefined ? stressedSyllable(last) : syllabify(last).length - 2;
   const stress = syllables.length - syllabify(last).length + stressInLast;
   return { es, latam: withSeseo(es), syllables, stress, rule: stressRule(last) };
 }

@@ -6,7 +6,7 @@ const PLAIN: Record<string, string> = { á: 'a', é: 'e', í: 'i', ó: 'o', ú: 
 /** Letter groups that start a syllable together. */
 const ONSET = /(?:[pbfcgk][lr]|[td]r|ch|sh|ll|rr|[qg]u|.)$/;
 /** Words whose prefix keeps its last consonant although it could open the next syllable. */
-const CLOSED_PREFIX = /^(?:sub(?=ray|rog|rut|reg|lin|lun)|ab(?=rog)|post(?=rom))/;
+const CLOSED_PREFIX = /^(?:sub(?=ray|rog|rut|reg|lin|lun)|ab(?=rog)|post(?=rom)|(?:des|tras)(?=h))/;
 
 export function removeAcute(word: string): string {
   return word.replace(/[áéíóú]/g, (vowel) => PLAIN[vowel] ?? vowel);

@@ -19,7 +19,8 @@ function boldPlaces(words: string[], forms: readonly string[]): Set<number> {
   const places = new Set<number>();
   for (const parts of forms.map((form) => form.split(' '))) {
     words.forEach((_, start) => {
-      if (parts.every((part, i) => words[start + i] === part)) parts.forEach((__, i) => places.add(start + i));
+      if (parts.every((part, i) => words[start + i] === part))
+        parts.forEach((__, i) => places.add(start + i));
     });
   }
   return places;
@@ -28,12 +29,16 @@ function boldPlaces(words: string[], forms: readonly string[]): Set<number> {
 /** Text in which each Latin-script word opens the bubble. It goes inside a `Text`. */
 export function SpanishText({ text, bold = [], around }: SpanishTextProps): ReactElement {
   const spans = wordSpans(text);
-  const boldAt = boldPlaces(spans.map((span) => span.text.toLowerCase()), bold);
+  const boldAt = boldPlaces(
+    spans.map((span) => span.text.toLowerCase()),
+    bold,
+  );
   const pieces: ReactNode[] = [];
   spans.forEach(({ text: shown, start, end }, place) => {
     pieces.push(text.slice(spans[place - 1]?.end ?? 0, start));
     const before = start === 0 ? (/\p{Script=Latin}+$/u.exec(around?.before ?? '')?.[0] ?? '') : '';
-    const after = end === text.length ? (/^\p{Script=Latin}+/u.exec(around?.after ?? '')?.[0] ?? '') : '';
+    const after =
+      end === text.length ? (/^\p{Script=Latin}+/u.exec(around?.after ?? '')?.[0] ?? '') : '';
     const word = (
       <InlineWord
         key={start}

@@ -30,7 +30,10 @@ function Bubble({ word, x, y }: BubbleTarget): ReactElement | null {
   // Running text is spelled right, so words with other accents, and rare rivals, are left out.
   const [best] = hits ?? [];
   const shown = (hits ?? [])
-    .filter(({ match, lemma }) => match === best?.match && (lemma.band === null) === (best.lemma.band === null))
+    .filter(
+      ({ match, lemma }) =>
+        match === best?.match && (lemma.band === null) === (best.lemma.band === null),
+    )
     .slice(0, READINGS);
   const width = Math.min(WIDTH, screen.width - 2 * MARGIN);
   const left = Math.max(MARGIN, Math.min(x - width / 2, screen.width - width - MARGIN));
@@ -39,14 +42,19 @@ function Bubble({ word, x, y }: BubbleTarget): ReactElement | null {
   const maxHeight = (isBelow ? screen.height - y : y) - 3 * GAP;
   return (
     <Overlay label={word} onClose={closeBubble}>
-      <View className="absolute rounded-card border border-rule bg-card shadow-lg" style={{ left, width, maxHeight, ...place }}>
+      <View
+        className="absolute rounded-card border border-rule bg-card shadow-lg"
+        style={{ left, width, maxHeight, ...place }}
+      >
         <View className="flex-row items-center justify-between pl-3">
           <Text className="shrink text-sm text-muted">{word}</Text>
           <SpeakButton text={word} />
         </View>
         <ScrollView>
           {shown.length === 0 && (
-            <Text className="px-3 pb-3 text-sm text-ink">{t(error === undefined ? 'entry.notFound' : 'common.readFailed')}</Text>
+            <Text className="px-3 pb-3 text-sm text-ink">
+              {t(error === undefined ? 'entry.notFound' : 'common.readFailed')}
+            </Text>
           )}
           {shown.map(({ lemma, via }) => (
             <Touchable

@@ -25,7 +25,9 @@ export function Button({
       {...props}
     >
       {icon !== undefined && <Icon name={icon} size={20} color={quiet ? 'link' : 'on-accent'} />}
-      <Text className={`shrink text-base font-semibold ${quiet ? 'text-link' : 'text-on-accent'}`}>{label}</Text>
+      <Text className={`shrink text-base font-semibold ${quiet ? 'text-link' : 'text-on-accent'}`}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -38,7 +40,11 @@ export function IconButton({
   ...props
 }: ButtonProps & { icon: IconName; color?: ColorName; size?: number }): ReactElement {
   return (
-    <Touchable aria-label={label} className="w-11 items-center justify-center rounded-full" {...props}>
+    <Touchable
+      aria-label={label}
+      className="w-11 items-center justify-center rounded-full"
+      {...props}
+    >
       <Icon name={icon} color={color} size={size} />
     </Touchable>
   );
@@ -53,7 +59,9 @@ export function RoundButton({
 }: ButtonProps & { icon: IconName; quiet?: boolean }): ReactElement {
   return (
     <Touchable className="w-24 items-center gap-1" {...props}>
-      <View className={`h-[72px] w-[72px] items-center justify-center rounded-full ${quiet ? 'bg-card' : 'bg-accent'}`}>
+      <View
+        className={`h-[72px] w-[72px] items-center justify-center rounded-full ${quiet ? 'bg-card' : 'bg-accent'}`}
+      >
         <Icon name={icon} size={36} color={quiet ? 'link' : 'on-accent'} />
       </View>
       <Text className="text-center text-sm text-muted">{label}</Text>

@@ -27,5 +27,7 @@ export function Notice({ icon, title, detail, children }: NoticeProps): ReactEle
 export function ReadError({ error }: { error: Error | undefined }): ReactElement | null {
   const { t } = useTranslation();
   if (error === undefined) return null;
-  return <Notice icon="alert-circle-outline" title={t('common.readFailed')} detail={error.message} />;
+  return (
+    <Notice icon="alert-circle-outline" title={t('common.readFailed')} detail={error.message} />
+  );
 }

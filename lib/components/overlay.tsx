@@ -15,7 +15,13 @@ interface OverlayProps {
 export function Overlay({ label, dimmed = false, onClose, children }: OverlayProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <ThemeScope>
         <Pressable
           role="button"

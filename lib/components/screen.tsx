@@ -30,20 +30,40 @@ function goBack(): void {
 }
 
 /** Every screen's frame: safe areas, room for the keyboard, and the top bar. */
-export function Screen({ title, isTab = false, actions, ground = 'page', width = 'reading', children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  isTab = false,
+  actions,
+  ground = 'page',
+  width = 'reading',
+  children,
+}: ScreenProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <View
       role="main"
       className={`flex-1 ${ground === 'card' ? 'bg-card' : 'bg-page'}`}
-      style={{ paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right }}
+      style={{
+        paddingTop: top,
+        paddingBottom: isTab ? 0 : bottom,
+        paddingLeft: left,
+        paddingRight: right,
+      }}
     >
-      <View className={`min-h-14 flex-row items-center pr-1 ${isTab ? 'pl-4' : 'pl-1'} ${COLUMN[width]}`}>
-        {!isTab && <IconButton icon="arrow-left" color="ink" label={t('common.back')} onPress={goBack} />}
+      <View
+        className={`min-h-14 flex-row items-center pr-1 ${isTab ? 'pl-4' : 'pl-1'} ${COLUMN[width]}`}
+      >
+        {!isTab && (
+          <IconButton icon="arrow-left" color="ink" label={t('common.back')} onPress={goBack} />
+        )}
         <View className="flex-1 items-start">
           {typeof title === 'string' ? (
-            <Text role="heading" numberOfLines={1} className="max-w-full text-xl font-semibold text-ink">
+            <Text
+              role="heading"
+              numberOfLines={1}
+              className="max-w-full text-xl font-semibold text-ink"
+            >
               {title}
             </Text>
           ) : (
@@ -62,7 +82,11 @@ export function Screen({ title, isTab = false, actions, ground = 'page', width =
 type ScrollerProps = ScrollViewProps & { width?: Width; padded?: boolean; ref?: Ref<ScrollView> };
 
 /** A screen's scrolling column. */
-export function Scroller({ width = 'reading', padded = true, ...props }: ScrollerProps): ReactElement {
+export function Scroller({
+  width = 'reading',
+  padded = true,
+  ...props
+}: ScrollerProps): ReactElement {
   return (
     <ScrollView
       className="flex-1"

@@ -40,7 +40,9 @@ export function SearchField({ label, value, onChange, onSubmit }: SearchFieldPro
         autoCorrect={false}
         enterKeyHint="search"
       />
-      {value !== '' && <IconButton icon="close-circle" size={20} label={t('common.clear')} onPress={clear} />}
+      {value !== '' && (
+        <IconButton icon="close-circle" size={20} label={t('common.clear')} onPress={clear} />
+      )}
     </View>
   );
 }

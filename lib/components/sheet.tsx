@@ -11,11 +11,18 @@ interface SheetProps {
   onClose: () => void;
 }
 
-export function Sheet({ title, onClose, children }: SheetProps & { children: ReactNode }): ReactElement {
+export function Sheet({
+  title,
+  onClose,
+  children,
+}: SheetProps & { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
     <Overlay dimmed label={title} onClose={onClose}>
-      <View className="mt-auto max-h-[80%] w-full max-w-xl self-center rounded-t-sheet bg-card" style={{ paddingBottom: bottom + 12 }}>
+      <View
+        className="mt-auto max-h-[80%] w-full max-w-xl self-center rounded-t-sheet bg-card"
+        style={{ paddingBottom: bottom + 12 }}
+      >
         <Text role="heading" className="px-4 pb-2 pt-4 text-lg font-semibold text-ink">
           {title}
         </Text>
@@ -31,7 +38,12 @@ interface PickerProps<Value> extends SheetProps {
   onSelect: (value: Value) => void;
 }
 
-export function PickerSheet<Value>({ options, selected, onSelect, ...sheet }: PickerProps<Value>): ReactElement {
+export function PickerSheet<Value>({
+  options,
+  selected,
+  onSelect,
+  ...sheet
+}: PickerProps<Value>): ReactElement {
   return (
     <Sheet {...sheet}>
       <View role="radiogroup" aria-label={sheet.title}>
@@ -46,7 +58,11 @@ export function PickerSheet<Value>({ options, selected, onSelect, ...sheet }: Pi
               sheet.onClose();
             }}
           >
-            <Text className={`shrink text-base ${value === selected ? 'font-semibold text-link' : 'text-ink'}`}>{label}</Text>
+            <Text
+              className={`shrink text-base ${value === selected ? 'font-semibold text-link' : 'text-ink'}`}
+            >
+              {label}
+            </Text>
             {value === selected && <Icon name="check" color="link" />}
           </Touchable>
         ))}

@@ -6,11 +6,23 @@ import { Icon } from './icon';
 import type { IconName } from './icon';
 import { Touchable } from './touchable';
 
-export function Card({ children, className = '' }: { children: ReactNode; className?: string }): ReactElement {
+export function Card({
+  children,
+  className = '',
+}: {
+  children: ReactNode;
+  className?: string;
+}): ReactElement {
   return <View className={`overflow-hidden rounded-card bg-card ${className}`}>{children}</View>;
 }
 
-export function Heading({ children, action }: { children: string; action?: ReactNode }): ReactElement {
+export function Heading({
+  children,
+  action,
+}: {
+  children: string;
+  action?: ReactNode;
+}): ReactElement {
   return (
     <View className="min-h-11 flex-row items-center justify-between">
       <Text role="heading" aria-level={2} className="shrink text-sm font-semibold text-link">
@@ -22,7 +34,11 @@ export function Heading({ children, action }: { children: string; action?: React
 }
 
 export function Badge({ children }: { children: string }): ReactElement {
-  return <Text className="overflow-hidden rounded-chip bg-tint px-1.5 py-0.5 text-xs text-link">{children}</Text>;
+  return (
+    <Text className="overflow-hidden rounded-chip bg-tint px-1.5 py-0.5 text-xs text-link">
+      {children}
+    </Text>
+  );
 }
 
 interface RowProps {
@@ -38,7 +54,10 @@ interface RowProps {
 /** A ruled row of a card. Its rule is pulled up by a pixel, so that the card clips the first. */
 export function Row({ title, detail, value, icon, end, onPress }: RowProps): ReactElement {
   return (
-    <Touchable className="-mt-px flex-row items-center gap-3 border-t border-rule px-4 py-3" onPress={onPress}>
+    <Touchable
+      className="-mt-px flex-row items-center gap-3 border-t border-rule px-4 py-3"
+      onPress={onPress}
+    >
       {icon !== undefined && <Icon name={icon} color="link" />}
       <View className="flex-1">
         <Text className="text-base text-ink">{title}</Text>
@@ -50,10 +69,21 @@ export function Row({ title, detail, value, icon, end, onPress }: RowProps): Rea
   );
 }
 
-export function ProgressBar({ fraction, label }: { fraction: number; label: string }): ReactElement {
+export function ProgressBar({
+  fraction,
+  label,
+}: {
+  fraction: number;
+  label: string;
+}): ReactElement {
   const percent = Math.round(100 * Math.min(1, fraction));
   return (
-    <View role="progressbar" aria-label={label} aria-valuenow={percent} className="h-1.5 w-full overflow-hidden rounded-full bg-rule">
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuenow={percent}
+      className="h-1.5 w-full overflow-hidden rounded-full bg-rule"
+    >
       <View className="h-full bg-accent" style={{ width: `${percent}%` }} />
     </View>
   );

@@ -22,7 +22,11 @@ export function TabStrip<Value>({ tabs, selected, onSelect }: TabStripProps<Valu
             onSelect(value);
           }}
         >
-          <Text className={`text-base ${value === selected ? 'font-semibold text-link' : 'text-muted'}`}>{label}</Text>
+          <Text
+            className={`text-base ${value === selected ? 'font-semibold text-link' : 'text-muted'}`}
+          >
+            {label}
+          </Text>
         </Touchable>
       ))}
     </View>

@@ -14,9 +14,12 @@ export function showToast(message: string): void {
   clearTimeout(timer);
   useToast.setState({ message });
   AccessibilityInfo.announceForAccessibility(message);
-  timer = setTimeout(() => {
-    useToast.setState({ message: null });
-  }, SHORTEST_MS + MS_A_CHARACTER * Math.min(message.length, 50));
+  timer = setTimeout(
+    () => {
+      useToast.setState({ message: null });
+    },
+    SHORTEST_MS + MS_A_CHARACTER * Math.min(message.length, 50),
+  );
 }
 
 export function Toast(): ReactElement | null {
@@ -25,7 +28,10 @@ export function Toast(): ReactElement | null {
   if (message === null) return null;
   return (
     <View className="pointer-events-none absolute inset-x-4 items-center" style={{ top: top + 60 }}>
-      <Text role="alert" className="max-w-xl overflow-hidden rounded-card bg-ink px-4 py-2.5 text-sm text-card">
+      <Text
+        role="alert"
+        className="max-w-xl overflow-hidden rounded-card bg-ink px-4 py-2.5 text-sm text-card"
+      >
         {message}
       </Text>
     </View>

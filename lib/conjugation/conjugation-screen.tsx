@@ -33,19 +33,27 @@ function Conjugation({ verb, slots }: { verb: Verb; slots: string }): ReactEleme
   const current = useMemo(() => slots.split(','), [slots]);
   const [address, setAddress] = useSetting('address');
   // A searched form of tú or vos must be on show, whatever the setting.
-  const [showsVos, setShowsVos] = useState(slots.includes('/vos') || (address === 'vos' && !slots.includes('/2')));
+  const [showsVos, setShowsVos] = useState(
+    slots.includes('/vos') || (address === 'vos' && !slots.includes('/2')),
+  );
   const [pronominal, setPronominal] = useState(verb.askedPronominal || lemma.pronominal === 'only');
   const table = useMemo(() => verb.table(pronominal), [verb, pronominal]);
   const isGrid = useWindowDimensions().width >= GRID_WIDTH;
 
   const searchedTense = TENSES.find((tense) => current[0]?.startsWith(`${tense}/`));
-  const drawn = useGradualCount(lemma.headword, (searchedTense === undefined ? 0 : TENSES.indexOf(searchedTense)) + FIRST_TENSES);
+  const drawn = useGradualCount(
+    lemma.headword,
+    (searchedTense === undefined ? 0 : TENSES.indexOf(searchedTense)) + FIRST_TENSES,
+  );
   const scroller = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Tense | TenseGroup, number>());
-  const track = (name: Tense | TenseGroup) => ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-    if (name === searchedTense && !offsets.current.has(name)) scroller.current?.scrollTo({ y: layout.y, animated: false });
-    offsets.current.set(name, layout.y);
-  };
+  const track =
+    (name: Tense | TenseGroup) =>
+    ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+      if (name === searchedTense && !offsets.current.has(name))
+        scroller.current?.scrollTo({ y: layout.y, animated: false });
+      offsets.current.set(name, layout.y);
+    };
   const switchAddress = (): void => {
     setAddress(showsVos ? 'tú' : 'vos');
     setShowsVos(!showsVos);
@@ -56,7 +64,13 @@ function Conjugation({ verb, slots }: { verb: Verb; slots: string }): ReactEleme
       <Scroller ref={scroller} width="wide">
         <VerbSummary lemma={lemma} table={table} current={current}>
           {lemma.pronominal !== 'only' && (
-            <Chip label={t('conjugation.pronominal')} checked={pronominal} onPress={() => { setPronominal(!pronominal); }} />
+            <Chip
+              label={t('conjugation.pronominal')}
+              checked={pronominal}
+              onPress={() => {
+                setPronominal(!pronominal);
+              }}
+            />
           )}
           <Chip label="vos" checked={showsVos} onPress={switchAddress} />
           <Text className="text-xs text-muted">{t('conjugation.hint')}</Text>
@@ -70,7 +84,13 @@ function Conjugation({ verb, slots }: { verb: Verb; slots: string }): ReactEleme
               .filter((tense) => TENSES.indexOf(tense) < drawn)
               .map((tense) => (
                 <View key={tense} onLayout={track(tense)}>
-                  <TenseCard tense={tense} cells={table.tenses[tense]} showsVos={showsVos} current={current} isGrid={isGrid} />
+                  <TenseCard
+                    tense={tense}
+                    cells={table.tenses[tense]}
+                    showsVos={showsVos}
+                    current={current}
+                    isGrid={isGrid}
+                  />
                 </View>
               ))}
           </Fragment>
@@ -79,7 +99,11 @@ function Conjugation({ verb, slots }: { verb: Verb; slots: string }): ReactEleme
       <Dock>
         <View className="flex-row rounded-full border border-rule bg-card px-2">
           {GROUPS.map((group) => (
-            <Touchable key={group} className="grow items-center justify-center" onPress={() => scroller.current?.scrollTo({ y: offsets.current.get(group) })}>
+            <Touchable
+              key={group}
+              className="grow items-center justify-center"
+              onPress={() => scroller.current?.scrollTo({ y: offsets.current.get(group) })}
+            >
               <Text className="text-sm text-link">{t(`conjugation.jumps.${group}`)}</Text>
             </Touchable>
           ))}

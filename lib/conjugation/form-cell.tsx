@@ -37,23 +37,34 @@ export function FormCell({ label, cell, layout, isCurrent = false }: FormCellPro
   const texts = cell.map(({ text }) => text);
   const copy = async (): Promise<void> => {
     const isCopied = await setStringAsync(texts.join(' / '));
-    showToast(isCopied ? t('conjugation.copied', { text: texts.join(' / ') }) : t('conjugation.copyFailed'));
+    showToast(
+      isCopied ? t('conjugation.copied', { text: texts.join(' / ') }) : t('conjugation.copyFailed'),
+    );
   };
-  const shape = layout === 'row' ? 'flex-row items-center gap-2 px-4' : 'flex-1 justify-center px-2';
+  const shape =
+    layout === 'row' ? 'flex-row items-center gap-2 px-4' : 'flex-1 justify-center px-2';
   return (
     <Touchable
       aria-label={`${label}: ${texts.length === 0 ? t('conjugation.noForm') : texts.join(' / ')}`}
       aria-current={isCurrent}
       disabled={cell.length === 0}
       className={`py-1 ${shape} ${isCurrent ? 'bg-tint' : ''}`}
-      onPress={() => { startPlaying(speak(texts.join(', '))); }}
+      onPress={() => {
+        startPlaying(speak(texts.join(', ')));
+      }}
       onLongPress={() => void copy()}
     >
       {layout !== 'bare' && (
-        <Text className={`text-muted ${layout === 'row' ? 'w-[42%] text-sm' : 'text-xs'}`}>{label}</Text>
+        <Text className={`text-muted ${layout === 'row' ? 'w-[42%] text-sm' : 'text-xs'}`}>
+          {label}
+        </Text>
       )}
-      <Text className={`text-base text-ink ${layout === 'row' ? 'flex-1' : ''} ${isCurrent ? 'font-bold' : ''}`}>
-        {cell.length === 0 ? '—' : cell.flatMap((variant, place) => [place > 0 ? '\n' : '', marked(variant)])}
+      <Text
+        className={`text-base text-ink ${layout === 'row' ? 'flex-1' : ''} ${isCurrent ? 'font-bold' : ''}`}
+      >
+        {cell.length === 0
+          ? '—'
+          : cell.flatMap((variant, place) => [place > 0 ? '\n' : '', marked(variant)])}
       </Text>
     </Touchable>
   );

@@ -7,9 +7,15 @@ import type { Reason } from '@/core/spanish/conjugation/changes';
 
 import { openArticle } from '../shell/links';
 
-export const CHANGE_COLORS: Record<Reason['kind'], string> = { irregular: 'text-wrong', spelling: 'text-hint' };
+export const CHANGE_COLORS: Record<Reason['kind'], string> = {
+  irregular: 'text-wrong',
+  spelling: 'text-hint',
+};
 
-export const IRREGULARITY_ARTICLES: Record<Extract<Reason, { kind: 'irregular' }>['reason'], string> = {
+export const IRREGULARITY_ARTICLES: Record<
+  Extract<Reason, { kind: 'irregular' }>['reason'],
+  string
+> = {
   'e-ie': 'stem-changes',
   'o-ue': 'stem-changes',
   'e-i': 'stem-changes',
@@ -32,23 +38,32 @@ export function ReasonLines({ reasons }: { reasons: Reason[] }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      {Array.from(groupBy(reasons, ({ kind }) => kind), ([kind, group]) => (
-        <Text key={kind} className={`text-sm ${CHANGE_COLORS[kind]}`}>
-          <Text className="font-semibold">{t(`conjugation.${kind}`)}</Text>
-          {group.map((each, place) => (
-            <Text key={each.reason}>
-              {place > 0 && t('common.listSeparator')}
-              <Text
-                role="link"
-                className="underline"
-                onPress={() => { openArticle(each.kind === 'spelling' ? 'spelling-changes' : IRREGULARITY_ARTICLES[each.reason]); }}
-              >
-                {t(`reasons.${each.reason}`)}
+      {Array.from(
+        groupBy(reasons, ({ kind }) => kind),
+        ([kind, group]) => (
+          <Text key={kind} className={`text-sm ${CHANGE_COLORS[kind]}`}>
+            <Text className="font-semibold">{t(`conjugation.${kind}`)}</Text>
+            {group.map((each, place) => (
+              <Text key={each.reason}>
+                {place > 0 && t('common.listSeparator')}
+                <Text
+                  role="link"
+                  className="underline"
+                  onPress={() => {
+                    openArticle(
+                      each.kind === 'spelling'
+                        ? 'spelling-changes'
+                        : IRREGULARITY_ARTICLES[each.reason],
+                    );
+                  }}
+                >
+                  {t(`reasons.${each.reason}`)}
+                </Text>
               </Text>
-            </Text>
-          ))}
-        </Text>
-      ))}
+            ))}
+          </Text>
+        ),
+      )}
     </>
   );
 }

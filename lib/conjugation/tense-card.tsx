@@ -33,21 +33,38 @@ interface TenseCardProps {
   isGrid: boolean;
 }
 
-export const TenseCard = memo(function TenseCard({ tense, cells, showsVos, current, isGrid }: TenseCardProps): ReactElement {
+export const TenseCard = memo(function TenseCard({
+  tense,
+  cells,
+  showsVos,
+  current,
+  isGrid,
+}: TenseCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const explain = async (): Promise<void> => {
-    const [article] = await articlesAbout(packManager.store.getState().packs, `tense:${tense}`).catch(() => []);
+    const [article] = await articlesAbout(
+      packManager.store.getState().packs,
+      `tense:${tense}`,
+    ).catch(() => []);
     if (article === undefined) showToast(t('common.readFailed'));
     else openArticle(article.id);
   };
-  const persons = personsFor(showsVos).filter((person) => isGrid || person !== 1 || !tense.startsWith('imperative'));
+  const persons = personsFor(showsVos).filter(
+    (person) => isGrid || person !== 1 || !tense.startsWith('imperative'),
+  );
   return (
     <Card className="mb-2 pb-1">
-      <Touchable role="link" className="mb-1 flex-row items-center gap-2 border-b border-rule px-4 py-2" onPress={() => void explain()}>
+      <Touchable
+        role="link"
+        className="mb-1 flex-row items-center gap-2 border-b border-rule px-4 py-2"
+        onPress={() => void explain()}
+      >
         <View className={`flex-1 ${isGrid ? 'flex-row items-baseline gap-3' : ''}`}>
           <Text className="text-base font-semibold text-ink">{t(`tenses.${tense}`)}</Text>
-          {language !== 'es' && <Text className="text-xs text-muted">{t(`tenses.${tense}`, { lng: 'es' })}</Text>}
+          {language !== 'es' && (
+            <Text className="text-xs text-muted">{t(`tenses.${tense}`, { lng: 'es' })}</Text>
+          )}
         </View>
         <Icon name="help-circle-outline" size={20} />
       </Touchable>

@@ -23,7 +23,12 @@ import { Gloss, WordRow } from '../words/word-row';
 async function searchVerbs(packs: Pack[], query: string): Promise<Hit[] | null> {
   if (query.trim() === '') return null;
   const { hits } = await search(packs, query);
-  return hits.filter(({ lemma, equivalent }) => lemma.pos === 'verb' && !lemma.headword.includes(' ') && (equivalent?.collocation ?? null) === null);
+  return hits.filter(
+    ({ lemma, equivalent }) =>
+      lemma.pos === 'verb' &&
+      !lemma.headword.includes(' ') &&
+      (equivalent?.collocation ?? null) === null,
+  );
 }
 
 function VerbGrid({ verbs }: { verbs: Lemma[] }): ReactElement {
@@ -35,7 +40,13 @@ function VerbGrid({ verbs }: { verbs: Lemma[] }): ReactElement {
       <Card className="flex-row flex-wrap">
         {verbs.slice(0, shown).map((lemma) => (
           <View key={lemma.headword} className="-mt-px w-1/2 border-t border-rule">
-            <Touchable role="link" className="px-4 py-2" onPress={() => { openConjugation(lemma.headword); }}>
+            <Touchable
+              role="link"
+              className="px-4 py-2"
+              onPress={() => {
+                openConjugation(lemma.headword);
+              }}
+            >
               <Text className="text-base font-semibold text-ink">{citationForm(lemma)}</Text>
               <Gloss lemma={lemma} lines={1} />
             </Touchable>
@@ -56,10 +67,23 @@ export function VerbListScreen(): ReactElement {
       <Scroller>
         <ReadError error={error} />
         {hits === null && verbs !== undefined && <VerbGrid verbs={verbs} />}
-        {hits?.length === 0 && <Notice icon="text-search" title={t('conjugation.notFound')} detail={t('search.noResultsHint')} />}
+        {hits?.length === 0 && (
+          <Notice
+            icon="text-search"
+            title={t('conjugation.notFound')}
+            detail={t('search.noResultsHint')}
+          />
+        )}
         <Card>
           {hits?.map(({ lemma, via }, place) => (
-            <WordRow key={place} lemma={lemma} via={via} onPress={() => { openConjugation(lemma.headword, via); }} />
+            <WordRow
+              key={place}
+              lemma={lemma}
+              via={via}
+              onPress={() => {
+                openConjugation(lemma.headword, via);
+              }}
+            />
           ))}
         </Card>
       </Scroller>

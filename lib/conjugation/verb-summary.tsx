@@ -27,7 +27,13 @@ export function VerbSummary({ lemma, table, current, children }: VerbSummaryProp
   const hasTwoStems = table.tenses['indicative.present'][2].length > 1;
   return (
     <Card className="pb-1">
-      <Touchable role="link" className="flex-row items-center gap-2 px-4 py-3" onPress={() => { openEntry(lemma.headword); }}>
+      <Touchable
+        role="link"
+        className="flex-row items-center gap-2 px-4 py-3"
+        onPress={() => {
+          openEntry(lemma.headword);
+        }}
+      >
         <View className="flex-1">
           <Text className="text-2xl font-bold text-ink">{table.infinitive}</Text>
           <Gloss lemma={lemma} lines={2} />
@@ -36,16 +42,32 @@ export function VerbSummary({ lemma, table, current, children }: VerbSummaryProp
       </Touchable>
       <View className="flex-row border-y border-rule px-2 py-1">
         {(['gerund', 'participle'] as const).map((slot) => (
-          <FormCell key={slot} label={t(`slots.${slot}`)} cell={table[slot]} layout="stack" isCurrent={current.some((each) => each.startsWith(slot))} />
+          <FormCell
+            key={slot}
+            label={t(`slots.${slot}`)}
+            cell={table[slot]}
+            layout="stack"
+            isCurrent={current.some((each) => each.startsWith(slot))}
+          />
         ))}
       </View>
       <View className="gap-1 px-4 pt-3">
-        {reasons.length === 0 && <Text className="text-sm text-correct">{t('conjugation.regular')}</Text>}
+        {reasons.length === 0 && (
+          <Text className="text-sm text-correct">{t('conjugation.regular')}</Text>
+        )}
         <ReasonLines reasons={reasons} />
-        {table.participle.length > 1 && <Text className="text-sm text-muted">{t('conjugation.twoParticiples')}</Text>}
+        {table.participle.length > 1 && (
+          <Text className="text-sm text-muted">{t('conjugation.twoParticiples')}</Text>
+        )}
         {hasTwoStems && <Text className="text-sm text-muted">{t('conjugation.twoStems')}</Text>}
         {isDefective(table) && (
-          <Text role="link" className="text-sm text-muted underline" onPress={() => { openArticle('defective-verbs'); }}>
+          <Text
+            role="link"
+            className="text-sm text-muted underline"
+            onPress={() => {
+              openArticle('defective-verbs');
+            }}
+          >
             {t('conjugation.defective')}
           </Text>
         )}

@@ -20,7 +20,10 @@ const LIBRARIES = libraries as LibraryCredit[];
 export function CreditsScreen(): ReactElement {
   const { t } = useTranslation();
   const [opened, setOpened] = useState<LibraryCredit | null>(null);
-  const credits = uniqueBy(usePacks().flatMap((pack) => pack.credits), ({ id }) => id);
+  const credits = uniqueBy(
+    usePacks().flatMap((pack) => pack.credits),
+    ({ id }) => id,
+  );
   const shown = useGradualCount(LIBRARIES, 8);
   return (
     <Screen title={t('credits.title')}>
@@ -45,13 +48,27 @@ export function CreditsScreen(): ReactElement {
         <Heading>{t('credits.libraries')}</Heading>
         <Card>
           {LIBRARIES.slice(0, shown).map((library) => (
-            <Row key={library.name} title={library.name} detail={library.licence} onPress={() => { setOpened(library); }} />
+            <Row
+              key={library.name}
+              title={library.name}
+              detail={library.licence}
+              onPress={() => {
+                setOpened(library);
+              }}
+            />
           ))}
         </Card>
       </Scroller>
       {opened !== null && (
-        <Sheet title={`${opened.name} ${opened.version}`} onClose={() => { setOpened(null); }}>
-          <Text className="px-4 text-xs text-ink">{opened.text === '' ? opened.licence : opened.text}</Text>
+        <Sheet
+          title={`${opened.name} ${opened.version}`}
+          onClose={() => {
+            setOpened(null);
+          }}
+        >
+          <Text className="px-4 text-xs text-ink">
+            {opened.text === '' ? opened.licence : opened.text}
+          </Text>
         </Sheet>
       )}
     </Screen>

@@ -23,10 +23,18 @@ export function ChineseTab({ entry }: { entry: Entry }): ReactElement {
   return (
     <>
       <ReadError error={error} />
-      {groups?.length === 0 && <Notice icon="book-remove-outline" title={t('entry.empty.alternatives')} />}
+      {groups?.length === 0 && (
+        <Notice icon="book-remove-outline" title={t('entry.empty.alternatives')} />
+      )}
       {groups?.slice(0, shown).map(({ chinese, pinyin, words }) => (
         <View key={chinese} className="pt-2">
-          <Touchable role="link" className="flex-row items-center" onPress={() => { openTranslation(chinese); }}>
+          <Touchable
+            role="link"
+            className="flex-row items-center"
+            onPress={() => {
+              openTranslation(chinese);
+            }}
+          >
             <Text className="shrink text-lg font-semibold text-link">
               {chinese}
               <Text className="text-sm font-normal text-muted">{`  ${pinyin ?? ''}`}</Text>
@@ -35,7 +43,13 @@ export function ChineseTab({ entry }: { entry: Entry }): ReactElement {
           </Touchable>
           <Card className="border border-rule">
             {words.map((lemma) => (
-              <WordRow key={lemmaId(lemma)} lemma={lemma} onPress={() => { openEntry(lemma.headword); }} />
+              <WordRow
+                key={lemmaId(lemma)}
+                lemma={lemma}
+                onPress={() => {
+                  openEntry(lemma.headword);
+                }}
+              />
             ))}
           </Card>
         </View>

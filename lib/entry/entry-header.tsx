@@ -24,7 +24,10 @@ interface EntryHeaderProps {
   typed: Hit | undefined;
 }
 
-export function EntryHeader({ entry: { headword, sections }, typed }: EntryHeaderProps): ReactElement {
+export function EntryHeader({
+  entry: { headword, sections },
+  typed,
+}: EntryHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const lemmas = sections.map(({ lemma }) => lemma);
@@ -39,13 +42,17 @@ export function EntryHeader({ entry: { headword, sections }, typed }: EntryHeade
       <View className="flex-row items-center">
         <Text role="heading" className="flex-1 text-3xl font-bold text-ink">
           {word}
-          {lead !== undefined && <Text className="text-xl font-normal text-muted">{feminineMark(lead)}</Text>}
+          {lead !== undefined && (
+            <Text className="text-xl font-normal text-muted">{feminineMark(lead)}</Text>
+          )}
         </Text>
         <SpeakButton large text={word} />
       </View>
       <View className="flex-row flex-wrap items-center gap-x-3">
         {pronunciation !== null && <IpaLine pronunciation={pronunciation} />}
-        {bandSize !== undefined && !headword.includes(' ') && <Badge>{t('entry.band', { size: bandSize })}</Badge>}
+        {bandSize !== undefined && !headword.includes(' ') && (
+          <Badge>{t('entry.band', { size: bandSize })}</Badge>
+        )}
       </View>
       {typed !== undefined && via !== null && (
         <View className="mt-2 rounded-card bg-tint px-3 py-2">
@@ -54,11 +61,30 @@ export function EntryHeader({ entry: { headword, sections }, typed }: EntryHeade
       )}
       <View className="mt-1 flex-row flex-wrap gap-x-2">
         {isVerb && (
-          <Chip icon="table-large" label={t('conjugation.title')} onPress={() => { openConjugation(headword, typed?.lemma.pos === 'verb' ? via : null); }} />
+          <Chip
+            icon="table-large"
+            label={t('conjugation.title')}
+            onPress={() => {
+              openConjugation(headword, typed?.lemma.pos === 'verb' ? via : null);
+            }}
+          />
         )}
-        <Chip icon="account-voice" label={t('speech.title')} onPress={() => { setSheetOpen(true); }} />
+        <Chip
+          icon="account-voice"
+          label={t('speech.title')}
+          onPress={() => {
+            setSheetOpen(true);
+          }}
+        />
       </View>
-      {isSheetOpen && <PronunciationSheet word={word} onClose={() => { setSheetOpen(false); }} />}
+      {isSheetOpen && (
+        <PronunciationSheet
+          word={word}
+          onClose={() => {
+            setSheetOpen(false);
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -32,13 +32,23 @@ interface Page {
 }
 
 async function readPage(packs: Pack[], word: string, typed = word): Promise<Page | null> {
-  const [entry, hits, spellings] = await Promise.all([readEntry(packs, word), lookUp(packs, typed), readSpellings(packs, word)]);
+  const [entry, hits, spellings] = await Promise.all([
+    readEntry(packs, word),
+    lookUp(packs, typed),
+    readSpellings(packs, word),
+  ]);
   if (entry === null) return null;
   const forms = entry.headword === word ? spellings : await readSpellings(packs, entry.headword);
   return { entry, forms, typed: hits.find(({ lemma }) => lemma.headword === entry.headword) };
 }
 
-function TabContent({ tab, page: { entry, forms } }: { tab: Settings['entryTab']; page: Page }): ReactElement {
+function TabContent({
+  tab,
+  page: { entry, forms },
+}: {
+  tab: Settings['entryTab'];
+  page: Page;
+}): ReactElement {
   if (tab === 'zhEs') return <ChineseTab entry={entry} />;
   if (tab === 'related') return <RelatedTab entry={entry} />;
   return <SensesTab key={tab} entry={entry} language={LANGUAGES[tab]} forms={forms} />;
@@ -57,7 +67,11 @@ function EntryPage({ page }: { page: Page }): ReactElement {
     <Scroller padded={false} stickyHeaderIndices={[1]}>
       <EntryHeader entry={page.entry} typed={page.typed} />
       <View>
-        <TabStrip tabs={CHOICES.entryTab.map((value) => ({ value, label: t(`entry.tabs.${value}`) }))} selected={tab} onSelect={select} />
+        <TabStrip
+          tabs={CHOICES.entryTab.map((value) => ({ value, label: t(`entry.tabs.${value}`) }))}
+          selected={tab}
+          onSelect={select}
+        />
       </View>
       <View role="tabpanel" className="px-4">
         <TabContent tab={tab} page={page} />
@@ -72,7 +86,11 @@ export function EntryScreen(): ReactElement {
   return (
     <Screen ground="card">
       <ReadError error={error} />
-      {page === null ? <MissingWord word={word} /> : page !== undefined && <EntryPage page={page} />}
+      {page === null ? (
+        <MissingWord word={word} />
+      ) : (
+        page !== undefined && <EntryPage page={page} />
+      )}
     </Screen>
   );
 }

@@ -10,7 +10,12 @@ export function MissingWord({ word, title }: { word: string; title?: string }): 
   const { t } = useTranslation();
   return (
     <Notice icon="text-search" title={title ?? t('entry.notFound')} detail={word.slice(0, 100)}>
-      <Button label={t('entry.searchFor')} onPress={() => { router.navigate({ pathname: '/', params: { q: word } }); }} />
+      <Button
+        label={t('entry.searchFor')}
+        onPress={() => {
+          router.navigate({ pathname: '/', params: { q: word } });
+        }}
+      />
     </Notice>
   );
 }

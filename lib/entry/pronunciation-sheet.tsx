@@ -25,7 +25,13 @@ export const STRESS_ARTICLES: Record<StressRule, string> = {
   adverb: 'written-accents',
 };
 
-export function PronunciationSheet({ word, onClose }: { word: string; onClose: () => void }): ReactElement {
+export function PronunciationSheet({
+  word,
+  onClose,
+}: {
+  word: string;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const pronunciation = pronounce(word);
   const leaveFor = (open: (target: string) => void, target: string) => (): void => {
@@ -44,9 +50,17 @@ export function PronunciationSheet({ word, onClose }: { word: string; onClose: (
         )}
         <View className="flex-row flex-wrap gap-x-2">
           <SlowSwitch />
-          <Chip icon="microphone" label={t('speaking.title')} onPress={leaveFor(openSpeaking, word)} />
+          <Chip
+            icon="microphone"
+            label={t('speaking.title')}
+            onPress={leaveFor(openSpeaking, word)}
+          />
           {pronunciation !== null && (
-            <Chip icon="book-open-variant" label={t('speech.stressRules')} onPress={leaveFor(openArticle, STRESS_ARTICLES[pronunciation.rule])} />
+            <Chip
+              icon="book-open-variant"
+              label={t('speech.stressRules')}
+              onPress={leaveFor(openArticle, STRESS_ARTICLES[pronunciation.rule])}
+            />
           )}
         </View>
       </View>

@@ -23,9 +23,15 @@ const KINDS: RelationKind[] = ['synonym', 'antonym', 'base', 'derivative', 'asso
 const MOST_OF_A_KIND = 40;
 
 /** Each related word with its first Chinese meaning, where the core dictionary has one. */
-async function readRelated(packs: Pack[], entry: Entry): Promise<(Relation & { meaning: string })[]> {
+async function readRelated(
+  packs: Pack[],
+  entry: Entry,
+): Promise<(Relation & { meaning: string })[]> {
   const relations = relationsOf(entry);
-  const sections = await readSections(packs.slice(0, 1), relations.map(({ word }) => word));
+  const sections = await readSections(
+    packs.slice(0, 1),
+    relations.map(({ word }) => word),
+  );
   const pages = groupBy(sections, ({ lemma }) => lemma.headword);
   return relations.map((relation) => {
     const meaning = splitGloss(pages.get(relation.word)?.[0].lemma.gloss ?? '')[0]?.text ?? '';
@@ -41,7 +47,9 @@ export function RelatedTab({ entry }: { entry: Entry }): ReactElement {
   return (
     <>
       <ReadError error={error} />
-      {relations?.length === 0 && <Notice icon="book-remove-outline" title={t('entry.empty.related')} />}
+      {relations?.length === 0 && (
+        <Notice icon="book-remove-outline" title={t('entry.empty.related')} />
+      )}
       {KINDS.map((kind) => {
         const group = byKind.get(kind)?.slice(0, Math.min(shown, MOST_OF_A_KIND));
         if (group === undefined) return null;
@@ -50,7 +58,14 @@ export function RelatedTab({ entry }: { entry: Entry }): ReactElement {
             <Heading>{t(`relations.${kind}`)}</Heading>
             <View className="-mt-2 flex-row flex-wrap gap-x-2">
               {group.map(({ word, affix = '', meaning }) => (
-                <Chip key={word} label={word} detail={`${affix} ${meaning}`.trim()} onPress={() => { openEntry(word); }} />
+                <Chip
+                  key={word}
+                  label={word}
+                  detail={`${affix} ${meaning}`.trim()}
+                  onPress={() => {
+                    openEntry(word);
+                  }}
+                />
               ))}
             </View>
             <View className="flex-row flex-wrap justify-end gap-x-3 border-b border-rule pb-2">

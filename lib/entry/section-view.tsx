@@ -19,18 +19,24 @@ import type { SenseLanguage } from './sense-view';
 function ClassLine({ section: { lemma, forms = [] } }: { section: EntrySection }): ReactElement {
   const { t } = useTranslation();
   const shownForms = forms.filter(({ slot, text }) => slot !== 'superlative' || text.endsWith('o'));
-  const inflections = Array.from(groupBy(shownForms, ({ slot }) => slot), ([slot, group]) =>
-    `${slotName(slot, t)} ${group.map(({ text }) => text).join(' / ')}`,
+  const inflections = Array.from(
+    groupBy(shownForms, ({ slot }) => slot),
+    ([slot, group]) => `${slotName(slot, t)} ${group.map(({ text }) => text).join(' / ')}`,
   );
-  if (lemma.pos === 'unclassed') return <Text className="pt-3 text-sm text-muted">{t('classes.unclassed')}</Text>;
+  if (lemma.pos === 'unclassed')
+    return <Text className="pt-3 text-sm text-muted">{t('classes.unclassed')}</Text>;
   return (
     <View className="flex-row items-center gap-2">
       <Touchable
         aria-label={className(lemma, t)}
         className="min-w-11 justify-center"
-        onPress={() => { showToast(`${classMark(lemma)} ${className(lemma, t)}`); }}
+        onPress={() => {
+          showToast(`${classMark(lemma)} ${className(lemma, t)}`);
+        }}
       >
-        <Text className="overflow-hidden rounded-chip bg-tint px-2 py-0.5 text-center text-base font-semibold italic text-link">{classMark(lemma)}</Text>
+        <Text className="overflow-hidden rounded-chip bg-tint px-2 py-0.5 text-center text-base font-semibold italic text-link">
+          {classMark(lemma)}
+        </Text>
       </Touchable>
       <Text className="flex-1 text-sm text-muted">{inflections.join('  ·  ')}</Text>
     </View>
@@ -84,7 +90,13 @@ export function SectionView({ section, language, forms, limit }: SectionViewProp
         <Aside title={t('entry.examples')}>
           <>
             {examples.map(({ es, en, source, credit }) => (
-              <ExampleLine key={es} es={es} bold={forms} translation={en} footer={<SourceLine source={source} author={credit} />} />
+              <ExampleLine
+                key={es}
+                es={es}
+                bold={forms}
+                translation={en}
+                footer={<SourceLine source={source} author={credit} />}
+              />
             ))}
           </>
         </Aside>

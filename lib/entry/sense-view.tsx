@@ -26,13 +26,26 @@ function ChineseOnRequest({ sense }: { sense: Sense }): ReactElement {
   const [isShown, setShown] = useState(false);
   const chinese = [sense.zh, ...(sense.examples ?? []).map(({ zh }) => zh)].join('\n');
   return (
-    <Touchable aria-expanded={isShown} className="-my-1.5 justify-center self-start" onPress={() => { setShown(!isShown); }}>
-      <Text className={`text-sm ${isShown ? 'py-1.5 text-muted' : 'text-link'}`}>{isShown ? chinese : t('entry.showChinese')}</Text>
+    <Touchable
+      aria-expanded={isShown}
+      className="-my-1.5 justify-center self-start"
+      onPress={() => {
+        setShown(!isShown);
+      }}
+    >
+      <Text className={`text-sm ${isShown ? 'py-1.5 text-muted' : 'text-link'}`}>
+        {isShown ? chinese : t('entry.showChinese')}
+      </Text>
     </Touchable>
   );
 }
 
-export const SenseView = memo(function SenseView({ sense, number, language, forms }: SenseViewProps): ReactElement {
+export const SenseView = memo(function SenseView({
+  sense,
+  number,
+  language,
+  forms,
+}: SenseViewProps): ReactElement {
   const { labels, pattern, examples = [], collocations = [] } = sense;
   const text = sense[language] ?? '';
   return (
@@ -44,7 +57,9 @@ export const SenseView = memo(function SenseView({ sense, number, language, form
           {language === 'es' ? <SpanishText text={text} /> : text}
         </Text>
         {pattern !== undefined && (
-          <Text className="mt-0.5 self-start overflow-hidden rounded-chip bg-well px-1.5 text-sm text-ink">{pattern}</Text>
+          <Text className="mt-0.5 self-start overflow-hidden rounded-chip bg-well px-1.5 text-sm text-ink">
+            {pattern}
+          </Text>
         )}
         {examples.length > 0 && (
           <View className="my-1 border-l-2 border-rule pl-3">
@@ -62,7 +77,9 @@ export const SenseView = memo(function SenseView({ sense, number, language, form
           <Text key={collocation.es} className="text-sm text-ink">
             <Text className="text-link">◇ </Text>
             <SpanishText text={collocation.es} />
-            {language !== 'es' && <Text className="text-muted">{`  ${collocation[language]}`}</Text>}
+            {language !== 'es' && (
+              <Text className="text-muted">{`  ${collocation[language]}`}</Text>
+            )}
           </Text>
         ))}
         {language === 'es' && sense.zh !== undefined && <ChineseOnRequest sense={sense} />}

@@ -42,20 +42,33 @@ function ChineseExtras({ entry, forms }: Omit<SensesTabProps, 'language'>): Reac
 export function SensesTab({ entry, language, forms }: SensesTabProps): ReactElement {
   const { t } = useTranslation();
   const limit = useGradualCount(entry.headword, FIRST_SENSES);
-  const counts = entry.sections.map(({ senses }) => senses.filter((sense) => sense[language] !== undefined).length);
-  const sensesBefore = (place: number): number => counts.slice(0, place).reduce((sum, count) => sum + count, 0);
+  const counts = entry.sections.map(
+    ({ senses }) => senses.filter((sense) => sense[language] !== undefined).length,
+  );
+  const sensesBefore = (place: number): number =>
+    counts.slice(0, place).reduce((sum, count) => sum + count, 0);
   const isEmpty = sensesBefore(counts.length) === 0;
   const hasOthers = entry.sections.some(({ senses }) => senses.length > 0);
   return (
     <>
       {isEmpty && (
-        <Notice icon="book-remove-outline" title={t(`entry.empty.${language}`)} detail={hasOthers ? t('entry.tryOtherTabs') : undefined} />
+        <Notice
+          icon="book-remove-outline"
+          title={t(`entry.empty.${language}`)}
+          detail={hasOthers ? t('entry.tryOtherTabs') : undefined}
+        />
       )}
       {entry.sections.map(
         (section, place) =>
           counts[place] !== 0 &&
           sensesBefore(place) < limit && (
-            <SectionView key={place} section={section} language={language} forms={forms} limit={limit - sensesBefore(place)} />
+            <SectionView
+              key={place}
+              section={section}
+              language={language}
+              forms={forms}
+              limit={limit - sensesBefore(place)}
+            />
           ),
       )}
       {limit === Infinity && <PhraseList entry={entry} language={language} />}

@@ -20,22 +20,46 @@ import { LabelMarks } from './marks';
 import { MissingWord } from './missing-word';
 
 /** What tells one meaning from the next: its glosses in both other languages. */
-function meaningOf({ sense, collocation }: Translation, language: ForeignLanguage): [string, string] {
+function meaningOf(
+  { sense, collocation }: Translation,
+  language: ForeignLanguage,
+): [string, string] {
   const { zh = '', en = '' } = sense.collocations?.find(({ es }) => es === collocation) ?? sense;
   return language === 'zh' ? [zh, en] : [en, zh];
 }
 
-function TranslationView({ translation: { lemma, sense, collocation } }: { translation: Translation }): ReactElement {
+function TranslationView({
+  translation: { lemma, sense, collocation },
+}: {
+  translation: Translation;
+}): ReactElement {
   const example = collocation === null ? sense.examples?.[0] : undefined;
-  const isPronominal = sense.labels?.includes('prnl.') === true && !sense.labels.some((label) => label.endsWith('tr.'));
-  const shown = isPronominal && !lemma.headword.includes(' ') ? { ...lemma, pronominal: 'only' as const } : lemma;
+  const isPronominal =
+    sense.labels?.includes('prnl.') === true &&
+    !sense.labels.some((label) => label.endsWith('tr.'));
+  const shown =
+    isPronominal && !lemma.headword.includes(' ')
+      ? { ...lemma, pronominal: 'only' as const }
+      : lemma;
   return (
     <View className="pb-1">
-      <Touchable role="link" className="flex-row items-center gap-2" onPress={() => { openEntry(lemma.headword); }}>
+      <Touchable
+        role="link"
+        className="flex-row items-center gap-2"
+        onPress={() => {
+          openEntry(lemma.headword);
+        }}
+      >
         <Text className="flex-1">
-          {collocation === null ? <WordTitle lemma={shown} /> : <Text className="text-lg text-ink">{collocation}</Text>}
+          {collocation === null ? (
+            <WordTitle lemma={shown} />
+          ) : (
+            <Text className="text-lg text-ink">{collocation}</Text>
+          )}
           {'  '}
-          {collocation === null && <LabelMarks labels={sense.labels?.filter((label) => label !== 'prnl.')} />}
+          {collocation === null && (
+            <LabelMarks labels={sense.labels?.filter((label) => label !== 'prnl.')} />
+          )}
         </Text>
         <Icon name="chevron-right" size={20} />
       </Touchable>
@@ -63,7 +87,9 @@ export function TranslationScreen(): ReactElement {
       {entry === null && <MissingWord word={word} />}
       <Scroller>
         <View className="px-1">
-          <Text role="heading" className="text-3xl font-bold text-ink">{entry?.text}</Text>
+          <Text role="heading" className="text-3xl font-bold text-ink">
+            {entry?.text}
+          </Text>
           <Text className="pb-2 text-base text-muted">{entry?.pinyin}</Text>
           {entry?.meanings.slice(0, shown).map((group, place) => {
             const [own, other] = meaningOf(group[0], language);

@@ -7,8 +7,8 @@ const REST_DELAY_MS = 120;
  * How many items of a list to draw: a screenful at once, and all of them a moment later.
  * A new `list` starts again.
  */
-export function useGradualCount(list: unknown, first: number): number {
-  const [settled, setSettled] = useState<unknown>(undefined);
+export function useGradualCount(list: object | string | undefined, first: number): number {
+  const [settled, setSettled] = useState<typeof list | null>(null);
   useEffect(() => {
     const timer = setTimeout(() => {
       startTransition(() => {

@@ -35,7 +35,9 @@ export function useLanguage(): Language {
 }
 
 void i18next.use(initReactI18next).init({
-  resources: Object.fromEntries(Object.entries(MESSAGES).map(([code, translation]) => [code, { translation }])),
+  resources: Object.fromEntries(
+    Object.entries(MESSAGES).map(([code, translation]) => [code, { translation }]),
+  ),
   initAsync: false,
   interpolation: { escapeValue: false },
 });

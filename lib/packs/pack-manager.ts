@@ -10,7 +10,8 @@ import type { SqlDatabase } from '@/core/sql';
 
 import type { DatabaseFiles } from '../platform/database-files';
 
-export type Transfer = { state: 'downloading'; progress: number } | { state: 'failed'; reason: string };
+export type Transfer =
+  { state: 'downloading'; progress: number } | { state: 'failed'; reason: string };
 
 export interface PackState {
   /** The open packs, the core first. */
@@ -37,7 +38,11 @@ const fileOf = ({ id, sha256 }: PackListing): string => `pack-${id}-${sha256.sli
 const idOf = (file: string): string | undefined => PACK_FILE.exec(file)?.[1];
 
 export class PackManager {
-  readonly store: StoreApi<PackState> = createStore(() => ({ packs: [], catalogue: [], transfers: {} }));
+  readonly store: StoreApi<PackState> = createStore(() => ({
+    packs: [],
+    catalogue: [],
+    transfers: {},
+  }));
   /** The file of each open pack. */
   private readonly openFiles = new Map<string, string>();
 
@@ -48,7 +53,9 @@ export class PackManager {
     const present = (await this.env.files.list()).filter((file) => idOf(file) !== undefined);
     const others = present.filter((file) => idOf(file) !== CORE_PACK);
     const coreFile = fileOf(this.env.core);
-    await Promise.all([...others, ...present.filter((file) => file === coreFile)].map((file) => this.tryOpen(file)));
+    await Promise.all(
+      [...others, ...present.filter((file) => file === coreFile)].map((file) => this.tryOpen(file)),
+    );
     if (!this.openFiles.has(CORE_PACK)) {
       try {
         await this.installNow(this.env.core);
@@ -64,7 +71,9 @@ export class PackManager {
   async readCatalogue(): Promise<void> {
     const listed = await this.env.fetchCatalogue().catch(() => null);
     if (listed === null) return;
-    this.store.setState({ catalogue: listed.filter(({ format, id }) => format === PACK_FORMAT && id !== CORE_PACK) });
+    this.store.setState({
+      catalogue: listed.filter(({ format, id }) => format === PACK_FORMAT && id !== CORE_PACK),
+    });
   }
 
   /** Installs what is new in the catalogue, one pack at a time. */
@@ -81,7 +90,11 @@ export class PackManager {
 
   /** A failure is left in `transfers`, for the user to retry. */
   async install(listing: PackListing): Promise<void> {
-    if (this.isCurrent(listing) || this.store.getState().transfers[listing.id]?.state === 'downloading') return;
+    if (
+      this.isCurrent(listing) ||
+      this.store.getState().transfers[listing.id]?.state === 'downloading'
+    )
+      return;
     await this.installNow(listing).catch(() => undefined);
   }
 
@@ -135,8 +148,13 @@ export class PackManager {
     const [previous, previousFile] = [packs.find((pack) => pack.id === id), this.openFiles.get(id)];
     if (next === null) this.openFiles.delete(id);
     else this.openFiles.set(id, next.file);
-    const all = [...packs.filter((pack) => pack !== previous), ...(next === null ? [] : [next.pack])];
-    this.store.setState({ packs: sortBy(all, (pack) => (pack.id === CORE_PACK ? 0 : pack.counts.words > 0 ? 1 : 2)) });
+    const all = [
+      ...packs.filter((pack) => pack !== previous),
+      ...(next === null ? [] : [next.pack]),
+    ];
+    this.store.setState({
+      packs: sortBy(all, (pack) => (pack.id === CORE_PACK ? 0 : pack.counts.words > 0 ? 1 : 2)),
+    });
     if (previousFile !== next?.file) await previous?.db.close();
   }
 
@@ -146,7 +164,8 @@ export class PackManager {
       ...db,
       all: <Row>(...query: Parameters<SqlDatabase['all']>) =>
         db.all<Row>(...query).catch((error: unknown) => {
-          if (DAMAGE.test(String(error)) && this.openFiles.get(id) === file) void this.repair(id, file);
+          if (DAMAGE.test(String(error)) && this.openFiles.get(id) === file)
+            void this.repair(id, file);
           throw error;
         }),
     };

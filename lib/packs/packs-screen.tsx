@@ -32,10 +32,18 @@ function PackCard({ id }: { id: string }): ReactElement {
         <Badge>{t(`packs.states.${state}`)}</Badge>
       </View>
       <Text className="text-sm text-muted">{[...counts, ...size].join(' · ')}</Text>
-      {transfer?.state === 'downloading' && <ProgressBar fraction={transfer.progress} label={name} />}
-      {transfer?.state === 'failed' && <Text className="text-sm text-wrong">{t('packs.failed', { reason: transfer.reason })}</Text>}
+      {transfer?.state === 'downloading' && (
+        <ProgressBar fraction={transfer.progress} label={name} />
+      )}
+      {transfer?.state === 'failed' && (
+        <Text className="text-sm text-wrong">{t('packs.failed', { reason: transfer.reason })}</Text>
+      )}
       {listing !== undefined && state !== 'downloading' && !packManager.isCurrent(listing) && (
-        <Button quiet label={t(state === 'failed' ? 'common.retry' : 'packs.install')} onPress={() => void packManager.install(listing)} />
+        <Button
+          quiet
+          label={t(state === 'failed' ? 'common.retry' : 'packs.install')}
+          onPress={() => void packManager.install(listing)}
+        />
       )}
     </Card>
   );

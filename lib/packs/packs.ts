@@ -21,7 +21,9 @@ export const packManager = new PackManager({
   core: packListingSchema.parse(coreListing),
   async fetchCatalogue() {
     if (API_URL === null) return [];
-    const { data } = await axios.get<unknown>(`${API_URL}/packs`, { timeout: CATALOGUE_TIMEOUT_MS });
+    const { data } = await axios.get<unknown>(`${API_URL}/packs`, {
+      timeout: CATALOGUE_TIMEOUT_MS,
+    });
     return catalogueSchema.parse(data);
   },
   downloadUrl: (id) => `${API_URL ?? ''}/packs/${id}`,
@@ -39,5 +41,7 @@ export function usePacks(): Pack[] {
 }
 
 export function useCredit(source: string): Credit | undefined {
-  return usePackState(({ packs }) => packs.flatMap(({ credits }) => credits).find(({ id }) => id === source));
+  return usePackState(({ packs }) =>
+    packs.flatMap(({ credits }) => credits).find(({ id }) => id === source),
+  );
 }

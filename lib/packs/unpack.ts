@@ -53,7 +53,10 @@ export function unpack(
   };
 }
 
-export function bodyOf(response: Pick<Response, 'ok' | 'status' | 'body'>): ReadableStream<Uint8Array> {
-  if (!response.ok || response.body === null) throw new Error(`The download failed: HTTP ${response.status}`);
+export function bodyOf(
+  response: Pick<Response, 'ok' | 'status' | 'body'>,
+): ReadableStream<Uint8Array> {
+  if (!response.ok || response.body === null)
+    throw new Error(`The download failed: HTTP ${response.status}`);
   return response.body;
 }

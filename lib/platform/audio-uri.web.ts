@@ -1,4 +1,8 @@
-const TYPES: Partial<Record<string, string>> = { mp3: 'audio/mpeg', m4a: 'audio/mp4', wav: 'audio/wav' };
+const TYPES: Partial<Record<string, string>> = {
+  mp3: 'audio/mpeg',
+  m4a: 'audio/mp4',
+  wav: 'audio/wav',
+};
 
 let previous: string | undefined;
 

@@ -34,14 +34,20 @@ async function writeWhole(name: string, write: (partial: File) => Promise<void>)
 }
 
 export const databaseFiles: DatabaseFiles = {
-  list: () => Promise.resolve(folder().list().map(({ name }) => name)),
+  list: () =>
+    Promise.resolve(
+      folder()
+        .list()
+        .map(({ name }) => name),
+    ),
 
   async open(name) {
     // FTS5 finalizes its own statements, and closing crashes if expo-sqlite does so first.
     const options = { useNewConnection: true, finalizeUnusedStatementsBeforeClosing: false };
     const db = await openDatabaseAsync(name, options, folder().uri);
     return {
-      all: <Row>(sql: string, params: SqlParams = {}) => db.getAllAsync<Row>(sql, withColons(params)),
+      all: <Row>(sql: string, params: SqlParams = {}) =>
+        db.getAllAsync<Row>(sql, withColons(params)),
       transact: (script) => db.withTransactionAsync(() => db.execAsync(script)),
       close: () => db.closeAsync(),
     };
@@ -65,7 +71,8 @@ export const databaseFiles: DatabaseFiles = {
       partial.create();
       const handle = partial.open();
       try {
-        for (let piece = await next(); piece !== undefined; piece = await next()) handle.writeBytes(piece);
+        for (let piece = await next(); piece !== undefined; piece = await next())
+          handle.writeBytes(piece);
       } finally {
         handle.close();
       }

@@ -50,12 +50,14 @@ export const databaseFiles: DatabaseFiles = {
   list: () => call({ type: 'list' }),
   open: (name) =>
     Promise.resolve({
-      all: <Row>(sql: string, params: SqlParams = {}) => call<Row[]>({ type: 'all', name, sql, params }),
+      all: <Row>(sql: string, params: SqlParams = {}) =>
+        call<Row[]>({ type: 'all', name, sql, params }),
       transact: (script) => call({ type: 'transact', name, script }),
       close: () => call({ type: 'close', name }),
     }),
   remove: (name) => call({ type: 'remove', name }),
   installBundled: (name, listing, onProgress) =>
     call({ type: 'install', name, url: Asset.fromModule(corePack).uri, listing }, onProgress),
-  installDownload: (name, url, listing, onProgress) => call({ type: 'install', name, url, listing }, onProgress),
+  installDownload: (name, url, listing, onProgress) =>
+    call({ type: 'install', name, url, listing }, onProgress),
 };

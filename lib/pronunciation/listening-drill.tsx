@@ -21,7 +21,10 @@ interface Round {
 }
 
 function dealRounds({ pairs }: Contrast): Round[] {
-  return sortBy(pairs, Math.random).map((pair) => ({ pair, spoken: pair[Math.random() < 0.5 ? 0 : 1] }));
+  return sortBy(pairs, Math.random).map((pair) => ({
+    pair,
+    spoken: pair[Math.random() < 0.5 ? 0 : 1],
+  }));
 }
 
 /** Both words of a pair come from one voice: a recording of only one would give the answer away. */
@@ -36,7 +39,11 @@ export function ListeningDrill({ contrast }: { contrast: Contrast }): ReactEleme
   const given = answers[place] ?? null;
 
   const say = (word: string, at = place): void => {
-    startPlaying(synthesize(word, accent).then((wasSpoken) => { if (wasSpoken) setHeardPlace(at); }));
+    startPlaying(
+      synthesize(word, accent).then((wasSpoken) => {
+        if (wasSpoken) setHeardPlace(at);
+      }),
+    );
   };
   const advance = (): void => {
     setPlace(place + 1);
@@ -55,7 +62,13 @@ export function ListeningDrill({ contrast }: { contrast: Contrast }): ReactEleme
     return (
       <Notice icon="ear-hearing" title={t('listening.score', { right, total: rounds.length })}>
         <Button label={t('listening.again')} onPress={restart} />
-        <Button quiet label={t('sounds.howTo')} onPress={() => { openArticle(contrast.article); }} />
+        <Button
+          quiet
+          label={t('sounds.howTo')}
+          onPress={() => {
+            openArticle(contrast.article);
+          }}
+        />
       </Notice>
     );
   }
@@ -63,12 +76,20 @@ export function ListeningDrill({ contrast }: { contrast: Contrast }): ReactEleme
     <View className="gap-4">
       <ProgressBar fraction={place / rounds.length} label={t('listening.title')} />
       <View className="items-center gap-1 py-4">
-        <RoundButton icon="volume-high" label={t('listening.play')} onPress={() => { say(round.spoken); }} />
+        <RoundButton
+          icon="volume-high"
+          label={t('listening.play')}
+          onPress={() => {
+            say(round.spoken);
+          }}
+        />
         <Text className="text-xs text-muted">{t('speech.synthetic')}</Text>
         <SlowSwitch />
       </View>
       <Card className="gap-2 p-3">
-        <Text className="text-base text-ink">{t(heardPlace === place ? 'listening.which' : 'listening.listenFirst')}</Text>
+        <Text className="text-base text-ink">
+          {t(heardPlace === place ? 'listening.which' : 'listening.listenFirst')}
+        </Text>
         {round.pair.map((word) => (
           <Option
             key={word}
@@ -84,7 +105,14 @@ export function ListeningDrill({ contrast }: { contrast: Contrast }): ReactEleme
         {given !== null && (
           <View className="flex-row flex-wrap gap-x-2">
             {round.pair.map((word) => (
-              <Chip key={word} icon="volume-high" label={word} onPress={() => { say(word); }} />
+              <Chip
+                key={word}
+                icon="volume-high"
+                label={word}
+                onPress={() => {
+                  say(word);
+                }}
+              />
             ))}
           </View>
         )}

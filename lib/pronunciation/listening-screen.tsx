@@ -25,7 +25,12 @@ export function ListeningScreen(): ReactElement {
         {contrast === undefined ? (
           <Card>
             {guide?.contrasts.map((each) => (
-              <Row key={each.id} title={each.title[language]} value={each.pairs[0]?.join(' / ')} onPress={linkTo('/listening', { contrast: each.id })} />
+              <Row
+                key={each.id}
+                title={each.title[language]}
+                value={each.pairs[0]?.join(' / ')}
+                onPress={linkTo('/listening', { contrast: each.id })}
+              />
             ))}
           </Card>
         ) : (

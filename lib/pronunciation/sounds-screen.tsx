@@ -30,7 +30,14 @@ function SoundSheet({ sound, onClose }: { sound: Sound; onClose: () => void }): 
         <Text className="text-base text-ink">{sound.hint}</Text>
         <View className="flex-row flex-wrap gap-x-2">
           {sound.words.map((word) => (
-            <Chip key={word} icon="volume-high" label={word} onPress={() => { startPlaying(speak(word)); }} />
+            <Chip
+              key={word}
+              icon="volume-high"
+              label={word}
+              onPress={() => {
+                startPlaying(speak(word));
+              }}
+            />
           ))}
         </View>
         <Button quiet label={t('sounds.howTo')} onPress={read} />
@@ -54,7 +61,12 @@ export function SoundsScreen(): ReactElement {
             <View className="-m-1 flex-row flex-wrap">
               {sounds.map((sound) => (
                 <View key={sound.ipa} className="w-1/3 p-1">
-                  <Touchable className="items-center rounded-card bg-card py-2" onPress={() => { setOpened(sound); }}>
+                  <Touchable
+                    className="items-center rounded-card bg-card py-2"
+                    onPress={() => {
+                      setOpened(sound);
+                    }}
+                  >
                     <Text className="font-ipa text-2xl text-link">{sound.ipa}</Text>
                     <Text className="text-sm text-ink">{sound.spellings.join(', ')}</Text>
                     <Text className="text-xs text-muted">{sound.words[0]}</Text>
@@ -65,7 +77,14 @@ export function SoundsScreen(): ReactElement {
           </Fragment>
         ))}
       </Scroller>
-      {opened !== null && <SoundSheet sound={opened} onClose={() => { setOpened(null); }} />}
+      {opened !== null && (
+        <SoundSheet
+          sound={opened}
+          onClose={() => {
+            setOpened(null);
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -26,8 +26,20 @@ function Recorder({ word }: { word: string }): ReactElement {
   return (
     <>
       <View className="flex-row justify-center gap-2 pt-8">
-        <RoundButton quiet icon="volume-high" label={t('speaking.model')} disabled={isRecording} onPress={() => { startPlaying(speak(word)); }} />
-        <RoundButton icon={isRecording ? 'stop' : 'microphone'} label={t(isRecording ? 'speaking.stop' : 'speaking.record')} onPress={toggle} />
+        <RoundButton
+          quiet
+          icon="volume-high"
+          label={t('speaking.model')}
+          disabled={isRecording}
+          onPress={() => {
+            startPlaying(speak(word));
+          }}
+        />
+        <RoundButton
+          icon={isRecording ? 'stop' : 'microphone'}
+          label={t(isRecording ? 'speaking.stop' : 'speaking.record')}
+          onPress={toggle}
+        />
         <RoundButton
           quiet
           icon="play"
@@ -39,11 +51,23 @@ function Recorder({ word }: { word: string }): ReactElement {
         />
       </View>
       {take.state === 'denied' ? (
-        <Notice icon="microphone-off" title={t('speaking.denied')} detail={t('speaking.deniedHint')}>
-          {Platform.OS === 'web' ? undefined : <Button label={t('speaking.openSettings')} onPress={() => void Linking.openSettings()} />}
+        <Notice
+          icon="microphone-off"
+          title={t('speaking.denied')}
+          detail={t('speaking.deniedHint')}
+        >
+          {Platform.OS === 'web' ? undefined : (
+            <Button
+              label={t('speaking.openSettings')}
+              onPress={() => void Linking.openSettings()}
+            />
+          )}
         </Notice>
       ) : (
-        <Text role="status" className={`px-6 pt-4 text-center text-sm ${take.state === 'failed' ? 'text-wrong' : 'text-muted'}`}>
+        <Text
+          role="status"
+          className={`px-6 pt-4 text-center text-sm ${take.state === 'failed' ? 'text-wrong' : 'text-muted'}`}
+        >
           {t(`speaking.states.${take.state}`, { seconds: LONGEST_TAKE_SECONDS })}
         </Text>
       )}
@@ -60,16 +84,31 @@ export function SpeakingScreen(): ReactElement {
   const pronunciation = pronounce(word);
   const isPhrase = word.includes(' ');
   return (
-    <Screen title={t('speaking.title')} actions={<View className="pr-3"><SlowSwitch /></View>}>
+    <Screen
+      title={t('speaking.title')}
+      actions={
+        <View className="pr-3">
+          <SlowSwitch />
+        </View>
+      }
+    >
       <Scroller>
         {pronunciation === null ? (
           <Notice icon="keyboard-outline" title={t('speaking.typeWord')} />
         ) : (
           <>
             <Card className="items-center gap-2 px-4 py-8">
-              {isPhrase ? <Text className="text-2xl text-ink">{word}</Text> : <Syllables pronunciation={pronunciation} />}
+              {isPhrase ? (
+                <Text className="text-2xl text-ink">{word}</Text>
+              ) : (
+                <Syllables pronunciation={pronunciation} />
+              )}
               <IpaLine pronunciation={pronunciation} />
-              {!isPhrase && <Text className="text-center text-sm text-muted">{t(`stressRules.${pronunciation.rule}`)}</Text>}
+              {!isPhrase && (
+                <Text className="text-center text-sm text-muted">
+                  {t(`stressRules.${pronunciation.rule}`)}
+                </Text>
+              )}
             </Card>
             <Recorder key={word} word={word} />
           </>

@@ -5,9 +5,19 @@ import { Text, View } from 'react-native';
 import type { Pronunciation } from '@/core/spanish/pronunciation';
 
 /** The IPA of a word, twice where Spain and Latin America differ. */
-export function IpaLine({ pronunciation: { es, latam } }: { pronunciation: Pronunciation }): ReactElement {
+export function IpaLine({
+  pronunciation: { es, latam },
+}: {
+  pronunciation: Pronunciation;
+}): ReactElement {
   const { t } = useTranslation();
-  const accents = es === latam ? [['', es]] : [[t('speech.spainMark'), es], [t('speech.americaMark'), latam]];
+  const accents =
+    es === latam
+      ? [['', es]]
+      : [
+          [t('speech.spainMark'), es],
+          [t('speech.americaMark'), latam],
+        ];
   return (
     <View className="shrink flex-row flex-wrap gap-x-3">
       {accents.map(([mark = '', ipa = '']) => (
@@ -21,7 +31,11 @@ export function IpaLine({ pronunciation: { es, latam } }: { pronunciation: Pronu
 }
 
 /** A word in syllables, with the stressed one marked. */
-export function Syllables({ pronunciation: { syllables, stress } }: { pronunciation: Pronunciation }): ReactElement {
+export function Syllables({
+  pronunciation: { syllables, stress },
+}: {
+  pronunciation: Pronunciation;
+}): ReactElement {
   return (
     <Text className="text-2xl text-ink">
       {syllables.map((syllable, place) => (

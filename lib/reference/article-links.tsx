@@ -9,7 +9,13 @@ import { Badge, Card, Heading, Row } from '../components/surfaces';
 import { useLanguage } from '../i18n/i18n';
 import { openArticle } from '../shell/links';
 
-export function ArticleRow({ article, isRead = false }: { article: ArticleSummary; isRead?: boolean }): ReactElement {
+export function ArticleRow({
+  article,
+  isRead = false,
+}: {
+  article: ArticleSummary;
+  isRead?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const end = (
@@ -22,7 +28,16 @@ export function ArticleRow({ article, isRead = false }: { article: ArticleSummar
       )}
     </View>
   );
-  return <Row title={article.title[language]} detail={article.summary[language]} end={end} onPress={() => { openArticle(article.id); }} />;
+  return (
+    <Row
+      title={article.title[language]}
+      detail={article.summary[language]}
+      end={end}
+      onPress={() => {
+        openArticle(article.id);
+      }}
+    />
+  );
 }
 
 interface ArticleLinksProps {
@@ -32,7 +47,11 @@ interface ArticleLinksProps {
   outlined?: boolean;
 }
 
-export function ArticleLinks({ title, articles, outlined = false }: ArticleLinksProps): ReactElement | null {
+export function ArticleLinks({
+  title,
+  articles,
+  outlined = false,
+}: ArticleLinksProps): ReactElement | null {
   if (articles.length === 0) return null;
   return (
     <>

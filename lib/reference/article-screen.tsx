@@ -22,14 +22,22 @@ import { markArticle, readArticleMarks } from './progress';
 /** The blocks that fill a phone's first screen. */
 const FIRST_BLOCKS = 3;
 
-function Neighbour({ article, label }: { article: ArticleSummary | undefined; label: string }): ReactElement {
+function Neighbour({
+  article,
+  label,
+}: {
+  article: ArticleSummary | undefined;
+  label: string;
+}): ReactElement {
   const language = useLanguage();
   if (article === undefined) return <View className="flex-1" />;
   return (
     <Touchable
       role="link"
       className="flex-1 rounded-card bg-tint p-3"
-      onPress={() => { router.replace({ pathname: '/reference/[id]', params: { id: article.id } }); }}
+      onPress={() => {
+        router.replace({ pathname: '/reference/[id]', params: { id: article.id } });
+      }}
     >
       <Text className="text-xs text-link">{label}</Text>
       <Text className="text-sm font-semibold text-ink">{article.title[language]}</Text>
@@ -59,13 +67,19 @@ function ArticleBody({ article }: { article: Article }): ReactElement {
   const shown = useGradualCount(article.id, FIRST_BLOCKS);
   return (
     <Scroller padded={false}>
-      <View className="gap-3 px-4">
-        <Text role="heading" className="text-2xl font-bold text-ink">{article.title[language]}</Text>
+      <View role="article" className="gap-3 px-4">
+        <Text role="heading" className="text-2xl font-bold text-ink">
+          {article.title[language]}
+        </Text>
         <View className="-mt-2 flex-row items-center gap-2">
           <Badge>{article.level}</Badge>
-          <Text className="shrink text-sm text-muted">{article.title[language === 'es' ? 'zh' : 'es']}</Text>
+          <Text className="shrink text-sm text-muted">
+            {article.title[language === 'es' ? 'zh' : 'es']}
+          </Text>
         </View>
-        <Text className="overflow-hidden rounded-card bg-tint p-3 text-base text-ink">{article.summary[language]}</Text>
+        <Text className="overflow-hidden rounded-card bg-tint p-3 text-base text-ink">
+          {article.summary[language]}
+        </Text>
         {article.blocks.slice(0, shown).map((block, place) => (
           <BlockView key={place} block={block} article={article.id} />
         ))}
@@ -84,7 +98,9 @@ function ReadSwitch({ id }: { id: string }): ReactElement {
         icon={isRead ? 'check-circle' : 'circle-outline'}
         label={t('reference.read')}
         checked={isRead}
-        onPress={() => { saveRecords((db) => markArticle(db, id, !isRead)); }}
+        onPress={() => {
+          saveRecords((db) => markArticle(db, id, !isRead));
+        }}
       />
     </View>
   );
@@ -97,7 +113,11 @@ export function ArticleScreen(): ReactElement {
   return (
     <Screen ground="card" actions={article !== null && <ReadSwitch id={id} />}>
       <ReadError error={error} />
-      {article === null ? <Notice icon="link-off" title={t('common.noPage')} /> : article !== undefined && <ArticleBody key={article.id} article={article} />}
+      {article === null ? (
+        <Notice icon="link-off" title={t('common.noPage')} />
+      ) : (
+        article !== undefined && <ArticleBody key={article.id} article={article} />
+      )}
     </Screen>
   );
 }

@@ -18,18 +18,34 @@ interface SectionBranchProps {
 }
 
 /** One section of the tree, with how much of it has been read. */
-export function SectionBranch({ section, articles, read, startsOpen }: SectionBranchProps): ReactElement | null {
+export function SectionBranch({
+  section,
+  articles,
+  read,
+  startsOpen,
+}: SectionBranchProps): ReactElement | null {
   const language = useLanguage();
   const [isOpen, setOpen] = useState(startsOpen);
   if (articles.length === 0) return null;
   return (
     <Card className="mb-2">
-      <Touchable aria-expanded={isOpen} className="flex-row items-center gap-2 px-4 py-3" onPress={() => { setOpen(!isOpen); }}>
-        <Text className={`flex-1 text-base font-semibold ${isOpen ? 'text-link' : 'text-ink'}`}>{section.title[language]}</Text>
+      <Touchable
+        aria-expanded={isOpen}
+        className="flex-row items-center gap-2 px-4 py-3"
+        onPress={() => {
+          setOpen(!isOpen);
+        }}
+      >
+        <Text className={`flex-1 text-base font-semibold ${isOpen ? 'text-link' : 'text-ink'}`}>
+          {section.title[language]}
+        </Text>
         <Text className="text-sm text-muted">{`${articles.filter(({ id }) => read.has(id)).length} / ${articles.length}`}</Text>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={20} />
       </Touchable>
-      {isOpen && articles.map((article) => <ArticleRow key={article.id} article={article} isRead={read.has(article.id)} />)}
+      {isOpen &&
+        articles.map((article) => (
+          <ArticleRow key={article.id} article={article} isRead={read.has(article.id)} />
+        ))}
     </Card>
   );
 }

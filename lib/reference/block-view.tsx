@@ -24,9 +24,14 @@ function SectionTitle({ text }: { text: RichText | string }): ReactElement {
 }
 
 /** IPA and other notation beside an example is not read aloud. */
-const spokenText = (text: RichText): string => plainText(text.filter(({ style }) => style !== 'notation' && style !== 'wrong'));
+const spokenText = (text: RichText): string =>
+  plainText(text.filter(({ style }) => style !== 'notation' && style !== 'wrong'));
 
-function Mistake({ wrong, right, why }: Extract<Block, { type: 'mistakes' }>['rows'][number]): ReactElement {
+function Mistake({
+  wrong,
+  right,
+  why,
+}: Extract<Block, { type: 'mistakes' }>['rows'][number]): ReactElement {
   const { t } = useTranslation();
   return (
     <View className="gap-1 rounded-card bg-well p-3">
@@ -51,7 +56,13 @@ function Mistake({ wrong, right, why }: Extract<Block, { type: 'mistakes' }>['ro
   );
 }
 
-export const BlockView = memo(function BlockView({ block, article }: { block: Block; article: string }): ReactElement {
+export const BlockView = memo(function BlockView({
+  block,
+  article,
+}: {
+  block: Block;
+  article: string;
+}): ReactElement {
   const { t } = useTranslation();
   switch (block.type) {
     case 'heading':
@@ -67,7 +78,9 @@ export const BlockView = memo(function BlockView({ block, article }: { block: Bl
         <View role="list" className="gap-1">
           {block.items.map((item, place) => (
             <View key={place} role="listitem" className="flex-row">
-              <Text className="min-w-5 pr-1 text-base leading-7 text-link">{block.ordered ? `${place + 1}.` : '•'}</Text>
+              <Text className="min-w-5 pr-1 text-base leading-7 text-link">
+                {block.ordered ? `${place + 1}.` : '•'}
+              </Text>
               <Text className="flex-1 text-base leading-7 text-ink">
                 <Rich text={item} />
               </Text>
@@ -109,7 +122,13 @@ export const BlockView = memo(function BlockView({ block, article }: { block: Bl
               question={question}
               number={place + 1}
               // Whoever answers the last question has read the article.
-              onAnswered={place === block.questions.length - 1 ? () => { saveRecords((db) => markArticle(db, article, true)); } : undefined}
+              onAnswered={
+                place === block.questions.length - 1
+                  ? () => {
+                      saveRecords((db) => markArticle(db, article, true));
+                    }
+                  : undefined
+              }
             />
           ))}
         </>

@@ -21,15 +21,21 @@ import { readMissed } from './progress';
 import type { QuestionKey } from './progress';
 import { QuestionCard } from './question-card';
 
-async function readQuestions(packs: Pack[], missed: QuestionKey[]): Promise<{ article: Article; questions: Question[] }[]> {
+async function readQuestions(
+  packs: Pack[],
+  missed: QuestionKey[],
+): Promise<{ article: Article; questions: Question[] }[]> {
   const groups = await Promise.all(
-    Array.from(groupBy(missed, ({ article }) => article), async ([id, keys]) => {
-      const article = await readArticle(packs, id);
-      const questions = (article?.blocks ?? [])
-        .flatMap((block) => (block.type === 'quiz' ? block.questions : []))
-        .filter(({ prompt }) => keys.some((key) => key.prompt === plainText(prompt)));
-      return article === null || questions.length === 0 ? [] : [{ article, questions }];
-    }),
+    Array.from(
+      groupBy(missed, ({ article }) => article),
+      async ([id, keys]) => {
+        const article = await readArticle(packs, id);
+        const questions = (article?.blocks ?? [])
+          .flatMap((block) => (block.type === 'quiz' ? block.questions : []))
+          .filter(({ prompt }) => keys.some((key) => key.prompt === plainText(prompt)));
+        return article === null || questions.length === 0 ? [] : [{ article, questions }];
+      },
+    ),
   );
   return groups.flat();
 }
@@ -43,15 +49,37 @@ function MissedList({ missed }: { missed: QuestionKey[] }): ReactElement {
   return (
     <Scroller>
       <ReadError error={error} />
-      {groups?.length === 0 && <Notice icon="check-circle-outline" title={t('quiz.noneMissed')} detail={t('quiz.noneMissedHint')} />}
+      {groups?.length === 0 && (
+        <Notice
+          icon="check-circle-outline"
+          title={t('quiz.noneMissed')}
+          detail={t('quiz.noneMissedHint')}
+        />
+      )}
       {groups?.map(({ article, questions }) => (
         <View key={article.id}>
-          <Heading action={<IconButton icon="book-open-variant" size={20} label={t('quiz.reread')} onPress={() => { openArticle(article.id); }} />}>
+          <Heading
+            action={
+              <IconButton
+                icon="book-open-variant"
+                size={20}
+                label={t('quiz.reread')}
+                onPress={() => {
+                  openArticle(article.id);
+                }}
+              />
+            }
+          >
             {article.title[language]}
           </Heading>
           <View className="gap-2">
             {questions.map((question, place) => (
-              <QuestionCard key={place} article={article.id} question={question} number={place + 1} />
+              <QuestionCard
+                key={place}
+                article={article.id}
+                question={question}
+                number={place + 1}
+              />
             ))}
           </View>
         </View>
@@ -63,5 +91,9 @@ function MissedList({ missed }: { missed: QuestionKey[] }): ReactElement {
 export function MissedScreen(): ReactElement {
   const { t } = useTranslation();
   const missed = useRecords(readMissed);
-  return <Screen title={t('quiz.missed')}>{missed !== undefined && <MissedList missed={missed} />}</Screen>;
+  return (
+    <Screen title={t('quiz.missed')}>
+      {missed !== undefined && <MissedList missed={missed} />}
+    </Screen>
+  );
 }

@@ -21,14 +21,23 @@ export interface QuestionKey {
 }
 
 export function readMissed(db: SqlDatabase): Promise<QuestionKey[]> {
-  return db.all('SELECT article, prompt FROM missed_question WHERE deleted = 0 ORDER BY updatedAt DESC');
+  return db.all(
+    'SELECT article, prompt FROM missed_question WHERE deleted = 0 ORDER BY updatedAt DESC',
+  );
 }
 
 /** A wrong answer puts the question on the list, and a right one takes it off. */
-export function recordAnswer(db: SqlDatabase, { article, prompt }: QuestionKey, isRight: boolean): Promise<unknown> {
+export function recordAnswer(
+  db: SqlDatabase,
+  { article, prompt }: QuestionKey,
+  isRight: boolean,
+): Promise<unknown> {
   const params = { id: `${article} ${prompt}`, now: new Date().toISOString() };
   if (isRight) {
-    return db.all('UPDATE missed_question SET deleted = 1, pending = 1, updatedAt = :now WHERE id = :id AND deleted = 0', params);
+    return db.all(
+      'UPDATE missed_question SET deleted = 1, pending = 1, updatedAt = :now WHERE id = :id AND deleted = 0',
+      params,
+    );
   }
   return db.all(
     `INSERT INTO missed_question (id, updatedAt, article, prompt) VALUES (:id, :now, :article, :prompt)

@@ -43,7 +43,13 @@ function GapField({ onAnswer }: { onAnswer: (text: string) => void }): ReactElem
       </View>
       <View className="flex-row">
         {SPANISH_KEYS.map((letter) => (
-          <Touchable key={letter} className="flex-1 items-center justify-center" onPress={() => { setText(text + letter); }}>
+          <Touchable
+            key={letter}
+            className="flex-1 items-center justify-center"
+            onPress={() => {
+              setText(text + letter);
+            }}
+          >
             <Text className="text-lg text-link">{letter}</Text>
           </Touchable>
         ))}
@@ -59,29 +65,52 @@ interface QuestionCardProps {
   onAnswered?: () => void;
 }
 
-export function QuestionCard({ article, question, number, onAnswered }: QuestionCardProps): ReactElement {
+export function QuestionCard({
+  article,
+  question,
+  number,
+  onAnswered,
+}: QuestionCardProps): ReactElement {
   const { t } = useTranslation();
   const { prompt, options, answers, explanation } = question;
   const [given, setGiven] = useState<string | null>(null);
   const verdict = given === null ? null : judge(question, given);
   const answer = (text: string): void => {
     setGiven(text);
-    saveRecords((db) => recordAnswer(db, { article, prompt: plainText(prompt) }, judge(question, text) === 'right'));
+    saveRecords((db) =>
+      recordAnswer(db, { article, prompt: plainText(prompt) }, judge(question, text) === 'right'),
+    );
     onAnswered?.();
   };
   return (
-    <View role="group" aria-label={t('quiz.question', { number })} className="gap-2 rounded-card border border-rule bg-card p-3">
+    <View
+      role="group"
+      aria-label={t('quiz.question', { number })}
+      className="gap-2 rounded-card border border-rule bg-card p-3"
+    >
       <Text className="text-base text-ink">
         <Text className="font-semibold text-link">{`${number}  `}</Text>
         <Rich text={prompt} />
       </Text>
       {options.map((option) => (
-        <Option key={option} label={option} given={given} isRight={answers.includes(option)} onPress={() => { answer(option); }} />
+        <Option
+          key={option}
+          label={option}
+          given={given}
+          isRight={answers.includes(option)}
+          onPress={() => {
+            answer(option);
+          }}
+        />
       ))}
       {options.length === 0 && given === null && <GapField onAnswer={answer} />}
       {verdict !== null && (
         <View role="status" className="gap-1">
-          <Text className={`text-base font-semibold ${verdict === 'right' ? 'text-correct' : 'text-wrong'}`}>{t(`quiz.verdicts.${verdict}`)}</Text>
+          <Text
+            className={`text-base font-semibold ${verdict === 'right' ? 'text-correct' : 'text-wrong'}`}
+          >
+            {t(`quiz.verdicts.${verdict}`)}
+          </Text>
           {options.length === 0 && (
             <Text className="text-base text-ink">
               {verdict !== 'right' && <Text className="text-wrong line-through">{given}</Text>}
@@ -91,7 +120,15 @@ export function QuestionCard({ article, question, number, onAnswered }: Question
           <Text className="text-sm text-ink">
             <Rich text={explanation} />
           </Text>
-          {verdict !== 'right' && <Button quiet label={t('quiz.tryAgain')} onPress={() => { setGiven(null); }} />}
+          {verdict !== 'right' && (
+            <Button
+              quiet
+              label={t('quiz.tryAgain')}
+              onPress={() => {
+                setGiven(null);
+              }}
+            />
+          )}
         </View>
       )}
     </View>

@@ -50,28 +50,49 @@ export function ReferenceScreen(): ReactElement {
   const read = useRecords(readArticleMarks) ?? new Set<string>();
 
   const isSearching = query.trim() !== '';
-  const atLevel = (articles: ArticleSummary[]): ArticleSummary[] => articles.filter((each) => level === null || each.level === level);
+  const atLevel = (articles: ArticleSummary[]): ArticleSummary[] =>
+    articles.filter((each) => level === null || each.level === level);
   const sections = contents?.sections.filter((section) => section.part === part) ?? [];
   const articlesOf = (section: Section): ArticleSummary[] =>
     atLevel(contents?.articles.filter(({ id }) => section.articles.includes(id)) ?? []);
   const listed = isSearching ? atLevel(found) : sections.flatMap(articlesOf);
-  const missedButton = <IconButton icon="notebook-edit-outline" color="link" label={t('quiz.missed')} onPress={linkTo('/missed')} />;
+  const missedButton = (
+    <IconButton
+      icon="notebook-edit-outline"
+      color="link"
+      label={t('quiz.missed')}
+      onPress={linkTo('/missed')}
+    />
+  );
   return (
     <Screen title={t('reference.title')} actions={missedButton}>
       <Scroller>
         <ReadError error={error} />
         {!isSearching && (
           <Card>
-            <TabStrip tabs={PARTS.map((value) => ({ value, label: t(`reference.parts.${value}`) }))} selected={part} onSelect={setPart} />
+            <TabStrip
+              tabs={PARTS.map((value) => ({ value, label: t(`reference.parts.${value}`) }))}
+              selected={part}
+              onSelect={setPart}
+            />
           </Card>
         )}
         {!isSearching && part === 'pronunciation' && <Drills />}
         <View className="my-1 flex-row flex-wrap gap-x-2">
           {[null, ...LEVELS].map((each) => (
-            <Chip key={each} label={each ?? t('reference.allLevels')} checked={each === level} onPress={() => { setLevel(each); }} />
+            <Chip
+              key={each}
+              label={each ?? t('reference.allLevels')}
+              checked={each === level}
+              onPress={() => {
+                setLevel(each);
+              }}
+            />
           ))}
         </View>
-        {contents !== undefined && listed.length === 0 && <Notice icon="text-search" title={t('reference.none')} detail={t('reference.noneHint')} />}
+        {contents !== undefined && listed.length === 0 && (
+          <Notice icon="text-search" title={t('reference.none')} detail={t('reference.noneHint')} />
+        )}
         {isSearching ? (
           <Card>
             {listed.map((article) => (
@@ -80,7 +101,13 @@ export function ReferenceScreen(): ReactElement {
           </Card>
         ) : (
           sections.map((section) => (
-            <SectionBranch key={`${section.id} ${level ?? ''}`} section={section} articles={articlesOf(section)} read={read} startsOpen={level !== null} />
+            <SectionBranch
+              key={`${section.id} ${level ?? ''}`}
+              section={section}
+              articles={articlesOf(section)}
+              read={read}
+              startsOpen={level !== null}
+            />
           ))
         )}
       </Scroller>

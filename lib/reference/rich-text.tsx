@@ -19,7 +19,14 @@ export function Rich({ text, bold = '' }: { text: RichText; bold?: string }): Re
       {text.map(({ text: run, style, link }, place) => {
         if (link !== undefined) {
           return (
-            <Text key={place} role="link" className="text-link underline" onPress={() => { openArticle(link); }}>
+            <Text
+              key={place}
+              role="link"
+              className="text-link underline"
+              onPress={() => {
+                openArticle(link);
+              }}
+            >
               {run}
             </Text>
           );

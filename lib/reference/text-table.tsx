@@ -17,7 +17,10 @@ const widthOf = (text: string): number => text.replace(/[^\0-\u2e7f]/g, '..').le
 /** A column is at least as wide as its longest word, and shares the rest by how much text it has. */
 function measure(cells: RichText[], fontScale: number): { flexBasis: number; flexGrow: number } {
   const texts = cells.map(plainText);
-  const longestWord = Math.max(4, ...texts.flatMap((text) => text.split(/[^!-\u2e7f]/)).map(widthOf));
+  const longestWord = Math.max(
+    4,
+    ...texts.flatMap((text) => text.split(/[^!-\u2e7f]/)).map(widthOf),
+  );
   const flexGrow = Math.sqrt(1 + Math.max(0, Math.max(...texts.map(widthOf)) - longestWord));
   return { flexBasis: CELL_PADDING + LETTER_WIDTH * fontScale * longestWord, flexGrow };
 }
@@ -34,8 +37,13 @@ function StackedTable({ header, rows }: TextTableProps): ReactElement {
       {rows.map((row, place) => (
         <View key={place} className="-mt-px border-t border-rule px-3 py-2">
           {row.map((cell, column) => (
-            <Text key={column} className={`text-sm text-ink ${column === 0 ? 'font-semibold' : ''}`}>
-              <Text className="font-normal text-muted">{`${plainText(header[column] ?? [])}  `.trimStart()}</Text>
+            <Text
+              key={column}
+              className={`text-sm text-ink ${column === 0 ? 'font-semibold' : ''}`}
+            >
+              <Text className="font-normal text-muted">
+                {`${plainText(header[column] ?? [])}  `.trimStart()}
+              </Text>
               <Rich text={cell} />
             </Text>
           ))}
@@ -48,12 +56,22 @@ function StackedTable({ header, rows }: TextTableProps): ReactElement {
 export function TextTable({ header, rows }: TextTableProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const all = [header, ...rows];
-  const columns = header.map((_, column) => measure(all.map((row) => row[column] ?? []), fontScale));
-  if (columns.reduce((sum, { flexBasis }) => sum + flexBasis, MARGINS) > width) return <StackedTable header={header} rows={rows} />;
+  const columns = header.map((_, column) =>
+    measure(
+      all.map((row) => row[column] ?? []),
+      fontScale,
+    ),
+  );
+  if (columns.reduce((sum, { flexBasis }) => sum + flexBasis, MARGINS) > width)
+    return <StackedTable header={header} rows={rows} />;
   return (
     <View role="table" className="overflow-hidden rounded-card border border-rule">
       {all.map((row, place) => (
-        <View key={place} role="row" className={`flex-row ${place === 0 ? 'bg-well' : 'border-t border-rule'}`}>
+        <View
+          key={place}
+          role="row"
+          className={`flex-row ${place === 0 ? 'bg-well' : 'border-t border-rule'}`}
+        >
           {row.map((cell, column) => (
             <Text
               key={column}

@@ -31,7 +31,14 @@ function Grid({ tables, tense }: { tables: ConjugationTable[]; tense: Tense }): 
     <>
       <View className="flex-row bg-well" style={{ paddingLeft: SUBJECT_WIDTH }}>
         {tables.map(({ infinitive }) => (
-          <Touchable key={infinitive} role="link" className="flex-1 justify-center px-2" onPress={() => { openConjugation(infinitive); }}>
+          <Touchable
+            key={infinitive}
+            role="link"
+            className="flex-1 justify-center px-2"
+            onPress={() => {
+              openConjugation(infinitive);
+            }}
+          >
             <Text className="text-base font-semibold text-link">{infinitive}</Text>
           </Touchable>
         ))}
@@ -42,7 +49,12 @@ function Grid({ tables, tense }: { tables: ConjugationTable[]; tense: Tense }): 
             {subjectOf(tense, person).replace(/\/.*\//, '/\u200b')}
           </Text>
           {tables.map(({ infinitive, tenses }) => (
-            <FormCell key={infinitive} label={subjectOf(tense, person)} cell={tenses[tense][person]} layout="bare" />
+            <FormCell
+              key={infinitive}
+              label={subjectOf(tense, person)}
+              cell={tenses[tense][person]}
+              layout="bare"
+            />
           ))}
         </View>
       ))}
@@ -55,14 +67,24 @@ export function VerbTable({ verbs, tense }: { verbs: string[]; tense: Tense }): 
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const { value: tables = [] } = usePackQuery(readTables, verbs);
-  const words = tables.flatMap(({ tenses }) => Object.values(tenses[tense]).flat()).flatMap(({ text }) => text.split(' '));
-  const columnWidth = CELL_PADDING + LETTER_WIDTH * fontScale * Math.max(1, ...words.map(({ length }) => length));
+  const words = tables
+    .flatMap(({ tenses }) => Object.values(tenses[tense]).flat())
+    .flatMap(({ text }) => text.split(' '));
+  const columnWidth =
+    CELL_PADDING + LETTER_WIDTH * fontScale * Math.max(1, ...words.map(({ length }) => length));
   const columns = Math.max(1, Math.floor((width - MARGINS - SUBJECT_WIDTH) / columnWidth));
   return (
     <View className="overflow-hidden rounded-card border border-rule">
       <Text className="bg-well px-2 pt-2 text-xs text-muted">{t(`tenses.${tense}`)}</Text>
       {tables.map(
-        (table, place) => place % columns === 0 && <Grid key={table.infinitive} tables={tables.slice(place, place + columns)} tense={tense} />,
+        (table, place) =>
+          place % columns === 0 && (
+            <Grid
+              key={table.infinitive}
+              tables={tables.slice(place, place + columns)}
+              tense={tense}
+            />
+          ),
       )}
     </View>
   );

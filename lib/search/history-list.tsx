@@ -11,7 +11,7 @@ import { useGradualCount } from '../hooks/use-gradual';
 import { saveRecords, useRecords } from '../storage/user-database';
 import { readHistory, removeFromHistory } from './history';
 
-const EXAMPLES = ['hablaron', 'dámelo', '银行', 'xuexi', 'miss'];
+const EXAMPLES = ['hablaron', '银行', 'xuexi', 'miss'];
 
 function Examples({ onPick }: { onPick: (query: string) => void }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,13 @@ function Examples({ onPick }: { onPick: (query: string) => void }): ReactElement
       <Heading>{t('search.tryThese')}</Heading>
       <View className="flex-row flex-wrap gap-2">
         {EXAMPLES.map((query) => (
-          <Touchable key={query} className="justify-center rounded-card bg-card px-4" onPress={() => { onPick(query); }}>
+          <Touchable
+            key={query}
+            className="grow items-center justify-center rounded-card bg-card px-3"
+            onPress={() => {
+              onPick(query);
+            }}
+          >
             <Text className="text-base text-ink">{query}</Text>
           </Touchable>
         ))}
@@ -32,7 +38,7 @@ function Examples({ onPick }: { onPick: (query: string) => void }): ReactElement
 export function HistoryList({ onPick }: { onPick: (query: string) => void }): ReactElement | null {
   const { t } = useTranslation();
   const history = useRecords(readHistory);
-  const shown = useGradualCount(readHistory, 6);
+  const shown = useGradualCount('history', 6);
   const [isConfirming, setConfirming] = useState(false);
   if (history === undefined) return null;
   if (history.length === 0) return <Examples onPick={onPick} />;
@@ -42,7 +48,14 @@ export function HistoryList({ onPick }: { onPick: (query: string) => void }): Re
     saveRecords((db) => removeFromHistory(db, id));
   };
   const clearButton = (
-    <IconButton icon="delete-outline" size={20} label={t('search.clearHistory')} onPress={() => { setConfirming(true); }} />
+    <IconButton
+      icon="delete-outline"
+      size={20}
+      label={t('search.clearHistory')}
+      onPress={() => {
+        setConfirming(true);
+      }}
+    />
   );
   return (
     <>
@@ -50,21 +63,49 @@ export function HistoryList({ onPick }: { onPick: (query: string) => void }): Re
       <Card>
         {history.slice(0, shown).map(({ id, query, gloss }) => (
           <View key={id} className="-mt-px flex-row border-t border-rule">
-            <Touchable className="flex-1 justify-center pl-4" onPress={() => { onPick(query); }}>
+            <Touchable
+              className="flex-1 justify-center pl-4"
+              onPress={() => {
+                onPick(query);
+              }}
+            >
               <Text numberOfLines={1} className="text-base text-ink">
                 {query}
                 <Text className="text-sm text-muted">{`   ${gloss}`}</Text>
               </Text>
             </Touchable>
-            <IconButton icon="close" size={18} label={t('search.removeFromHistory', { query })} onPress={() => { remove(id); }} />
+            <IconButton
+              icon="close"
+              size={18}
+              label={t('search.removeFromHistory', { query })}
+              onPress={() => {
+                remove(id);
+              }}
+            />
           </View>
         ))}
       </Card>
       {isConfirming && (
-        <Sheet title={t('search.clearHistoryQuestion')} onClose={() => { setConfirming(false); }}>
+        <Sheet
+          title={t('search.clearHistoryQuestion')}
+          onClose={() => {
+            setConfirming(false);
+          }}
+        >
           <View className="gap-2 px-4 pt-2">
-            <Button label={t('search.clearAll')} onPress={() => { remove(null); }} />
-            <Button quiet label={t('common.cancel')} onPress={() => { setConfirming(false); }} />
+            <Button
+              label={t('search.clearAll')}
+              onPress={() => {
+                remove(null);
+              }}
+            />
+            <Button
+              quiet
+              label={t('common.cancel')}
+              onPress={() => {
+                setConfirming(false);
+              }}
+            />
           </View>
         </Sheet>
       )}

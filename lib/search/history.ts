@@ -11,7 +11,9 @@ export interface HistoryItem {
 const SHOWN = 50;
 
 export function readHistory(db: SqlDatabase): Promise<HistoryItem[]> {
-  return db.all(`SELECT id, query, gloss FROM history WHERE deleted = 0 ORDER BY updatedAt DESC LIMIT ${SHOWN}`);
+  return db.all(
+    `SELECT id, query, gloss FROM history WHERE deleted = 0 ORDER BY updatedAt DESC LIMIT ${SHOWN}`,
+  );
 }
 
 export function addToHistory(db: SqlDatabase, query: string, gloss: string): Promise<unknown> {

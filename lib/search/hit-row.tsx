@@ -21,9 +21,8 @@ export function openHit(hit: Hit): void {
   openEntry(hit.lemma.headword, hit.via?.form);
 }
 
-function asideOf({ equivalent, match }: Hit): string | undefined {
-  if (equivalent === null || equivalent.language === 'es') return undefined;
-  return equivalent.language === 'zh' && match === 'equivalent' ? undefined : equivalent.text;
+function asideOf({ equivalent }: Hit): string | undefined {
+  return equivalent?.language === 'en' ? equivalent.text : undefined;
 }
 
 export function HitRow({ hit }: { hit: Hit }): ReactElement {
@@ -40,8 +39,14 @@ export function HitRow({ hit }: { hit: Hit }): ReactElement {
       via={via}
       collocation={equivalent?.collocation}
       aside={asideOf(hit)}
-      onPress={() => { openHit(hit); }}
-      action={isSpelled && lemma.pos === 'verb' && !lemma.headword.includes(' ') ? { label: t('search.conjugate'), onPress: conjugate } : undefined}
+      onPress={() => {
+        openHit(hit);
+      }}
+      action={
+        isSpelled && lemma.pos === 'verb' && !lemma.headword.includes(' ')
+          ? { label: t('search.conjugate'), onPress: conjugate }
+          : undefined
+      }
     />
   );
 }

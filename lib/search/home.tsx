@@ -27,7 +27,13 @@ function DailyWord(): ReactElement | null {
   const { lemma, sense } = daily;
   const [example] = sense.examples ?? [];
   return (
-    <Touchable role="link" className="min-h-44 justify-center rounded-card bg-accent p-4" onPress={() => { openEntry(lemma.headword); }}>
+    <Touchable
+      role="link"
+      className="min-h-44 justify-center rounded-card bg-accent p-4"
+      onPress={() => {
+        openEntry(lemma.headword);
+      }}
+    >
       <Text className="text-xs font-semibold text-on-accent">{t('search.wordOfDay')}</Text>
       <Text className="text-3xl font-bold text-on-accent">
         {lemma.headword}
@@ -49,9 +55,21 @@ export function Home({ onPick }: { onPick: (query: string) => void }): ReactElem
         <DailyWord />
         <Tiles
           tiles={[
-            { label: t('search.tiles.conjugation'), icon: 'table-large', onPress: linkTo('/conjugation') },
-            { label: t('search.tiles.grammar'), icon: 'book-open-page-variant-outline', onPress: linkTo('/reference', { part: 'grammar' }) },
-            { label: t('search.tiles.pronunciation'), icon: 'account-voice', onPress: linkTo('/reference', { part: 'pronunciation' }) },
+            {
+              label: t('search.tiles.conjugation'),
+              icon: 'table-large',
+              onPress: linkTo('/conjugation'),
+            },
+            {
+              label: t('search.tiles.grammar'),
+              icon: 'book-open-page-variant-outline',
+              onPress: linkTo('/reference', { part: 'grammar' }),
+            },
+            {
+              label: t('search.tiles.pronunciation'),
+              icon: 'account-voice',
+              onPress: linkTo('/reference', { part: 'pronunciation' }),
+            },
           ]}
         />
       </View>

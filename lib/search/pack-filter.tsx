@@ -24,8 +24,24 @@ export function PackFilter({ selected, onSelect }: PackFilterProps): ReactElemen
   ];
   return (
     <>
-      <Chip icon="filter-variant" label={selected === undefined ? t('search.allPacks') : packName(selected)} onPress={() => { setOpen(true); }} />
-      {isOpen && <PickerSheet title={t('search.packFilter')} options={options} selected={selected} onSelect={onSelect} onClose={() => { setOpen(false); }} />}
+      <Chip
+        icon="filter-variant"
+        label={selected === undefined ? t('search.allPacks') : packName(selected)}
+        onPress={() => {
+          setOpen(true);
+        }}
+      />
+      {isOpen && (
+        <PickerSheet
+          title={t('search.packFilter')}
+          options={options}
+          selected={selected}
+          onSelect={onSelect}
+          onClose={() => {
+            setOpen(false);
+          }}
+        />
+      )}
     </>
   );
 }

@@ -27,16 +27,34 @@ interface ResultsProps {
 function Suggestions({ result, onPick }: ResultsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={false} className="grow-0" contentContainerClassName="items-center gap-2">
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      className="grow-0"
+      contentContainerClassName="items-center gap-2"
+    >
       <Text className="text-sm text-muted">{t('search.didYouMean')}</Text>
       {result.suggestions.map((word, place) => (
-        <Chip key={place} label={word} onPress={() => { onPick(word); }} />
+        <Chip
+          key={place}
+          label={word}
+          onPress={() => {
+            onPick(word);
+          }}
+        />
       ))}
     </ScrollView>
   );
 }
 
-function HeadwordRow({ headword, result }: { headword: ForeignHeadword; result: SearchResult }): ReactElement {
+function HeadwordRow({
+  headword,
+  result,
+}: {
+  headword: ForeignHeadword;
+  result: SearchResult;
+}): ReactElement {
   const { t } = useTranslation();
   const { language, text, pinyin } = headword;
   const open = (): void => {
@@ -45,14 +63,20 @@ function HeadwordRow({ headword, result }: { headword: ForeignHeadword; result: 
   };
   return (
     <Card className="mb-2">
-      <Row icon="swap-horizontal" title={pinyin === null ? text : `${text}  ${pinyin}`} value={t(`search.headwordPage.${language}`)} onPress={open} />
+      <Row
+        icon="swap-horizontal"
+        title={pinyin === null ? text : `${text}  ${pinyin}`}
+        value={t(`search.headwordPage.${language}`)}
+        onPress={open}
+      />
     </Card>
   );
 }
 
 export const Results = memo(function Results({ result, onPick }: ResultsProps): ReactElement {
   const { t } = useTranslation();
-  const { hits, headword, suggestions, gloss, sentences, sentenceText, articles, truncated } = result;
+  const { hits, headword, suggestions, gloss, sentences, sentenceText, articles, truncated } =
+    result;
   const shown = useGradualCount(result, FIRST_ROWS);
   const best = hits[0];
   const isAnswered = best?.match === 'accentBlind' || best?.match === 'equivalent';
@@ -63,9 +87,19 @@ export const Results = memo(function Results({ result, onPick }: ResultsProps): 
   const isEmpty = hits.length + gloss.length + sentences.length + articles.length === 0;
   return (
     <>
-      {truncated && <Text className="py-2 text-sm text-hint">{t('search.truncated', { limit: LONGEST_QUERY })}</Text>}
+      {truncated && (
+        <Text className="py-2 text-sm text-hint">
+          {t('search.truncated', { limit: LONGEST_QUERY })}
+        </Text>
+      )}
       {suggestions.length > 0 && !isAnswered && <Suggestions result={result} onPick={onPick} />}
-      {isEmpty && <Notice icon="text-search" title={t('search.noResults')} detail={t('search.noResultsHint')} />}
+      {isEmpty && (
+        <Notice
+          icon="text-search"
+          title={t('search.noResults')}
+          detail={t('search.noResultsHint')}
+        />
+      )}
       {articlesLead && <ArticleLinks title={t('reference.title')} articles={articles} />}
       {gloss.length > 0 && <WordByWord segments={gloss.slice(0, shown)} />}
       {isForeignFirst && headwordRow}

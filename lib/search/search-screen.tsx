@@ -21,7 +21,11 @@ import { Results } from './results';
 
 const StillHome = memo(Home);
 
-async function searchIfTyped(packs: Pack[], query: string, only?: string): Promise<SearchResult | null> {
+async function searchIfTyped(
+  packs: Pack[],
+  query: string,
+  only?: string,
+): Promise<SearchResult | null> {
   return query.trim() === '' ? null : search(packs, query, only);
 }
 
@@ -56,10 +60,19 @@ function SearchPanel({ only }: { only: string | undefined }): ReactElement {
         }}
       >
         <ReadError error={error} />
-        {result === null ? <StillHome onPick={setQuery} /> : <Results result={result} onPick={setQuery} />}
+        {result === null ? (
+          <StillHome onPick={setQuery} />
+        ) : (
+          <Results result={result} onPick={setQuery} />
+        )}
       </Scroller>
       <Dock>
-        <SearchField label={t('search.placeholder')} value={query} onChange={setQuery} onSubmit={() => void openBest()} />
+        <SearchField
+          label={t('search.placeholder')}
+          value={query}
+          onChange={setQuery}
+          onSubmit={() => void openBest()}
+        />
       </Dock>
     </>
   );

@@ -22,9 +22,18 @@ export function WordByWord({ segments }: { segments: GlossedSegment[] }): ReactE
           <View key={place} className="-mt-px flex-row gap-3 border-t border-rule px-4">
             <Text className="w-[30%] py-2 text-base font-semibold text-link">{text}</Text>
             <View className="flex-1">
-              {readings.length === 0 && <Text className="py-2.5 text-sm text-muted">{t('search.unknownWord')}</Text>}
+              {readings.length === 0 && (
+                <Text className="py-2.5 text-sm text-muted">{t('search.unknownWord')}</Text>
+              )}
               {readings.map(({ lemma, via }) => (
-                <Touchable key={lemmaId(lemma)} role="link" className="py-2" onPress={() => { openEntry(lemma.headword, via?.form); }}>
+                <Touchable
+                  key={lemmaId(lemma)}
+                  role="link"
+                  className="py-2"
+                  onPress={() => {
+                    openEntry(lemma.headword, via?.form);
+                  }}
+                >
                   <Text className="text-base text-ink">
                     {citationForm(lemma)}
                     <Text className="text-xs text-muted">{`  ${classMark(lemma)} ${via === null ? '' : describeForm(via, lemma, t)}`}</Text>

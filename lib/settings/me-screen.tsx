@@ -21,22 +21,35 @@ interface SettingRowProps<Name extends Listed> {
   labelOf: (value: Settings[Name]) => string;
 }
 
-function SettingRow<Name extends Listed>({ name, icon, labelOf }: SettingRowProps<Name>): ReactElement {
+function SettingRow<Name extends Listed>({
+  name,
+  icon,
+  labelOf,
+}: SettingRowProps<Name>): ReactElement {
   const { t } = useTranslation();
   const [value, setValue] = useSetting(name);
   const [isOpen, setOpen] = useState(false);
-  const title = t(`settings.${name as Listed}`);
+  const title = t(`settings.${name}`);
   const choices = CHOICES[name] as readonly string[] as Settings[Name][];
   return (
     <>
-      <Row icon={icon} title={title} value={labelOf(value)} onPress={() => { setOpen(true); }} />
+      <Row
+        icon={icon}
+        title={title}
+        value={labelOf(value)}
+        onPress={() => {
+          setOpen(true);
+        }}
+      />
       {isOpen && (
         <PickerSheet
           title={title}
           options={choices.map((choice) => ({ value: choice, label: labelOf(choice) }))}
           selected={value}
           onSelect={setValue}
-          onClose={() => { setOpen(false); }}
+          onClose={() => {
+            setOpen(false);
+          }}
         />
       )}
     </>
@@ -56,9 +69,15 @@ export function MeScreen(): ReactElement {
           <SettingRow
             name="language"
             icon="translate"
-            labelOf={(language) => (language === 'system' ? t('settings.system') : LANGUAGE_NAMES[language])}
+            labelOf={(language) =>
+              language === 'system' ? t('settings.system') : LANGUAGE_NAMES[language]
+            }
           />
-          <SettingRow name="theme" icon="theme-light-dark" labelOf={(theme) => t(`settings.${theme}`)} />
+          <SettingRow
+            name="theme"
+            icon="theme-light-dark"
+            labelOf={(theme) => t(`settings.${theme}`)}
+          />
         </Card>
         <Heading>{t('settings.speech')}</Heading>
         <Card>

@@ -6,7 +6,9 @@ import { reportFailedSave } from '../storage/user-database';
 import { saveSetting, useSettings } from './settings';
 import type { SettingName, Settings } from './settings';
 
-export function useSetting<Name extends SettingName>(name: Name): [Settings[Name], (value: Settings[Name]) => void] {
+export function useSetting<Name extends SettingName>(
+  name: Name,
+): [Settings[Name], (value: Settings[Name]) => void] {
   const value = useSettings((settings) => settings[name]);
   return [
     value,

@@ -19,7 +19,10 @@ const NAMES = Object.keys(CHOICES) as SettingName[];
 const storageKey = (name: SettingName): string => `setting.${name}`;
 
 function settingsFrom(stored: (string | null | undefined)[]): Settings {
-  const values = NAMES.map((name, i) => [name, CHOICES[name].find((choice) => choice === stored[i]) ?? CHOICES[name][0]]);
+  const values = NAMES.map((name, i) => [
+    name,
+    CHOICES[name].find((choice) => choice === stored[i]) ?? CHOICES[name][0],
+  ]);
   return Object.fromEntries(values) as Settings;
 }
 
@@ -30,7 +33,10 @@ export async function loadSettings(): Promise<void> {
   useSettings.setState(settingsFrom(stored.map(([, value]) => value)));
 }
 
-export function saveSetting<Name extends SettingName>(name: Name, value: Settings[Name]): Promise<void> {
+export function saveSetting<Name extends SettingName>(
+  name: Name,
+  value: Settings[Name],
+): Promise<void> {
   useSettings.setState({ [name]: value });
   return AsyncStorage.setItem(storageKey(name), value);
 }

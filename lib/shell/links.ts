@@ -7,7 +7,10 @@ type Params = Record<string, string | undefined>;
 
 /** `typed` is the form that led here, which the entry explains. */
 export function openEntry(word: string, typed?: string): void {
-  router.push({ pathname: '/entry/[word]', params: { word, ...(typed !== undefined && { typed }) } });
+  router.push({
+    pathname: '/entry/[word]',
+    params: { word, ...(typed !== undefined && { typed }) },
+  });
 }
 
 export function openTranslation(word: string): void {
@@ -29,7 +32,15 @@ export function openSpeaking(word: string): void {
   router.push({ pathname: '/speaking', params: { word } });
 }
 
-export type FixedScreen = '/conjugation' | '/reference' | '/sounds' | '/listening' | '/speaking' | '/missed' | '/word-packs' | '/credits';
+export type FixedScreen =
+  | '/conjugation'
+  | '/reference'
+  | '/sounds'
+  | '/listening'
+  | '/speaking'
+  | '/missed'
+  | '/word-packs'
+  | '/credits';
 
 export function linkTo(screen: FixedScreen, params?: Params): () => void {
   return () => {

@@ -36,16 +36,23 @@ export function RootLayout(): ReactElement {
   const { isReady, error, retry } = useStartup();
   const hasCore = usePackState(({ packs }) => packs[0]?.id === CORE_PACK);
   const transfer = usePackState(({ transfers }) => transfers[CORE_PACK]);
-  const failure = error?.message ?? (!hasCore && transfer?.state === 'failed' ? transfer.reason : null);
+  const failure =
+    error?.message ?? (!hasCore && transfer?.state === 'failed' ? transfer.reason : null);
   const contentStyle = { backgroundColor: usePalette().page };
   return (
     <ThemeScope>
       <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
       {isReady && <Stack screenOptions={{ headerShown: false, animation: 'fade', contentStyle }} />}
       {failure === null ? (
-        !(isReady && hasCore) && <Preparing progress={transfer?.state === 'downloading' ? transfer.progress : null} />
+        !(isReady && hasCore) && (
+          <Preparing progress={transfer?.state === 'downloading' ? transfer.progress : null} />
+        )
       ) : (
-        <Failure title={t('startup.failed')} detail={`${t('startup.failedHint')}\n${failure}`} onRetry={retry} />
+        <Failure
+          title={t('startup.failed')}
+          detail={`${t('startup.failedHint')}\n${failure}`}
+          onRetry={retry}
+        />
       )}
       <WordBubble />
       <Toast />

@@ -27,7 +27,11 @@ export function TabLayout(): ReactElement {
         tabBarActiveTintColor: palette.link,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelStyle: { fontSize: 12, lineHeight: 17 },
-        tabBarStyle: { backgroundColor: palette.card, borderColor: palette.rule, height: BAR_HEIGHT + bottom },
+        tabBarStyle: {
+          backgroundColor: palette.card,
+          borderColor: palette.rule,
+          height: BAR_HEIGHT + bottom,
+        },
       }}
     >
       {TABS.map(({ route, name, icon }) => (
@@ -36,7 +40,9 @@ export function TabLayout(): ReactElement {
           name={route}
           options={{
             title: t(`tabs.${name}`),
-            tabBarIcon: ({ focused }) => <Icon name={icon} size={26} color={focused ? 'link' : 'muted'} />,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size={26} color={focused ? 'link' : 'muted'} />
+            ),
           }}
         />
       ))}

@@ -29,7 +29,9 @@ export function AccentList({ text }: { text: string }): ReactElement {
             }
             end={<Icon name="volume-high" color="link" />}
             onPress={() => {
-              startPlaying(recording === undefined ? synthesize(text, region, true) : playRecording(recording));
+              startPlaying(
+                recording === undefined ? synthesize(text, region, true) : playRecording(recording),
+              );
             }}
           />
         );

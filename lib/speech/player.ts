@@ -61,7 +61,8 @@ export async function synthesize(text: string, region: Region, named = false): P
     return false;
   }
   const { identifier, language } = chosen.voice;
-  if (named && !chosen.isOfRegion) showToast(t('speech.otherVoice', { region: t(`regions.${region}`), language }));
+  if (named && !chosen.isOfRegion)
+    showToast(t('speech.otherVoice', { region: t(`regions.${region}`), language }));
   await takeSpeaker();
   Speech.speak(text, { voice: identifier, language, rate: rate() });
   return true;

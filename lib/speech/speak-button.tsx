@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../components/buttons';
 import { speak, startPlaying } from './player';
 
-export function SpeakButton({ text, large = false }: { text: string; large?: boolean }): ReactElement {
+export function SpeakButton({
+  text,
+  large = false,
+}: {
+  text: string;
+  large?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <IconButton

@@ -19,9 +19,14 @@ function countryOf({ language }: Voice): string | undefined {
 }
 
 /** The device's nearest Spanish voice, and whether it is really of that region. */
-export function chooseVoice(voices: Voice[], region: Region): { voice: Voice; isOfRegion: boolean } | null {
+export function chooseVoice(
+  voices: Voice[],
+  region: Region,
+): { voice: Voice; isOfRegion: boolean } | null {
   const spanish = voices.filter(({ language }) => /^(?:es|spa)(?:[-_]|$)/i.test(language));
-  const nearest = COUNTRIES[region].flatMap((country) => spanish.filter((voice) => countryOf(voice) === country));
+  const nearest = COUNTRIES[region].flatMap((country) =>
+    spanish.filter((voice) => countryOf(voice) === country),
+  );
   const voice = nearest[0] ?? spanish[0];
   return voice === undefined ? null : { voice, isOfRegion: countryOf(voice) === region };
 }

@@ -21,14 +21,20 @@ async function versionOf(db: SqlDatabase): Promise<number> {
 }
 
 /** Each step commits together with its version, so an interrupted upgrade resumes. */
-export async function migrate(db: SqlDatabase, steps: readonly string[] = MIGRATIONS): Promise<void> {
+export async function migrate(
+  db: SqlDatabase,
+  steps: readonly string[] = MIGRATIONS,
+): Promise<void> {
   const version = await versionOf(db);
-  if (version > steps.length) throw new Error('The saved data comes from a newer version of the app');
+  if (version > steps.length)
+    throw new Error('The saved data comes from a newer version of the app');
   for (const [index, step] of steps.entries()) {
     if (index < version) continue;
-    await db.transact(`${step}; PRAGMA user_version = ${index + 1}`).catch(async (error: unknown) => {
-      // Two tabs that start together both try, and the slower one finds the step done.
-      if ((await versionOf(db)) <= index) throw error;
-    });
+    await db
+      .transact(`${step}; PRAGMA user_version = ${index + 1}`)
+      .catch(async (error: unknown) => {
+        // Two tabs that start together both try, and the slower one finds the step done.
+        if ((await versionOf(db)) <= index) throw error;
+      });
   }
 }

@@ -26,13 +26,28 @@ export function slotName(slot: Slot, t: TFunction): string {
 }
 
 /** An inflected form's analysis in words: 陈述式简单过去时 ellos/ellas/ustedes. */
-export function describeForm({ slots, clitics, pronominal, derivation }: Analysis, lemma: Lemma, t: TFunction): string {
+export function describeForm(
+  { slots, clitics, pronominal, derivation }: Analysis,
+  lemma: Lemma,
+  t: TFunction,
+): string {
   if (derivation !== null) return t(`derivations.${derivation}`);
   const named = slots.filter((slot) => slot !== 'base' || lemma.pos === 'verb');
-  const readings = Array.from(groupBy(named, (slot) => slotName(slot, t)), ([name, group]) => {
-    const subjects = group.filter(isFiniteSlot).map(parseFiniteSlot).map(({ tense, person }) => subjectOf(tense, person));
-    return `${name} ${subjects.join(', ')}`.trim();
-  });
-  const pronouns = pronominal && clitics.length === 1 ? t('slots.pronominal', { pronoun: clitics[0] }) : clitics.join(' + ');
-  return [readings.join(t('common.listSeparator')), pronouns].filter((part) => part !== '').join(' + ');
+  const readings = Array.from(
+    groupBy(named, (slot) => slotName(slot, t)),
+    ([name, group]) => {
+      const subjects = group
+        .filter(isFiniteSlot)
+        .map(parseFiniteSlot)
+        .map(({ tense, person }) => subjectOf(tense, person));
+      return `${name} ${subjects.join(', ')}`.trim();
+    },
+  );
+  const pronouns =
+    pronominal && clitics.length === 1
+      ? t('slots.pronominal', { pronoun: clitics[0] })
+      : clitics.join(' + ');
+  return [readings.join(t('common.listSeparator')), pronouns]
+    .filter((part) => part !== '')
+    .join(' + ');
 }

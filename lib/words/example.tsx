@@ -15,11 +15,19 @@ interface ExampleProps {
 }
 
 /** A Spanish sentence that can be tapped and heard, above its translation. */
-export function ExampleLine({ es, translation, bold, children, footer }: ExampleProps): ReactElement {
+export function ExampleLine({
+  es,
+  translation,
+  bold,
+  children,
+  footer,
+}: ExampleProps): ReactElement {
   return (
     <View className="flex-row items-start">
       <View className="flex-1 py-1">
-        <Text className="text-base text-ink">{children ?? <SpanishText text={es} bold={bold} />}</Text>
+        <Text className="text-base text-ink">
+          {children ?? <SpanishText text={es} bold={bold} />}
+        </Text>
         {translation !== undefined && <Text className="text-sm text-muted">{translation}</Text>}
         {footer}
       </View>

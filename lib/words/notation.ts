@@ -25,13 +25,22 @@ const CLASS_MARKS: Record<Exclude<WordClass, 'noun'>, string> = {
   unclassed: '',
 };
 const GENDER_MARKS = { m: 'm.', f: 'f.', mf: 'm., f.' };
-const PHRASE_CLASSES: WordClass[] = ['verb', 'adjective', 'adverb', 'preposition', 'conjunction', 'pronoun'];
+const PHRASE_CLASSES: WordClass[] = [
+  'verb',
+  'adjective',
+  'adverb',
+  'preposition',
+  'conjunction',
+  'pronoun',
+];
 
-const isPhrase = ({ headword, pos }: Lemma): boolean => headword.includes(' ') && PHRASE_CLASSES.includes(pos);
+const isPhrase = ({ headword, pos }: Lemma): boolean =>
+  headword.includes(' ') && PHRASE_CLASSES.includes(pos);
 
 export function classMark(lemma: Lemma): string {
   const { pos, gender, pluralOnly, pronominal } = lemma;
-  if (pos === 'noun') return `${gender === null ? 's.' : GENDER_MARKS[gender]}${pluralOnly ? ' pl.' : ''}`;
+  if (pos === 'noun')
+    return `${gender === null ? 's.' : GENDER_MARKS[gender]}${pluralOnly ? ' pl.' : ''}`;
   if (pronominal === 'only') return 'prnl.';
   return `${isPhrase(lemma) ? 'loc. ' : ''}${CLASS_MARKS[pos]}`;
 }
@@ -60,7 +69,8 @@ export function feminineMark({ headword, feminine }: Lemma): string {
 type Undotted<Text> = Text extends `${infer Name}.` ? Name : never;
 const labelKey = (label: Label): Undotted<Label> => label.slice(0, -1) as Undotted<Label>;
 
-export const isGrammarLabel = (label: Label): boolean => labelKind(label) === 'verb' || label === 'm.' || label === 'f.';
+export const isGrammarLabel = (label: Label): boolean =>
+  labelKind(label) === 'verb' || label === 'm.' || label === 'f.';
 
 /** Grammar labels keep their Spanish abbreviation, and the rest are translated: 〔口〕. */
 export function labelMark(label: Label, t: TFunction): string {

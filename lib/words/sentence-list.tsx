@@ -20,7 +20,13 @@ function withBold(text: string, part: string | undefined): ReactNode {
 }
 
 /** `matched` is what the sentences were found by: Spanish forms, or one Chinese text. */
-export function SentenceList({ sentences, matched }: { sentences: Sentence[]; matched: string[] }): ReactElement {
+export function SentenceList({
+  sentences,
+  matched,
+}: {
+  sentences: Sentence[];
+  matched: string[];
+}): ReactElement {
   return (
     <View className="gap-2">
       {sentences.map(({ es, zh, source }) => (

@@ -18,5 +18,7 @@ export function SourceLine({ source, author }: { source: string; author?: string
   const { t } = useTranslation();
   const credit = useCredit(source);
   const parts = [credit === undefined ? source : creditName(credit, t), author ?? ''];
-  return <Text className="text-xs text-muted">{parts.filter((part) => part !== '').join(' · ')}</Text>;
+  return (
+    <Text className="text-xs text-muted">{parts.filter((part) => part !== '').join(' · ')}</Text>
+  );
 }

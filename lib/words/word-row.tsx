@@ -25,7 +25,9 @@ export function WordTitle({ lemma }: { lemma: Lemma }): ReactElement {
 
 export function FormLine({ lemma, via }: { lemma: Lemma; via: Analysis }): ReactElement {
   const { t } = useTranslation();
-  return <Text className="text-sm text-link">{`${via.form} · ${describeForm(via, lemma, t)}`}</Text>;
+  return (
+    <Text className="text-sm text-link">{`${via.form} · ${describeForm(via, lemma, t)}`}</Text>
+  );
 }
 
 export function Gloss({ lemma, lines }: { lemma: Lemma; lines?: number }): ReactElement {
@@ -43,19 +45,34 @@ export interface WordRowProps {
   via?: Analysis | null;
   /** Shown in place of the headword. */
   collocation?: string | null;
-  /** The English word or pinyin that led here. */
+  /** The English word that led here. */
   aside?: string;
   onPress: () => void;
   /** A second way on, at the row's end. */
   action?: { label: string; onPress: () => void };
 }
 
-export const WordRow = memo(function WordRow({ lemma, via = null, collocation = null, aside, onPress, action }: WordRowProps): ReactElement {
+export const WordRow = memo(function WordRow({
+  lemma,
+  via = null,
+  collocation = null,
+  aside,
+  onPress,
+  action,
+}: WordRowProps): ReactElement {
   return (
     <View className="-mt-px flex-row border-t border-rule">
-      <Touchable role="link" className="flex-1 flex-row items-center gap-2 px-4 py-2" onPress={onPress}>
+      <Touchable
+        role="link"
+        className="flex-1 flex-row items-center gap-2 px-4 py-2"
+        onPress={onPress}
+      >
         <View className="flex-1">
-          {collocation === null ? <WordTitle lemma={lemma} /> : <Text className="text-lg text-ink">{collocation}</Text>}
+          {collocation === null ? (
+            <WordTitle lemma={lemma} />
+          ) : (
+            <Text className="text-lg text-ink">{collocation}</Text>
+          )}
           <Gloss lemma={lemma} lines={1} />
           {via !== null && <FormLine lemma={lemma} via={via} />}
         </View>
@@ -63,7 +80,9 @@ export const WordRow = memo(function WordRow({ lemma, via = null, collocation = 
       </Touchable>
       {action !== undefined && (
         <Touchable className="justify-center pr-3" onPress={action.onPress}>
-          <Text className="overflow-hidden rounded-chip bg-tint px-2.5 py-1 text-sm text-link">{action.label}</Text>
+          <Text className="overflow-hidden rounded-chip bg-tint px-2.5 py-1 text-sm text-link">
+            {action.label}
+          </Text>
         </Touchable>
       )}
     </View>

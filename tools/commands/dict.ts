@@ -24,8 +24,12 @@ runCommand(async () => {
   const [command = '', ...input] = positionals;
   const answer = ANSWERS.get(command);
   if (answer === undefined) throw new Error(USAGE);
-  const packs = command === 'pronounce' ? [] : await openPacks(values.core === true ? 'core' : 'all');
-  const queries = input.length > 0 ? [input.join(' ')] : createInterface({ input: process.stdin, crlfDelay: Infinity });
+  const packs =
+    command === 'pronounce' ? [] : await openPacks(values.core === true ? 'core' : 'all');
+  const queries =
+    input.length > 0
+      ? [input.join(' ')]
+      : createInterface({ input: process.stdin, crlfDelay: Infinity });
   for await (const query of queries) {
     const line = JSON.stringify({ query, ...(await answer(packs, query)) });
     if (!process.stdout.write(`${line}\n`)) await once(process.stdout, 'drain');

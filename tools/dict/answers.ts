@@ -21,23 +21,35 @@ const answerSearch: Answer = async (packs, query) => {
   const started = performance.now();
   const { hits, suggestions, gloss, sentences, articles } = await search(packs, query);
   const ms = Number((performance.now() - started).toFixed(3));
-  const results = hits.map(({ lemma: { headword, pos, gender, gloss: meaning }, via, match, equivalent }) => ({
-    headword,
-    pos,
-    via,
-    gender,
-    gloss: equivalent?.gloss ?? meaning,
-    match,
-    collocation: equivalent?.collocation ?? null,
-  }));
+  const results = hits.map(
+    ({ lemma: { headword, pos, gender, gloss: meaning }, via, match, equivalent }) => ({
+      headword,
+      pos,
+      via,
+      gender,
+      gloss: equivalent?.gloss ?? meaning,
+      match,
+      collocation: equivalent?.collocation ?? null,
+    }),
+  );
   const wordByWord = gloss.map(({ text, readings }) => ({
     text,
     readings: readings.map(({ lemma }) => ({ headword: lemma.headword, gloss: lemma.gloss })),
   }));
-  return { results, suggestions, wordByWord, sentences, articles: articles.map(({ id }) => id), ms };
+  return {
+    results,
+    suggestions,
+    wordByWord,
+    sentences,
+    articles: articles.map(({ id }) => id),
+    ms,
+  };
 };
 
-function describeSection({ lemma, senses, note, etymology }: EntrySection): { senses: object[]; examples: object[] } {
+function describeSection({ lemma, senses, note, etymology }: EntrySection): {
+  senses: object[];
+  examples: object[];
+} {
   const { headword, pos, gender, feminine, band } = lemma;
   const described = {
     senses: Object.entries(TABS).flatMap(([language, tab]) =>
@@ -51,12 +63,19 @@ function describeSection({ lemma, senses, note, etymology }: EntrySection): { se
     ),
   };
   const names = { headword, pos, gender, feminine, band };
-  return { ...names, ...described, ...(note && { note: note.text }), ...(etymology && { etymology: etymology.text }) };
+  return {
+    ...names,
+    ...described,
+    ...(note && { note: note.text }),
+    ...(etymology && { etymology: etymology.text }),
+  };
 }
 
 /** What belongs to the whole page is listed under its first lemma. */
 async function describeEntry(packs: Pack[], entry: Entry): Promise<object[]> {
-  const sections = entry.sections.filter(({ lemma, senses }) => lemma.pos !== 'unclassed' || senses.length > 0);
+  const sections = entry.sections.filter(
+    ({ lemma, senses }) => lemma.pos !== 'unclassed' || senses.length > 0,
+  );
   const described = sections.map(describeSection);
   const alternatives = await readAlternatives(packs, entry);
   described[0]?.senses.push(
@@ -65,7 +84,11 @@ async function describeEntry(packs: Pack[], entry: Entry): Promise<object[]> {
       text: `${chinese}: ${words.map(({ headword }) => headword).join(', ')}`,
       source: words.some(({ glossMatched }) => glossMatched) ? 'matched' : 'core',
     })),
-    ...relationsOf(entry).map(({ word, ...relation }) => ({ tab: 'related', text: word, ...relation })),
+    ...relationsOf(entry).map(({ word, ...relation }) => ({
+      tab: 'related',
+      text: word,
+      ...relation,
+    })),
   );
   described[0]?.examples.push(...(await readBankExamples(packs, entry, BANK_EXAMPLES)));
   return described;
@@ -82,14 +105,20 @@ async function describeForeign(packs: Pack[], query: string): Promise<object[]> 
     source: sense.source,
   }));
   const examples = translations.flatMap(({ sense: { examples: own = [], source }, collocation }) =>
-    own.flatMap(({ es, zh }) => (zh === undefined || collocation !== null ? [] : [{ es, zh, source }])),
+    own.flatMap(({ es, zh }) =>
+      zh === undefined || collocation !== null ? [] : [{ es, zh, source }],
+    ),
   );
-  return [{ headword: entry.text, pos: null, gender: null, pinyin: entry.pinyin, senses, examples }];
+  return [
+    { headword: entry.text, pos: null, gender: null, pinyin: entry.pinyin, senses, examples },
+  ];
 }
 
 const answerEntry: Answer = async (packs, query) => {
   const entry = await readEntry(packs, query);
-  return { entries: await (entry === null ? describeForeign(packs, query) : describeEntry(packs, entry)) };
+  return {
+    entries: await (entry === null ? describeForeign(packs, query) : describeEntry(packs, entry)),
+  };
 };
 
 const answerConjugate: Answer = async (packs, query) => {
@@ -98,7 +127,9 @@ const answerConjugate: Answer = async (packs, query) => {
   const { infinitive, gerund, participle, tenses } = verb.table(verb.askedPronominal);
   const texts = (cell: { text: string }[]): string[] => cell.map(({ text }) => text);
   return {
-    tenses: Object.fromEntries(TENSES.map((tense) => [tense, SIX_PERSONS.map((person) => texts(tenses[tense][person]))])),
+    tenses: Object.fromEntries(
+      TENSES.map((tense) => [tense, SIX_PERSONS.map((person) => texts(tenses[tense][person]))]),
+    ),
     vos: Object.fromEntries(TENSES.map((tense) => [tense, texts(tenses[tense].vos)])),
     infinitive,
     gerund: texts(gerund),
@@ -112,7 +143,11 @@ const answerPronounce: Answer = (_, query) => {
 };
 
 const answerReference: Answer = async (packs, query) => ({
-  articles: (await searchArticles(packs, query)).map(({ id, title, level }) => ({ id, title: title.zh, level })),
+  articles: (await searchArticles(packs, query)).map(({ id, title, level }) => ({
+    id,
+    title: title.zh,
+    level,
+  })),
 });
 
 export const ANSWERS = new Map<string, Answer>([

@@ -19,11 +19,16 @@ const MARKUP: [RegExp, string][] = [
 function mendCut(text: string): string {
   if (!/(?:…|\.\.\.)$/.test(text) || text.length < 100) return text;
   const body = text.replace(/(?:…|\.\.\.)$/, '');
-  return /^.{30,}\p{Ll}{3}\)?\.(?= \p{Lu})/su.exec(body)?.[0] ?? `${body.replace(/[\s,;:]*\S*$/, '')}…`;
+  return (
+    /^.{30,}\p{Ll}{3}\)?\.(?= \p{Lu})/su.exec(body)?.[0] ?? `${body.replace(/[\s,;:]*\S*$/, '')}…`
+  );
 }
 
 export function cleanGloss(text: string): string {
-  const cleaned = MARKUP.reduce((gloss, [from, to]) => gloss.replace(from, to), text.normalize('NFC'));
+  const cleaned = MARKUP.reduce(
+    (gloss, [from, to]) => gloss.replace(from, to),
+    text.normalize('NFC'),
+  );
   return /\p{L}/u.test(cleaned) ? mendCut(cleaned) : '';
 }
 

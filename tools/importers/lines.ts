@@ -43,7 +43,11 @@ export async function* readLines(file: string, encoding = 'utf-8'): AsyncGenerat
       yield { text, number: ++number };
     }
   } catch (error) {
-    throw new InputError(file, null, `cannot be read past line ${number}: ${(error as Error).message}`);
+    throw new InputError(
+      file,
+      null,
+      `cannot be read past line ${number}: ${(error as Error).message}`,
+    );
   }
 }
 

@@ -23,7 +23,10 @@ type BySense = Map<string, { pos: WordClass; words: string[] }>;
 async function translationsBySense(file: string): Promise<BySense> {
   const senses: BySense = new Map();
   for await (const { english, pos, meaning, translations } of readTranslations(file)) {
-    senses.set(`${english}|${pos}|${meaning}`, { pos, words: translations.map(({ text }) => text) });
+    senses.set(`${english}|${pos}|${meaning}`, {
+      pos,
+      words: translations.map(({ text }) => text),
+    });
   }
   return senses;
 }
@@ -49,12 +52,21 @@ interface Vote {
 }
 
 function* join(spanish: BySense, chinese: BySense, weight: number): Generator<Vote> {
-  const senseCounts = groupBy([...spanish.values()].flatMap(({ words }) => words), (word) => word);
+  const senseCounts = groupBy(
+    [...spanish.values()].flatMap(({ words }) => words),
+    (word) => word,
+  );
   for (const [sense, { pos, words }] of spanish) {
-    const glosses = unique((chinese.get(sense)?.words ?? []).filter((text) => /^\p{Script=Han}+$/u.test(text)).map(toSimplified));
+    const glosses = unique(
+      (chinese.get(sense)?.words ?? [])
+        .filter((text) => /^\p{Script=Han}+$/u.test(text))
+        .map(toSimplified),
+    );
     for (const headword of words) {
-      const isVague = weight === WEIGHTS.synset && (senseCounts.get(headword)?.length ?? 0) > FEW_SYNSETS;
-      for (const gloss of glosses) yield { headword, pos, chinese: gloss, weight: isVague ? weight / 2 : weight };
+      const isVague =
+        weight === WEIGHTS.synset && (senseCounts.get(headword)?.length ?? 0) > FEW_SYNSETS;
+      for (const gloss of glosses)
+        yield { headword, pos, chinese: gloss, weight: isVague ? weight / 2 : weight };
     }
   }
 }
@@ -69,16 +81,24 @@ export interface MatchedFiles {
 export async function* readMatchedChinese(files: MatchedFiles): AsyncGenerator<SourceWord> {
   const spanishNets = await Promise.all(files.spanishWordnets.map(wordsBySynset));
   const chineseNets = await Promise.all(files.chineseWordnets.map(wordsBySynset));
-  const tables = [await translationsBySense(files.englishSpanish), await translationsBySense(files.englishChinese)] as const;
+  const tables = [
+    await translationsBySense(files.englishSpanish),
+    await translationsBySense(files.englishChinese),
+  ] as const;
   const votes = [
     ...join(...tables, WEIGHTS.translationTable),
-    ...spanishNets.flatMap((spanish) => chineseNets.flatMap((chinese) => [...join(spanish, chinese, WEIGHTS.synset)])),
+    ...spanishNets.flatMap((spanish) =>
+      chineseNets.flatMap((chinese) => [...join(spanish, chinese, WEIGHTS.synset)]),
+    ),
   ];
   for (const wordVotes of groupBy(votes, ({ headword, pos }) => `${headword}|${pos}`).values()) {
-    const supported = Array.from(groupBy(wordVotes, ({ chinese }) => chinese), ([chinese, group]) => ({
-      chinese,
-      support: group.reduce((sum, { weight }) => sum + weight, 0),
-    }));
+    const supported = Array.from(
+      groupBy(wordVotes, ({ chinese }) => chinese),
+      ([chinese, group]) => ({
+        chinese,
+        support: group.reduce((sum, { weight }) => sum + weight, 0),
+      }),
+    );
     const ranked = sortBy(supported, ({ support }) => -support);
     const least = Math.max(WEIGHTS.synset, LEAST_SUPPORT * (ranked[0]?.support ?? 0));
     const glosses = ranked.filter(({ support }) => support >= least).slice(0, GLOSSES);

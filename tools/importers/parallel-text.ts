@@ -16,27 +16,45 @@ export interface ParallelFiles {
   languages?: string;
 }
 
-export async function* readParallelText(files: ParallelFiles, source: string): AsyncGenerator<Sentence> {
+export async function* readParallelText(
+  files: ParallelFiles,
+  source: string,
+): AsyncGenerator<Sentence> {
   const [spanish, chinese] = [readLines(files.spanish), readLines(files.chinese)];
   const languages = files.languages === undefined ? null : readLines(files.languages);
   let kept = 0;
   for (let line = 1; ; line++) {
-    const [first, second, tag] = [await spanish.next(), await chinese.next(), await languages?.next()];
+    const [first, second, tag] = [
+      await spanish.next(),
+      await chinese.next(),
+      await languages?.next(),
+    ];
     if (first.done === true && second.done === true) break;
     const es = first.done === true ? null : first.value.text.trim().normalize('NFC');
     const zh = second.done === true ? null : second.value.text.trim();
     if (es === null || zh === null) {
       if ((es ?? zh) === '') continue;
-      const [longer, shorter] = es === null ? [files.chinese, files.spanish] : [files.spanish, files.chinese];
+      const [longer, shorter] =
+        es === null ? [files.chinese, files.spanish] : [files.spanish, files.chinese];
       throw new InputError(longer, line, `has no partner in ${shorter}: the files are not aligned`);
     }
     const isMandarin = tag?.done !== false || tag.value.text.startsWith('cmn_Han');
-    if (isMandarin && es !== '' && es.length <= LONGEST_SENTENCE && !hasChinese(es) && hasChinese(zh)) {
+    if (
+      isMandarin &&
+      es !== '' &&
+      es.length <= LONGEST_SENTENCE &&
+      !hasChinese(es) &&
+      hasChinese(zh)
+    ) {
       kept++;
       yield { es, zh: toSimplified(zh), source };
     }
   }
   if (kept === 0) {
-    throw new InputError(files.chinese, null, 'no line pairs Chinese with Spanish: are the two files swapped?');
+    throw new InputError(
+      files.chinese,
+      null,
+      'no line pairs Chinese with Spanish: are the two files swapped?',
+    );
   }
 }

@@ -3,7 +3,7 @@ import { createReadStream, existsSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { parse } from 'csv-parse';
-import type { Info } from 'csv-parse';
+import type { Info, Parser } from 'csv-parse';
 import { z } from 'zod';
 
 import { REGIONS } from '@/core/dictionary/recordings';
@@ -24,17 +24,23 @@ export interface ListedRecording {
 
 const filled = z.string().min(1);
 const manifestRow = z.object({
-  text: filled.refine((text) => !text.includes('\uFFFD'), 'is not UTF-8: save the file as "CSV UTF-8"'),
+  text: filled.refine(
+    (text) => !text.includes('\uFFFD'),
+    'is not UTF-8: save the file as "CSV UTF-8"',
+  ),
   region: z.enum(REGIONS),
   speaker: filled,
   licence: filled,
-  file: filled.regex(/\.(?:mp3|m4a|wav)$/i, 'must be .mp3, .m4a or .wav, which every platform plays'),
+  file: filled.regex(
+    /\.(?:mp3|m4a|wav)$/i,
+    'must be .mp3, .m4a or .wav, which every platform plays',
+  ),
 });
 
 /** A CSV file with the columns text, region, speaker, licence and file. */
 export async function* readRecordingManifest(manifest: string): AsyncGenerator<ListedRecording> {
   const raw = createReadStream(manifest);
-  const rows: AsyncIterable<{ record: unknown; info: Info }> = raw.compose(
+  const rows: AsyncIterable<{ record: unknown; info: Info }> = raw.compose<Parser>(
     parse({
       columns: (names: string[]) => names.map((name) => name.toLowerCase()),
       bom: true,
@@ -76,7 +82,10 @@ const SPEAKER_REGIONS: Partial<Record<string, Region>> = {
 const LEFT_OUT = 'Eavqwiki';
 
 const catalogue = z.object({
-  words: z.record(z.string(), z.object({ author: filled, file: filled, license: filled, matches: filled })),
+  words: z.record(
+    z.string(),
+    z.object({ author: filled, file: filled, license: filled, matches: filled }),
+  ),
 });
 
 export function readPinnedRecordings(manifest: string, audioFiles: string[]): ListedRecording[] {

@@ -35,7 +35,9 @@ const CLASS_NAMES: Partial<Record<WordClass, string>> = {
   affix: 'prefix suffix infix interfix',
 };
 const CLASS_BY_NAME = new Map(
-  Object.entries(CLASS_NAMES).flatMap(([pos, names]) => names.split(' ').map((name) => [name, pos as WordClass])),
+  Object.entries(CLASS_NAMES).flatMap(([pos, names]) =>
+    names.split(' ').map((name) => [name, pos as WordClass]),
+  ),
 );
 
 /** Maps any source's name for a class onto ours. */

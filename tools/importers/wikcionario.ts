@@ -28,7 +28,11 @@ const LONGEST_EXAMPLE = 140;
 function senseOf(definition: string, example = ''): Sense[] {
   const gloss = cleanGloss(definition);
   if (!isMeaning(gloss)) return [];
-  const labels: Label[] = OLD_VARIANT.test(gloss) ? ['ant.'] : RARE_VARIANT.test(gloss) ? ['rar.'] : [];
+  const labels: Label[] = OLD_VARIANT.test(gloss)
+    ? ['ant.']
+    : RARE_VARIANT.test(gloss)
+      ? ['rar.']
+      : [];
   const sentence = cleanGloss(example);
   const isShown = sentence !== '' && example.length <= LONGEST_EXAMPLE && !example.includes('…');
   const es = gloss.charAt(0).toUpperCase() + gloss.slice(1);
@@ -39,7 +43,8 @@ export function* readFirstSenses(files: string[]): Generator<SourceWord> {
   for (const file of files) {
     for (const { word, definition, pos, example } of readJson(file, shard)) {
       const senses = senseOf(definition, example);
-      if (senses.length > 0) yield { headword: word, pos: wordClassOf(pos), senses, lowerCased: true };
+      if (senses.length > 0)
+        yield { headword: word, pos: wordClassOf(pos), senses, lowerCased: true };
     }
   }
 }
@@ -47,7 +52,11 @@ export function* readFirstSenses(files: string[]): Generator<SourceWord> {
 /** Half of this file's words are inflected forms, so its rows only add to words known elsewhere. */
 export function readCommonWords(file: string): AsyncGenerator<SourceWord> {
   return parseLines(file, (line): SourceWord[] => {
-    const [headword = '', definitions = ''] = matchLine(line, /^([^=]+)=(.*)$/, 'word=definition|…');
+    const [headword = '', definitions = ''] = matchLine(
+      line,
+      /^([^=]+)=(.*)$/,
+      'word=definition|…',
+    );
     const senses = definitions.split('|').flatMap((definition) => senseOf(definition));
     return [{ headword, pos: 'unclassed', senses, addsOnly: true }];
   });

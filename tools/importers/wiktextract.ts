@@ -15,7 +15,11 @@ import { relationsTo, WIKTIONARY } from './wiktionary-2026';
 export const EDITIONS = ['es', 'en', 'zh'] as const;
 export type Edition = (typeof EDITIONS)[number];
 export const CHINESE_WIKTIONARY = 'zhwiktionary';
-const SOURCES: Record<Edition, string> = { es: WIKCIONARIO, en: WIKTIONARY, zh: CHINESE_WIKTIONARY };
+const SOURCES: Record<Edition, string> = {
+  es: WIKCIONARIO,
+  en: WIKTIONARY,
+  zh: CHINESE_WIKTIONARY,
+};
 
 const texts = z.array(z.string()).default([]);
 const links = z.array(z.object({ word: z.string().default('') })).default([]);
@@ -82,7 +86,9 @@ function wordOf(row: WiktextractRecord, edition: Edition): SourceWord[] {
   const source = SOURCES[edition];
   const pos = wordClassOf(row.pos);
   const etymology = cleanGloss(row.etymology_text ?? row.etymology_texts.join(' '));
-  const feminine = row.forms.find(({ tags }) => tags.includes('feminine') && !tags.includes('plural'))?.form;
+  const feminine = row.forms.find(
+    ({ tags }) => tags.includes('feminine') && !tags.includes('plural'),
+  )?.form;
   return [
     {
       headword: row.word,
@@ -94,7 +100,11 @@ function wordOf(row: WiktextractRecord, edition: Edition): SourceWord[] {
       relations: [
         ...relationsTo('synonym', wordsIn(row.synonyms), source),
         ...relationsTo('antonym', wordsIn(row.antonyms), source),
-        ...relationsTo('associated', wordsIn([...row.derived, ...row.related, ...row.idioms]), source),
+        ...relationsTo(
+          'associated',
+          wordsIn([...row.derived, ...row.related, ...row.idioms]),
+          source,
+        ),
       ],
     },
   ];

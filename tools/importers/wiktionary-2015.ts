@@ -22,9 +22,18 @@ export function readSpanishEnglish(file: string): AsyncGenerator<SourceWord> {
   return parseLines(file, (line): SourceWord[] => {
     const [headword = '', code = '', tags = '', gloss = ''] = matchLine(line, LINE, SHAPE);
     const en = cleanGloss(gloss);
-    if (!isMeaning(en) || SKIPPED_CLASSES.has(code) || /compound of|participle of/.test(tags)) return [];
+    if (!isMeaning(en) || SKIPPED_CLASSES.has(code) || /compound of|participle of/.test(tags))
+      return [];
     const senses = [{ source: WIKTIONARY, labels: labelsOf([code, ...bracketedTags(tags)]), en }];
-    return [{ headword, pos: wordClassOf(code), gender: GENDERS[code], pluralOnly: /^[mf]p$/.test(code), senses }];
+    return [
+      {
+        headword,
+        pos: wordClassOf(code),
+        gender: GENDERS[code],
+        pluralOnly: /^[mf]p$/.test(code),
+        senses,
+      },
+    ];
   });
 }
 
@@ -42,9 +51,19 @@ export function readTranslations(file: string): AsyncGenerator<TranslationRow> {
     // Commas inside brackets or between slashes, which hold the pinyin, part nothing.
     const items = list.replace(/ \/[^/]*\//g, '').match(/(?:\[[^\]]*\]|\([^)]*\)|[^,;])+/g) ?? [];
     const translations = items
-      .map((item) => ({ text: withoutBrackets(item.replace(/\{[^}]*\}|[¡!¿?]/g, '')), tags: bracketedTags(item) }))
+      .map((item) => ({
+        text: withoutBrackets(item.replace(/\{[^}]*\}|[¡!¿?]/g, '')),
+        tags: bracketedTags(item),
+      }))
       .filter(({ text }) => text !== '');
-    return [{ english, pos: wordClassOf(code), meaning: /\((.*)\)/.exec(notes.replace(/\/[^/]*\//, ''))?.[1] ?? '', translations }];
+    return [
+      {
+        english,
+        pos: wordClassOf(code),
+        meaning: /\((.*)\)/.exec(notes.replace(/\/[^/]*\//, ''))?.[1] ?? '',
+        translations,
+      },
+    ];
   });
 }
 
@@ -53,7 +72,9 @@ export async function* readEnglishSpanish(file: string): AsyncGenerator<SourceWo
   for await (const { english, pos, meaning, translations } of readTranslations(file)) {
     const context = cleanGloss(meaning).replace(/[()]/g, '');
     const en = context === '' ? english : `${english} (${context})`;
-    for (const { text, tags } of isMeaning(context === '' ? english : context) ? translations : []) {
+    for (const { text, tags } of isMeaning(context === '' ? english : context)
+      ? translations
+      : []) {
       const senses = [{ source: WIKTIONARY, labels: labelsOf(tags), en }];
       yield { headword: text, pos, senses, addsOnly: pos !== 'noun' || !text.includes(' ') };
     }

@@ -49,9 +49,20 @@ function senseOf(row: z.infer<typeof sense>): Sense[] {
   if (!isMeaning(en)) return [];
   const labels = labelsOf([...row.labels, ...row.regionLabels, ...row.topics]);
   const translated = row.examples.flatMap(([es, english]) =>
-    typeof es === 'string' && typeof english === 'string' ? [{ es: cleanGloss(es), en: cleanGloss(english) }] : [],
+    typeof es === 'string' && typeof english === 'string'
+      ? [{ es: cleanGloss(es), en: cleanGloss(english) }]
+      : [],
   );
-  return [{ source: WIKTIONARY, labels, en, examples: translated, synonyms: row.synonyms, antonyms: row.antonyms }];
+  return [
+    {
+      source: WIKTIONARY,
+      labels,
+      en,
+      examples: translated,
+      synonyms: row.synonyms,
+      antonyms: row.antonyms,
+    },
+  ];
 }
 
 function wordOf(row: z.infer<typeof entry>): SourceWord {
@@ -64,7 +75,9 @@ function wordOf(row: z.infer<typeof entry>): SourceWord {
     etymology: etymology === '' ? undefined : { text: etymology, source: WIKTIONARY },
     examples: row.examples.flatMap(([es, en, , author, , translator]) => {
       if (typeof es !== 'string' || typeof en !== 'string') return [];
-      const credit = [...new Set([author, translator])].filter((name) => typeof name === 'string').join(', ');
+      const credit = [...new Set([author, translator])]
+        .filter((name) => typeof name === 'string')
+        .join(', ');
       return [{ es, en, credit, source: TATOEBA }];
     }),
     relations: [

@@ -28,7 +28,16 @@ export function readWordClasses(file: string, pos: WordClass): AsyncGenerator<So
     const listed = /\[pl\. ([^\]]*)\]/.exec(notes)?.[1]?.split(/ o |, /);
     const plurals = /^(?:M|F|MF|FM|A)[IS]$/.test(category) ? [] : listed;
     const gender = pos === 'noun' ? genderOf(category) : undefined;
-    return [{ headword, pos, gender, feminine: others.at(-1), plurals, pluralOnly: /^.P$/.test(category) }];
+    return [
+      {
+        headword,
+        pos,
+        gender,
+        feminine: others.at(-1),
+        plurals,
+        pluralOnly: /^.P$/.test(category),
+      },
+    ];
   });
 }
 
@@ -37,7 +46,11 @@ export function readFrequency(file: string): AsyncGenerator<SourceWord> {
   let frequencyPlace = 0;
   return parseLines(file, (line): SourceWord[] => {
     if (line.startsWith('count,')) return [];
-    const [headword = '', code = ''] = matchLine(line, /^\d+,([^,]*),([^,]*),/, 'count,word,class,…');
+    const [headword = '', code = ''] = matchLine(
+      line,
+      /^\d+,([^,]*),([^,]*),/,
+      'count,word,class,…',
+    );
     return [{ headword, pos: wordClassOf(code), frequencyPlace: ++frequencyPlace, addsOnly: true }];
   });
 }
@@ -46,28 +59,53 @@ export function readFrequency(file: string): AsyncGenerator<SourceWord> {
 export async function* readThesaurus(file: string): AsyncGenerator<SourceWord> {
   const listed = new Map<string, string[]>();
   let current: string[] = [];
-  for await (const [first = '', ...rest] of parseLines(file, (line) => [line.split('|')], 'latin1')) {
+  for await (const [first = '', ...rest] of parseLines(
+    file,
+    (line) => [line.split('|')],
+    'latin1',
+  )) {
     if (/^\d+$/.test(rest.join())) listed.set(first, (current = []));
     else current.push(...rest.filter((word) => !word.includes('(')));
   }
   for (const [headword, words] of listed) {
     const mutual = unique(words).filter((word) => listed.get(word)?.includes(headword));
-    const common = sortBy(mutual, (word) => spellingRank(word) ?? Number.MAX_SAFE_INTEGER).slice(0, SYNONYMS);
-    yield { headword, pos: 'unclassed', relations: relationsTo('synonym', common, THESAURUS), addsOnly: true };
+    const common = sortBy(mutual, (word) => spellingRank(word) ?? Number.MAX_SAFE_INTEGER).slice(
+      0,
+      SYNONYMS,
+    );
+    yield {
+      headword,
+      pos: 'unclassed',
+      relations: relationsTo('synonym', common, THESAURUS),
+      addsOnly: true,
+    };
   }
 }
 
 export function readDerivations(file: string): AsyncGenerator<SourceWord> {
   return parseLines(file, (line): SourceWord[] => {
     const shape = 'base, derivative, classes and affix, parted by tabs';
-    const [base = '', derivative = '', affix = ''] = matchLine(line, /^([^\t]+)\t([^\t]+)\t[^\t]*\t(.*)$/, shape);
+    const [base = '', derivative = '', affix = ''] = matchLine(
+      line,
+      /^([^\t]+)\t([^\t]+)\t[^\t]*\t(.*)$/,
+      shape,
+    );
     // The pairs are unchecked: one whose derivative does not show the affix is taken for an error.
     const letters = affix.replaceAll('-', '');
-    if (!(affix.startsWith('-') ? derivative.endsWith(letters) : derivative.startsWith(letters))) return [];
+    if (!(affix.startsWith('-') ? derivative.endsWith(letters) : derivative.startsWith(letters)))
+      return [];
     const shared = { pos: 'unclassed' as const, addsOnly: true };
     return [
-      { ...shared, headword: base, relations: [{ kind: 'derivative', word: derivative, affix, source: DERIVATIONS }] },
-      { ...shared, headword: derivative, relations: [{ kind: 'base', word: base, affix, source: DERIVATIONS }] },
+      {
+        ...shared,
+        headword: base,
+        relations: [{ kind: 'derivative', word: derivative, affix, source: DERIVATIONS }],
+      },
+      {
+        ...shared,
+        headword: derivative,
+        relations: [{ kind: 'base', word: base, affix, source: DERIVATIONS }],
+      },
     ];
   });
 }

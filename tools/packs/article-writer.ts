@@ -11,12 +11,19 @@ import { textsOf } from '../content/markdown';
 import { writeMeta } from './pack-writer';
 import type { PackDatabase } from './pack-writer';
 
-const tokensOf = (texts: string[]): string => indexTokens(fold(foldHanziWithTable(texts.join('\n'))));
+const tokensOf = (texts: string[]): string =>
+  indexTokens(fold(foldHanziWithTable(texts.join('\n'))));
 
-export function writeArticles(db: PackDatabase, sections: Section[], articles: WrittenArticle[]): void {
+export function writeArticles(
+  db: PackDatabase,
+  sections: Section[],
+  articles: WrittenArticle[],
+): void {
   const insertArticle = db.prepare('INSERT INTO article VALUES (?, ?, ?, ?, ?)');
   const insertLink = db.prepare('INSERT OR IGNORE INTO article_link VALUES (?, ?)');
-  const insertIndex = db.prepare('INSERT INTO article_index (rowid, title, keywords, body) VALUES (?, ?, ?, ?)');
+  const insertIndex = db.prepare(
+    'INSERT INTO article_index (rowid, title, keywords, body) VALUES (?, ?, ?, ?)',
+  );
   const order = sections.flatMap((section) => section.articles);
   for (const { id, title, summary, level, blocks, related, keywords, words, tense } of articles) {
     const position = order.indexOf(id);

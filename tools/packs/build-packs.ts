@@ -1,6 +1,15 @@
 /** Builds the packs that are missing or stale. Progress goes to standard error. */
 import { createHash } from 'node:crypto';
-import { createReadStream, createWriteStream, existsSync, mkdirSync, readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
+import {
+  createReadStream,
+  createWriteStream,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
@@ -55,7 +64,11 @@ async function ensurePack(folder: string, recipe: Recipe, dependsOn: string[]): 
   const versions = inputs.map((input) => [input, statSync(input).size, statSync(input).mtimeMs]);
   const stamp = stampOf([...BUILDER_FILES, ...dependsOn], [settings, versions]);
   const previous = readListing(named('json'));
-  if (previous !== null && [file, named('pack')].every(existsSync) && isFresh(named('stamp'), stamp)) {
+  if (
+    previous !== null &&
+    [file, named('pack')].every(existsSync) &&
+    isFresh(named('stamp'), stamp)
+  ) {
     return { file, listing: previous };
   }
 
@@ -87,13 +100,19 @@ export function ensureCorePack(): Promise<BuiltPack> {
 export async function ensurePacks(): Promise<BuiltPack[]> {
   const core = await ensureCorePack();
   const atHand = areSourcesAtHand();
-  if (!atHand) console.error('The extended packs need the open sources: get them with `npm run sources`.');
+  if (!atHand)
+    console.error('The extended packs need the open sources: get them with `npm run sources`.');
   const { downloadRecipes } = await import('./recipes');
   const downloads: BuiltPack[] = [];
   for (const recipe of downloadRecipes(atHand ? pinnedFiles : null, readImports(), core.file)) {
-    downloads.push(await ensurePack(packsDir(), recipe, recipe.id === 'extended' ? ['content/dictionary'] : []));
+    downloads.push(
+      await ensurePack(packsDir(), recipe, recipe.id === 'extended' ? ['content/dictionary'] : []),
+    );
   }
   mkdirSync(packsDir(), { recursive: true });
-  writeFileSync(path.join(packsDir(), CATALOGUE_FILE), JSON.stringify(downloads.map(({ listing }) => listing)));
+  writeFileSync(
+    path.join(packsDir(), CATALOGUE_FILE),
+    JSON.stringify(downloads.map(({ listing }) => listing)),
+  );
   return [core, ...downloads];
 }

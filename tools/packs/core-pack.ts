@@ -15,7 +15,13 @@ import { writeSentences } from './sentence-writer';
 import { WordWriter } from './word-writer';
 
 const CREDITS: Credit[] = [
-  { id: CORE_SOURCE, name: 'Core dictionary and reference', licence: '', origin: 'model', kind: 'bank' },
+  {
+    id: CORE_SOURCE,
+    name: 'Core dictionary and reference',
+    licence: '',
+    origin: 'model',
+    kind: 'bank',
+  },
   {
     id: 'conjugate-esp',
     name: 'conjugate-esp, by Jiri Mracek',

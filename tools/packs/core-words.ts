@@ -17,7 +17,13 @@ import type { Word } from './word-writer';
 const BAND_RANKS = [1, 1000, 2000, 4000, 6000, 10_000];
 const UNLISTED_VERB_RANKS = [UNCOMMON_RANK, 4 * UNCOMMON_RANK];
 /** A phrase is not listed under these: they would have hundreds. */
-const UNLISTED_CLASSES = new Set(['article', 'preposition', 'contraction', 'determiner', 'conjunction']);
+const UNLISTED_CLASSES = new Set([
+  'article',
+  'preposition',
+  'contraction',
+  'determiner',
+  'conjunction',
+]);
 
 function pronominalOf({ pos, headword, senses }: WrittenEntry): Pronominal | null {
   if (pos !== 'verb' || headword.includes(' ')) return null;
@@ -40,7 +46,14 @@ function writtenWord(entry: WrittenEntry): Word {
 function bareVerb(headword: string): Word {
   const names = { headword, pos: 'verb' as const, gender: null, feminine: null, pluralOnly: false };
   return {
-    lemma: { ...names, pronominal: listedPronominal(headword), rank: 0, band: null, gloss: '', glossMatched: false },
+    lemma: {
+      ...names,
+      pronominal: listedPronominal(headword),
+      rank: 0,
+      band: null,
+      gloss: '',
+      glossMatched: false,
+    },
     forms: lemmaForms(names),
     body: { senses: [] },
   };
@@ -54,13 +67,17 @@ function assignRanks(words: Word[]): void {
     words.map((word) => ({
       spellings: word.forms.map(({ text }) => text.toLowerCase()),
       // A page lists its commonest class first.
-      prior: 4 ** -(word.lemma.band ?? 8) / (firstOfPage.get(word.lemma.headword)?.[0] === word ? 1 : 3),
+      prior:
+        4 ** -(word.lemma.band ?? 8) / (firstOfPage.get(word.lemma.headword)?.[0] === word ? 1 : 3),
     })),
   );
   const shareOf = new Map(words.map((word, i) => [word, shares[i] ?? 0]));
   for (const [band, members] of groupBy(words, ({ lemma }) => lemma.band)) {
     const [from = 0, to = 0] = band === null ? UNLISTED_VERB_RANKS : BAND_RANKS.slice(band - 1);
-    const ordered = sortBy(members.filter((word) => !isPhrase(word)), (word) => -(shareOf.get(word) ?? 0));
+    const ordered = sortBy(
+      members.filter((word) => !isPhrase(word)),
+      (word) => -(shareOf.get(word) ?? 0),
+    );
     for (const word of members.filter(isPhrase)) word.lemma.rank = to - 1;
     ordered.forEach(({ lemma }, place) => {
       lemma.rank = from + Math.floor((place / ordered.length) * (to - from - 1));
@@ -70,7 +87,10 @@ function assignRanks(words: Word[]): void {
 
 /** Lists each phrase under its words: darse cuenta under dar and cuenta. */
 function linkPhrases(words: Word[]): void {
-  const written = sortBy(words.filter(({ lemma }) => lemma.band !== null), ({ lemma }) => lemma.rank);
+  const written = sortBy(
+    words.filter(({ lemma }) => lemma.band !== null),
+    ({ lemma }) => lemma.rank,
+  );
   const owners = groupBy(
     written.flatMap((word) => word.forms.map((form) => ({ ...form, word }))),
     ({ text }) => text.toLowerCase(),
@@ -78,20 +98,29 @@ function linkPhrases(words: Word[]): void {
   const ownerOf = (spelling: string): Word | undefined => {
     const hosts = splitClitics(spelling).map(({ host }) => host);
     const candidates = [spelling, ...hosts].flatMap((text) => owners.get(text) ?? []);
-    const nominal = candidates.find(({ slot, word }) => slot === 'base' || word.lemma.pos === 'noun');
-    const isCommonVerb = candidates[0]?.word.lemma.pos === 'verb' && (nominal?.word.lemma.band ?? 0) > 2;
+    const nominal = candidates.find(
+      ({ slot, word }) => slot === 'base' || word.lemma.pos === 'noun',
+    );
+    const isCommonVerb =
+      candidates[0]?.word.lemma.pos === 'verb' && (nominal?.word.lemma.band ?? 0) > 2;
     return (isCommonVerb ? candidates[0] : (nominal ?? candidates[0]))?.word;
   };
   for (const { lemma } of written.filter((word) => word.lemma.headword.includes(' '))) {
     const relation: Relation = { kind: 'phrase', word: lemma.headword, source: CORE_SOURCE };
-    const parts = unique(wordsOf(lemma.headword.toLowerCase()).flatMap((part) => ownerOf(part) ?? []));
-    const full = parts.filter((part) => !UNLISTED_CLASSES.has(part.lemma.pos) && part.lemma.headword.length > 2);
+    const parts = unique(
+      wordsOf(lemma.headword.toLowerCase()).flatMap((part) => ownerOf(part) ?? []),
+    );
+    const full = parts.filter(
+      (part) => !UNLISTED_CLASSES.has(part.lemma.pos) && part.lemma.headword.length > 2,
+    );
     for (const { body } of full.length > 0 ? full : parts) (body.relations ??= []).push(relation);
   }
 }
 
 export function coreWords(entries: WrittenEntry[]): Word[] {
-  const writtenVerbs = new Set(entries.flatMap(({ pos, headword }) => (pos === 'verb' ? headword : [])));
+  const writtenVerbs = new Set(
+    entries.flatMap(({ pos, headword }) => (pos === 'verb' ? headword : [])),
+  );
   const words = [
     ...entries.map(writtenWord),
     ...listedVerbs()

@@ -54,7 +54,11 @@ function chineseKeys(text: string, cost: number): Key[] {
   const bare = /^(?:.+(?<![目标有别])的|..+地)$/.test(text) ? [text.slice(0, -1)] : [];
   return [text, ...bare].flatMap((word): Key[] => {
     const reading = pinyin(word, { nonZh: 'consecutive' });
-    const shared = { text: word, pinyin: reading, cost: cost + (word === text ? 0 : COSTS.withoutParticle) };
+    const shared = {
+      text: word,
+      pinyin: reading,
+      cost: cost + (word === text ? 0 : COSTS.withoutParticle),
+    };
     return [
       { language: 'zh', key: chineseKey(foldHanziWithTable(word)), ...shared },
       { language: 'pinyin', key: pinyinKey(reading), ...shared },
@@ -76,15 +80,29 @@ function glossKeys({ zh = '', en = '' }: Pick<Sense, 'zh' | 'en'>): Key[] {
   return [...keysOf(zh, chineseKeys), ...keysOf(en, englishKeys)];
 }
 
-export function equivalentWriter(db: PackDatabase): (id: number, lemma: Lemma, senses: Sense[]) => void {
+export function equivalentWriter(
+  db: PackDatabase,
+): (id: number, lemma: Lemma, senses: Sense[]) => void {
   const insert = db.prepare('INSERT OR IGNORE INTO equivalent VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
   return (id, lemma, senses) => {
     senses.forEach((sense, place) => {
       const write = (keys: Key[], extra: number, gloss?: string, collocation?: string): void => {
         for (const { language, key, text, pinyin: reading, cost } of keys) {
           if (key === '') continue;
-          const total = Math.round(10 * (rarity(lemma.rank) + senseCost(sense, place) + cost + extra));
-          insert.run(language, key, total, id, place, text, reading ?? null, gloss ?? null, collocation ?? null);
+          const total = Math.round(
+            10 * (rarity(lemma.rank) + senseCost(sense, place) + cost + extra),
+          );
+          insert.run(
+            language,
+            key,
+            total,
+            id,
+            place,
+            text,
+            reading ?? null,
+            gloss ?? null,
+            collocation ?? null,
+          );
         }
       };
       write(glossKeys(sense), 0, sense.zh);

@@ -32,14 +32,20 @@ export function spellingRank(spelling: string): number | undefined {
  */
 export function lemmaShares(lemmas: { spellings: string[]; prior: number }[]): number[] {
   const counted = spellingShares();
-  const attested = lemmas.map(({ spellings }) => [...new Set(spellings)].filter((text) => counted.has(text)));
+  const attested = lemmas.map(({ spellings }) =>
+    [...new Set(spellings)].filter((text) => counted.has(text)),
+  );
   const divide = (weights: number[]): number[] => {
     const claims = new Map<string, number>();
     attested.forEach((spellings, i) => {
       for (const text of spellings) claims.set(text, (claims.get(text) ?? 0) + (weights[i] ?? 0));
     });
     return attested.map((spellings, i) =>
-      spellings.reduce((sum, text) => sum + ((counted.get(text) ?? 0) * (weights[i] ?? 0)) / (claims.get(text) ?? 1), 0),
+      spellings.reduce(
+        (sum, text) =>
+          sum + ((counted.get(text) ?? 0) * (weights[i] ?? 0)) / (claims.get(text) ?? 1),
+        0,
+      ),
     );
   };
   const priors = lemmas.map(({ prior }) => prior);

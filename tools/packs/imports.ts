@@ -12,7 +12,12 @@ const file = text
   .transform((name) => path.resolve(dataDir(), name))
   .refine(existsSync, { error: ({ input }) => `${String(input)} does not exist` });
 const credit = {
-  id: z.string().regex(/^(?!(?:core|extended|sentences|recordings)$)[a-z][a-z\d-]*$/, 'needs a new name of a-z, 0-9 and -'),
+  id: z
+    .string()
+    .regex(
+      /^(?!(?:core|extended|sentences|recordings)$)[a-z][a-z\d-]*$/,
+      'needs a new name of a-z, 0-9 and -',
+    ),
   name: text,
   licence: text,
   url: text.optional(),
@@ -20,7 +25,14 @@ const credit = {
 const schema = z.strictObject({
   wiktextract: z.array(z.strictObject({ edition: z.enum(EDITIONS), file })).default([]),
   sentences: z
-    .array(z.strictObject({ ...credit, kind: z.enum(['news', 'textbook', 'bank']), spanish: file, chinese: file }))
+    .array(
+      z.strictObject({
+        ...credit,
+        kind: z.enum(['news', 'textbook', 'bank']),
+        spanish: file,
+        chinese: file,
+      }),
+    )
     .default([]),
   recordings: z.array(z.strictObject({ ...credit, manifest: file })).default([]),
 });

@@ -21,7 +21,10 @@ const fill = (slot: Slot, texts: readonly string[] = []): Form[] =>
 function verbPhraseForms(phrase: string): Form[] {
   const { head, tail } = splitHead(phrase);
   // Pronouns are read off the query, so darse cuenta is indexed as dar cuenta.
-  const infinitive = head.replace(/(?<=r)(?:se)?(?:l[aoe]s?)?$/, '').replace(/á(?=r$)/, 'a').replace(/é(?=r$)/, 'e');
+  const infinitive = head
+    .replace(/(?<=r)(?:se)?(?:l[aoe]s?)?$/, '')
+    .replace(/á(?=r$)/, 'a')
+    .replace(/é(?=r$)/, 'e');
   if (!INFINITIVE.test(infinitive)) return fill('base', [phrase]);
   const forms = verbForms(infinitive);
   if (tail === '') return forms;
@@ -60,6 +63,9 @@ export function lemmaForms(lemma: LemmaName & ListedForms): Form[] {
         ['o', 'a', 'os', 'as'].map((ending) => text.replace(/o$/, ending)),
       ),
     ),
-    ...fill('variant', inflects ? variants.flatMap((text) => [text, ...pluralsOf(text)]) : variants),
+    ...fill(
+      'variant',
+      inflects ? variants.flatMap((text) => [text, ...pluralsOf(text)]) : variants,
+    ),
   ];
 }

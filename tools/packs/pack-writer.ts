@@ -35,7 +35,8 @@ export async function writePack(
   try {
     db.exec(`PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; PRAGMA cache_size = -200000;
       ${PACK_SCHEMA} BEGIN`);
-    for (let length = 0; length <= LONGEST_STEM; length++) db.exec(`INSERT INTO cut VALUES (${length})`);
+    for (let length = 0; length <= LONGEST_STEM; length++)
+      db.exec(`INSERT INTO cut VALUES (${length})`);
     const credits = await fill(db);
     const counts = {
       words: count(db, '(SELECT DISTINCT headword FROM lemma)'),

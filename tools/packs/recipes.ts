@@ -9,7 +9,12 @@ import { readCommonWords, readFirstSenses } from '../importers/wikcionario';
 import { readWiktextract } from '../importers/wiktextract';
 import { readEnglishSpanish, readSpanishEnglish } from '../importers/wiktionary-2015';
 import { readWiktionary2026 } from '../importers/wiktionary-2026';
-import { readDerivations, readFrequency, readThesaurus, readWordClasses } from '../importers/word-lists';
+import {
+  readDerivations,
+  readFrequency,
+  readThesaurus,
+  readWordClasses,
+} from '../importers/word-lists';
 import { CREDITS } from '../sources/credits';
 import type { SourceFiles } from '../sources/pins';
 import { writeExtendedWords } from './extended/extended-words';
@@ -54,7 +59,10 @@ function pinnedWords(files: SourceFiles): { lists: WordSource[]; dictionaries: W
     readMatchedChinese({
       englishSpanish,
       englishChinese: file('wiktionary-2015', /en-cmn-/),
-      spanishWordnets: [...files('wordnet-spanish', /spa\.tab/), ...files('wordnet-chinese', /spa\.tab/)],
+      spanishWordnets: [
+        ...files('wordnet-spanish', /spa\.tab/),
+        ...files('wordnet-chinese', /spa\.tab/),
+      ],
       chineseWordnets: files('wordnet-chinese', /cmn\.tab/),
     }),
     readThesaurus(file('thesaurus', /\.dat$/)),
@@ -63,7 +71,11 @@ function pinnedWords(files: SourceFiles): { lists: WordSource[]; dictionaries: W
   return { lists, dictionaries };
 }
 
-function extendedRecipe(files: SourceFiles | null, { wiktextract }: Imports, corePack: string): Recipe {
+function extendedRecipe(
+  files: SourceFiles | null,
+  { wiktextract }: Imports,
+  corePack: string,
+): Recipe {
   return {
     id: 'extended',
     inputs: wiktextract.map(({ file }) => file),
@@ -72,11 +84,22 @@ function extendedRecipe(files: SourceFiles | null, { wiktextract }: Imports, cor
       const { lists = [], dictionaries = [] } = files === null ? {} : pinnedWords(files);
       const complete = wiktextract.map(({ file, edition }) => readWiktextract(file, edition));
       await writeExtendedWords(db, [...lists, ...complete, ...dictionaries], corePack);
-      const { wikcionario, wiktionary, matched, tatoeba, wordClasses, frequency, thesaurus, derivations } = CREDITS;
+      const {
+        wikcionario,
+        wiktionary,
+        matched,
+        tatoeba,
+        wordClasses,
+        frequency,
+        thesaurus,
+        derivations,
+      } = CREDITS;
       return [
         wikcionario,
         wiktionary,
-        ...(files === null ? [] : [matched, tatoeba, wordClasses, frequency, thesaurus, derivations]),
+        ...(files === null
+          ? []
+          : [matched, tatoeba, wordClasses, frequency, thesaurus, derivations]),
         ...(wiktextract.some(({ edition }) => edition === 'zh') ? [CREDITS.chineseWiktionary] : []),
       ];
     },
@@ -92,9 +115,15 @@ async function* pinnedSentences(files: SourceFiles): AsyncGenerator<Sentence> {
     const languages = file('tatoeba-and-flores', new RegExp(`${release}\\.zho\\.labels$`));
     yield* readParallelText({ spanish, chinese, languages }, CREDITS.tatoeba.id);
   }
-  const flores = { spanish: file('tatoeba-and-flores', /spa_Latn/), chinese: file('tatoeba-and-flores', /zho_Hans/) };
+  const flores = {
+    spanish: file('tatoeba-and-flores', /spa_Latn/),
+    chinese: file('tatoeba-and-flores', /zho_Hans/),
+  };
   yield* readParallelText(flores, CREDITS.flores.id);
-  yield* readParallelText({ spanish: file('news', /spa\.txt/), chinese: file('news', /zho-CN/) }, CREDITS.news.id);
+  yield* readParallelText(
+    { spanish: file('news', /spa\.txt/), chinese: file('news', /zho-CN/) },
+    CREDITS.news.id,
+  );
 }
 
 function pinnedRecipes(files: SourceFiles): Recipe[] {
@@ -111,7 +140,10 @@ function pinnedRecipes(files: SourceFiles): Recipe[] {
       id: 'recordings',
       inputs: [],
       async fill(db) {
-        const listed = readPinnedRecordings(oneFile(files)('recordings', /manifest/), files('recordings', /\.mp3$/));
+        const listed = readPinnedRecordings(
+          oneFile(files)('recordings', /manifest/),
+          files('recordings', /\.mp3$/),
+        );
         await writeRecordings(db, listed, CREDITS.recordings.id);
         return [CREDITS.recordings];
       },
@@ -143,9 +175,15 @@ function operatorRecipes({ sentences, recordings }: Imports): Recipe[] {
 }
 
 /** `files` is null when the pinned sources are not at hand. */
-export function downloadRecipes(files: SourceFiles | null, imports: Imports, corePack: string): Recipe[] {
+export function downloadRecipes(
+  files: SourceFiles | null,
+  imports: Imports,
+  corePack: string,
+): Recipe[] {
   return [
-    ...(files !== null || imports.wiktextract.length > 0 ? [extendedRecipe(files, imports, corePack)] : []),
+    ...(files !== null || imports.wiktextract.length > 0
+      ? [extendedRecipe(files, imports, corePack)]
+      : []),
     ...(files === null ? [] : pinnedRecipes(files)),
     ...operatorRecipes(imports),
   ];

@@ -9,7 +9,9 @@ const LONGEST = { zh: 24, en: 60, es: 80 };
 export function rowGloss(allSenses: Sense[]): string {
   const usual = allSenses.filter(({ labels = [] }) => !isMarginal(labels));
   const senses = usual.length > 0 ? usual : allSenses;
-  const language = (['zh', 'en', 'es'] as const).find((each) => senses.some((sense) => sense[each] !== undefined));
+  const language = (['zh', 'en', 'es'] as const).find((each) =>
+    senses.some((sense) => sense[each] !== undefined),
+  );
   if (language === undefined) return '';
   const texts = senses.flatMap((sense) => sense[language] ?? []);
   // With several senses to show, each gives up its context and its later equivalents.
@@ -20,11 +22,14 @@ export function rowGloss(allSenses: Sense[]): string {
           .slice(0, 2)
           .map((part) => part.text)
           .join(language === 'zh' ? '，' : ', ');
-  const [first = '', ...rest] = language === 'es' || texts.length === 1 ? texts.slice(0, 1) : unique(texts.map(shorten));
+  const [first = '', ...rest] =
+    language === 'es' || texts.length === 1 ? texts.slice(0, 1) : unique(texts.map(shorten));
   let gloss = first;
   for (const text of rest) {
     if (gloss.length + text.length >= LONGEST[language]) break;
     gloss += (language === 'zh' ? '；' : '; ') + text;
   }
-  return gloss.length > LONGEST.es ? `${gloss.slice(0, LONGEST.es).replace(/\s+\S*$/, '')}…` : gloss;
+  return gloss.length > LONGEST.es
+    ? `${gloss.slice(0, LONGEST.es).replace(/\s+\S*$/, '')}…`
+    : gloss;
 }

@@ -12,7 +12,8 @@ import { spellingRank } from './frequency';
 import type { PackDatabase } from './pack-writer';
 
 /** The verb forms that learners write, which are offered even where no word list has them. */
-const LEARNER_SLOT = /^(?:base|gerund|participle$|(?:indicative\.\w+|subjunctive\.present)\/[12346])/;
+const LEARNER_SLOT =
+  /^(?:base|gerund|participle$|(?:indicative\.\w+|subjunctive\.present)\/[12346])/;
 const LEARNER_BAND = 3;
 /** Words up to this rank are found across two wrong letters, and the rest across one. */
 const DEEP_RANK = 9000;
@@ -30,7 +31,8 @@ export class SpellingWriter {
     const isLearnerVerb = lemma.pos === 'verb' && lemma.band !== null && lemma.band <= LEARNER_BAND;
     for (const form of forms) {
       const { text, slot } = form;
-      const isExpected = lemma.pos === 'verb' ? isLearnerVerb && LEARNER_SLOT.test(slot) : lemma.band !== null;
+      const isExpected =
+        lemma.pos === 'verb' ? isLearnerVerb && LEARNER_SLOT.test(slot) : lemma.band !== null;
       // A rare word that is spelled like a common one is no likelier for that.
       const attested = spellingRank(text);
       if (attested !== undefined) this.offer(text, Math.max(attested, lemma.rank));
@@ -75,6 +77,7 @@ export class SpellingWriter {
       const depth = rank <= DEEP_RANK && text.length >= 6 ? 2 : 1;
       for (const hash of nearKeys(fold(text), depth)) insertNear.run(hash, id);
     }
-    for (const [key, text] of this.mistakes) insertMistake.run(key, text, this.ranks.get(text) ?? UNATTESTED_RANK);
+    for (const [key, text] of this.mistakes)
+      insertMistake.run(key, text, this.ranks.get(text) ?? UNATTESTED_RANK);
   }
 }

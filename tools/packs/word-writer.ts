@@ -17,7 +17,14 @@ export interface Word {
   body: LemmaBody;
 }
 
-const SHOWN_SLOTS = new Set(['feminine', 'plural', 'femininePlural', 'short', 'superlative', 'variant']);
+const SHOWN_SLOTS = new Set([
+  'feminine',
+  'plural',
+  'femininePlural',
+  'short',
+  'superlative',
+  'variant',
+]);
 
 export class WordWriter {
   private readonly paradigms = new Map<string, number>();
@@ -43,11 +50,17 @@ export class WordWriter {
 
   /** A page's lemmas are shown in the order that they are added. */
   add({ lemma, forms, body }: Word): void {
-    const flags = { pluralOnly: Number(lemma.pluralOnly), glossMatched: Number(lemma.glossMatched) };
+    const flags = {
+      pluralOnly: Number(lemma.pluralOnly),
+      glossMatched: Number(lemma.glossMatched),
+    };
     const row = { ...lemma, ...flags, key: keyOf(lemma.headword) };
     const id = Number(this.insert.lemma.run(row).lastInsertRowid);
     const shown = lemma.pos === 'verb' ? [] : forms.filter(({ slot }) => SHOWN_SLOTS.has(slot));
-    const json = JSON.stringify({ ...body, ...(shown.length > 0 && lemma.gloss !== '' && { forms: shown }) });
+    const json = JSON.stringify({
+      ...body,
+      ...(shown.length > 0 && lemma.gloss !== '' && { forms: shown }),
+    });
     if (json !== '{"senses":[]}') this.insert.body.run(id, json);
     this.writeForms(id, forms);
     this.writeEquivalents(id, lemma, body.senses);
@@ -63,8 +76,13 @@ export class WordWriter {
     const split = forms.map(({ text, slot }) => ({ slot, ...splitHead(wordsOf(text).join(' ')) }));
     for (const [tail, group] of groupBy(split, (form) => form.tail)) {
       const first = group[0].head;
-      const stem = first.slice(0, Math.min(...group.map(({ head }) => commonPrefixLength(first, head))));
-      const paradigm = this.paradigmOf(group.map(({ head, slot }) => ({ text: head.slice(stem.length), slot })));
+      const stem = first.slice(
+        0,
+        Math.min(...group.map(({ head }) => commonPrefixLength(first, head))),
+      );
+      const paradigm = this.paradigmOf(
+        group.map(({ head, slot }) => ({ text: head.slice(stem.length), slot })),
+      );
       this.insert.stem.run(fold(stem), fold(tail), id, paradigm, stem, tail);
     }
   }
@@ -75,7 +93,9 @@ export class WordWriter {
     if (known !== undefined) return known;
     const paradigm = this.paradigms.size + 1;
     this.paradigms.set(signature, paradigm);
-    endings.forEach(({ text, slot }, position) => this.insert.ending.run(paradigm, fold(text), position, text, slot));
+    endings.forEach(({ text, slot }, position) =>
+      this.insert.ending.run(paradigm, fold(text), position, text, slot),
+    );
     return paradigm;
   }
 }

@@ -23,7 +23,10 @@ export interface PinnedFile {
 }
 
 export function filesOf({ repo, commit, files }: Pin): PinnedFile[] {
-  return Object.entries(files).map(([file, sha256]) => ({ path: `${repo}/${commit}/${file}`, sha256 }));
+  return Object.entries(files).map(([file, sha256]) => ({
+    path: `${repo}/${commit}/${file}`,
+    sha256,
+  }));
 }
 
 export function sha256Of(data: Uint8Array | string): string {
@@ -37,7 +40,9 @@ function locate(file: PinnedFile): string | undefined {
 }
 
 export function areSourcesAtHand(): boolean {
-  return Object.values(PINS).flatMap(filesOf).every((file) => locate(file) !== undefined);
+  return Object.values(PINS)
+    .flatMap(filesOf)
+    .every((file) => locate(file) !== undefined);
 }
 
 /** Finds a source's files whose path matches, each checked against its digest. */
@@ -48,7 +53,8 @@ export const pinnedFiles: SourceFiles = (id, pattern) =>
     .filter((file) => pattern.test(file.path))
     .map((file) => {
       const found = locate(file);
-      if (found === undefined) throw new InputError(file.path, null, 'missing: run npm run sources');
+      if (found === undefined)
+        throw new InputError(file.path, null, 'missing: run npm run sources');
       if (sha256Of(readFileSync(found)) === file.sha256) return found;
       throw new InputError(found, null, 'differs from its pinned digest: run npm run sources');
     });

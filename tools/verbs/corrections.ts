@@ -13,7 +13,7 @@ export const LIVING_MODELS: Record<string, string[]> = {
   arrendar: ['acertar'],
   asestar: ['hablar'],
   atentar: ['hablar'],
-  aterrar: ['hablar'],
+  aterrar: ['hablar', 'acertar'],
   atestar: ['hablar'],
   atorar: ['hablar'],
   auxiliar: ['hablar', 'vaciar'],

@@ -50,6 +50,7 @@ function listedAs(verb: string): string | undefined {
 
 /** How verbs coined today conjugate, by their ending. */
 const PRODUCTIVE_MODELS: [RegExp, string][] = [
+  [/olver$/, 'volver'],
   [/car$/, 'sacar'],
   [/guar$/, 'averiguar'],
   [/gar$/, 'pagar'],
@@ -78,7 +79,7 @@ function modelVerb(verb: string): string {
   );
 }
 
-function simpleRows({ Indicativo, Subjuntivo }: Table): [SimpleTense, string[] | undefined][] {
+function simpleRows({ Indicativo, Subjuntivo }: Table): [SimpleTense, string[]][] {
   return [
     ['indicative.present', Indicativo.Presente],
     ['indicative.imperfect', Indicativo.PreteritoImperfecto],
@@ -101,7 +102,7 @@ function addTable(cells: Cells, table: Table): void {
   addToCell(cells, 'gerund', table.Impersonal.Gerundio);
   addToCell(cells, 'participle', table.Impersonal.Participio);
   for (const [tense, row] of simpleRows(table)) {
-    for (const person of SIX_PERSONS) addToCell(cells, finiteSlot(tense, person), row?.[person - 1]);
+    for (const person of SIX_PERSONS) addToCell(cells, finiteSlot(tense, person), row[person - 1]);
   }
   const commands = table.Imperativo.Afirmativo;
   for (const person of [2, 4, 5] as const) {
@@ -109,16 +110,16 @@ function addTable(cells: Cells, table: Table): void {
   }
   // The library leaves out the usted commands here. They are the present subjunctive.
   if (commands[1] === '-') return;
-  addToCell(cells, 'imperative.affirmative/3', table.Subjuntivo.Presente?.[2]);
-  addToCell(cells, 'imperative.affirmative/6', table.Subjuntivo.Presente?.[5]);
+  addToCell(cells, 'imperative.affirmative/3', table.Subjuntivo.Presente[2]);
+  addToCell(cells, 'imperative.affirmative/6', table.Subjuntivo.Presente[5]);
 }
 
 function addVoseo(cells: Cells, table: Table): void {
-  addToCell(cells, 'indicative.present/vos', table.Indicativo.Presente?.[1]);
+  addToCell(cells, 'indicative.present/vos', table.Indicativo.Presente[1]);
   addToCell(cells, 'imperative.affirmative/vos', table.Imperativo.Afirmativo[1]);
   // The standard subjunctive is that of tú; speech also stresses the ending (hablés).
   const stressedEnding = cells.get('subjunctive.present/5')?.[0]?.match(/^(.*[áé])is$/)?.[1];
-  addToCell(cells, 'subjunctive.present/vos', table.Subjuntivo.Presente?.[1]);
+  addToCell(cells, 'subjunctive.present/vos', table.Subjuntivo.Presente[1]);
   if (stressedEnding !== undefined) {
     addToCell(cells, 'subjunctive.present/vos', `${stressedEnding}s`);
   }

@@ -38,12 +38,17 @@ function bundleWorker(): void {
     minify: true,
     format: 'esm',
   });
-  copyFileSync(packageFile('@sqlite.org/sqlite-wasm', 'dist/sqlite3.wasm'), path.join(folder, 'sqlite3.wasm'));
+  copyFileSync(
+    packageFile('@sqlite.org/sqlite-wasm', 'dist/sqlite3.wasm'),
+    path.join(folder, 'sqlite3.wasm'),
+  );
 }
 
 export async function prepareApp(): Promise<BuiltPack[]> {
   const packs = await ensurePacks();
-  const libraries = Object.keys(readManifest(path.join(ROOT, 'package.json')).dependencies).map(creditOf);
+  const libraries = Object.keys(readManifest(path.join(ROOT, 'package.json')).dependencies).map(
+    creditOf,
+  );
   writeFileSync(path.join(BUILD_DIR, 'libraries.json'), JSON.stringify(libraries));
   bundleWorker();
   return packs;

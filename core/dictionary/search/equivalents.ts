@@ -34,11 +34,14 @@ export interface EquivalentMatch {
   prefix: boolean;
 }
 
-type Row = LemmaRow & Omit<Equivalent, 'gloss'> & { senseGloss: string | null; cost: number; query: number };
+type Row = LemmaRow &
+  Omit<Equivalent, 'gloss'> & { senseGloss: string | null; cost: number; query: number };
 
 function keyCondition({ key, prefix }: EquivalentQuery, param: string): string {
   if (Array.isArray(key)) return `key IN (SELECT value FROM json_each(${param}))`;
-  return prefix === true ? `key > ${param} AND key < ${param} || '${PREFIX_END}'` : `key = ${param}`;
+  return prefix === true
+    ? `key > ${param} AND key < ${param} || '${PREFIX_END}'`
+    : `key = ${param}`;
 }
 
 function sqlFor(queries: EquivalentQuery[]): string {
@@ -54,7 +57,11 @@ function sqlFor(queries: EquivalentQuery[]): string {
 
 function toMatch(row: Row, prefix: boolean): EquivalentMatch {
   const { language, key, text, pinyin, senseGloss: gloss, collocation } = row;
-  return { lemma: toLemma(row), equivalent: { language, key, text, pinyin, gloss, collocation }, prefix };
+  return {
+    lemma: toLemma(row),
+    equivalent: { language, key, text, pinyin, gloss, collocation },
+    prefix,
+  };
 }
 
 /** Answers all the queries in one round trip a pack: a list for each, the everyday word first. */

@@ -107,7 +107,11 @@ export function hypothesesFor(words: string[], start: number, end: number): Hypo
     if (lead.words.length > 0) return [plain];
     return [
       plain,
-      ...splitClitics(head).map(({ host, clitics }) => ({ ...plain, head: host, attached: clitics })),
+      ...splitClitics(head).map(({ host, clitics }) => ({
+        ...plain,
+        head: host,
+        attached: clitics,
+      })),
       ...(tail === '' ? splitDerivation(head) : []).map(({ base, derivation }) => ({
         ...plain,
         head: base,

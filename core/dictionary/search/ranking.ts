@@ -67,7 +67,8 @@ export function rankHits(hits: Hit[]): Hit[] {
   );
   const distinct = uniqueBy(
     leading,
-    ({ lemma, equivalent }) => equivalent?.collocation ?? (lemma.headword.includes(' ') ? lemma.headword : lemmaId(lemma)),
+    ({ lemma, equivalent }) =>
+      equivalent?.collocation ?? (lemma.headword.includes(' ') ? lemma.headword : lemmaId(lemma)),
   );
   return sinkRareForms(distinct);
 }

@@ -80,7 +80,9 @@ function slotsAfterLead(slot: Slot, { auxiliary, negated, persons }: Lead): Slot
     slots = isCommand ? [finiteSlot('imperative.negative', person), slot] : [slot];
   }
   return slots.filter(
-    (each) => persons === undefined || (isFiniteSlot(each) && persons.includes(parseFiniteSlot(each).person)),
+    (each) =>
+      persons === undefined ||
+      (isFiniteSlot(each) && persons.includes(parseFiniteSlot(each).person)),
   );
 }
 
@@ -95,7 +97,8 @@ function slotsFor({ lead, attached, derivation }: Hypothesis, row: FormRow): Slo
 
 function spelledOut({ lead, attached = [], derivation, typed }: Hypothesis, form: string): string {
   if (derivation === 'adverb') return `${form}mente`;
-  if (derivation !== undefined) return derivation === 'superlative' ? fold(typed).replace(/isim(?=.s?$)/, 'ísim') : typed;
+  if (derivation !== undefined)
+    return derivation === 'superlative' ? fold(typed).replace(/isim(?=.s?$)/, 'ísim') : typed;
   const { head, tail } = splitHead(form);
   return [...lead.words, attachClitics(head, attached) + tail].join(' ');
 }
@@ -103,7 +106,9 @@ function spelledOut({ lead, attached = [], derivation, typed }: Hypothesis, form
 function isReflexive(slot: Slot, clitics: string[], lemma: Lemma): boolean {
   const [first] = clitics;
   if (isFiniteSlot(slot)) return first === REFLEXIVE_PRONOUN[parseFiniteSlot(slot).person];
-  return clitics.length === 1 && (first === 'se' || (lemma.pronominal === 'only' && first !== 'lo'));
+  return (
+    clitics.length === 1 && (first === 'se' || (lemma.pronominal === 'only' && first !== 'lo'))
+  );
 }
 
 interface Match {
@@ -130,12 +135,22 @@ function matchesOf(hypothesis: Hypothesis, row: FormRow): Match[] {
     (hypothesis.derivation === undefined ? 0 : COSTS.derivation) +
     (lacksReflexive ? COSTS.droppedReflexive : 0);
   const exact = form.toLowerCase() === hypothesis.typed;
-  return slots.map((slot) => ({ lemma, hypothesis, form, slot, clitics, exact, cost: cost + slotCost(slot) }));
+  return slots.map((slot) => ({
+    lemma,
+    hypothesis,
+    form,
+    slot,
+    clitics,
+    exact,
+    cost: cost + slotCost(slot),
+  }));
 }
 
 /** Vos shares most forms with tú, and is named only for those that are its own. */
 function withoutSharedVos(slots: Slot[]): Slot[] {
-  return slots.filter((slot) => !slot.endsWith('/vos') || !slots.includes(slot.replace('vos', '2') as Slot));
+  return slots.filter(
+    (slot) => !slot.endsWith('/vos') || !slots.includes(slot.replace('vos', '2') as Slot),
+  );
 }
 
 function readingOf(matches: [Match, ...Match[]]): Reading {
@@ -146,12 +161,17 @@ function readingOf(matches: [Match, ...Match[]]): Reading {
   const sameForm = ranked.filter((match) => match.form === form && match.hypothesis === hypothesis);
   const allSlots = withoutSharedVos(unique(sameForm.map(({ slot }) => slot)));
   const reflexiveSlots = allSlots.filter((slot) => isReflexive(slot, clitics, lemma));
-  const pronominal = reflexiveSlots.length > 0 && (lemma.pronominal !== null || lemma.headword.includes('rse '));
+  const pronominal =
+    reflexiveSlots.length > 0 && (lemma.pronominal !== null || lemma.headword.includes('rse '));
   const slots = pronominal ? reflexiveSlots : allSlots;
   const isHeadword =
-    wordsOf(lemma.headword).join(' ') === form || (hypothesis.lead.article === true && best.slot === 'base');
-  const via = isHeadword ? null : { form, slots, clitics, pronominal, derivation: hypothesis.derivation ?? null };
-  const obscurity = (lemma.band === null ? COSTS.notInCore : 0) + (lemma.gloss === '' ? COSTS.noMeaning : 0);
+    wordsOf(lemma.headword).join(' ') === form ||
+    (hypothesis.lead.article === true && best.slot === 'base');
+  const via = isHeadword
+    ? null
+    : { form, slots, clitics, pronominal, derivation: hypothesis.derivation ?? null };
+  const obscurity =
+    (lemma.band === null ? COSTS.notInCore : 0) + (lemma.gloss === '' ? COSTS.noMeaning : 0);
   const cost = (isHeadword ? 0 : best.cost) + rarity(lemma.rank) + obscurity;
   return { lemma, via, exact, cost };
 }

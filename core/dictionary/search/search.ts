@@ -15,7 +15,7 @@ import { completionHit, equivalentHit, rankHits, readingHit } from './ranking';
 import type { Hit } from './ranking';
 import { readingsOf } from './readings';
 import type { Reading } from './readings';
-import { suggest } from './suggestions';
+import { suggest, withCognate } from './suggestions';
 import { chineseCandidates, glossChinese, glossSpanish, sentenceHypotheses } from './word-by-word';
 import type { GlossedSegment } from './word-by-word';
 
@@ -84,7 +84,12 @@ async function findForeign(
     ...(isPartial ? partial : []),
   ]);
   const stemmed = asTyped.length > 0 ? [] : rest.slice(0, stems.length).flat();
-  return { english: asTyped, pinyin, collocations, partial: [...stemmed, ...rest.slice(stems.length).flat()] };
+  return {
+    english: asTyped,
+    pinyin,
+    collocations,
+    partial: [...stemmed, ...rest.slice(stems.length).flat()],
+  };
 }
 
 function spellingOf({ lemma, via }: Reading): string {
@@ -122,7 +127,11 @@ async function searchLatin(packs: readonly Pack[], text: string): Promise<Findin
 
   // A short query is more likely the start of a Spanish word than a syllable of pinyin.
   const pinyinLeads = key.length >= 5 || completions.length === 0;
-  const leading = [...foreign.collocations, ...foreign.english, ...(pinyinLeads ? foreign.pinyin : [])];
+  const leading = [
+    ...foreign.collocations,
+    ...foreign.english,
+    ...(pinyinLeads ? foreign.pinyin : []),
+  ];
   const hits = rankHits([
     ...readings.map(readingHit),
     ...leading.map(equivalentHit),
@@ -130,11 +139,17 @@ async function searchLatin(packs: readonly Pack[], text: string): Promise<Findin
     ...[...foreign.pinyin, ...foreign.partial].map(equivalentHit),
   ]);
   const needsGloss = words.length > 1 && readings.length === 0 && leading.length === 0;
-  const gloss = needsGloss ? glossSpanish(text, found.filter(({ hypothesis }) => !whole.includes(hypothesis))) : [];
+  const gloss = needsGloss
+    ? glossSpanish(
+        text,
+        found.filter(({ hypothesis }) => !whole.includes(hypothesis)),
+      )
+    : [];
   return {
     hits,
-    headword: headwordOf(foreign.english) ?? (pinyinLeads && !isExact ? headwordOf(foreign.pinyin) : null),
-    suggestions,
+    headword:
+      headwordOf(foreign.english) ?? (pinyinLeads && !isExact ? headwordOf(foreign.pinyin) : null),
+    suggestions: offersSuggestions ? withCognate(suggestions, key, foreign.english[0]) : [],
     gloss: gloss.some((segment) => segment.readings.length > 0) ? gloss : [],
     sentences,
     sentenceText,
@@ -166,7 +181,11 @@ async function searchChinese(packs: readonly Pack[], text: string): Promise<Find
 }
 
 /** `only` is the word-pack filter: the id of the one pack to search. */
-export async function search(allPacks: readonly Pack[], query: string, only?: string): Promise<SearchResult> {
+export async function search(
+  allPacks: readonly Pack[],
+  query: string,
+  only?: string,
+): Promise<SearchResult> {
   const packs = allPacks.filter(({ id }) => only === undefined || id === only);
   const text = cleanText(query.slice(0, LONGEST_QUERY));
   const findings = hasChinese(text)

@@ -1,9 +1,10 @@
-import { sortBy, uniqueBy } from '../../collections';
+import { sortBy, unique, uniqueBy } from '../../collections';
 import { nearKeys, slipDistance } from '../../spanish/misspelling';
 import { fold } from '../../spanish/text';
 import { rarity } from '../lemma-rows';
 import { queryPacks } from '../pack';
 import type { Pack } from '../pack';
+import type { EquivalentMatch } from './equivalents';
 
 const SUGGESTIONS = 6;
 /** Candidates a pack, commonest first. Short words are near to hundreds of others. */
@@ -23,7 +24,11 @@ SELECT text, rank, 0 AS isMistake FROM spelling WHERE id IN (
 UNION ALL SELECT text, rank, 1 FROM mistake WHERE key = :key`;
 
 /** Words that the learner may have meant by a lower-case word, the likeliest first. */
-export async function suggest(packs: readonly Pack[], typed: string, farthest = FARTHEST): Promise<string[]> {
+export async function suggest(
+  packs: readonly Pack[],
+  typed: string,
+  farthest = FARTHEST,
+): Promise<string[]> {
   const key = fold(typed);
   if (key.length < 2 || key.length > LONGEST_WORD) return [];
   const rows = await queryPacks<{ text: string; rank: number; isMistake: number }>(
@@ -41,6 +46,21 @@ export async function suggest(packs: readonly Pack[], typed: string, farthest = 
       return { text, distance, cost: distance + dropsAccent + RARITY_WEIGHT * rarity(rank) };
     })
     .filter(({ distance }) => distance <= farthest);
-  const ranked = uniqueBy(sortBy(candidates, ({ cost }) => cost), ({ text }) => text);
+  const ranked = uniqueBy(
+    sortBy(candidates, ({ cost }) => cost),
+    ({ text }) => text,
+  );
   return ranked.slice(0, SUGGESTIONS).map(({ text }) => text);
+}
+
+/** One who types musician may be reaching for músico: an English word's look-alike comes second. */
+export function withCognate(
+  suggestions: string[],
+  key: string,
+  english: EquivalentMatch | undefined,
+): string[] {
+  const cognate = english?.lemma.headword;
+  if (cognate === undefined || slipDistance(key, fold(cognate)) > key.length / 2)
+    return suggestions;
+  return unique([...suggestions.slice(0, 1), cognate, ...suggestions]).slice(0, SUGGESTIONS);
 }

@@ -36,7 +36,11 @@ const CONTEXT_COSTS: Partial<Record<WordClass, Partial<Record<WordClass, number>
 /** Phrases, compound tenses and pronominal forms count as one word; articles and no do not. */
 function standsInSentence({ lead }: Hypothesis): boolean {
   const [first] = lead.words;
-  return first === undefined || (lead.auxiliary?.[0]?.text === first) || /^(?:me|te|se|nos|os)$/.test(first);
+  return (
+    first === undefined ||
+    lead.auxiliary?.[0]?.text === first ||
+    /^(?:me|te|se|nos|os)$/.test(first)
+  );
 }
 
 export function sentenceHypotheses(words: string[]): Hypothesis[] {
@@ -58,7 +62,9 @@ function likeliest(readings: Reading[], previous: Reading | undefined, next: Rea
   const costOf = (reading: Reading): number =>
     ownCost(reading) +
     contextCost(previous, reading) +
-    (next.length === 0 ? 0 : Math.min(...next.map((after) => ownCost(after) + contextCost(reading, after))));
+    (next.length === 0
+      ? 0
+      : Math.min(...next.map((after) => ownCost(after) + contextCost(reading, after))));
   const ranked = sortBy(readings, costOf);
   const limit = ranked[0] === undefined ? 0 : costOf(ranked[0]) + RIVAL_MARGIN;
   return ranked.filter((reading) => costOf(reading) <= limit).slice(0, READINGS_SHOWN);
@@ -73,17 +79,27 @@ export function glossSpanish(text: string, found: FoundForms['found']): GlossedS
     if (end - start === 1) return readings;
     // Words parted by punctuation are no phrase, and rare phrases are mostly chance meetings.
     const isUnbroken = !/[,.;:!?—]/.test(text.slice(spans[start]?.start, spans[end - 1]?.end));
-    return readings.filter(({ lemma, exact }) => isUnbroken && exact && (lemma.band !== null || !lemma.headword.includes(' ')));
+    return readings.filter(
+      ({ lemma, exact }) =>
+        isUnbroken && exact && (lemma.band !== null || !lemma.headword.includes(' ')),
+    );
   };
   const segments: { text: string; readings: Reading[] }[] = [];
-  for (let start = 0; start < spans.length; ) {
+  for (let start = 0; start < spans.length;) {
     let end = Math.min(spans.length, start + LONGEST_PHRASE);
     while (end > start + 1 && readingsAt(start, end).length === 0) end--;
-    segments.push({ text: text.slice(spans[start]?.start, spans[end - 1]?.end), readings: readingsAt(start, end) });
+    segments.push({
+      text: text.slice(spans[start]?.start, spans[end - 1]?.end),
+      readings: readingsAt(start, end),
+    });
     start = end;
   }
   segments.forEach((each, i) => {
-    each.readings = likeliest(each.readings, segments[i - 1]?.readings[0], segments[i + 1]?.readings ?? []);
+    each.readings = likeliest(
+      each.readings,
+      segments[i - 1]?.readings[0],
+      segments[i + 1]?.readings ?? [],
+    );
   });
   return segments;
 }
@@ -95,7 +111,9 @@ function segment(run: string[], costOf: (word: string) => number | undefined): s
     const options = best.slice(-LONGEST_CHINESE_WORD).flatMap((before, i, recent) => {
       const word = run.slice(end - recent.length + i, end).join('');
       const cost = costOf(word) ?? (i === recent.length - 1 ? 40 : undefined);
-      return cost === undefined ? [] : [{ cost: before.cost + cost, words: [...before.words, word] }];
+      return cost === undefined
+        ? []
+        : [{ cost: before.cost + cost, words: [...before.words, word] }];
     });
     best.push(options.reduce((a, b) => (b.cost < a.cost ? b : a)));
   }
@@ -108,7 +126,9 @@ const runsOf = (text: string): string[][] => chineseRuns(text).map((run) => Arra
 export function chineseCandidates(text: string): string[] {
   return runsOf(text).flatMap((run) =>
     run.flatMap((_, start) =>
-      run.slice(start, start + LONGEST_CHINESE_WORD).map((__, extra) => run.slice(start, start + extra + 1).join('')),
+      run
+        .slice(start, start + LONGEST_CHINESE_WORD)
+        .map((__, extra) => run.slice(start, start + extra + 1).join('')),
     ),
   );
 }

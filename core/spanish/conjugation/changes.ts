@@ -44,12 +44,9 @@ const SLOT_RULES = [
 
 export type SpellingReason = (typeof SPELLING_RULES)[number]['reason'];
 export type IrregularReason =
-  | (typeof STEM_RULES | typeof SLOT_RULES)[number]['reason']
-  | 'stress-shift'
-  | 'unique';
+  (typeof STEM_RULES | typeof SLOT_RULES)[number]['reason'] | 'stress-shift' | 'unique';
 export type Reason =
-  | { kind: 'spelling'; reason: SpellingReason }
-  | { kind: 'irregular'; reason: IrregularReason };
+  { kind: 'spelling'; reason: SpellingReason } | { kind: 'irregular'; reason: IrregularReason };
 
 /** A reason, and the letters of the form that differ from the regular one. */
 export type Change = Reason & { start: number; end: number };

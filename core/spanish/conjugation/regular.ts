@@ -8,7 +8,9 @@ export type VerbClass = 'ar' | 'er' | 'ir';
 /** Endings for persons 1 to 6 and vos. Variants are separated by a slash, and - is a gap. */
 type EndingRows = Record<SimpleTense | 'imperative.affirmative' | 'gerund' | 'participle', string>;
 
-function futureRows(infinitive: VerbClass): Pick<EndingRows, 'indicative.future' | 'indicative.conditional'> {
+function futureRows(
+  infinitive: VerbClass,
+): Pick<EndingRows, 'indicative.future' | 'indicative.conditional'> {
   const after = (endings: string): string => endings.replace(/\S+/g, `${infinitive}$&`);
   return {
     'indicative.future': after('é ás á emos éis án'),
@@ -20,7 +22,8 @@ const ER_AND_IR = {
   'indicative.imperfect': 'ía ías ía íamos íais ían',
   'indicative.preterite': 'í iste ió imos isteis ieron',
   'subjunctive.present': 'a as a amos áis an as/ás',
-  'subjunctive.imperfect': 'iera/iese ieras/ieses iera/iese iéramos/iésemos ierais/ieseis ieran/iesen',
+  'subjunctive.imperfect':
+    'iera/iese ieras/ieses iera/iese iéramos/iésemos ierais/ieseis ieran/iesen',
   'subjunctive.future': 'iere ieres iere iéremos iereis ieren',
   gerund: 'iendo',
   participle: 'ido',
@@ -54,12 +57,17 @@ const ENDINGS: Record<VerbClass, EndingRows> = {
 };
 
 export function splitInfinitive(infinitive: string): { stem: string; verbClass: VerbClass } {
-  return { stem: infinitive.slice(0, -2), verbClass: removeAcute(infinitive.slice(-2)) as VerbClass };
+  return {
+    stem: infinitive.slice(0, -2),
+    verbClass: removeAcute(infinitive.slice(-2)) as VerbClass,
+  };
 }
 
 /** The regular endings of a simple form: two where -ra and -se compete, none for other slots. */
 export function regularEndings(verbClass: VerbClass, slot: Slot): string[] {
-  const { tense, person } = isFiniteSlot(slot) ? parseFiniteSlot(slot) : { tense: slot, person: 1 as const };
+  const { tense, person } = isFiniteSlot(slot)
+    ? parseFiniteSlot(slot)
+    : { tense: slot, person: 1 as const };
   const rows: Partial<Record<string, string>> = ENDINGS[verbClass];
   return rows[tense]?.split(' ')[PERSONS.indexOf(person)]?.split('/') ?? [];
 }

@@ -1,7 +1,14 @@
 /** Builds the 18 tenses, plain or pronominal, from a verb's simple forms. */
 import { groupBy, uniqueBy } from '../../collections';
 import { attachClitics, REFLEXIVE_PRONOUN } from '../clitics';
-import { AUXILIARY_TENSE, finiteSlot, isCompoundTense, PERSONS, SIMPLE_TENSES, TENSES } from '../slots';
+import {
+  AUXILIARY_TENSE,
+  finiteSlot,
+  isCompoundTense,
+  PERSONS,
+  SIMPLE_TENSES,
+  TENSES,
+} from '../slots';
 import type { CompoundTense, Form, Person, Slot, Tense } from '../slots';
 import { changeIn } from './changes';
 import type { Change, Reason } from './changes';
@@ -63,7 +70,9 @@ function cellOf(cellAt: CellAt, tense: Tense, person: Person, pronominal: boolea
   }
   if (tense === 'imperative.negative') {
     if (simpleCell(cellAt, 'imperative.affirmative', person).length === 0) return [];
-    return cellOf(cellAt, 'subjunctive.present', person, pronominal).map((form) => prefixed('no', form));
+    return cellOf(cellAt, 'subjunctive.present', person, pronominal).map((form) =>
+      prefixed('no', form),
+    );
   }
   const cell = isCompoundTense(tense)
     ? compoundCell(cellAt, tense, person)
@@ -78,7 +87,11 @@ function recordOf<Key extends string | number, Value>(
   return Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<Key, Value>;
 }
 
-export function buildTable(infinitive: string, forms: Form[], pronominal: boolean): ConjugationTable {
+export function buildTable(
+  infinitive: string,
+  forms: Form[],
+  pronominal: boolean,
+): ConjugationTable {
   const variants = forms.map((form) => ({ ...form, change: changeIn(form, infinitive) }));
   const bySlot = groupBy(variants, ({ slot }) => slot);
   const cellAt: CellAt = (slot) => bySlot.get(slot) ?? [];

@@ -11,4 +11,6 @@ export type Operation =
 
 export type Request = Operation & { id: number };
 
-export type Reply = { id: number } & ({ result: unknown } | { error: string } | { progress: number });
+export type Reply = { id: number } & (
+  { result: unknown } | { error: string } | { progress: number }
+);

@@ -36,7 +36,8 @@ export function sharePool(
       );
     });
     clearInterval(asking);
-    pool = await (pool?.unpauseVfs() ?? (await sqlite).installOpfsSAHPoolVfs({ initialCapacity: 12 }));
+    pool = await (pool?.unpauseVfs() ??
+      (await sqlite).installOpfsSAHPoolVfs({ initialCapacity: 12 }));
     return pool;
   }
 

@@ -55,14 +55,23 @@ function reply(message: Reply): void {
   self.postMessage(message);
 }
 
-async function install(pool: SAHPoolUtil, { id, name, url, listing }: Extract<Request, { type: 'install' }>): Promise<void> {
+async function install(
+  pool: SAHPoolUtil,
+  { id, name, url, listing }: Extract<Request, { type: 'install' }>,
+): Promise<void> {
   // Another tab may have installed it while this one waited for the pool.
   if (pool.getFileNames().includes(`/${name}`)) return;
   await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
   const next = unpack(bodyOf(await fetch(url, { cache: 'no-store' })), listing, (progress) => {
     reply({ id, progress });
   });
-  await pool.importDb(`/${name}`, next);
+  // An import does not claim its slot until it ends, so a journal made meanwhile would share it.
+  // Creating the file first claims one. The name is saved to disk only when the import ends.
+  new pool.OpfsSAHPoolDb(`/${name}`).close();
+  await pool.importDb(`/${name}`, next).catch((error: unknown) => {
+    pool.unlink(`/${name}`);
+    throw error;
+  });
 }
 
 function perform(pool: SAHPoolUtil, request: Request): unknown {

@@ -27,7 +27,15 @@ export function readKnownWords(corePack: string): KnownWords {
     )
     .all();
   db.close();
-  const words = rows.map((row) => ({ lemma: toLemma(row), body: JSON.parse(row.json) as LemmaBody }));
-  const forms = words.flatMap(({ lemma, body }) => (body.forms ?? []).map((form) => ({ ...form, lemma })));
-  return { pages: groupBy(words, ({ lemma }) => lemma.headword), forms: groupBy(forms, ({ text }) => text) };
+  const words = rows.map((row) => ({
+    lemma: toLemma(row),
+    body: JSON.parse(row.json) as LemmaBody,
+  }));
+  const forms = words.flatMap(({ lemma, body }) =>
+    (body.forms ?? []).map((form) => ({ ...form, lemma })),
+  );
+  return {
+    pages: groupBy(words, ({ lemma }) => lemma.headword),
+    forms: groupBy(forms, ({ text }) => text),
+  };
 }

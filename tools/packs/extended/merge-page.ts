@@ -20,41 +20,64 @@ interface Draft extends LemmaName {
 }
 
 /** Sources draw the lines between these classes differently. */
-const GRAMMAR_CLASSES: WordClass[] = ['determiner', 'article', 'pronoun', 'numeral', 'contraction', 'adjective'];
+const GRAMMAR_CLASSES: WordClass[] = [
+  'determiner',
+  'article',
+  'pronoun',
+  'numeral',
+  'contraction',
+  'adjective',
+];
 /** Ranks past the frequency list: for words that another list attests, and for the rest. */
 const ATTESTED_RANK = UNCOMMON_RANK + 25_000;
 const UNATTESTED_RANK = 150_000;
 
-function findDraft(drafts: Draft[], { headword, pos, gender, senses }: SourceWord): Draft | undefined {
+function findDraft(
+  drafts: Draft[],
+  { headword, pos, gender, senses }: SourceWord,
+): Draft | undefined {
   const sameClass = drafts.filter((draft) => draft.pos === pos);
   if (sameClass.length === 0) {
     // A phrase is one lemma whatever class a source gives it.
     if (headword.includes(' ')) return drafts[0];
     const isGrammar = (other: WordClass): boolean => GRAMMAR_CLASSES.includes(other);
-    return isGrammar(pos) ? drafts.find((draft) => isGrammar(draft.pos) && draft.known !== undefined) : undefined;
+    return isGrammar(pos)
+      ? drafts.find((draft) => isGrammar(draft.pos) && draft.known !== undefined)
+      : undefined;
   }
   if (pos !== 'noun') return sameClass[0];
   if (gender === undefined) return sameClass.length === 1 ? sameClass[0] : undefined;
   const agreeing = sameClass.find((draft) => (draft.gender === 'f') === (gender === 'f'));
   // The lists with definitions mistake genders (gato as feminine), so they make no second noun.
-  return agreeing ?? (senses === undefined && sameClass[0]?.known === undefined ? undefined : sameClass[0]);
+  return (
+    agreeing ??
+    (senses === undefined && sameClass[0]?.known === undefined ? undefined : sameClass[0])
+  );
 }
 
 function draftsOf(headword: string, rows: SourceWord[], known: KnownWord[]): Draft[] {
   const drafts: Draft[] = known.map((word) => ({ ...word.lemma, known: word, rows: [] }));
   const page: Draft = { headword, pos: 'unclassed', gender: null, rows: [] };
-  for (const row of [...rows.filter(({ addsOnly }) => addsOnly !== true), ...rows.filter(({ addsOnly }) => addsOnly)]) {
+  for (const row of [
+    ...rows.filter(({ addsOnly }) => addsOnly !== true),
+    ...rows.filter(({ addsOnly }) => addsOnly),
+  ]) {
     const draft = findDraft(drafts, row);
-    const isAmbiguous = row.pos === 'noun' && row.gender === undefined && drafts.some(({ pos }) => pos === 'noun');
+    const isAmbiguous =
+      row.pos === 'noun' && row.gender === undefined && drafts.some(({ pos }) => pos === 'noun');
     if (draft !== undefined) draft.rows.push(row);
     else if (row.pos === 'unclassed' || isAmbiguous) page.rows.push(row);
-    else if (row.addsOnly !== true) drafts.push({ headword, pos: row.pos, gender: row.gender ?? null, rows: [row] });
+    else if (row.addsOnly !== true)
+      drafts.push({ headword, pos: row.pos, gender: row.gender ?? null, rows: [row] });
   }
   const isWord = drafts.length > 0 || page.rows.some(({ addsOnly }) => addsOnly !== true);
   return isWord ? [...drafts, page] : [];
 }
 
-function firstOf<Key extends keyof SourceWord>(rows: SourceWord[], key: Key): SourceWord[Key] | undefined {
+function firstOf<Key extends keyof SourceWord>(
+  rows: SourceWord[],
+  key: Key,
+): SourceWord[Key] | undefined {
   return rows.find((row) => row[key] !== undefined)?.[key];
 }
 
@@ -85,20 +108,34 @@ function lemmaOf(draft: Draft, senses: Sense[]): Lemma {
 
 /** Leaves out empty lists, which most imported senses are full of. */
 function compact<Value extends object>(value: Value): Value {
-  const entries = Object.entries(value).filter(([, item]) => !(Array.isArray(item) && item.length === 0));
+  const entries = Object.entries(value).filter(
+    ([, item]) => !(Array.isArray(item) && item.length === 0),
+  );
   return Object.fromEntries(entries) as Value;
 }
 
-function bodyOf({ headword, rows }: Draft, senses: Sense[], hasPage: (word: string) => boolean): LemmaBody {
-  const links = (words: string[] = []): string[] => words.filter((word) => word !== headword && hasPage(word));
-  const relations = rows.flatMap((row) => row.relations ?? []).filter(({ word }) => links([word]).length > 0);
+function bodyOf(
+  { headword, rows }: Draft,
+  senses: Sense[],
+  hasPage: (word: string) => boolean,
+): LemmaBody {
+  const links = (words: string[] = []): string[] =>
+    words.filter((word) => word !== headword && hasPage(word));
+  const relations = rows
+    .flatMap((row) => row.relations ?? [])
+    .filter(({ word }) => links([word]).length > 0);
   return {
     ...compact({
       etymology: firstOf(rows, 'etymology'),
-      examples: uniqueBy(rows.flatMap((row) => row.examples ?? []), ({ es }) => es),
+      examples: uniqueBy(
+        rows.flatMap((row) => row.examples ?? []),
+        ({ es }) => es,
+      ),
       relations: uniqueBy(relations, ({ kind, word }) => kind + word),
     }),
-    senses: senses.map((sense) => compact({ ...sense, synonyms: links(sense.synonyms), antonyms: links(sense.antonyms) })),
+    senses: senses.map((sense) =>
+      compact({ ...sense, synonyms: links(sense.synonyms), antonyms: links(sense.antonyms) }),
+    ),
   };
 }
 
@@ -114,7 +151,9 @@ export function mergePage(
   const words = draftsOf(headword, rows, known).flatMap((draft): Word[] => {
     const imported = draft.rows.flatMap(({ senses = [] }) => senses);
     // Joined Chinese is a last resort, for pages that have no other.
-    const hasChinese = [...shown, ...imported].some(({ zh, source }) => zh !== undefined && source !== MATCHED);
+    const hasChinese = [...shown, ...imported].some(
+      ({ zh, source }) => zh !== undefined && source !== MATCHED,
+    );
     const candidates = imported.filter(({ source }) => source !== MATCHED || !hasChinese);
     const earlier = draft.pos === 'unclassed' ? shown : (draft.known?.body.senses ?? []);
     const senses = mergeSenses(candidates, earlier, pageLead);

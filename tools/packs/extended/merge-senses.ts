@@ -9,7 +9,9 @@ import { fold, wordsOf } from '@/core/spanish/text';
 /** Some extracts drop their labels, so a sexual sense of an everyday word is known by its wording. */
 const SEXUAL =
   /\b(?:prostitut[ao]s?|pene|vulva|vagina|coito|testículos?|masturba\p{L}+|semen|órgano sexual|relaciones sexuales|acto sexual|homosexual|prostitute|whore|penis|pussy|fuck\p{L}*)(?!\p{L})/iu;
-const FILLER = new Set('algo alguien para como cosa entre sobre otro otra esta este tiene hace hacer'.split(' '));
+const FILLER = new Set(
+  'algo alguien para como cosa entre sobre otro otra esta este tiene hace hacer'.split(' '),
+);
 const STEM_LENGTH = 5;
 /** Definitions that share this much of their wording say the same thing. */
 const SAME_WORDING = 0.5;
@@ -22,23 +24,29 @@ function stemsOf(definition: string): string[] {
 function sameDefinition(earlier: string, later: string): boolean {
   const [a, b] = [stemsOf(earlier), stemsOf(later)];
   const shared = a.filter((stem) => b.includes(stem)).length;
-  return earlier === later || (shared >= 2 && shared >= SAME_WORDING * Math.min(a.length, b.length));
+  return (
+    earlier === later || (shared >= 2 && shared >= SAME_WORDING * Math.min(a.length, b.length))
+  );
 }
 
 const equivalentsOf = (gloss: string): string[] =>
   splitGloss(gloss).map(({ text }) => (englishKey(text) === '' ? text : englishKey(text)));
 
 function repeats(earlier: Sense, later: Sense): boolean {
-  if (later.es !== undefined) return earlier.es !== undefined && sameDefinition(earlier.es, later.es);
+  if (later.es !== undefined)
+    return earlier.es !== undefined && sameDefinition(earlier.es, later.es);
   const language = later.en === undefined ? 'zh' : 'en';
   const [first = later[language]] = equivalentsOf(later[language] ?? '');
-  return first === earlier[language] || equivalentsOf(earlier[language] ?? '').includes(first ?? '');
+  return (
+    first === earlier[language] || equivalentsOf(earlier[language] ?? '').includes(first ?? '')
+  );
 }
 
 function withVulgarLabel(sense: Sense, isEverydayWord: boolean): Sense {
   const { labels = [], es, en } = sense;
   const isTechnical = labels.some((label) => labelKind(label) === 'field');
-  const needsLabel = isEverydayWord && !isTechnical && !labels.includes('vulg.') && SEXUAL.test(es ?? en ?? '');
+  const needsLabel =
+    isEverydayWord && !isTechnical && !labels.includes('vulg.') && SEXUAL.test(es ?? en ?? '');
   return needsLabel ? { ...sense, labels: [...labels, 'vulg.'] } : sense;
 }
 
@@ -46,7 +54,11 @@ function withVulgarLabel(sense: Sense, isEverydayWord: boolean): Sense {
  * `earlier` is what the page already shows, `pageLead` its first sense. A sense that several
  * sources give comes first, and rare, old and vulgar ones last.
  */
-export function mergeSenses(imported: Sense[], earlier: Sense[], pageLead: Sense | undefined): Sense[] {
+export function mergeSenses(
+  imported: Sense[],
+  earlier: Sense[],
+  pageLead: Sense | undefined,
+): Sense[] {
   const isEverydayWord = !SEXUAL.test(`${pageLead?.es ?? ''} ${pageLead?.en ?? ''}`);
   const kept: { sense: Sense; votes: number }[] = [];
   for (const sense of imported) {

@@ -21,21 +21,36 @@ function underCoreWord(row: SourceWord, known: KnownWords): SourceWord | null {
   const owners = known.forms.get(row.headword) ?? [];
   if (owners.length === 0 || known.pages.has(row.headword)) return row;
   const owner = owners.find(({ lemma }) => lemma.pos === row.pos);
-  if (owner === undefined) return ['noun', 'verb', 'adverb', 'interjection'].includes(row.pos) ? row : null;
+  if (owner === undefined)
+    return ['noun', 'verb', 'adverb', 'interjection'].includes(row.pos) ? row : null;
   if (row.pos !== 'noun' || row.senses === undefined) return null;
   const { headword, gender } = owner.lemma;
-  const bare = { headword, pos: row.pos, gender: gender ?? undefined, senses: row.senses, addsOnly: true };
+  const bare = {
+    headword,
+    pos: row.pos,
+    gender: gender ?? undefined,
+    senses: row.senses,
+    addsOnly: true,
+  };
   if (owner.slot === 'variant') return bare;
   return labelled(bare, headword, owner.slot === 'feminine' ? 'f.' : 'pl.');
 }
 
 export function placeRow(row: SourceWord, known: KnownWords): SourceWord | null {
   const headword = row.headword.trim().normalize('NFC');
-  if (!HEADWORD.test(headword) || headword.length > LONGEST_HEADWORD || wordsOf(headword).length === 0) return null;
-  if (row.pos === 'verb' && /^\S*[aeií]rse$/.test(headword)) return labelled(row, headword.slice(0, -2), 'prnl.');
+  if (
+    !HEADWORD.test(headword) ||
+    headword.length > LONGEST_HEADWORD ||
+    wordsOf(headword).length === 0
+  )
+    return null;
+  if (row.pos === 'verb' && /^\S*[aeií]rse$/.test(headword))
+    return labelled(row, headword.slice(0, -2), 'prnl.');
   // With its pronouns a verb is a set phrase (arreglárselas), which the plain verb's forms must not find.
-  if (row.pos === 'verb' && /^\S*r(?:se)?l[aoe]s?$/.test(headword)) return { ...row, headword, pos: 'expression' };
-  if (row.pos === 'verb' && !/^\S*[aáeéií]r(?:se)?(?:l[aoe]s?)?(?: |$)|^no /.test(headword)) return null;
+  if (row.pos === 'verb' && /^\S*r(?:se)?l[aoe]s?$/.test(headword))
+    return { ...row, headword, pos: 'expression' };
+  if (row.pos === 'verb' && !/^\S*[aáeéií]r(?:se)?(?:l[aoe]s?)?(?: |$)|^no /.test(headword))
+    return null;
   return underCoreWord({ ...row, headword }, known);
 }
 

@@ -1,0 +1,14 @@
+import en from './en.json';
+import es from './es.json';
+import zh from './zh.json';
+
+const placeholders = (messages) =>
+  typeof messages === 'string'
+    ? (messages.match(/\{\{\w+\}\}/g) ?? []).sort()
+    : Object.fromEntries(
+        Object.entries(messages).map(([key, value]) => [key, placeholders(value)]),
+      );
+
+test.each([en, es])('each language has the keys and placeholders of Chinese', (messages) => {
+  expect(placeholders(messages)).toEqual(placeholders(zh));
+});

@@ -1,0 +1,76 @@
+import fc from 'fast-check';
+
+import { InputError } from '../input-error';
+import { parseArticle, readSections } from './articles';
+import { checkArticle } from './check-articles';
+import { checkContent } from './check-content';
+import { checkEntry, findBrokenReferences, findDuplicates } from './check-entries';
+import { parseEntries } from './entries';
+import { loadSpellingCheck } from './spelling';
+
+const WORD = '@mesa|f.|1\n';
+const SENSE = '1||桌子|table|Mueble con patas.|La mesa es baja.|桌子很矮。\n';
+
+function parse(text) {
+  const problems = [];
+  return { entries: parseEntries(text, 'a.psv', ({ message }) => problems.push(message)), problems };
+}
+
+test('all of the content passes its check', async () => {
+  expect(await checkContent()).toEqual([]);
+});
+
+test.each([
+  [`@mesa|s.|1\n${SENSE}`, 'a.psv:1: unknown class "s."'],
+  [`${WORD}\n1||桌子|table\n`, 'a.psv:3: expected 7 columns'],
+  [WORD + SENSE.replace('||', '|colq.|'), 'a.psv:2: unknown label "colq."'],
+  [WORD + SENSE + SENSE, 'a.psv:3: expected sense 2, not 1'],
+  [WORD, 'a.psv:1: mesa has no sense'],
+])('a bad row is named by file and line: %#', (text, message) => {
+  expect(parse(text).problems[0]).toContain(message);
+});
+
+test('a file saved on Windows reads the same', () => {
+  expect(parse(`\uFEFF${(WORD + SENSE).replaceAll('\n', '\r\n')}`)).toEqual(parse(WORD + SENSE));
+});
+
+test('any text is parsed or reported, never thrown on', () => {
+  const piece = fc.constantFrom('@', '|', '\n', '1', 'f.', 'col', 'note', '"', 'a', '=', 'pl', ';');
+  fc.assert(
+    fc.property(fc.stringOf(piece, { maxLength: 40 }), (text) => {
+      parseEntries(text, 'a.psv', (error) => expect(error).toBeInstanceOf(InputError));
+    }),
+    { seed: 5, numRuns: 500 },
+  );
+});
+
+describe('the check', () => {
+  let misspelledIn;
+  beforeAll(async () => void (misspelledIn = await loadSpellingCheck([])));
+
+  test.each([
+    ['La mesa', 'La silla', 'the example has no form of the headword'],
+    ['Mueble', 'Mesa', 'the definition uses the headword'],
+    ['baja', 'vaja', 'unknown spelling: vaja'],
+    ['很矮', '很舊', 'Traditional script: 舊'],
+  ])('refuses %s changed to %s', (from, to, message) => {
+    const [entry] = parse(WORD + SENSE.replace(from, to)).entries;
+    expect(checkEntry(entry, misspelledIn).map(String)).toEqual([expect.stringContaining(message)]);
+  });
+
+  test('finds duplicates and broken references', () => {
+    const { entries } = parse(`${WORD}${SENSE}syn|tabla\n${WORD}${SENSE}`);
+    expect(findDuplicates(entries)).toHaveLength(2);
+    expect(String(findBrokenReferences(entries))).toContain('"tabla" is not another entry');
+  });
+
+  test('finds what an article lacks', () => {
+    const front = 'title: {zh: 甲, en: a, es: a}\nsummary: {zh: 甲, en: a, es: a}\nlevel: A1\nkeywords: [a, b, c, d, e]\nrelated: [nowhere]';
+    const problems = [];
+    const article = parseArticle(`---\n${front}\n---\n\nuna kasa\n\n\`\`\`quiz\nchoice | ___ | a; b | c | 因为\n\`\`\`\n`, 'gender.md', (error) => problems.push(error));
+    const messages = [...problems, ...checkArticle(article, readSections(), misspelledIn)].join('\n');
+    for (const part of ['gender.md:11: "c" is not one of', 'six examples', '"nowhere"', 'unknown spelling: kasa']) {
+      expect(messages).toContain(part);
+    }
+  });
+});

@@ -1,0 +1,160 @@
+import path from 'node:path';
+
+import { readEntry, relationsOf } from '@/core/dictionary/entry';
+import { search } from '@/core/dictionary/search/search';
+import { readVerb } from '@/core/dictionary/verbs';
+import { CORE_FILE, corePacks, openFile, scratchFolder } from '@/testing/helpers';
+
+import { writePack } from './pack-writer';
+import { downloadRecipes } from './recipes';
+
+const { folder, write } = scratchFolder();
+const packs = corePacks();
+
+/** Small files in the formats, and with the defects, of the pinned sources. */
+const SOURCES = {
+  'word-classes': {
+    'noms-fdic.txt':
+      'botijo=categories: M;fonts: x;\ngato=categories: M;\n#zarrio=categories: M;\nzoclo [pl. zoclis]=categories: M;',
+    'adjectius-fdic.txt': 'zurumbático zurumbática=categories: A;',
+    'verbs-fdic.txt': 'tuitificar=categories: V;model:abarcar;',
+  },
+  frequency: {
+    'frequency.csv':
+      'count,spanish,pos,flags,usage\n9,tranquilar,v,,9:tranquilo\n5,botijo,n,,5:botijo',
+  },
+  'wiktionary-2026': {
+    'chunk-0.json': JSON.stringify({
+      stores: {
+        entries: [
+          {
+            lemma: 'gato',
+            pos: 'noun',
+            gender: 'm',
+            senses: [
+              { gloss: 'purse', labels: ['obsolete'] },
+              { gloss: 'cat (pet)' },
+              { gloss: 'noughts and crosses' },
+            ],
+          },
+          { lemma: 'quedarse', pos: 'verb', senses: [{ gloss: 'to freeze up' }] },
+        ],
+      },
+    }),
+  },
+  'wiktionary-2015': {
+    'es-en-x.txt':
+      '# header\ngato {f} :: [[clamp]]\nbotijo {m} :: water jar\nbotijos {m} :: plural of botijo\nzoclo {m} ::',
+    'en-es-x.txt': 'jar {n} (vessel) :: botijo {m}\ncar {n} (vehicle) :: coche {m}',
+    'en-cmn-x.txt': 'jar {n} (vessel) :: 水壺, 水壶 /shuǐhú/\ncar {n} (vehicle) :: 豬 /zhū/',
+  },
+  'wikcionario-first-senses': {
+    'shards/0.json': JSON.stringify([
+      { word: 'botijo', pos: 'sust.', definition: 'Jarra de barro₁ para el agua.' },
+      { word: 'zubiaga', definition: 'Apellido.' },
+      { word: 'villa de zeta', definition: 'Ciudad de la costa.' },
+      { word: 'cura', pos: 'sust.', definition: 'Tira que tapa un corte.' },
+    ]),
+  },
+  'wikcionario-common-words': {
+    'es.grande.txt': 'botijos=Jarra de barro para el agua.\ngato=Prostituta de lujo.',
+  },
+  'wordnet-spanish': { 'spa.tab': '00000001-n\tlemma\tbotijo' },
+  'wordnet-chinese': { 'cmn.tab': '00000001-n\tcmn:lemma\t陶罐' },
+  thesaurus: {
+    'th.dat': Buffer.from('ISO8859-1\nbotijo|1\n-|cápsula|gato\ncápsula|1\n-|botijo\n', 'latin1'),
+  },
+  derivations: { 'spa.derivations': 'casa\tbotijo\tN:N\t-ijo\ngato\tbotijo\tN:N\t-ero' },
+};
+
+function build(name, sources) {
+  const files = (id, pattern) =>
+    Object.entries(sources[id] ?? {}).flatMap(([file, content]) =>
+      pattern.test(file) ? write(`${name}/${file}`, content) : [],
+    );
+  const [recipe] = downloadRecipes(
+    files,
+    { wiktextract: [], sentences: [], recordings: [] },
+    CORE_FILE,
+  );
+  return writePack(path.join(folder, `${name}.sqlite`), recipe.id, (db) => recipe.fill(db));
+}
+
+beforeAll(async () => {
+  await build('good', SOURCES);
+  packs.push(await openFile(path.join(folder, 'good.sqlite')));
+});
+
+const importedSenses = async (word) =>
+  (await readEntry(packs, word)).sections
+    .flatMap(({ senses }) => senses)
+    .filter(({ source }) => source !== 'core');
+
+test('sources add to a core word without repeating it, marginal senses last', async () => {
+  const { sections } = await readEntry(packs, 'gato');
+  expect(sections.map(({ lemma }) => [lemma.pos, lemma.gender])).toEqual([
+    ['noun', 'mf'],
+    ['unclassed', null],
+  ]);
+  expect(sections[0].senses[0].source).toBe('core');
+  expect(
+    (await importedSenses('gato')).map(({ en, es, labels = [] }) =>
+      [en ?? es, ...labels].join(' '),
+    ),
+  ).toEqual(['noughts and crosses', 'clamp', 'purse ant.', 'Prostituta de lujo. vulg.']);
+});
+
+test('a pronominal headword joins the plain verb', async () => {
+  expect(await importedSenses('quedar')).toMatchObject([{ en: 'to freeze up', labels: ['prnl.'] }]);
+});
+
+test('a noun of unknown gender joins the page, not one of two homographs', async () => {
+  expect((await readEntry(packs, 'cura')).sections.at(-1)).toMatchObject({
+    lemma: { pos: 'unclassed' },
+    senses: [{ source: 'wikcionario' }],
+  });
+});
+
+test('joined Chinese is marked, ranked by agreement, and only for words that the core lacks', async () => {
+  expect((await search(packs, 'botijos')).hits[0].lemma).toMatchObject({
+    headword: 'botijo',
+    gloss: '水壶',
+    glossMatched: true,
+  });
+  expect(await importedSenses('coche')).toEqual([]);
+});
+
+test('names, inflected forms, junk and disabled lines make no entry', async () => {
+  for (const word of ['zubiaga', 'tranquilar', 'zarrio'])
+    expect(await readEntry(packs.slice(1), word)).toBeNull();
+  expect((await readEntry(packs, 'botijos')).headword).toBe('botijo');
+  expect((await readEntry(packs, 'villa de zeta')).headword).toBe('Villa de Zeta');
+});
+
+test('listed forms are found, and an unlisted verb conjugates by its ending', async () => {
+  expect((await readEntry(packs, 'zoclis')).headword).toBe('zoclo');
+  expect((await readEntry(packs, 'zurumbáticas')).headword).toBe('zurumbático');
+  expect(
+    (await readVerb(packs, 'tuitificar')).table(false).tenses['indicative.preterite'][1][0].text,
+  ).toBe('tuitifiqué');
+});
+
+test('only mutual synonyms and plausible derivations are linked', async () => {
+  expect(
+    relationsOf(await readEntry(packs, 'botijo')).map(({ kind, word }) => `${kind} ${word}`),
+  ).toEqual(['synonym cápsula', 'base casa']);
+});
+
+test('the pack filter searches one pack', async () => {
+  expect(
+    (await search(packs, 'botijo', 'core')).hits.map(({ lemma }) => lemma.headword),
+  ).not.toContain('botijo');
+});
+
+test('a bad line stops the build with its file and line', async () => {
+  const sources = {
+    ...SOURCES,
+    derivations: { 'spa.derivations': 'casa\tcasero\tN:N\t-ero\nroto' },
+  };
+  await expect(build('bad', sources)).rejects.toThrow('spa.derivations:2: expected base');
+});
