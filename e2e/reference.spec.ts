@@ -26,6 +26,27 @@ test('offline, an article is found in Chinese and its self-check is answered', a
   await expect(shown(page, '没有错题')).toBeVisible();
 });
 
+test('offline, a tense heading, an irregularity, an entry and Search lead to articles', async ({
+  page,
+  backend,
+}) => {
+  await goOffline(page, backend);
+  const heading = (name: string) =>
+    page.getByRole('article').getByRole('heading', { name, exact: true });
+  await searchFor(page, '大舌音');
+  await page.getByRole('button', { name: /^怎样学会大舌音/ }).click();
+  await expect(heading('怎样学会大舌音')).toBeVisible();
+  await page.goto('/conjugation/pensar');
+  await page.getByRole('link', { name: /^陈述式简单过去时/ }).click();
+  await expect(heading('陈述式简单过去时')).toBeVisible();
+  await page.goBack();
+  await page.getByRole('link', { name: 'e → ie' }).click();
+  await expect(heading('词干元音变化')).toBeVisible();
+  await page.goto('/entry/por');
+  await page.getByRole('button', { name: /^por 与 para/ }).click();
+  await expect(heading('por 与 para')).toBeVisible();
+});
+
 test('a listening drill scores what was heard', async ({ page }) => {
   const spoken = await installVoices(page, ['es-ES']);
   await page.goto('/listening');

@@ -1,12 +1,25 @@
 import { corePacks } from '@/testing/helpers';
 
-import { articlesAbout, readArticle, searchArticles } from './articles';
+import {
+  articlesAbout,
+  readArticle,
+  readContents,
+  readSoundGuide,
+  searchArticles,
+} from './articles';
+import { IRREGULARITY_ARTICLES, STRESS_ARTICLES } from './links';
 import { judge } from './quiz';
 
 const packs = corePacks();
 
 test.each([
   ['系动词', 'ser-estar'],
+  ['宾格', 'direct-object-pronouns'],
+  ['自复', 'pronominal-verbs'],
+  ['大舌音', 'trill'],
+  ['虚拟式', 'present-subjunctive'],
+  ['por para', 'por-para'],
+  ['rolled r', 'trill'],
   ['ser和estar有什麼區別', 'ser-estar'],
 ])('%s finds %s', async (query, id) => {
   expect((await searchArticles(packs, query))[0].id).toBe(id);
@@ -28,4 +41,19 @@ test.each([
   ['sois', 'wrong'],
 ])('the answer "%s" to a gap is %s', (given, verdict) => {
   expect(judge({ options: [], answers: ['estáis'] }, given)).toBe(verdict);
+});
+
+test('each article that the app and the sound guide link to exists', async () => {
+  const { groups, contrasts } = await readSoundGuide(packs);
+  const inGuide = [...groups.flatMap(({ sounds }) => sounds), ...contrasts].map(
+    ({ article }) => article,
+  );
+  const { articles } = await readContents(packs);
+  expect(articles.map(({ id }) => id)).toEqual(
+    expect.arrayContaining([
+      ...inGuide,
+      ...Object.values(IRREGULARITY_ARTICLES),
+      ...Object.values(STRESS_ARTICLES),
+    ]),
+  );
 });

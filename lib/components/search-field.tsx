@@ -29,7 +29,7 @@ export function SearchField({ label, value, onChange, onSubmit }: SearchFieldPro
         ref={input}
         role="searchbox"
         aria-label={label}
-        className="min-h-11 min-w-0 flex-1 text-[17px] text-ink web:outline-none"
+        className="min-h-11 min-w-0 flex-1 bg-card text-[17px] text-ink web:outline-none"
         placeholder={label}
         placeholderTextColor={usePalette().muted}
         value={value}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native';
 
 import { groupBy } from '@/core/collections';
+import { IRREGULARITY_ARTICLES } from '@/core/reference/links';
 import type { Reason } from '@/core/spanish/conjugation/changes';
 
 import { openArticle } from '../shell/links';
@@ -10,27 +11,6 @@ import { openArticle } from '../shell/links';
 export const CHANGE_COLORS: Record<Reason['kind'], string> = {
   irregular: 'text-wrong',
   spelling: 'text-hint',
-};
-
-export const IRREGULARITY_ARTICLES: Record<
-  Extract<Reason, { kind: 'irregular' }>['reason'],
-  string
-> = {
-  'e-ie': 'stem-changes',
-  'o-ue': 'stem-changes',
-  'e-i': 'stem-changes',
-  'o-u': 'stem-changes',
-  'u-ue': 'stem-changes',
-  'i-ie': 'stem-changes',
-  'c-zc': 'irregular-present',
-  'y-added': 'irregular-present',
-  'g-added': 'irregular-present',
-  'stress-shift': 'spelling-changes',
-  unique: 'irregular-present',
-  'preterite-stem': 'irregular-preterite',
-  'future-stem': 'irregular-future',
-  participle: 'participle',
-  'short-command': 'affirmative-imperative',
 };
 
 /** Why forms change: a line for true irregularities, and one for spelling. Each reason opens its article. */

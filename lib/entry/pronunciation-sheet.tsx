@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
+import { STRESS_ARTICLES } from '@/core/reference/links';
 import { pronounce } from '@/core/spanish/pronunciation';
-import type { StressRule } from '@/core/spanish/pronunciation';
 
 import { Chip } from '../components/buttons';
 import { Sheet } from '../components/sheet';
@@ -11,19 +11,6 @@ import { IpaLine, Syllables } from '../pronunciation/word-sound';
 import { SlowSwitch } from '../settings/setting-controls';
 import { openArticle, openSpeaking } from '../shell/links';
 import { AccentList } from '../speech/accent-list';
-
-export const STRESS_ARTICLES: Record<StressRule, string> = {
-  monosyllable: 'stress',
-  softEnding: 'stress',
-  hardEnding: 'stress',
-  loanword: 'stress',
-  diacritic: 'diacritic-accents',
-  hiatus: 'diphthongs-hiatus',
-  accentOnLast: 'written-accents',
-  accentOnPenultimate: 'written-accents',
-  accentEarlier: 'written-accents',
-  adverb: 'written-accents',
-};
 
 export function PronunciationSheet({
   word,

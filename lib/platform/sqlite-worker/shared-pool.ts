@@ -5,12 +5,37 @@
 import initSqlite from '@sqlite.org/sqlite-wasm';
 import type { SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 
+/** These calls exist only in workers, so the page's types lack them. */
+interface PoolFolder {
+  values(): AsyncIterable<{ createSyncAccessHandle(): Promise<{ close(): void }> }>;
+}
+
+const POOL_FOLDER = '.opfs-sahpool';
 const LOCK = 'spanish-dictionary-pool';
 /** A tab's request can cross with another's handover, so a waiting tab keeps asking. */
 const ASK_EVERY_MS = 100;
 
 const sqlite = initSqlite();
 const channel = new BroadcastChannel(LOCK);
+
+/**
+ * A tab that closes may let go of the lock before its files. A pool that fails to start deletes
+ * itself, with the user's data, so it is started only once each of its files has been opened.
+ */
+async function filesAreFree(attempts = 50): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const pool = await root.getDirectoryHandle(POOL_FOLDER, { create: true });
+  const files = await pool.getDirectoryHandle('.opaque', { create: true });
+  try {
+    for await (const file of (files as unknown as PoolFolder).values()) {
+      (await file.createSyncAccessHandle()).close();
+    }
+  } catch (error) {
+    if (attempts === 0) throw error;
+    await new Promise((resolve) => setTimeout(resolve, ASK_EVERY_MS));
+    await filesAreFree(attempts - 1);
+  }
+}
 
 export function sharePool(
   closeDatabases: () => void,
@@ -36,23 +61,31 @@ export function sharePool(
       );
     });
     clearInterval(asking);
+    await filesAreFree();
     pool = await (pool?.unpauseVfs() ??
-      (await sqlite).installOpfsSAHPoolVfs({ initialCapacity: 12 }));
+      (await sqlite).installOpfsSAHPoolVfs({ directory: POOL_FOLDER, initialCapacity: 12 }));
     return pool;
   }
 
-  channel.onmessage = () => {
-    if (running > 0 || releaseLock === undefined) return;
+  function handOver(): void {
     closeDatabases();
     pool?.pauseVfs();
-    releaseLock();
+    releaseLock?.();
     [held, releaseLock] = [undefined, undefined];
+  }
+
+  channel.onmessage = () => {
+    if (running === 0) handOver();
   };
 
   return async (work) => {
     running++;
     try {
-      return await work(await (held ??= acquire()));
+      held ??= acquire().catch((error: unknown) => {
+        handOver();
+        throw error;
+      });
+      return await work(await held);
     } finally {
       running--;
     }

@@ -19,7 +19,10 @@ const SPARE_FILES = 4;
 const connections = new Map<string, Connection>();
 
 function close(name: string): void {
-  connections.get(name)?.db.close();
+  const connection = connections.get(name);
+  // The file stays open while any statement does.
+  connection?.statements.forEach((statement) => statement.finalize());
+  connection?.db.close();
   connections.delete(name);
 }
 
