@@ -25,6 +25,36 @@
       #root:empty {
         background: #9d26f2 url('/icon.png') center / 160px no-repeat;
       }
+      /* React Native's defaults, for lib/platform/primitives.web.tsx. Any class overrides them. */
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        position: relative;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.run) {
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+        min-width: 0;
+      }
+      :where(.clamped) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        overflow: hidden;
+      }
+      :where(.pressable) {
+        cursor: pointer;
+        user-select: none;
+        touch-action: manipulation;
+      }
+      /* Naming the Chinese fonts spares the browser a search for each new character. */
+      body {
+        font-family:
+          -apple-system, 'Segoe UI', Roboto, 'PingFang SC', 'Microsoft YaHei', 'Noto Sans CJK SC',
+          sans-serif;
+      }
       :focus-visible {
         outline: 2px solid var(--link);
         outline-offset: -2px;

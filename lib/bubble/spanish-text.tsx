@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Text } from 'react-native';
 
 import { wordSpans } from '@/core/spanish/text';
 
-import { InlineWord } from '../platform/inline-word';
+import { Text } from '../platform/primitives';
 import { openBubble } from './bubble-store';
 
 interface SpanishTextProps {
@@ -39,25 +38,21 @@ export function SpanishText({ text, bold = [], around }: SpanishTextProps): Reac
     const before = start === 0 ? (/\p{Script=Latin}+$/u.exec(around?.before ?? '')?.[0] ?? '') : '';
     const after =
       end === text.length ? (/^\p{Script=Latin}+/u.exec(around?.after ?? '')?.[0] ?? '') : '';
-    const word = (
-      <InlineWord
-        key={start}
-        onPress={(point) => {
-          openBubble({ word: before + shown + after, ...point });
-        }}
-      >
-        {shown}
-      </InlineWord>
+    pieces.push(
+      /^\d+$/.test(shown) ? (
+        shown
+      ) : (
+        <Text
+          key={start}
+          className={boldAt.has(place) ? 'font-bold text-link' : undefined}
+          onPress={({ nativeEvent: { pageX, pageY } }) =>
+            openBubble({ word: before + shown + after, x: pageX, y: pageY })
+          }
+        >
+          {shown}
+        </Text>
+      ),
     );
-    if (/^\d+$/.test(shown)) pieces.push(shown);
-    else if (!boldAt.has(place)) pieces.push(word);
-    else {
-      pieces.push(
-        <Text key={start} className="font-bold text-link">
-          {word}
-        </Text>,
-      );
-    }
   });
   return <>{[...pieces, text.slice(spans.at(-1)?.end ?? 0)]}</>;
 }

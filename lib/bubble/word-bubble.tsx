@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { lemmaId } from '@/core/dictionary/model';
 import { lookUp } from '@/core/dictionary/search/search';
@@ -9,6 +9,7 @@ import { Overlay } from '../components/overlay';
 import { Icon } from '../components/icon';
 import { Touchable } from '../components/touchable';
 import { usePackQuery } from '../hooks/use-query';
+import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SpeakButton } from '../speech/speak-button';
 import { FormLine, Gloss, WordTitle } from '../words/word-row';

@@ -1,10 +1,13 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps, ReactElement } from 'react';
 
+import { Text } from '../platform/primitives';
 import type { ColorName } from '../theme/palette';
 import { usePalette } from '../theme/theme';
 
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+
+const ICON_FONT = MaterialCommunityIcons.getFontFamily();
 
 interface IconProps {
   name: IconName;
@@ -14,5 +17,11 @@ interface IconProps {
 
 /** Decoration only: whatever holds an icon carries the label. */
 export function Icon({ name, size = 24, color = 'muted' }: IconProps): ReactElement {
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={usePalette()[color]} />;
+  const style = { fontFamily: ICON_FONT, fontSize: size, color: usePalette()[color] };
+  // The glyph is drawn directly: the library's own component is slow for lists full of icons.
+  return (
+    <Text aria-hidden className="select-none web:shrink-0 web:leading-none" style={style}>
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+    </Text>
+  );
 }

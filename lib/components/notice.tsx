@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
+import { Text, View } from '../platform/primitives';
 import { Icon } from './icon';
 import type { IconName } from './icon';
 

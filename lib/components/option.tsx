@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
 
+import { Text } from '../platform/primitives';
 import { Icon } from './icon';
 import { Touchable } from './touchable';
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable } from 'react-native';
+import { Modal } from 'react-native';
 
+import { Pressable } from '../platform/primitives';
 import { ThemeScope } from '../theme/theme';
 
 interface OverlayProps {

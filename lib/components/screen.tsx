@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, Text, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Text, View } from '../platform/primitives';
 import { IconButton } from './buttons';
 
 /** The width that a screen's content stops at. */
@@ -89,7 +90,7 @@ export function Scroller({
 }: ScrollerProps): ReactElement {
   return (
     <ScrollView
-      className="flex-1"
+      className="flex-1 web:[contain:strict]"
       contentContainerClassName={`pb-6 ${COLUMN[width]} ${padded ? 'px-3' : ''}`}
       keyboardShouldPersistTaps="handled"
       {...props}

@@ -1,8 +1,9 @@
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 
+import { View } from '../platform/primitives';
 import { usePalette } from '../theme/theme';
 import { IconButton } from './buttons';
 import { Icon } from './icon';
@@ -29,7 +30,7 @@ export function SearchField({ label, value, onChange, onSubmit }: SearchFieldPro
         ref={input}
         role="searchbox"
         aria-label={label}
-        className="min-h-11 min-w-0 flex-1 bg-card text-[17px] text-ink web:outline-none"
+        className="min-h-11 min-w-0 flex-1 rounded-r-full bg-card text-[17px] text-ink web:outline-none"
         placeholder={label}
         placeholderTextColor={usePalette().muted}
         value={value}

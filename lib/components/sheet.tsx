@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Text, View } from '../platform/primitives';
 import { Icon } from './icon';
 import { Overlay } from './overlay';
 import { Touchable } from './touchable';

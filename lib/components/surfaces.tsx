@@ -1,7 +1,7 @@
 /** Cards, headings and rows, from which the screens are put together. */
 import type { ReactElement, ReactNode } from 'react';
-import { Text, View } from 'react-native';
 
+import { Text, View } from '../platform/primitives';
 import { Icon } from './icon';
 import type { IconName } from './icon';
 import { Touchable } from './touchable';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
 
+import { Text, View } from '../platform/primitives';
 import { Touchable } from './touchable';
 
 interface TabStripProps<Value> {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
 
+import { Text, View } from '../platform/primitives';
 import { Icon } from './icon';
 import type { IconName } from './icon';
 import { Touchable } from './touchable';

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, Text, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+
+import { Text, View } from '../platform/primitives';
 
 const useToast = create<{ message: string | null }>(() => ({ message: null }));
 const SHORTEST_MS = 2000;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import type { PressableProps } from 'react-native';
+
+import { Pressable } from '../platform/primitives';
 
 export type TouchableProps = Omit<PressableProps, 'style'> & { className?: string };
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { Fragment, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 
 import { readVerb } from '@/core/dictionary/verbs';
@@ -18,6 +18,7 @@ import { Touchable } from '../components/touchable';
 import { MissingWord } from '../entry/missing-word';
 import { useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
+import { Text, View } from '../platform/primitives';
 import { useSetting } from '../settings/setting-controls';
 import { TenseCard } from './tense-card';
 import { VerbSummary } from './verb-summary';

@@ -1,12 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
 
 import type { Cell, Variant } from '@/core/spanish/conjugation/table';
 
 import { showToast } from '../components/toast';
 import { Touchable } from '../components/touchable';
+import { Text } from '../platform/primitives';
 import { speak, startPlaying } from '../speech/player';
 import { CHANGE_COLORS } from './reasons';
 

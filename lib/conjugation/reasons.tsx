@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
 
 import { groupBy } from '@/core/collections';
 import { IRREGULARITY_ARTICLES } from '@/core/reference/links';
 import type { Reason } from '@/core/spanish/conjugation/changes';
 
+import { Text } from '../platform/primitives';
 import { openArticle } from '../shell/links';
 
 export const CHANGE_COLORS: Record<Reason['kind'], string> = {

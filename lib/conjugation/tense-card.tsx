@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { articlesAbout } from '@/core/reference/articles';
 import type { TenseCells } from '@/core/spanish/conjugation/table';
@@ -14,6 +13,7 @@ import { showToast } from '../components/toast';
 import { Touchable } from '../components/touchable';
 import { useLanguage } from '../i18n/i18n';
 import { packManager } from '../packs/packs';
+import { Text, View } from '../platform/primitives';
 import { openArticle } from '../shell/links';
 import { subjectOf } from '../words/describe-form';
 import { FormCell } from './form-cell';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { commonVerbs } from '@/core/dictionary/browse';
 import type { Lemma } from '@/core/dictionary/model';
@@ -16,6 +15,7 @@ import { Card, Heading } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
+import { Text, View } from '../platform/primitives';
 import { openConjugation } from '../shell/links';
 import { citationForm } from '../words/notation';
 import { Gloss, WordRow } from '../words/word-row';

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import type { Lemma } from '@/core/dictionary/model';
 import { cellsOf, isDefective, reasonsIn } from '@/core/spanish/conjugation/table';
@@ -9,6 +8,7 @@ import type { ConjugationTable } from '@/core/spanish/conjugation/table';
 import { Icon } from '../components/icon';
 import { Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
+import { Text, View } from '../platform/primitives';
 import { openArticle, openEntry } from '../shell/links';
 import { Gloss } from '../words/word-row';
 import { FormCell } from './form-cell';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Text } from 'react-native';
+import { Linking } from 'react-native';
 
 import libraries from '@/build/libraries.json';
 import { uniqueBy } from '@/core/collections';
@@ -13,6 +13,7 @@ import { Sheet } from '../components/sheet';
 import { Card, Heading, Row } from '../components/surfaces';
 import { useGradualCount } from '../hooks/use-gradual';
 import { usePacks } from '../packs/packs';
+import { Text } from '../platform/primitives';
 import { creditName } from '../words/source-line';
 
 const LIBRARIES = libraries as LibraryCredit[];

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import type { Entry } from '@/core/dictionary/entry';
 import { readAlternatives } from '@/core/dictionary/foreign-entry';
@@ -12,6 +11,7 @@ import { Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
+import { Text, View } from '../platform/primitives';
 import { openEntry, openTranslation } from '../shell/links';
 import { WordRow } from '../words/word-row';
 

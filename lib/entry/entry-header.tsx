@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import type { Entry } from '@/core/dictionary/entry';
 import type { Hit } from '@/core/dictionary/search/ranking';
@@ -9,6 +8,7 @@ import { pronounce } from '@/core/spanish/pronunciation';
 
 import { Chip } from '../components/buttons';
 import { Badge } from '../components/surfaces';
+import { Text, View } from '../platform/primitives';
 import { IpaLine } from '../pronunciation/word-sound';
 import { openConjugation } from '../shell/links';
 import { SpeakButton } from '../speech/speak-button';

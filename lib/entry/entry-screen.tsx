@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { readEntry, readSpellings } from '@/core/dictionary/entry';
 import type { Entry } from '@/core/dictionary/entry';
@@ -14,6 +13,7 @@ import { ReadError } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
 import { TabStrip } from '../components/tab-strip';
 import { usePackQuery } from '../hooks/use-query';
+import { View } from '../platform/primitives';
 import { useSetting } from '../settings/setting-controls';
 import { CHOICES } from '../settings/settings';
 import type { Settings } from '../settings/settings';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
 
 import type { Label } from '@/core/dictionary/labels';
 
 import { showToast } from '../components/toast';
+import { Text } from '../platform/primitives';
 import { isGrammarLabel, labelMark, labelMeaning } from '../words/notation';
 
 /** A sense's labels, inside a `Text`. Each says what it means when it is tapped. */

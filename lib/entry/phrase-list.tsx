@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
 
 import { groupBy } from '@/core/collections';
 import { readSections, relationsOf } from '@/core/dictionary/entry';
@@ -13,6 +12,7 @@ import { Button } from '../components/buttons';
 import { Heading } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { usePackQuery } from '../hooks/use-query';
+import { Text } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import type { SenseLanguage } from './sense-view';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { STRESS_ARTICLES } from '@/core/reference/links';
 import { pronounce } from '@/core/spanish/pronunciation';
 
 import { Chip } from '../components/buttons';
 import { Sheet } from '../components/sheet';
+import { Text, View } from '../platform/primitives';
 import { IpaLine, Syllables } from '../pronunciation/word-sound';
 import { SlowSwitch } from '../settings/setting-controls';
 import { openArticle, openSpeaking } from '../shell/links';

@@ -1,7 +1,6 @@
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { groupBy, unique } from '@/core/collections';
 import { readSections, relationsOf } from '@/core/dictionary/entry';
@@ -16,6 +15,7 @@ import { Notice, ReadError } from '../components/notice';
 import { Heading } from '../components/surfaces';
 import { useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
+import { View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SourceLine } from '../words/source-line';
 

@@ -1,7 +1,6 @@
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { groupBy } from '@/core/collections';
 import type { EntrySection } from '@/core/dictionary/entry';
@@ -9,6 +8,7 @@ import type { EntrySection } from '@/core/dictionary/entry';
 import { SpanishText } from '../bubble/spanish-text';
 import { showToast } from '../components/toast';
 import { Touchable } from '../components/touchable';
+import { Text, View } from '../platform/primitives';
 import { slotName } from '../words/describe-form';
 import { ExampleLine } from '../words/example';
 import { className, classMark } from '../words/notation';

@@ -1,12 +1,12 @@
 import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import type { Sense } from '@/core/dictionary/model';
 
 import { SpanishText } from '../bubble/spanish-text';
 import { Touchable } from '../components/touchable';
+import { Text, View } from '../platform/primitives';
 import { ExampleLine } from '../words/example';
 import { LabelMarks } from './marks';
 

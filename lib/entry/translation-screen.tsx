@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
 
 import { readForeignEntry } from '@/core/dictionary/foreign-entry';
 import type { ForeignLanguage, Translation } from '@/core/dictionary/foreign-entry';
@@ -12,6 +11,7 @@ import { Screen, Scroller } from '../components/screen';
 import { Touchable } from '../components/touchable';
 import { useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
+import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { ExampleLine } from '../words/example';
 import { SourceLine } from '../words/source-line';

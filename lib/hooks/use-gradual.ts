@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 
 /** Waits this long before the rest is drawn, so that quick typing never pays for it. */
-const REST_DELAY_MS = 120;
+const REST_DELAY_MS = 250;
 
 /**
  * How many items of a list to draw: a screenful at once, and all of them a moment later.

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import type { Pack } from '@/core/dictionary/pack';
 
@@ -20,7 +20,8 @@ export function usePackQuery<Args extends unknown[], Value>(
 ): Query<Value> {
   const packs = usePacks();
   const [query, setQuery] = useState<Query<Value>>({ value: undefined, error: undefined });
-  useEffect(() => {
+  // Before the paint, so that the database works while the screen draws.
+  useLayoutEffect(() => {
     let isCurrent = true;
     read(packs, ...args).then(
       (value) => {

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { unique } from '@/core/collections';
 import type { PackInfo } from '@/core/dictionary/pack';
@@ -9,6 +8,7 @@ import type { PackInfo } from '@/core/dictionary/pack';
 import { Button } from '../components/buttons';
 import { Screen, Scroller } from '../components/screen';
 import { Badge, Card, ProgressBar } from '../components/surfaces';
+import { Text, View } from '../platform/primitives';
 import { packName } from './pack-name';
 import { packManager, usePacks, usePackState } from './packs';
 

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { sortBy } from '@/core/collections';
 import type { Contrast } from '@/core/reference/model';
@@ -10,6 +9,7 @@ import { Button, Chip, RoundButton } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Option } from '../components/option';
 import { Card, ProgressBar } from '../components/surfaces';
+import { Text, View } from '../platform/primitives';
 import { SlowSwitch } from '../settings/setting-controls';
 import { useSettings } from '../settings/settings';
 import { openArticle } from '../shell/links';

@@ -1,7 +1,6 @@
 import { Fragment, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { readSoundGuide } from '@/core/reference/articles';
 import type { Sound } from '@/core/reference/model';
@@ -14,6 +13,7 @@ import { Heading } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { usePackQuery } from '../hooks/use-query';
 import { useLanguage } from '../i18n/i18n';
+import { Text, View } from '../platform/primitives';
 import { openArticle } from '../shell/links';
 import { speak, startPlaying } from '../speech/player';
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform, Text, View } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { pronounce } from '@/core/spanish/pronunciation';
 import { cleanText } from '@/core/spanish/text';
@@ -12,6 +12,7 @@ import { Notice } from '../components/notice';
 import { Dock, Screen, Scroller } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Card } from '../components/surfaces';
+import { Text, View } from '../platform/primitives';
 import { SlowSwitch } from '../settings/setting-controls';
 import { playUri, speak, startPlaying } from '../speech/player';
 import { LONGEST_TAKE_SECONDS, useTake } from './use-take';

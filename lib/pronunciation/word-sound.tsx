@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import type { Pronunciation } from '@/core/spanish/pronunciation';
+
+import { Text, View } from '../platform/primitives';
 
 /** The IPA of a word, twice where Spain and Latin America differ. */
 export function IpaLine({

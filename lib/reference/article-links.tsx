@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ArticleSummary } from '@/core/reference/model';
 
 import { Icon } from '../components/icon';
 import { Badge, Card, Heading, Row } from '../components/surfaces';
 import { useLanguage } from '../i18n/i18n';
+import { View } from '../platform/primitives';
 import { openArticle } from '../shell/links';
 
 export function ArticleRow({

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { readArticle, readContents } from '@/core/reference/articles';
 import type { Article, ArticleSummary } from '@/core/reference/model';
@@ -14,6 +13,7 @@ import { Touchable } from '../components/touchable';
 import { useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
 import { useLanguage } from '../i18n/i18n';
+import { Text, View } from '../platform/primitives';
 import { saveRecords, useRecords } from '../storage/user-database';
 import { ArticleLinks } from './article-links';
 import { BlockView } from './block-view';

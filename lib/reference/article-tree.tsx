@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
 
 import type { ArticleSummary, Section } from '@/core/reference/model';
 
@@ -8,6 +7,7 @@ import { Icon } from '../components/icon';
 import { Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { useLanguage } from '../i18n/i18n';
+import { Text } from '../platform/primitives';
 import { ArticleRow } from './article-links';
 
 interface SectionBranchProps {

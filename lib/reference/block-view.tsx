@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { plainText } from '@/core/reference/model';
 import type { Block, RichText } from '@/core/reference/model';
 
 import { Icon } from '../components/icon';
+import { Text, View } from '../platform/primitives';
 import { saveRecords } from '../storage/user-database';
 import { ExampleLine } from '../words/example';
 import { markArticle } from './progress';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { groupBy } from '@/core/collections';
 import type { Pack } from '@/core/dictionary/pack';
@@ -15,6 +14,7 @@ import { Screen, Scroller } from '../components/screen';
 import { Heading } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
 import { useLanguage } from '../i18n/i18n';
+import { View } from '../platform/primitives';
 import { openArticle } from '../shell/links';
 import { useRecords } from '../storage/user-database';
 import { readMissed } from './progress';

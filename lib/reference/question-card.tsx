@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 
 import { plainText } from '@/core/reference/model';
 import type { Question } from '@/core/reference/model';
@@ -10,6 +10,7 @@ import { judge } from '@/core/reference/quiz';
 import { Button } from '../components/buttons';
 import { Option } from '../components/option';
 import { Touchable } from '../components/touchable';
+import { Text, View } from '../platform/primitives';
 import { saveRecords } from '../storage/user-database';
 import { usePalette } from '../theme/theme';
 import { recordAnswer } from './progress';

@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { readContents, searchArticles } from '@/core/reference/articles';
 import { LEVELS } from '@/core/reference/model';
@@ -16,6 +15,7 @@ import { Card } from '../components/surfaces';
 import { TabStrip } from '../components/tab-strip';
 import { Tiles } from '../components/tiles';
 import { usePackQuery } from '../hooks/use-query';
+import { View } from '../platform/primitives';
 import { linkTo } from '../shell/links';
 import { useRecords } from '../storage/user-database';
 import { ArticleRow } from './article-links';

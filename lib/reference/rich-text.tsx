@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
 
 import type { RichText, Span } from '@/core/reference/model';
 
 import { SpanishText } from '../bubble/spanish-text';
+import { Text } from '../platform/primitives';
 import { openArticle } from '../shell/links';
 
 const STYLES: Record<NonNullable<Span['style']>, string> = {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { plainText } from '@/core/reference/model';
 import type { RichText } from '@/core/reference/model';
 
+import { Text, View } from '../platform/primitives';
 import { Rich } from './rich-text';
 
 /** Widths in pixels at the table's text size. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { Pack } from '@/core/dictionary/pack';
 import { readVerb } from '@/core/dictionary/verbs';
@@ -11,6 +11,7 @@ import type { Tense } from '@/core/spanish/slots';
 import { Touchable } from '../components/touchable';
 import { FormCell } from '../conjugation/form-cell';
 import { usePackQuery } from '../hooks/use-query';
+import { Text, View } from '../platform/primitives';
 import { openConjugation } from '../shell/links';
 import { subjectOf } from '../words/describe-form';
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { Button, IconButton } from '../components/buttons';
 import { Sheet } from '../components/sheet';
 import { Card, Heading } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { useGradualCount } from '../hooks/use-gradual';
+import { Text, View } from '../platform/primitives';
 import { saveRecords, useRecords } from '../storage/user-database';
 import { readHistory, removeFromHistory } from './history';
 

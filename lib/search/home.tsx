@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { wordOfDay } from '@/core/dictionary/browse';
 
 import { Tiles } from '../components/tiles';
 import { Touchable } from '../components/touchable';
 import { usePackQuery } from '../hooks/use-query';
+import { Text, View } from '../platform/primitives';
 import { linkTo, openEntry } from '../shell/links';
 import { classMark, feminineMark } from '../words/notation';
 import { HistoryList } from './history-list';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, Text } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { LONGEST_QUERY } from '@/core/dictionary/search/search';
 import type { ForeignHeadword, SearchResult } from '@/core/dictionary/search/search';
@@ -10,6 +10,7 @@ import { Chip } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Card, Heading, Row } from '../components/surfaces';
 import { useGradualCount } from '../hooks/use-gradual';
+import { Text } from '../platform/primitives';
 import { ArticleLinks } from '../reference/article-links';
 import { openTranslation } from '../shell/links';
 import { SentenceList } from '../words/sentence-list';
@@ -17,7 +18,7 @@ import { HitRow, remember } from './hit-row';
 import { WordByWord } from './word-by-word';
 
 /** The rows that fit above a keyboard, with some to spare. */
-const FIRST_ROWS = 8;
+const FIRST_ROWS = 7;
 
 interface ResultsProps {
   result: SearchResult;

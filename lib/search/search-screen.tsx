@@ -1,57 +1,73 @@
 import { useLocalSearchParams } from 'expo-router';
-import { memo, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ScrollView } from 'react-native';
-
-import type { Pack } from '@/core/dictionary/pack';
-import { search } from '@/core/dictionary/search/search';
-import type { SearchResult } from '@/core/dictionary/search/search';
 
 import { ReadError } from '../components/notice';
 import { Dock, Screen, Scroller } from '../components/screen';
 import { SearchField } from '../components/search-field';
-import { usePackQuery } from '../hooks/use-query';
-import { usePacks } from '../packs/packs';
+import { View } from '../platform/primitives';
 import { openHit } from './hit-row';
 import { Home } from './home';
+import { latestResult, searchWith, setQuery, useLiveSearch } from './live-search';
 import { PackFilter } from './pack-filter';
 import { Results } from './results';
 
-const StillHome = memo(Home);
-
-async function searchIfTyped(
-  packs: Pack[],
-  query: string,
-  only?: string,
-): Promise<SearchResult | null> {
-  return query.trim() === '' ? null : search(packs, query, only);
+async function openBest(): Promise<void> {
+  const best = (await latestResult())?.hits[0];
+  if (best?.match === 'exact' || best?.match === 'accentBlind') openHit(best);
 }
 
-/** The part of the screen that a keystroke redraws. */
-function SearchPanel({ only }: { only: string | undefined }): ReactElement {
+function Field(): ReactElement {
   const { t } = useTranslation();
-  const { q: linked = '' } = useLocalSearchParams<{ q?: string }>();
-  const [query, setQuery] = useState(linked);
-  const packs = usePacks();
-  const { value: result = null, error } = usePackQuery(searchIfTyped, query, only);
+  const query = useLiveSearch((state) => state.query);
+  return (
+    <SearchField
+      label={t('search.placeholder')}
+      value={query}
+      onChange={setQuery}
+      onSubmit={() => void openBest()}
+    />
+  );
+}
+
+function Answer(): ReactElement {
+  const result = useLiveSearch((state) => state.result);
+  const error = useLiveSearch((state) => state.error);
+  if (error !== undefined) return <ReadError error={error} />;
+  return result === null ? (
+    <Home onPick={setQuery} />
+  ) : (
+    <Results result={result} onPick={setQuery} />
+  );
+}
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { q: linked } = useLocalSearchParams<{ q?: string }>();
+  const only = useLiveSearch((state) => state.only);
   const scroller = useRef<ScrollView>(null);
   const isScrolled = useRef(false);
   useEffect(() => {
-    setQuery(linked);
+    if (linked !== undefined) setQuery(linked);
   }, [linked]);
-  useEffect(() => {
-    if (isScrolled.current) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [query]);
+  useEffect(
+    () =>
+      useLiveSearch.subscribe(({ query }, before) => {
+        if (query !== before.query && isScrolled.current)
+          scroller.current?.scrollTo({ y: 0, animated: false });
+      }),
+    [],
+  );
 
-  // It searches again, since the list on screen may be a keystroke behind.
-  const openBest = async (): Promise<void> => {
-    const best = (await searchIfTyped(packs, query, only).catch(() => null))?.hits[0];
-    if (best?.match === 'exact' || best?.match === 'accentBlind') openHit(best);
-  };
+  const filter = (
+    <View className="pr-2">
+      <PackFilter selected={only} onSelect={(id) => searchWith({ only: id })} />
+    </View>
+  );
   return (
-    <>
+    <Screen isTab title={t('common.appName')} actions={filter}>
       <Scroller
         ref={scroller}
         scrollEventThrottle={100}
@@ -59,36 +75,11 @@ function SearchPanel({ only }: { only: string | undefined }): ReactElement {
           isScrolled.current = nativeEvent.contentOffset.y > 0;
         }}
       >
-        <ReadError error={error} />
-        {result === null ? (
-          <StillHome onPick={setQuery} />
-        ) : (
-          <Results result={result} onPick={setQuery} />
-        )}
+        <Answer />
       </Scroller>
       <Dock>
-        <SearchField
-          label={t('search.placeholder')}
-          value={query}
-          onChange={setQuery}
-          onSubmit={() => void openBest()}
-        />
+        <Field />
       </Dock>
-    </>
-  );
-}
-
-export function SearchScreen(): ReactElement {
-  const { t } = useTranslation();
-  const [only, setOnly] = useState<string>();
-  const filter = (
-    <View className="pr-2">
-      <PackFilter selected={only} onSelect={setOnly} />
-    </View>
-  );
-  return (
-    <Screen isTab title={t('common.appName')} actions={filter}>
-      <SearchPanel only={only} />
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { lemmaId } from '@/core/dictionary/model';
 import type { GlossedSegment } from '@/core/dictionary/search/word-by-word';
 
 import { Card, Heading } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
+import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { describeForm } from '../words/describe-form';
 import { citationForm, classMark } from '../words/notation';

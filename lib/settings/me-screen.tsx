@@ -2,12 +2,12 @@ import Constants from 'expo-constants';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
 
 import type { IconName } from '../components/icon';
 import { Screen, Scroller } from '../components/screen';
 import { PickerSheet } from '../components/sheet';
 import { Card, Heading, Row } from '../components/surfaces';
+import { Text } from '../platform/primitives';
 import { linkTo } from '../shell/links';
 import { useSetting } from './setting-controls';
 import { CHOICES } from './settings';

@@ -1,10 +1,10 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
+import { View } from '../platform/primitives';
 import { ThemeScope } from '../theme/theme';
 
 interface FailureProps {

@@ -4,7 +4,6 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import { CORE_PACK } from '@/core/dictionary/pack';
 
@@ -12,6 +11,7 @@ import { WordBubble } from '../bubble/word-bubble';
 import { ProgressBar } from '../components/surfaces';
 import { Toast } from '../components/toast';
 import { usePackState } from '../packs/packs';
+import { Text, View } from '../platform/primitives';
 import { ThemeScope, usePalette, useScheme } from '../theme/theme';
 import { Failure } from './failure';
 import { useStartup } from './use-startup';

@@ -17,10 +17,10 @@ export interface Startup {
 }
 
 async function start(): Promise<void> {
-  // Search does not wait for fonts, and works without them.
-  void Promise.allSettled([loadAsync({ NotoSans }), MaterialCommunityIcons.loadFont()]);
+  // The app works without its fonts, so their failure does not stop it.
+  const fonts = Promise.allSettled([loadAsync({ NotoSans }), MaterialCommunityIcons.loadFont()]);
   keepOffline();
-  await Promise.all([loadSettings(), openUserDatabase(), packManager.start()]);
+  await Promise.all([fonts, loadSettings(), openUserDatabase(), packManager.start()]);
   void packManager.update();
 }
 

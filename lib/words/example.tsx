@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Text, View } from 'react-native';
 
 import { SpanishText } from '../bubble/spanish-text';
+import { Text, View } from '../platform/primitives';
 import { SpeakButton } from '../speech/speak-button';
 
 interface ExampleProps {

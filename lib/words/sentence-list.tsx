@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Text, View } from 'react-native';
 
 import type { Sentence } from '@/core/dictionary/sentences';
 import { hasChinese } from '@/core/spanish/text';
 
+import { Text, View } from '../platform/primitives';
 import { ExampleLine } from './example';
 import { SourceLine } from './source-line';
 

@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
 
 import type { Credit } from '@/core/dictionary/pack';
 
 import { useCredit } from '../packs/packs';
+import { Text } from '../platform/primitives';
 
 /** Says who made a text, and never lets a model's or a machine's pass for a person's. */
 export function creditName({ origin, name, kind }: Credit, t: TFunction): string {

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
 
 import type { Lemma } from '@/core/dictionary/model';
 import type { Analysis } from '@/core/dictionary/search/readings';
 
 import { Touchable } from '../components/touchable';
+import { Text, View } from '../platform/primitives';
 import { describeForm } from './describe-form';
 import { citationForm, classMark, feminineMark } from './notation';
 

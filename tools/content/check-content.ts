@@ -8,7 +8,7 @@ import { checkEntry, findBrokenReferences, findDuplicates } from './check-entrie
 import { readEntries } from './entries';
 import { loadSpellingCheck } from './spelling';
 
-/** Checks the named files, or with none named, all the content and its cross-references. */
+/** Checks the named files, or with none named, all the content. */
 export async function checkContent(files: string[] = []): Promise<string[]> {
   const named = files.map((file) => path.relative(process.cwd(), file));
   const isChecked = (text: string): boolean =>
@@ -23,11 +23,9 @@ export async function checkContent(files: string[] = []): Promise<string[]> {
   problems.push(
     ...findDuplicates(entries, allEntries),
     ...entries.flatMap((entry) => checkEntry(entry, misspelledIn)),
+    ...findBrokenReferences(allEntries),
+    ...checkReference(articles, sections, new Set(allEntries.map(({ headword }) => headword))),
     ...articles.flatMap((article) => checkArticle(article, sections, misspelledIn)),
   );
-  if (named.length === 0) {
-    const headwords = new Set(entries.map(({ headword }) => headword));
-    problems.push(...findBrokenReferences(entries), ...checkReference(articles, sections, headwords));
-  }
   return problems.map(({ message }) => message).filter(isChecked);
 }

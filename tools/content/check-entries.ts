@@ -113,6 +113,6 @@ export function findBrokenReferences(entries: WrittenEntry[]): InputError[] {
     entry.senses
       .flatMap(({ synonyms = [], antonyms = [] }) => [...synonyms, ...antonyms])
       .filter((word) => !headwords.has(word) || word === entry.headword)
-      .map((word) => problemAt(entry, `"${word}" is not another entry`)),
+      .map((word) => problemAt(entry, `"${word}" is not another entry: take it out of syn or ant`)),
   );
 }

@@ -37,7 +37,7 @@ function connect(pool: SAHPoolUtil, name: string): Connection {
   const connection = { db: new pool.OpfsSAHPoolDb(`/${name}`), statements: new Map() };
   connections.set(name, connection);
   // Nothing else can touch the file meanwhile, so each query may skip its check for changes.
-  connection.db.exec('PRAGMA locking_mode = EXCLUSIVE');
+  connection.db.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
   return connection;
 }
 
@@ -47,7 +47,9 @@ function selectAll({ db, statements }: Connection, sql: string, params: SqlParam
   const rows: unknown[] = [];
   try {
     if (statement.parameterCount > 0) statement.bind(withColons(params));
-    while (statement.step()) rows.push(statement.get({}));
+    const names = statement.columnCount > 0 ? statement.getColumnNames() : [];
+    while (statement.step())
+      rows.push(Object.fromEntries(names.map((name, i) => [name, statement.get(i)])));
   } finally {
     statement.reset(true);
   }
