@@ -65,9 +65,15 @@ export async function readSections(
 export async function readEntry(packs: readonly Pack[], word: string): Promise<Entry | null> {
   const spelling = cleanText(word);
   const sections = await readSections(packs, [spelling]);
-  if (sections.length > 0) return { headword: spelling, sections };
-  const [hit] = await lookUp(packs, spelling);
-  if (hit === undefined) return null;
+  const own = sections.length > 0 ? { headword: spelling, sections } : null;
+  if (sections.some(({ senses }) => senses.length > 0)) return own;
+  // A spelling that is listed without a meaning opens the word that it is a form of, if any.
+  const hits = await lookUp(packs, spelling);
+  const hit =
+    own === null
+      ? hits[0]
+      : hits.find(({ match, lemma }) => match === 'exact' && lemma.gloss !== '');
+  if (hit === undefined) return own;
   return {
     headword: hit.lemma.headword,
     sections: await readSections(packs, [hit.lemma.headword]),

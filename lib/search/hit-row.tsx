@@ -18,16 +18,13 @@ function rememberHit({ lemma, via }: Hit): void {
 
 export function openHit(hit: Hit): void {
   rememberHit(hit);
-  openEntry(hit.lemma.headword, hit.via?.form);
-}
-
-function asideOf({ equivalent }: Hit): string | undefined {
-  return equivalent?.language === 'en' ? equivalent.text : undefined;
+  openEntry(hit.participleOf ?? hit.lemma.headword, hit.via?.form);
 }
 
 export function HitRow({ hit }: { hit: Hit }): ReactElement {
   const { t } = useTranslation();
-  const { lemma, via, equivalent, match } = hit;
+  const { lemma, via, equivalent, match, participleOf } = hit;
+  const english = equivalent?.language === 'en' ? equivalent.text : undefined;
   const isSpelled = match === 'exact' || match === 'accentBlind';
   const conjugate = (): void => {
     rememberHit(hit);
@@ -38,7 +35,9 @@ export function HitRow({ hit }: { hit: Hit }): ReactElement {
       lemma={{ ...lemma, gloss: equivalent?.gloss ?? lemma.gloss }}
       via={via}
       collocation={equivalent?.collocation}
-      aside={asideOf(hit)}
+      aside={
+        participleOf === undefined ? english : t('search.participleOf', { verb: participleOf })
+      }
       onPress={() => {
         openHit(hit);
       }}

@@ -45,7 +45,7 @@ export interface WordRowProps {
   via?: Analysis | null;
   /** Shown in place of the headword. */
   collocation?: string | null;
-  /** The English word that led here. */
+  /** What led here: an English word, or a participle's verb. */
   aside?: string;
   onPress: () => void;
   /** A second way on, at the row's end. */

@@ -1,11 +1,13 @@
 /** Chinese glosses found by joining sources through English senses and WordNet synsets. */
 import { groupBy, sortBy, unique } from '@/core/collections';
+import { splitGloss } from '@/core/dictionary/glosses';
+import { isMarginal } from '@/core/dictionary/labels';
 import type { WordClass } from '@/core/dictionary/model';
 
 import { toSimplified } from '../chinese';
 import { matchLine, parseLines } from './lines';
 import { wordClassOf } from './source-word';
-import type { SourceWord } from './source-word';
+import type { SourceWord, WordSource } from './source-word';
 import { readTranslations } from './wiktionary-2015';
 
 export const MATCHED = 'matched';
@@ -15,7 +17,7 @@ const GLOSSES = 4;
 const FEW_SYNSETS = 2;
 /** A gloss with less than this share of the best one's support is dropped. */
 const LEAST_SUPPORT = 0.4;
-const WEIGHTS = { translationTable: 3, synset: 1 };
+const WEIGHTS = { translationTable: 3, equivalent: 1.5, synset: 1 };
 
 /** Words of one language by the sense that they express. */
 type BySense = Map<string, { pos: WordClass; words: string[] }>;
@@ -71,7 +73,29 @@ function* join(spanish: BySense, chinese: BySense, weight: number): Generator<Vo
   }
 }
 
+/** Joins a Spanish word to Chinese through an English equivalent that has few senses. */
+async function throughEnglish(spanishEnglish: WordSource[], chinese: BySense): Promise<Vote[]> {
+  const byWord = groupBy(chinese, ([sense]) => sense.split('|', 2).join('|'));
+  const spanish: BySense = new Map();
+  for (const source of spanishEnglish) {
+    for await (const { headword, pos, senses: [first] = [] } of source) {
+      const english = splitGloss(first?.en ?? '').slice(0, 2);
+      for (const { text } of isMarginal(first?.labels ?? []) ? [] : english) {
+        const senses = byWord.get(`${text.replace(/^to /, '')}|${pos}`) ?? [];
+        for (const [sense] of senses.length > FEW_SYNSETS ? [] : senses) {
+          spanish.set(sense, {
+            pos,
+            words: unique([...(spanish.get(sense)?.words ?? []), headword]),
+          });
+        }
+      }
+    }
+  }
+  return [...join(spanish, chinese, WEIGHTS.equivalent)];
+}
+
 export interface MatchedFiles {
+  spanishEnglish: WordSource[];
   englishSpanish: string;
   englishChinese: string;
   spanishWordnets: string[];
@@ -87,6 +111,7 @@ export async function* readMatchedChinese(files: MatchedFiles): AsyncGenerator<S
   ] as const;
   const votes = [
     ...join(...tables, WEIGHTS.translationTable),
+    ...(await throughEnglish(files.spanishEnglish, tables[1])),
     ...spanishNets.flatMap((spanish) =>
       chineseNets.flatMap((chinese) => [...join(spanish, chinese, WEIGHTS.synset)]),
     ),

@@ -16,6 +16,8 @@ export interface SourceWord extends Partial<Omit<LemmaBody, 'forms' | 'note'>> {
   lowerCased?: boolean;
 }
 
+export type WordSource = Iterable<SourceWord> | AsyncIterable<SourceWord>;
+
 const CLASS_NAMES: Partial<Record<WordClass, string>> = {
   noun: 'noun n m f mf mp fp mpfp sust.',
   verb: 'verb v v. vt vi vr vp vtr vit vir vrr vitr',

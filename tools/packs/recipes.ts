@@ -5,6 +5,7 @@ import type { Sentence } from '@/core/dictionary/sentences';
 import { readMatchedChinese } from '../importers/matched-chinese';
 import { readParallelText } from '../importers/parallel-text';
 import { readPinnedRecordings, readRecordingManifest } from '../importers/recordings';
+import type { WordSource } from '../importers/source-word';
 import { readCommonWords, readFirstSenses } from '../importers/wikcionario';
 import { readWiktextract } from '../importers/wiktextract';
 import { readEnglishSpanish, readSpanishEnglish } from '../importers/wiktionary-2015';
@@ -18,7 +19,6 @@ import {
 import { CREDITS } from '../sources/credits';
 import type { SourceFiles } from '../sources/pins';
 import { writeExtendedWords } from './extended/extended-words';
-import type { WordSource } from './extended/extended-words';
 import type { Imports } from './imports';
 import type { PackDatabase } from './pack-writer';
 import { writeRecordings } from './recording-writer';
@@ -50,13 +50,17 @@ function pinnedWords(files: SourceFiles): { lists: WordSource[]; dictionaries: W
     readWordClasses(file('word-classes', /verbs-fdic/), 'verb'),
     readFrequency(file('frequency', /frequency\.csv/)),
   ];
-  const dictionaries = [
+  const spanishEnglish = (): WordSource[] => [
     readWiktionary2026(files('wiktionary-2026', /chunk-/)),
     readSpanishEnglish(file('wiktionary-2015', /es-en-/)),
+  ];
+  const dictionaries = [
+    ...spanishEnglish(),
     readFirstSenses(files('wikcionario-first-senses', /shards/)),
     readCommonWords(file('wikcionario-common-words', /es\.grande/)),
     readEnglishSpanish(englishSpanish),
     readMatchedChinese({
+      spanishEnglish: spanishEnglish(),
       englishSpanish,
       englishChinese: file('wiktionary-2015', /en-cmn-/),
       spanishWordnets: [

@@ -15,6 +15,8 @@ export interface Hit {
   via: Analysis | null;
   /** Set when a Chinese or English word, or a collocation, matched. */
   equivalent: Equivalent | null;
+  /** For a participle shown as an adjective: the verb whose entry it opens. */
+  participleOf?: string;
 }
 
 /** A verb past this rank is rare beside the words before it: número outranks yo numero. */
@@ -22,6 +24,28 @@ const RARE_VERB_RANK = 4000;
 
 export function readingHit({ lemma, via, exact }: Reading): Hit {
   return { lemma, match: exact ? 'exact' : 'accentBlind', via, equivalent: null };
+}
+
+/**
+ * An agreeing participle (decoradas) is at work as an adjective, which few sources list.
+ * It is shown in its dictionary form too, as Chinese dictionaries do: decorado, da.
+ */
+export function participleHits(readings: Reading[]): Hit[] {
+  return readings.flatMap((reading): Hit[] => {
+    const { lemma, via } = reading;
+    if (via?.slots[0] !== 'participleAgreeing' || lemma.gloss === '' || !reading.exact) return [];
+    const stem = via.form.replace(/[oa]s?$/, '');
+    const headword = `${stem}o`;
+    if (readings.some((other) => other.lemma.headword === headword)) return [];
+    const adjective: Lemma = {
+      ...lemma,
+      headword,
+      feminine: `${stem}a`,
+      pos: 'adjective',
+      pronominal: null,
+    };
+    return [{ ...readingHit(reading), lemma: adjective, via: null, participleOf: lemma.headword }];
+  });
 }
 
 export function completionHit(lemma: Lemma): Hit {

@@ -11,7 +11,7 @@ import { findEquivalents } from './equivalents';
 import type { EquivalentMatch, EquivalentQuery } from './equivalents';
 import { findForms } from './forms';
 import { hypothesesFor } from './hypotheses';
-import { completionHit, equivalentHit, rankHits, readingHit } from './ranking';
+import { completionHit, equivalentHit, participleHits, rankHits, readingHit } from './ranking';
 import type { Hit } from './ranking';
 import { readingsOf } from './readings';
 import type { Reading } from './readings';
@@ -134,6 +134,7 @@ async function searchLatin(packs: readonly Pack[], text: string): Promise<Findin
   ];
   const hits = rankHits([
     ...readings.map(readingHit),
+    ...participleHits(readings),
     ...leading.map(equivalentHit),
     ...completions.map(completionHit),
     ...[...foreign.pinyin, ...foreign.partial].map(equivalentHit),

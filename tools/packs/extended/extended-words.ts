@@ -3,14 +3,12 @@ import Database from 'better-sqlite3';
 
 import { groupBy } from '@/core/collections';
 
-import type { SourceWord } from '../../importers/source-word';
+import type { SourceWord, WordSource } from '../../importers/source-word';
 import type { PackDatabase } from '../pack-writer';
 import { WordWriter } from '../word-writer';
 import { readKnownWords } from './known-words';
 import { mergePage } from './merge-page';
 import { placeRow, withCapitals } from './placing';
-
-export type WordSource = Iterable<SourceWord> | AsyncIterable<SourceWord>;
 
 /** Sources come in order of trust: an earlier one decides gender and class. */
 export async function writeExtendedWords(
