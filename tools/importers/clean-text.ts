@@ -7,6 +7,7 @@ const MARKUP: [RegExp, string][] = [
   [/\^\(([^)]*)\)/g, '$1'],
   // Sense numbers on a Spanish word point into a page that is not shown.
   [/(?<=\p{Ll}{3})[₀-₉¹²³⁰⁴-⁹][₀-₉,–-]*(?<![,–-])/gu, ''],
+  [/(?: [oy])? [₀-₉]+(?![₀-₉\p{L}])/gu, ''],
   [/\[([^\]]*)\]/g, '($1)'],
   [/[[\]{}|]|\(\s*\)/g, ''],
   [/\s+/g, ' '],

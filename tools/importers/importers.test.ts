@@ -14,6 +14,7 @@ const LONG = 'Recipiente de barro que se usa en las casas de campo para guardar 
 test.each([
   ["a [[small|tiny]] ''dog'' {m} [informal]", 'a tiny dog (informal)'],
   ['Acción de correr₂. ^([cita requerida])', 'Acción de correr.'],
+  ['Propio del pez₁ o ₂.', 'Propio del pez.'],
   ['Sal de fórmula CaCO₃.', 'Sal de fórmula CaCO₃.'],
   [`${LONG}. Suele tener dos asas y una boca estr…`, `${LONG}.`],
   [`${LONG}, con dos asas y una boca muy estr…`, `${LONG}, con dos asas y una boca muy…`],

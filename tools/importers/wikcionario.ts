@@ -20,6 +20,7 @@ const shard = z.array(
   }),
 );
 
+export const PARTICIPLE = /^Participio (?:irregular )?de \p{L}+(?: o de \p{L}+)?\.$/u;
 const OLD_VARIANT = /^Variante (?:anticuada|obsoleta)/;
 const RARE_VARIANT = /^Variante (?:poco usada|subestándar)/;
 /** Longer examples are quotations from old books. */
@@ -42,6 +43,15 @@ function senseOf(definition: string, example = ''): Sense[] {
 export function* readFirstSenses(files: string[]): Generator<SourceWord> {
   for (const file of files) {
     for (const { word, definition, pos, example } of readJson(file, shard)) {
+      // A participle is no entry, but where another source has it as an adjective, this names its verb.
+      if (PARTICIPLE.test(definition)) {
+        yield {
+          headword: word,
+          pos: 'adjective',
+          senses: [{ source: WIKCIONARIO, es: definition }],
+          addsOnly: true,
+        };
+      }
       const senses = senseOf(definition, example);
       if (senses.length > 0)
         yield { headword: word, pos: wordClassOf(pos), senses, lowerCased: true };

@@ -6,6 +6,7 @@ import type { Lemma, LemmaBody, LemmaName, Sense, WordClass } from '@/core/dicti
 
 import { MATCHED } from '../../importers/matched-chinese';
 import type { SourceWord } from '../../importers/source-word';
+import { PARTICIPLE } from '../../importers/wikcionario';
 import { INFINITIVE, listedPronominal } from '../../verbs/verb-forms';
 import { spellingRank } from '../frequency';
 import { lemmaForms } from '../lemma-forms';
@@ -139,6 +140,17 @@ function bodyOf(
   };
 }
 
+/** Joined Chinese, and a definition that only names a verb, are for pages that have nothing better. */
+function withoutLastResorts(senses: Sense[], page: Sense[]): Sense[] {
+  const isLastResort = ({ source, es = '' }: Sense): boolean =>
+    source === MATCHED || PARTICIPLE.test(es);
+  const better = page.filter((sense) => !isLastResort(sense));
+  return senses.filter((sense) => {
+    const language = sense.source === MATCHED ? 'zh' : 'es';
+    return !isLastResort(sense) || better.every((other) => other[language] === undefined);
+  });
+}
+
 /** `hasPage` says whether a word has an entry, since only those are linked to. */
 export function mergePage(
   headword: string,
@@ -150,11 +162,7 @@ export function mergePage(
   const pageLead = shown[0] ?? rows.flatMap(({ senses = [] }) => senses)[0];
   const words = draftsOf(headword, rows, known).flatMap((draft): Word[] => {
     const imported = draft.rows.flatMap(({ senses = [] }) => senses);
-    // Joined Chinese is a last resort, for pages that have no other.
-    const hasChinese = [...shown, ...imported].some(
-      ({ zh, source }) => zh !== undefined && source !== MATCHED,
-    );
-    const candidates = imported.filter(({ source }) => source !== MATCHED || !hasChinese);
+    const candidates = withoutLastResorts(imported, [...shown, ...imported]);
     const earlier = draft.pos === 'unclassed' ? shown : (draft.known?.body.senses ?? []);
     const senses = mergeSenses(candidates, earlier, pageLead);
     shown.push(...senses);
