@@ -30,7 +30,7 @@ export function SearchField({ label, value, onChange, onSubmit }: SearchFieldPro
         ref={input}
         role="searchbox"
         aria-label={label}
-        className="min-h-11 min-w-0 flex-1 rounded-r-full bg-card text-[17px] text-ink web:outline-none"
+        className="min-h-11 min-w-0 flex-1 text-[17px] text-ink web:outline-none web:placeholder-shown:text-muted"
         placeholder={label}
         placeholderTextColor={usePalette().muted}
         value={value}
