@@ -46,6 +46,7 @@ export async function* readRecordingManifest(manifest: string): AsyncGenerator<L
       bom: true,
       info: true,
       trim: true,
+      record_delimiter: ['\r\n', '\n', '\r'],
       skip_empty_lines: true,
       skip_records_with_empty_values: true,
     }),
@@ -61,6 +62,7 @@ export async function* readRecordingManifest(manifest: string): AsyncGenerator<L
       bar.update(info.bytes);
       yield { ...row, text: row.text.normalize('NFC'), file };
     }
+    if (line === 1) throw new Error('lists no recordings');
   } catch (error) {
     const columns = 'the columns text, region, speaker, licence and file, parted by commas';
     throw new InputError(manifest, line, `${describeError(error)}\nA manifest has ${columns}.`);
