@@ -15,20 +15,19 @@ export async function commonVerbs(packs: readonly Pack[]): Promise<Lemma[]> {
 
 /** A large prime, so that one day's word is far in the alphabet from the next's. */
 const STRIDE = 7919;
-// The written words come first in the core pack, and are at least this many.
-const WRITTEN_WORDS = 8000;
 
 /** A middling word with no register or region, the same for everyone on the same day. */
 export async function wordOfDay(
   packs: readonly Pack[],
   day: number,
 ): Promise<{ lemma: Lemma; sense: Sense } | null> {
-  const sql = `SELECT ${LEMMA_COLUMNS}, b.json -> '$.senses[0]' AS sense FROM lemma l JOIN body b ON b.lemma = l.id
-    WHERE l.id >= :start AND band IN (2, 3) AND pos IN ('noun', 'adjective')
-      AND b.json -> '$.senses[0].labels' IS NULL ORDER BY l.id LIMIT 1`;
-  const start = (day * STRIDE) % WRITTEN_WORDS;
+  const sql = `WITH fitting AS NOT MATERIALIZED (
+      SELECT l.id, ${LEMMA_COLUMNS}, b.json -> '$.senses[0]' AS sense FROM lemma l CROSS JOIN body b ON b.lemma = l.id
+      WHERE band IN (2, 3) AND pos IN ('noun', 'adjective') AND b.json -> '$.senses[0].labels' IS NULL
+    )
+    SELECT * FROM fitting WHERE id >= :step % (SELECT id FROM fitting ORDER BY id DESC LIMIT 1) ORDER BY id LIMIT 1`;
   const [row] = await queryPacks<LemmaRow & { sense: string }>(packs.slice(0, 1), 'words', sql, {
-    start,
+    step: day * STRIDE,
   });
   return row === undefined ? null : { lemma: toLemma(row), sense: JSON.parse(row.sense) as Sense };
 }
