@@ -1,12 +1,12 @@
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { View } from '../platform/primitives';
-import { usePalette } from '../theme/theme';
 import { IconButton } from './buttons';
 import { Icon } from './icon';
+import { TextField } from './text-field';
 
 interface SearchFieldProps {
   label: string;
@@ -26,19 +26,14 @@ export function SearchField({ label, value, onChange, onSubmit }: SearchFieldPro
   return (
     <View className="min-h-12 flex-row items-center gap-2 rounded-full border border-rule bg-card pl-4 pr-1 web:focus-within:border-link">
       <Icon name="magnify" size={22} />
-      <TextInput
+      <TextField
         ref={input}
         role="searchbox"
-        aria-label={label}
-        className="min-h-11 min-w-0 flex-1 text-[17px] text-ink web:outline-none web:placeholder-shown:text-muted"
-        placeholder={label}
-        placeholderTextColor={usePalette().muted}
+        label={label}
+        className="text-[17px] web:outline-none"
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
         enterKeyHint="search"
       />
       {value !== '' && (

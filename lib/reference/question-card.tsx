@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
 
 import { plainText } from '@/core/reference/model';
 import type { Question } from '@/core/reference/model';
@@ -9,10 +8,10 @@ import { judge } from '@/core/reference/quiz';
 
 import { Button } from '../components/buttons';
 import { Option } from '../components/option';
+import { TextField } from '../components/text-field';
 import { Touchable } from '../components/touchable';
 import { Text, View } from '../platform/primitives';
 import { saveRecords } from '../storage/user-database';
-import { usePalette } from '../theme/theme';
 import { recordAnswer } from './progress';
 import { Rich } from './rich-text';
 
@@ -28,17 +27,12 @@ function GapField({ onAnswer }: { onAnswer: (text: string) => void }): ReactElem
   return (
     <>
       <View className="flex-row gap-2">
-        <TextInput
-          aria-label={t('quiz.answerField')}
-          placeholder={t('quiz.answerField')}
-          placeholderTextColor={usePalette().muted}
-          className="min-h-11 min-w-0 flex-1 rounded-card border border-rule bg-well px-3 text-[16px] text-ink web:placeholder-shown:text-muted"
+        <TextField
+          label={t('quiz.answerField')}
+          className="rounded-card border border-rule bg-well px-3 text-[16px]"
           value={text}
           onChangeText={setText}
           onSubmitEditing={submit}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
         />
         <Button label={t('quiz.check')} disabled={text.trim() === ''} onPress={submit} />
       </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isSpelled } from '@/core/dictionary/search/ranking';
 import type { Hit } from '@/core/dictionary/search/ranking';
 
 import { openConjugation, openEntry } from '../shell/links';
@@ -23,9 +24,8 @@ export function openHit(hit: Hit): void {
 
 export function HitRow({ hit }: { hit: Hit }): ReactElement {
   const { t } = useTranslation();
-  const { lemma, via, equivalent, match, participleOf } = hit;
+  const { lemma, via, equivalent, participleOf } = hit;
   const english = equivalent?.language === 'en' ? equivalent.text : undefined;
-  const isSpelled = match === 'exact' || match === 'accentBlind';
   const conjugate = (): void => {
     rememberHit(hit);
     openConjugation(lemma.headword, via);
@@ -42,7 +42,7 @@ export function HitRow({ hit }: { hit: Hit }): ReactElement {
         openHit(hit);
       }}
       action={
-        isSpelled && lemma.pos === 'verb' && !lemma.headword.includes(' ')
+        isSpelled(hit) && lemma.pos === 'verb' && !lemma.headword.includes(' ')
           ? { label: t('search.conjugate'), onPress: conjugate }
           : undefined
       }

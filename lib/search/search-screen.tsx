@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
+import { isSpelled } from '@/core/dictionary/search/ranking';
+
 import { ReadError } from '../components/notice';
 import { Dock, Screen, Scroller } from '../components/screen';
 import { SearchField } from '../components/search-field';
@@ -16,7 +18,7 @@ import { Results } from './results';
 
 async function openBest(): Promise<void> {
   const best = (await latestResult())?.hits[0];
-  if (best?.match === 'exact' || best?.match === 'accentBlind') openHit(best);
+  if (best !== undefined && isSpelled(best)) openHit(best);
 }
 
 function Field(): ReactElement {

@@ -22,6 +22,11 @@ export interface Hit {
 /** A verb past this rank is rare beside the words before it: número outranks yo numero. */
 const RARE_VERB_RANK = 4000;
 
+/** Whether the whole word was typed, with or without its accents. */
+export function isSpelled({ match }: Hit): boolean {
+  return match === 'exact' || match === 'accentBlind';
+}
+
 export function readingHit({ lemma, via, exact }: Reading): Hit {
   return { lemma, match: exact ? 'exact' : 'accentBlind', via, equivalent: null };
 }
@@ -70,8 +75,9 @@ function outranks(later: Hit, { lemma, via }: Hit): boolean {
 /** Moves the form of a rare verb below every common word that the query also reaches. */
 function sinkRareForms(hits: Hit[]): Hit[] {
   return hits.reduceRight<Hit[]>((later, hit) => {
-    const isSpelled = hit.match === 'exact' || hit.match === 'accentBlind';
-    const after = isSpelled ? later.map((other) => outranks(other, hit)).lastIndexOf(true) : -1;
+    const after = isSpelled(hit)
+      ? later.map((other) => outranks(other, hit)).lastIndexOf(true)
+      : -1;
     later.splice(after + 1, 0, hit);
     return later;
   }, []);

@@ -32,6 +32,11 @@ export interface Reading {
   cost: number;
 }
 
+/** A cost by which any exact spelling comes before any with other accents. */
+export function exactFirstCost({ cost, exact }: Pick<Reading, 'cost' | 'exact'>): number {
+  return cost + (exact ? 0 : 100);
+}
+
 export interface FormRow extends LemmaRow {
   form: string;
   slot: Slot;
@@ -155,7 +160,7 @@ function withoutSharedVos(slots: Slot[]): Slot[] {
 
 function readingOf(matches: [Match, ...Match[]]): Reading {
   const lemma = matches.map((match) => match.lemma).reduce(fullerLemma);
-  const ranked = sortBy(matches, ({ exact, cost }) => cost + (exact ? 0 : 100));
+  const ranked = sortBy(matches, exactFirstCost);
   const [best = matches[0]] = ranked;
   const { form, clitics, exact, hypothesis } = best;
   const sameForm = ranked.filter((match) => match.form === form && match.hypothesis === hypothesis);
@@ -185,5 +190,5 @@ export function readingsOf(found: { hypothesis: Hypothesis; row: FormRow }[]): R
     ({ lemma, via, exact }) => exact && lemma.band !== null && (via?.derivation ?? null) === null,
   );
   const kept = readings.filter(({ via }) => !isCommonWord || (via?.derivation ?? null) === null);
-  return sortBy(kept, ({ exact, cost }) => cost + (exact ? 0 : 100));
+  return sortBy(kept, exactFirstCost);
 }

@@ -8,7 +8,7 @@ import type { EquivalentMatch } from './equivalents';
 import type { FoundForms } from './forms';
 import { hypothesesFor } from './hypotheses';
 import type { Hypothesis } from './hypotheses';
-import { readingsOf } from './readings';
+import { exactFirstCost, readingsOf } from './readings';
 import type { Analysis, Reading } from './readings';
 
 export interface GlossedSegment {
@@ -58,13 +58,12 @@ function contextCost(previous: Reading | undefined, reading: Reading): number {
 
 /** Weighs a word's readings by the one chosen before it and the best that could follow it. */
 function likeliest(readings: Reading[], previous: Reading | undefined, next: Reading[]): Reading[] {
-  const ownCost = ({ cost, exact }: Reading): number => cost + (exact ? 0 : 100);
   const costOf = (reading: Reading): number =>
-    ownCost(reading) +
+    exactFirstCost(reading) +
     contextCost(previous, reading) +
     (next.length === 0
       ? 0
-      : Math.min(...next.map((after) => ownCost(after) + contextCost(reading, after))));
+      : Math.min(...next.map((after) => exactFirstCost(after) + contextCost(reading, after))));
   const ranked = sortBy(readings, costOf);
   const limit = ranked[0] === undefined ? 0 : costOf(ranked[0]) + RIVAL_MARGIN;
   return ranked.filter((reading) => costOf(reading) <= limit).slice(0, READINGS_SHOWN);
