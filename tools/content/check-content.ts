@@ -5,7 +5,7 @@ import { listedVerbs, verbForms } from '../verbs/verb-forms';
 import { readArticles, readSections } from './articles';
 import { checkArticle, checkReference } from './check-articles';
 import { checkEntry, findBrokenReferences, findDuplicates } from './check-entries';
-import { readEntries } from './entries';
+import { readEntries, WORD_PACKS } from './entries';
 import { loadSpellingCheck } from './spelling';
 
 /** Checks the named files, or with none named, all the content. */
@@ -20,6 +20,14 @@ export async function checkContent(files: string[] = []): Promise<string[]> {
   const articles = readArticles((error) => problems.push(error));
   const sections = readSections();
   const misspelledIn = await loadSpellingCheck(listedVerbs().flatMap(verbForms));
+  for (const pack of WORD_PACKS) {
+    const terms = readEntries((error) => problems.push(error), pack);
+    problems.push(
+      ...findDuplicates(terms, [...allEntries, ...terms]),
+      ...terms.filter(({ file }) => isChecked(file)).flatMap((term) => checkEntry(term, misspelledIn)),
+      ...findBrokenReferences(terms, [...allEntries, ...terms]),
+    );
+  }
   problems.push(
     ...findDuplicates(entries, allEntries),
     ...entries.flatMap((entry) => checkEntry(entry, misspelledIn)),

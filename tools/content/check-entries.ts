@@ -107,8 +107,8 @@ export function findDuplicates(entries: WrittenEntry[], among = entries): InputE
   });
 }
 
-export function findBrokenReferences(entries: WrittenEntry[]): InputError[] {
-  const headwords = new Set(entries.map(({ headword }) => headword));
+export function findBrokenReferences(entries: WrittenEntry[], among = entries): InputError[] {
+  const headwords = new Set(among.map(({ headword }) => headword));
   return entries.flatMap((entry) =>
     entry.senses
       .flatMap(({ synonyms = [], antonyms = [] }) => [...synonyms, ...antonyms])

@@ -157,17 +157,19 @@ export function parseEntries(
   return entries;
 }
 
-export function dictionaryFiles(): string[] {
-  const folder = path.join(CONTENT_DIR, 'dictionary');
+/** The word packs that the project writes, each in a folder of `content/word-packs`. */
+export const WORD_PACKS = ['business', 'law'] as const;
+export type WordPack = (typeof WORD_PACKS)[number];
+
+/** All of the core dictionary, or of a word pack. By default the first bad row throws. */
+export function readEntries(
+  report: (error: InputError) => void = stopAt,
+  pack?: WordPack,
+): WrittenEntry[] {
+  const folder = path.join(CONTENT_DIR, pack === undefined ? 'dictionary' : `word-packs/${pack}`);
   return readdirSync(folder)
     .filter((name) => name.endsWith('.psv'))
     .sort()
-    .map((name) => path.join(folder, name));
-}
-
-/** All of the core dictionary. By default the first bad row throws. */
-export function readEntries(report: (error: InputError) => void = stopAt): WrittenEntry[] {
-  return dictionaryFiles().flatMap((file) =>
-    parseEntries(readFileSync(file, 'utf8'), path.relative(process.cwd(), file), report),
-  );
+    .map((name) => path.relative(process.cwd(), path.join(folder, name)))
+    .flatMap((file) => parseEntries(readFileSync(file, 'utf8'), file, report));
 }
