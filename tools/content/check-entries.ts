@@ -12,7 +12,7 @@ import { INFINITIVE } from '../verbs/verb-forms';
 import type { WrittenEntry, WrittenSense } from './entries';
 import type { MisspelledIn } from './spelling';
 
-const CONTRACTIONS: Record<string, string[]> = { al: ['a', 'el'], del: ['de', 'el'] };
+const CONTRACTIONS = new Map(Object.entries({ al: ['a', 'el'], del: ['de', 'el'] }));
 /** Parts of a phrase that change with the speaker: a mi gusto, a su gusto. */
 const POSSESSIVE = /^(?:mi|tu|su|nuestr[oa]|vuestr[oa])s?$/;
 
@@ -20,7 +20,7 @@ const POSSESSIVE = /^(?:mi|tu|su|nuestr[oa]|vuestr[oa])s?$/;
 function readingsOf(word: string): string[] {
   return [
     word,
-    ...(CONTRACTIONS[word] ?? []),
+    ...(CONTRACTIONS.get(word) ?? []),
     ...(POSSESSIVE.test(word) ? ['su', 'sus'] : []),
     ...splitClitics(word).flatMap(({ host, clitics }) => [host, ...clitics]),
     ...splitDerivation(word).map(({ base }) => base),
