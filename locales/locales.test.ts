@@ -1,6 +1,6 @@
-import en from './en.json';
-import es from './es.json';
-import zh from './zh.json';
+import { MESSAGES } from './messages';
+
+const { zh, en, es } = MESSAGES;
 
 const placeholders = (messages) =>
   typeof messages === 'string'

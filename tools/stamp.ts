@@ -15,10 +15,11 @@ function filesUnder(name: string): string[] {
     .flatMap((child) => filesUnder(`${name}/${child}`));
 }
 
-/** A digest of the project's files or folders that are named, and of any settings. */
+/** A digest of the project's files or folders that are named, less those after a `!`, and of any settings. */
 export function stampOf(names: string[], settings: unknown = null): string {
   const hash = createHash('sha256').update(JSON.stringify(settings));
-  for (const file of names.flatMap(filesUnder))
+  const isLeftOut = (file: string): boolean => names.some((name) => `!${file}`.startsWith(name));
+  for (const file of names.flatMap(filesUnder).filter((file) => !isLeftOut(file)))
     hash.update(file).update(readFileSync(path.join(ROOT, file)));
   return hash.digest('hex');
 }

@@ -2,22 +2,18 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
 
-import en from '@/locales/en.json';
-import es from '@/locales/es.json';
-import zh from '@/locales/zh.json';
+import type { Language } from '@/core/protocol/languages';
+import { MESSAGES } from '@/locales/messages';
+import type { Messages } from '@/locales/messages';
 
 import { announceLanguage } from '../platform/host';
 import { useSettings } from '../settings/settings';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof zh };
+    resources: { translation: Messages };
   }
 }
-
-/** A language that lacks one of Chinese's keys fails the type check here. */
-const MESSAGES = { zh, en, es } satisfies Record<string, typeof zh>;
-export type Language = keyof typeof MESSAGES;
 
 const isLanguage = (code: string | null): code is Language => code !== null && code in MESSAGES;
 

@@ -2,6 +2,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+const NEW_CARD_CAPS = Array.from({ length: 96 }, (_, i) => String(i + 5));
+
 /** Every value that each setting can have. The first is its default. */
 export const CHOICES = {
   language: ['system', 'zh', 'en', 'es'],
@@ -10,6 +12,11 @@ export const CHOICES = {
   speed: ['normal', 'slow'],
   entryTab: ['esZh', 'zhEs', 'esEs', 'esEn', 'related'],
   address: ['tú', 'vos'],
+  newCardCap: ['20', ...NEW_CARD_CAPS],
+  translationEngine: ['ai', 'mt'],
+  readerLanguage: ['zh', 'en', 'es', 'fr', 'de', 'ru'],
+  readerStyle: ['casual', 'formal', 'literal', 'academic'],
+  readerDisplay: ['below', 'inPlace'],
 } as const;
 
 export type SettingName = keyof typeof CHOICES;

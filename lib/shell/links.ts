@@ -40,7 +40,31 @@ export type FixedScreen =
   | '/speaking'
   | '/missed'
   | '/word-packs'
-  | '/credits';
+  | '/credits'
+  | '/sign-in'
+  | '/account'
+  | '/paywall'
+  | '/ai'
+  | '/practice'
+  | '/explain'
+  | '/translate'
+  | '/interpret'
+  | '/write'
+  | '/chat'
+  | '/short-text'
+  | '/ask'
+  | '/word-book'
+  | '/review'
+  | '/notes'
+  | '/feedback'
+  | '/reader'
+  | '/camera'
+  | '/transfer'
+  | '/papers'
+  | '/encyclopedia'
+  | '/tab-bar'
+  | '/shortcuts'
+  | '/logs';
 
 export function linkTo(screen: FixedScreen, params?: Params): () => void {
   return () => {

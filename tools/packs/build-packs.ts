@@ -30,6 +30,7 @@ const BUILDER_FILES = [
   'core/dictionary',
   'core/reference',
   'core/spanish',
+  '!core/spanish/checker',
   'tools/chinese.ts',
   'tools/content',
   'tools/importers',
