@@ -4,13 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/icon';
-import type { IconName } from '../components/icon';
+import { TAB_NAMES, TABS } from '../tab-bar/tabs';
 import { usePalette } from '../theme/theme';
-
-const TABS = [
-  { route: 'index', name: 'search', icon: 'book-search' },
-  { route: 'me', name: 'me', icon: 'account-circle' },
-] as const satisfies { route: string; name: string; icon: IconName }[];
 
 const BAR_HEIGHT = 58;
 
@@ -34,14 +29,14 @@ export function TabLayout(): ReactElement {
         },
       }}
     >
-      {TABS.map(({ route, name, icon }) => (
+      {TAB_NAMES.map((name) => (
         <Tabs.Screen
-          key={route}
-          name={route}
+          key={name}
+          name={TABS[name].route}
           options={{
-            title: t(`tabs.${name}`),
+            title: t(`tabBar.names.${name}`),
             tabBarIcon: ({ focused }) => (
-              <Icon name={icon} size={26} color={focused ? 'link' : 'muted'} />
+              <Icon name={TABS[name].icon} size={26} color={focused ? 'link' : 'muted'} />
             ),
           }}
         />
