@@ -1,0 +1,18 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+import type { PickedFile } from './picked-file';
+
+/** Opens the system's file picker. Null when the user cancels. Nothing is read until asked for. */
+export async function pickFile(mimeTypes?: string[]): Promise<PickedFile | null> {
+  const asset = (await getDocumentAsync({ type: mimeTypes })).assets?.[0];
+  if (asset === undefined) return null;
+  // The picker's copy in the cache has a made-up name.
+  const copy = new File(asset.uri);
+  return {
+    name: asset.name,
+    size: copy.size,
+    arrayBuffer: () => copy.arrayBuffer(),
+    stream: () => copy.stream(),
+  };
+}
