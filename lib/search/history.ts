@@ -1,34 +1,28 @@
-import uuid from 'react-native-uuid';
-
+import { RECORD_SCHEMAS } from '@/core/protocol/records/kinds';
+import type { Saved } from '@/core/protocol/records/kinds';
 import type { SqlDatabase } from '@/core/sql';
 
-export interface HistoryItem {
-  id: string;
-  query: string;
-  gloss: string;
-}
+import { nameId } from '../storage/ids';
+import { deleteRecords, putRecords } from '../storage/records';
 
 const SHOWN = 50;
 
-export function readHistory(db: SqlDatabase): Promise<HistoryItem[]> {
-  return db.all(
-    `SELECT id, query, gloss FROM history WHERE deleted = 0 ORDER BY updatedAt DESC LIMIT ${SHOWN}`,
-  );
+export function readHistory(db: SqlDatabase): Promise<Saved<'history'>[]> {
+  return db.all(`SELECT id, query, gloss FROM history ORDER BY updatedAt DESC LIMIT ${SHOWN}`);
 }
 
-export function addToHistory(db: SqlDatabase, query: string, gloss: string): Promise<unknown> {
-  return db.all(
-    `INSERT INTO history (id, updatedAt, query, gloss) VALUES (:id, :now, :query, :gloss)
-     ON CONFLICT (owner, query) WHERE deleted = 0 DO UPDATE SET updatedAt = :now, gloss = :gloss, pending = 1`,
-    { id: uuid.v4(), now: new Date().toISOString(), query, gloss },
-  );
+export async function addToHistory(db: SqlDatabase, query: string, gloss: string): Promise<void> {
+  const item = { id: nameId(query), query, gloss };
+  // A pasted page can be searched for, but is not worth remembering.
+  if (RECORD_SCHEMAS.history.safeParse(item).success) await putRecords(db, 'history', [item]);
 }
 
-/** Removes one item, or with no id all of them. What is left for sync holds none of the text. */
-export function removeFromHistory(db: SqlDatabase, id: string | null): Promise<unknown> {
-  return db.all(
-    `UPDATE history SET deleted = 1, pending = 1, updatedAt = :now, query = '', gloss = ''
-     WHERE deleted = 0 AND (:id IS NULL OR id = :id)`,
-    { id, now: new Date().toISOString() },
+/** Removes one item, or with no id all of them. */
+export async function removeFromHistory(db: SqlDatabase, id: string | null): Promise<void> {
+  const items = id === null ? await db.all<{ id: string }>('SELECT id FROM history') : [{ id }];
+  await deleteRecords(
+    db,
+    'history',
+    items.map((item) => item.id),
   );
 }

@@ -7,7 +7,7 @@ import type { SqlDatabase } from '@/core/sql';
 
 import { showToast } from '../components/toast';
 import { databaseFiles } from '../platform/databases';
-import { migrate } from './migrations';
+import { migrate } from './migrate';
 
 const useUserDatabase = create<{ db?: SqlDatabase; revision: number }>(() => ({ revision: 0 }));
 
@@ -16,6 +16,13 @@ export async function openUserDatabase(): Promise<void> {
   const db = await databaseFiles.open('user.sqlite');
   await migrate(db);
   useUserDatabase.setState({ db });
+}
+
+/** For a single read. No screen is shown before the database is open. */
+export function userDatabase(): SqlDatabase {
+  const { db } = useUserDatabase.getState();
+  if (db === undefined) throw new Error("The user's database is not open");
+  return db;
 }
 
 /** Makes every `useRecords` read again: after a change here, or one in another tab. */
@@ -30,20 +37,41 @@ export function reportFailedSave(saving: Promise<unknown>): void {
   });
 }
 
-export function saveRecords(write: (db: SqlDatabase) => Promise<unknown>): void {
-  const { db } = useUserDatabase.getState();
-  if (db !== undefined) reportFailedSave(write(db).then(refreshRecords));
+/** Writes and refreshes the screens, for a caller that waits for the outcome. */
+export async function changeRecords<Result>(
+  write: (db: SqlDatabase) => Promise<Result>,
+): Promise<Result> {
+  const result = await write(userDatabase());
+  refreshRecords();
+  return result;
 }
 
-/** Undefined until the records are read. */
-export function useRecords<Value>(read: (db: SqlDatabase) => Promise<Value>): Value | undefined {
+export function saveRecords(write: (db: SqlDatabase) => Promise<unknown>): void {
+  reportFailedSave(changeRecords(write));
+}
+
+/** Undefined until the records are read. The last answer stays until the next arrives. */
+export function useRecords<Args extends unknown[], Value>(
+  read: (db: SqlDatabase, ...args: Args) => Promise<Value>,
+  ...args: Args
+): Value | undefined {
   const { db, revision } = useUserDatabase();
   const [value, setValue] = useState<Value>();
   useEffect(() => {
     if (db === undefined) return;
-    read(db).then(setValue, () => {
-      showToast(t('common.readFailed'));
-    });
-  }, [db, revision, read]);
+    let isCurrent = true;
+    read(db, ...args).then(
+      (answer) => {
+        if (isCurrent) setValue(answer);
+      },
+      () => {
+        showToast(t('common.readFailed'));
+      },
+    );
+    return () => {
+      isCurrent = false;
+    };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- each argument is a dependency
+  }, [db, revision, read, ...args]);
   return value;
 }

@@ -1,0 +1,5 @@
+import { RECORDS } from './records';
+import { STUDY } from './study';
+
+/** Forward only: a released step is never edited, and a new one goes last. */
+export const MIGRATIONS: readonly string[] = [RECORDS, STUDY];
