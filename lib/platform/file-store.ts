@@ -1,0 +1,16 @@
+/** The user's files, by relative path such as `documents/a.epub`: iOS moves the app's folder. */
+export interface FileStore {
+  /** A file is written whole or not at all. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Keeps a copy of what a picker, a recorder or a camera left in a cache. */
+  copyIn(path: string, uri: string): Promise<void>;
+  read(path: string): Promise<Uint8Array>;
+  exists(path: string): Promise<boolean>;
+  /** An address for a player or a viewer, good until the app restarts or the file changes. */
+  uri(path: string): Promise<string>;
+  /** The file as `FormData` takes it on this platform. */
+  formPart(path: string): Promise<Blob>;
+  /** The names of a folder's files. */
+  list(folder: string): Promise<string[]>;
+  remove(path: string): Promise<void>;
+}
