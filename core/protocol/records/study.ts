@@ -1,17 +1,19 @@
 import { z } from 'zod';
 
-import { WORD_CLASSES } from '../../dictionary/model';
+export const LONGEST_FOLDER_NAME = 60;
 
 const lemmaId = z.string().min(1).max(300);
 
 /** A word book item, with enough of its lemma to be shown without the pack. */
 export const wordSchema = z.object({
   lemmaId,
-  headword: z.string().min(1).max(250),
-  pos: z.enum(WORD_CLASSES),
-  gender: z.enum(['m', 'f', 'mf']).nullable(),
+  /** As a learner should remember it: quejarse. */
+  word: z.string().min(1).max(300),
+  sortKey: z.string().max(400),
+  /** Its class, as m. or adj. */
+  mark: z.string().max(40),
   gloss: z.string().max(2000),
-  folder: z.string().max(100),
+  folder: z.string().max(LONGEST_FOLDER_NAME),
   addedAt: z.iso.datetime(),
 });
 
