@@ -11,6 +11,8 @@ import { showToast } from '../components/toast';
 import { packManager } from '../packs/packs';
 import { audioUri } from '../platform/audio-uri';
 import { useSettings } from '../settings/settings';
+import { splitToFit } from './passages';
+import type { Passage } from './passages';
 import { chooseVoice } from './voices';
 import type { Voice } from './voices';
 
@@ -19,6 +21,7 @@ const SLOW_RATE = 0.65;
 const VOICES_TIMEOUT_MS = 1200;
 
 let player: AudioPlayer | undefined;
+let endReading: (() => void) | undefined;
 
 const rate = (): number => (useSettings.getState().speed === 'slow' ? SLOW_RATE : 1);
 
@@ -27,6 +30,8 @@ export function stopPlaying(): void {
   player?.remove();
   player = undefined;
   void Speech.stop();
+  // Not every platform reports the end of speech that was still queued.
+  endReading?.();
 }
 
 async function takeSpeaker(): Promise<void> {
@@ -50,14 +55,18 @@ function deviceVoices(): Promise<Voice[]> {
   return Promise.race([Speech.getAvailableVoicesAsync(), none]);
 }
 
+function reportNoVoice(language: Passage['language']): void {
+  showToast(t('speech.noVoice', { language: t(`textLanguages.${language}`) }));
+}
+
 /**
  * Speaks with the device's voice, and answers whether it could. With `named`, the user asked for
  * this very region, and is told when another's voice stands in.
  */
 export async function synthesize(text: string, region: Region, named = false): Promise<boolean> {
-  const chosen = chooseVoice(await deviceVoices(), region);
+  const chosen = chooseVoice(await deviceVoices(), 'es', region);
   if (chosen === null) {
-    showToast(t('speech.noVoice'));
+    reportNoVoice('es');
     return false;
   }
   const { identifier, language } = chosen.voice;
@@ -66,6 +75,36 @@ export async function synthesize(text: string, region: Region, named = false): P
   await takeSpeaker();
   Speech.speak(text, { voice: identifier, language, rate: rate() });
   return true;
+}
+
+/** Reads passages out, each in its own language's voice. Resolves when it ends or is stopped. */
+export async function readAloud(passages: Passage[]): Promise<void> {
+  const voices = await deviceVoices();
+  const { accent } = useSettings.getState();
+  const utterances = passages.flatMap(({ text, language, country }) => {
+    const chosen = chooseVoice(
+      voices,
+      language,
+      country ?? (language === 'es' ? accent : undefined),
+    );
+    if (chosen === null) {
+      reportNoVoice(language);
+      return [];
+    }
+    return splitToFit(text, Speech.maxSpeechInputLength).map((piece) => ({
+      piece,
+      ...chosen.voice,
+    }));
+  });
+  if (utterances.length === 0) return;
+  await takeSpeaker();
+  await new Promise<void>((resolve) => {
+    endReading = resolve;
+    utterances.forEach(({ piece, identifier, language }, place) => {
+      const onDone = place === utterances.length - 1 ? () => resolve() : undefined;
+      Speech.speak(piece, { voice: identifier, language, rate: rate(), onDone, onError: onDone });
+    });
+  });
 }
 
 /** A person's recording where there is one, of the user's accent if possible. Else the device's voice. */

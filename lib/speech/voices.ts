@@ -1,32 +1,50 @@
-import type { Region } from '@/core/dictionary/recordings';
+import type { TextLanguage } from '@/core/protocol/ai/text';
 
 export interface Voice {
   identifier: string;
   language: string;
 }
 
-/** Devices seldom have every country's voice, so each region has next-best ones. */
-const COUNTRIES: Record<Region, string[]> = {
-  ES: ['ES'],
-  MX: ['MX', 'US', '419'],
-  AR: ['AR', 'UY', '419', 'MX', 'US'],
-  CO: ['CO', '419', 'MX', 'US'],
-  other: [],
+/** Each language's usual country, and the three-letter code that some Android voices go by. */
+const LANGUAGES: Record<TextLanguage, { home: string; longCode: string }> = {
+  zh: { home: 'CN', longCode: 'zho' },
+  es: { home: 'ES', longCode: 'spa' },
+  en: { home: 'US', longCode: 'eng' },
+  fr: { home: 'FR', longCode: 'fra' },
+  de: { home: 'DE', longCode: 'deu' },
+  ru: { home: 'RU', longCode: 'rus' },
 };
 
-function countryOf({ language }: Voice): string | undefined {
-  return language.split(/[-_]/)[1]?.toUpperCase();
+/** Devices seldom have every country's voice, so each has next-best ones. */
+const NEIGHBOURS: Partial<Record<string, string[]>> = {
+  MX: ['US', '419'],
+  AR: ['UY', '419', 'MX', 'US'],
+  CO: ['419', 'MX', 'US'],
+  CL: ['419', 'PE', 'CO', 'MX', 'US'],
+  PE: ['419', 'CO', 'MX', 'US'],
+  CU: ['PR', 'DO', 'VE', '419', 'US', 'MX'],
+  // Hong Kong's voice is Cantonese.
+  CN: ['SG', 'TW'],
+};
+
+export function localeOf(language: TextLanguage, country = LANGUAGES[language].home): string {
+  return `${language}-${country}`;
 }
 
-/** The device's nearest Spanish voice, and whether it is really of that region. */
+function subtagsOf({ language }: Voice): string[] {
+  return language.toUpperCase().split(/[-_]/);
+}
+
+/** The device's nearest voice in a language, and whether it is really of that country. */
 export function chooseVoice(
   voices: Voice[],
-  region: Region,
+  language: TextLanguage,
+  country = LANGUAGES[language].home,
 ): { voice: Voice; isOfRegion: boolean } | null {
-  const spanish = voices.filter(({ language }) => /^(?:es|spa)(?:[-_]|$)/i.test(language));
-  const nearest = COUNTRIES[region].flatMap((country) =>
-    spanish.filter((voice) => countryOf(voice) === country),
-  );
-  const voice = nearest[0] ?? spanish[0];
-  return voice === undefined ? null : { voice, isOfRegion: countryOf(voice) === region };
+  const codes = [language, LANGUAGES[language].longCode].map((code) => code.toUpperCase());
+  const speakers = voices.filter((voice) => codes.includes(subtagsOf(voice)[0] ?? ''));
+  const from = (place: string): Voice[] =>
+    speakers.filter((voice) => subtagsOf(voice).includes(place, 1));
+  const voice = [country, ...(NEIGHBOURS[country] ?? [])].flatMap(from)[0] ?? speakers[0];
+  return voice === undefined ? null : { voice, isOfRegion: from(country).includes(voice) };
 }

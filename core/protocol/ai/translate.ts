@@ -15,7 +15,7 @@ const input = z.object({
 });
 export type TranslateInput = z.infer<typeof input>;
 
-const output = z.object({ translation: z.string().min(1) });
+const output = z.object({ translation: z.string().trim().min(1) });
 export type TranslateOutput = z.infer<typeof output>;
 
 export const translate = { kind: 'translate', input, output } as const;
