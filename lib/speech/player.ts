@@ -34,7 +34,7 @@ export function stopPlaying(): void {
   endReading?.();
 }
 
-async function takeSpeaker(): Promise<void> {
+export async function takeSpeaker(): Promise<void> {
   stopPlaying();
   await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
 }
