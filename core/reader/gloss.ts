@@ -1,0 +1,37 @@
+import { splitGloss } from '../dictionary/glosses';
+import type { Pack } from '../dictionary/pack';
+import { findForms } from '../dictionary/search/forms';
+import { search } from '../dictionary/search/search';
+import { glossSpanish, sentenceHypotheses } from '../dictionary/search/word-by-word';
+import { cleanText, wordsOf } from '../spanish/text';
+
+export interface GlossedWord {
+  word: string;
+  /** Empty for a word that no pack knows. */
+  meaning: string;
+}
+
+const MEANINGS = 2;
+const LONGEST_MEANING = 24;
+
+/** A word or two under each word of a passage, from the dictionary alone. */
+export async function glossPassage(
+  packs: readonly Pack[],
+  passage: string,
+): Promise<GlossedWord[]> {
+  const text = cleanText(passage);
+  if (!/\p{Script=Latin}/u.test(text)) {
+    return (await search(packs, text)).gloss.map(({ text: word, readings: [best] }) => ({
+      word,
+      meaning: best?.lemma.headword ?? '',
+    }));
+  }
+  const { found } = await findForms(packs, sentenceHypotheses(wordsOf(text.toLowerCase())));
+  return glossSpanish(text, found).map(({ text: word, readings }) => ({
+    word,
+    meaning: readings
+      .flatMap(({ lemma }) => splitGloss(lemma.gloss).slice(0, MEANINGS / readings.length))
+      .map((part) => part.text.slice(0, LONGEST_MEANING))
+      .join('，'),
+  }));
+}
