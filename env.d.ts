@@ -28,6 +28,7 @@ declare namespace NodeJS {
     EVAL_DIR?: string;
     EXPO_PUBLIC_API_URL?: string;
     EXPO_PUBLIC_DEV_API_PORT?: string;
+    HOST?: string;
     PATH?: string;
     PORT?: string;
     SOURCES_DIR?: string;

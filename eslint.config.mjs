@@ -52,7 +52,7 @@ const HERMES_RULES = {
 };
 
 export default tseslint.config(
-  { ignores: ['build', 'dist', 'public/sqlite', 'ios', 'android', '.expo', 'test-results'] },
+  { ignores: ['build', 'dist', 'public/{sqlite,pdf}', 'ios', 'android', '.expo', 'test-results'] },
   js.configs.recommended,
   tseslint.configs.strictTypeChecked,
   react.configs.flat.recommended,

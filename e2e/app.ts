@@ -4,23 +4,38 @@ import path from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
-import { createServer } from '../server/server';
+import { CORE_FILE, openFile } from '../testing/helpers';
+import { startModel } from '../testing/loopback';
 import { BUILD_DIR } from '../tools/paths';
+import { startScratchBackend } from '../tools/trial/scratch-backend';
+import type { ScratchBackend } from '../tools/trial/scratch-backend';
 
 /** Each test has its own real server, whose catalogue starts empty, so that it can stop it. */
-export const test = base.extend<{
-  backend: { address: string; packsDir: string; stop: () => Promise<void> };
-}>({
-  backend: async ({ browserName }, provide, { outputDir }) => {
-    const packsDir = path.join(outputDir, `packs-${browserName}`);
+export const test = base.extend<{ env: object; backend: ScratchBackend & { packsDir: string } }>({
+  env: [{}, { option: true }],
+  backend: async ({ env }, provide, { outputDir }) => {
+    const packsDir = path.join(outputDir, 'packs');
     mkdirSync(packsDir, { recursive: true });
     writeFileSync(path.join(packsDir, 'catalogue.json'), '[]');
-    const server = await createServer({ packsDir, webDir: path.join(BUILD_DIR, 'web') });
-    const address = await server.listen({ host: '127.0.0.1', port: 0 });
-    await provide({ address, packsDir, stop: () => server.close() });
-    await server.close();
+    const core = await openFile(CORE_FILE);
+    const webDir = path.join(BUILD_DIR, 'web');
+    const backend = await startScratchBackend({ env, packsDir, webDir, packs: [core] });
+    await provide({ ...backend, packsDir });
+    await backend.stop();
+    await core.db.close();
   },
   baseURL: ({ backend }, provide) => provide(backend.address),
+});
+
+/** The same, with the server connected to a language model on loopback. */
+export const testWithModel = test.extend<{ model: Awaited<ReturnType<typeof startModel>> }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern
+  model: async ({}, provide) => {
+    const model = await startModel();
+    await provide(model);
+    model.stop();
+  },
+  env: ({ model }, provide) => provide(model.env),
 });
 
 export { expect };

@@ -1,16 +1,17 @@
 /** Runs an Expo command with the packs built, beside a backend that a phone on the network can reach. */
-import { createServer } from '@/server/server';
+import { readSettings } from '@/server/settings';
 
-import { packsDir } from '../paths';
 import { runExpo } from '../web/expo';
 import { prepareApp } from '../web/prepare-app';
+import { createBackend } from './backend';
 import { serverPort } from './port';
 import { runCommand } from './run-command';
 
 runCommand(async () => {
   const port = serverPort();
-  await prepareApp();
-  const server = await createServer({ packsDir: packsDir() });
+  // In development the web app comes from the bundler's port.
+  const settings = readSettings({ APP_ORIGINS: 'http://localhost:8081', ...process.env });
+  const server = await createBackend({ settings, packs: await prepareApp(), isTrial: true });
   await server.listen({ host: '0.0.0.0', port });
   console.log(`The backend is open to this network on port ${port}.`);
   try {

@@ -1,0 +1,3 @@
+import type { AiHandler } from './handler';
+
+export const HANDLERS: AiHandler[] = [];
