@@ -15,6 +15,7 @@ module.exports = {
       displayName: 'phone',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/lib/**/*.test.tsx'],
+      setupFiles: ['<rootDir>/testing/phone-modules.js'],
       resolver: 'react-native-worklets/jest/resolver.js',
       transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`],
       moduleNameMapper: {

@@ -1,12 +1,13 @@
 import Constants from 'expo-constants';
-import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountRow } from '../account/account-row';
 import type { IconName } from '../components/icon';
+import { PickerRow } from '../components/pickers';
 import { Screen, Scroller } from '../components/screen';
-import { PickerSheet } from '../components/sheet';
 import { Card, Heading, Row } from '../components/surfaces';
+import { MembershipRow } from '../membership/membership-row';
 import { Text } from '../platform/primitives';
 import { linkTo } from '../shell/links';
 import { useSetting } from './setting-controls';
@@ -28,31 +29,16 @@ function SettingRow<Name extends Listed>({
 }: SettingRowProps<Name>): ReactElement {
   const { t } = useTranslation();
   const [value, setValue] = useSetting(name);
-  const [isOpen, setOpen] = useState(false);
-  const title = t(`settings.${name}`);
   const choices = CHOICES[name] as readonly string[] as Settings[Name][];
   return (
-    <>
-      <Row
-        icon={icon}
-        title={title}
-        value={labelOf(value)}
-        onPress={() => {
-          setOpen(true);
-        }}
-      />
-      {isOpen && (
-        <PickerSheet
-          title={title}
-          options={choices.map((choice) => ({ value: choice, label: labelOf(choice) }))}
-          selected={value}
-          onSelect={setValue}
-          onClose={() => {
-            setOpen(false);
-          }}
-        />
-      )}
-    </>
+    <PickerRow
+      icon={icon}
+      title={t(`settings.${name}`)}
+      choices={choices}
+      labelOf={labelOf}
+      selected={value}
+      onSelect={setValue}
+    />
   );
 }
 
@@ -62,8 +48,12 @@ const LANGUAGE_NAMES = { zh: '简体中文', en: 'English', es: 'Español' };
 export function MeScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen isTab title={t('tabs.me')}>
+    <Screen isTab title={t('tabBar.names.me')}>
       <Scroller>
+        <Card>
+          <AccountRow />
+          <MembershipRow />
+        </Card>
         <Heading>{t('settings.general')}</Heading>
         <Card>
           <SettingRow

@@ -17,6 +17,7 @@ export const CHOICES = {
   readerLanguage: ['zh', 'en', 'es', 'fr', 'de', 'ru'],
   readerStyle: ['casual', 'formal', 'literal', 'academic'],
   readerDisplay: ['below', 'inPlace'],
+  readerTextSize: ['18', '16', '21', '25'],
 } as const;
 
 export type SettingName = keyof typeof CHOICES;

@@ -4,12 +4,6 @@ import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 // Its folder is made before the tests, and removed after them.
 import '@/testing/phone-databases';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'zh' }] }));
-jest.mock('expo-audio', () => ({}));
-
 const WAIT = { timeout: 20_000 };
 
 test('a conjugated form leads to its cell', async () => {

@@ -4,7 +4,9 @@ import { loadAsync } from 'expo-font';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { sessionKeeper } from '../account/session';
 import { applyLanguage } from '../i18n/i18n';
+import { checkMembership } from '../membership/membership';
 import { packManager } from '../packs/packs';
 import { keepOffline } from '../platform/host';
 import { loadSettings } from '../settings/settings';
@@ -17,17 +19,22 @@ export interface Startup {
 }
 
 async function start(): Promise<void> {
-  // The app works without its fonts, so their failure does not stop it.
-  const fonts = Promise.allSettled([loadAsync({ NotoSans }), MaterialCommunityIcons.loadFont()]);
+  // Lookup works without the fonts or the keychain, so their failure does not stop it.
+  const extras = Promise.allSettled([
+    loadAsync({ NotoSans }),
+    MaterialCommunityIcons.loadFont(),
+    sessionKeeper.read(),
+  ]);
   keepOffline();
-  await Promise.all([fonts, loadSettings(), openUserDatabase(), packManager.start()]);
+  await Promise.all([extras, loadSettings(), openUserDatabase(), packManager.start()]);
   void packManager.update();
 }
 
-/** The device's language, or another tab's records, may have changed while the app was away. */
+/** The device's language, the membership or another tab's records may have changed while the app was away. */
 function catchUp(): void {
   applyLanguage();
   refreshRecords();
+  checkMembership();
 }
 
 export function useStartup(): Startup {

@@ -2,8 +2,8 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
-import type { Dialect } from 'kysely';
+import { Kysely, Migrator, PostgresDialect, sql, SqliteDialect } from 'kysely';
+import type { Dialect, MigrationProvider } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
 
 import { MIGRATIONS } from './schema';
@@ -34,14 +34,13 @@ function sqlite(folder: string): Dialect {
 export async function openDatabase(url: string | undefined, dataDir: string): Promise<Database> {
   const dialect = url === undefined ? sqlite(path.join(dataDir, 'database')) : postgres(url);
   const db = new Kysely<Tables>({ dialect });
-  const migrate = async (connection: Database): Promise<void> => {
-    const provider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
-    const { error } = await new Migrator({ db: connection, provider }).migrateToLatest();
-    if (error !== undefined) throw error as Error;
-  };
+  const provider: MigrationProvider = { getMigrations: () => Promise.resolve(MIGRATIONS) };
   try {
     // Kysely makes the upgrade one transaction by itself only on PostgreSQL.
-    await (url === undefined ? db.transaction().execute(migrate) : migrate(db));
+    if (url === undefined) await sql`BEGIN IMMEDIATE`.execute(db);
+    const { error } = await new Migrator({ db, provider }).migrateToLatest();
+    if (error !== undefined) throw error as Error;
+    if (url === undefined) await sql`COMMIT`.execute(db);
   } catch (error) {
     await db.destroy();
     throw new Error(`The database cannot be opened: ${String(error)}`);

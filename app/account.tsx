@@ -1,0 +1,1 @@
+export { AccountScreen as default } from '@/lib/account/account-screen';

@@ -1,0 +1,57 @@
+import { signIn, signInAsMember, submitCredentials } from './account';
+import { expect, goOffline, shown, test } from './app';
+
+const button = (page, name) => page.getByRole('button', { name });
+const locks = (page) => page.getByRole('img', { name: '会员功能' });
+
+test('a new user signs up, buys in the sandbox, and keeps access until expiry', async ({ page }) => {
+  await page.goto('/ai');
+  await expect(locks(page)).toHaveCount(8);
+  await button(page, 'AI 会员').click();
+  await button(page, '开通会员').click();
+  await submitCredentials(page, { email: 'lina', password: 'corta' }, '注册');
+  await expect(page.getByRole('alert')).toHaveText(['请输入有效的邮箱地址', '密码需要 8 到 200 个字符']);
+  await submitCredentials(page, { email: 'lina@example.com', password: 'una clave larga' }, '注册');
+  await button(page, '开通会员').click();
+  await expect(shown(page, /已开通，有效期至/)).toBeVisible();
+
+  for (const [state, locked] of [['宽限期', 0], ['已到期', 8]]) {
+    await page.getByRole('switch', { name: state }).click();
+    await expect(page.getByRole('switch', { name: state })).toBeChecked();
+    await button(page, '返回').click();
+    await expect(shown(page, '造句练习')).toBeVisible();
+    await expect(locks(page)).toHaveCount(locked);
+    await button(page, 'AI 会员').click();
+  }
+});
+
+test('a member who launches offline is still a member', async ({ page, backend }) => {
+  await signInAsMember(page, backend);
+  await goOffline(page, backend);
+  await page.goto('/ai');
+  await expect(shown(page, '需要联网')).toHaveCount(8);
+  await expect(locks(page)).toHaveCount(0);
+});
+
+test('a wrong password is explained, and a user signs out', async ({ page, backend }) => {
+  const user = await backend.signUp();
+  await page.goto('/me');
+  await button(page, '登录 / 注册').click();
+  await submitCredentials(page, { ...user, password: 'not the one' });
+  await expect(shown(page, '邮箱或密码不正确')).toBeVisible();
+  await submitCredentials(page, user);
+  await button(page, user.email).click();
+  await button(page, '退出登录').click();
+  await expect(button(page, '登录 / 注册')).toBeVisible();
+});
+
+test('a user deletes their account', async ({ page, backend }) => {
+  const user = await backend.signUp();
+  await signIn(page, user);
+  await page.goto('/account');
+  await button(page, '注销账号').click();
+  await page.getByLabel('密码').fill(user.password);
+  await button(page, '永久删除').click();
+  await expect(button(page, '登录 / 注册')).toBeVisible();
+  expect((await user.http.get('/membership')).status).toBe(401);
+});

@@ -1,0 +1,29 @@
+import { sessionSchema } from '@/core/protocol/accounts';
+import type { Credentials } from '@/core/protocol/accounts';
+
+import { api, openApi } from '../api/client';
+import { forgetOwner } from '../storage/owner';
+import { changeRecords } from '../storage/user-database';
+import { sessionKeeper } from './session';
+
+export type Entrance = 'sign-in' | 'sign-up';
+
+export async function enter(entrance: Entrance, credentials: Credentials): Promise<void> {
+  const { data } = await openApi.post<unknown>(`/auth/${entrance}`, credentials);
+  await sessionKeeper.write(sessionSchema.parse(data));
+}
+
+/** The device keeps its data. Offline, the server's side of the session is left to lapse. */
+export async function signOut(): Promise<void> {
+  const session = await sessionKeeper.read();
+  await sessionKeeper.write(null);
+  await Promise.allSettled([
+    openApi.post('/auth/sign-out', { refreshToken: session?.refreshToken }),
+  ]);
+}
+
+export async function deleteAccount(accountId: string, password: string): Promise<void> {
+  await api.post('/auth/delete-account', { password }, { accountId });
+  await sessionKeeper.write(null);
+  await changeRecords((db) => forgetOwner(db, accountId));
+}

@@ -1,0 +1,47 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, Scroller } from '../components/screen';
+import { Card, Heading, Row } from '../components/surfaces';
+import { reportFailedSave } from '../storage/user-database';
+import { signOut } from './account-actions';
+import { DeleteAccountDialog } from './delete-account-dialog';
+import { useSession } from './session';
+
+export function AccountScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { account } = useSession();
+  const [isDeleting, setDeleting] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (account === null) router.dismissTo('/me');
+    }, [account]),
+  );
+  return (
+    <Screen title={t('account.title')}>
+      {account !== null && (
+        <Scroller>
+          <Heading>{account.email}</Heading>
+          <Card>
+            <Row
+              icon="logout"
+              title={t('account.signOut')}
+              detail={t('account.signOutHint')}
+              onPress={() => reportFailedSave(signOut())}
+            />
+            <Row
+              icon="account-remove-outline"
+              title={t('account.delete')}
+              onPress={() => setDeleting(true)}
+            />
+          </Card>
+          {isDeleting && (
+            <DeleteAccountDialog accountId={account.id} onClose={() => setDeleting(false)} />
+          )}
+        </Scroller>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { PASSWORD_LENGTH, passwordSchema } from '@/core/protocol/accounts';
+
+import { FailureBanner } from '../api/failure-banner';
+import { Dialog } from '../components/dialog';
+import { FormField } from '../components/form-field';
+import { showToast } from '../components/toast';
+import { useTask } from '../hooks/use-task';
+import { deleteAccount } from './account-actions';
+
+export function DeleteAccountDialog({
+  accountId,
+  onClose,
+}: {
+  accountId: string;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { isBusy, failure, run } = useTask();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(passwordSchema),
+    defaultValues: { password: '' },
+  });
+  const submit = (): void =>
+    run(
+      handleSubmit(async ({ password }) => {
+        await deleteAccount(accountId, password);
+        showToast(t('account.deleted'));
+      }),
+    );
+  return (
+    <Dialog
+      title={t('account.delete')}
+      detail={t('account.deleteWarning')}
+      confirmLabel={t('account.deleteConfirm')}
+      disabled={isBusy}
+      onConfirm={submit}
+      onClose={onClose}
+    >
+      <FormField
+        secureTextEntry
+        control={control}
+        name="password"
+        label={t('account.password')}
+        rule={t('account.passwordRule', PASSWORD_LENGTH)}
+        autoComplete="current-password"
+        onSubmitEditing={submit}
+      />
+      <FailureBanner failure={failure} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '../components/surfaces';
+import { linkTo } from '../shell/links';
+import { useMembership } from './membership';
+
+export function useMembershipLine(): string {
+  const { t, i18n } = useTranslation();
+  const { state, expiresAt } = useMembership();
+  const date = new Date(expiresAt ?? 0).toLocaleDateString(i18n.language, { dateStyle: 'medium' });
+  return t(`membership.lines.${state}`, { date });
+}
+
+export function MembershipRow(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row
+      icon="crown-outline"
+      title={t('membership.title')}
+      detail={useMembershipLine()}
+      onPress={linkTo('/paywall')}
+    />
+  );
+}

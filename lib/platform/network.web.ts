@@ -1,0 +1,4 @@
+export function watchNetwork(onChange: (isConnected: boolean) => void): void {
+  addEventListener('online', () => onChange(true));
+  addEventListener('offline', () => onChange(false));
+}

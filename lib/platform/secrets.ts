@@ -1,0 +1,6 @@
+/** The keychain or keystore. */
+export {
+  deleteItemAsync as deleteSecret,
+  getItemAsync as readSecret,
+  setItemAsync as writeSecret,
+} from 'expo-secure-store';
