@@ -14,6 +14,7 @@ export const CHOICES = {
   address: ['tú', 'vos'],
   newCardCap: ['20', ...NEW_CARD_CAPS],
   translationEngine: ['ai', 'mt'],
+  spokenReplies: ['on', 'off'],
   readerLanguage: ['zh', 'en', 'es', 'fr', 'de', 'ru'],
   readerStyle: ['casual', 'formal', 'literal', 'academic'],
   readerDisplay: ['below', 'inPlace'],
