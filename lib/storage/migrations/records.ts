@@ -22,6 +22,22 @@ export const RECORDS = `
     PRIMARY KEY (owner, kind, id)
   );
   CREATE INDEX record_by_state ON record (owner, state);
+  CREATE INDEX tombstone_by_age ON record (owner, state, updatedAt) WHERE data IS NULL;
+
+  CREATE TABLE sync_progress (owner TEXT PRIMARY KEY, cursor TEXT NOT NULL, syncedAt INTEGER NOT NULL);
+
+  -- The notes' files that are on this device.
+  CREATE TABLE attachment (
+    owner TEXT NOT NULL,
+    key TEXT NOT NULL,
+    addedAt INTEGER NOT NULL,
+    state TEXT NOT NULL CHECK (state IN ('pending', 'synced', 'refused')),
+    PRIMARY KEY (owner, key)
+  );
+  CREATE VIEW attachment_use AS
+    SELECT owner, state, data ->> field.value AS key
+    FROM record, json_each('["audioKey", "imageKey"]') field
+    WHERE kind = 'highlight' AND data ->> field.value IS NOT NULL;
 
   ${recordView('history', ['query', 'gloss'])};
   ${recordView('read_article', ['article'])};

@@ -1,5 +1,8 @@
+import { AI_OUTPUTS } from './ai-outputs';
+import { DOCUMENTS } from './documents';
+import { FEEDBACK } from './feedback';
 import { RECORDS } from './records';
 import { STUDY } from './study';
 
 /** Forward only: a released step is never edited, and a new one goes last. */
-export const MIGRATIONS: readonly string[] = [RECORDS, STUDY];
+export const MIGRATIONS: readonly string[] = [RECORDS, STUDY, DOCUMENTS, AI_OUTPUTS, FEEDBACK];
