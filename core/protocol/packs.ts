@@ -5,6 +5,8 @@ export const packListingSchema = z.object({
   id: z.string().regex(/^[a-z][a-z\d-]*$/),
   /** The name that its operator gave it. The app has its own names for the standard packs. */
   name: z.string(),
+  /** Whether it is installed only when the user asks for it. */
+  optional: z.boolean().default(false),
   format: z.number(),
   version: z.number(),
   /** The SHA-256 digest of the download. */

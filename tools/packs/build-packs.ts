@@ -59,7 +59,7 @@ function readListing(file: string): PackListing | null {
 }
 
 async function ensurePack(folder: string, recipe: Recipe, dependsOn: string[]): Promise<BuiltPack> {
-  const { id, inputs, settings } = recipe;
+  const { id, inputs, settings, optional = false } = recipe;
   const named = (extension: string): string => path.join(folder, `${id}.${extension}`);
   const file = named('sqlite');
   const versions = inputs.map((input) => [input, statSync(input).size, statSync(input).mtimeMs]);
@@ -79,6 +79,7 @@ async function ensurePack(folder: string, recipe: Recipe, dependsOn: string[]): 
   const listing: PackListing = {
     id,
     name: credits.find((credit) => credit.id === id)?.name ?? id,
+    optional,
     format: PACK_FORMAT,
     version: (previous?.version ?? 0) + (previous?.sha256 === sha256 ? 0 : 1),
     sha256,

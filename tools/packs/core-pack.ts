@@ -12,6 +12,7 @@ import { coreWords } from './core-words';
 import { writeMeta } from './pack-writer';
 import type { PackDatabase } from './pack-writer';
 import { writeSentences } from './sentence-writer';
+import { WORD_LIST_CREDIT, wordList } from './word-list';
 import { WordWriter } from './word-writer';
 
 const CREDITS: Credit[] = [
@@ -36,14 +37,17 @@ const CREDITS: Credit[] = [
     url: 'https://github.com/zxcvbn-ts/zxcvbn',
     origin: 'people',
   },
+  WORD_LIST_CREDIT,
 ];
 
 export async function fillCorePack(db: PackDatabase): Promise<Credit[]> {
   const entries = readEntries();
   findDuplicates(entries).forEach(stopAt);
   const writer = new WordWriter(db);
-  for (const word of coreWords(entries)) writer.add(word);
+  const words = coreWords(entries);
+  for (const word of words) writer.add(word);
   writer.finish();
+  writeMeta(db, 'wordList', await wordList(words));
 
   const examples = entries.flatMap(({ senses }) => senses.flatMap((sense) => sense.examples));
   await writeSentences(

@@ -30,6 +30,8 @@ export interface Recipe {
   inputs: string[];
   /** Whatever else the pack depends on. */
   settings?: unknown;
+  /** Whether the app waits to be asked before it installs the pack. */
+  optional?: boolean;
   fill(db: PackDatabase): Promise<Credit[]>;
 }
 
