@@ -3,7 +3,7 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { search } from '@/core/dictionary/search/search';
-import { createServer } from '@/server/server';
+import { startScratchBackend } from '@/tools/trial/scratch-backend';
 import { scratchFolder } from '@/testing/helpers';
 import { nodeFiles } from '@/testing/node-files';
 import { writePack } from '@/tools/packs/pack-writer';
@@ -63,10 +63,10 @@ const fileOf = (id) =>
   );
 
 beforeAll(async () => {
-  server = await createServer({ packsDir: folder });
-  address = await server.listen({ host: '127.0.0.1', port: 0 });
+  server = await startScratchBackend({ packsDir: folder });
+  address = server.address;
 });
-afterAll(() => server.close());
+afterAll(() => server.stop());
 beforeEach(async () => {
   device = path.join(folder, `device-${readdirSync(folder).length}`);
   mkdirSync(device);

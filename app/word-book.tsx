@@ -1,0 +1,1 @@
+export { WordBookScreen as default } from '@/lib/word-book/word-book-screen';

@@ -1,0 +1,47 @@
+import { readFileSync } from 'node:fs';
+
+import { expect, shown, test } from './app';
+import { addWord, importList } from './study';
+
+test('a word is added from its entry, and the empty word book says so', async ({ page }) => {
+  await page.goto('/word-book');
+  await expect(shown(page, /在词条页点右上角的星标/)).toBeVisible();
+  await addWord(page, 'quejarse');
+  await page.goto('/word-book');
+  await page.getByRole('link', { name: /quejarse.*抱怨/ }).click();
+  await page.getByRole('button', { name: '移出生词本' }).click();
+  await page.goBack();
+  await expect(shown(page, '生词本还是空的')).toBeVisible();
+});
+
+test('a list is imported, sorted, moved, deleted, restored and exported', async ({ page }) => {
+  const button = (name: string | RegExp) => page.getByRole('button', { name });
+  const words = page.getByRole('link').filter({ hasText: /[a-z]\./ });
+  await importList(page, '第一课.txt', '1. zapato 鞋\n2. hablaron\n3. xyzzy\n4. arbol');
+  await expect(page.getByRole('status')).toContainText(
+    /已将 3 个词加入“第一课”.*1 个词没有查到.*xyzzy/,
+  );
+  await button('完成').click();
+  await button('最近添加').click();
+  await page.getByRole('radio', { name: '最早添加' }).click();
+  await expect(words).toHaveText([/zapato/, /hablar/, /árbol/]);
+
+  await page.getByRole('checkbox', { name: 'hablar' }).click();
+  await shown(page, '移动').click();
+  await button('新建文件夹').click();
+  await page.getByLabel('文件夹名称').fill('=动词');
+  await button('创建并移入').click();
+  await button('全部生词').click();
+  await page.getByRole('radio', { name: '=动词 · 1' }).click();
+  await expect(words).toHaveText([/hablar/]);
+
+  await page.getByRole('checkbox', { name: 'hablar' }).click();
+  await shown(page, '删除').click();
+  await expect(words).toHaveText([/zapato/, /árbol/]);
+  await button('撤销').click();
+  await expect(words).toHaveText([/zapato/, /hablar/, /árbol/]);
+
+  const download = page.waitForEvent('download');
+  await button('导出为 CSV').click();
+  expect(readFileSync(await (await download).path(), 'utf8')).toMatch(/"hablar","v\. .+","'=动词"/);
+});

@@ -1,0 +1,82 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { lazy, Suspense, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { dayOf } from '@/core/study/days';
+import { GRADES, intervalAfter } from '@/core/study/schedule';
+import type { Grade } from '@/core/study/schedule';
+
+import { Dock, Scroller } from '../components/screen';
+import { Touchable } from '../components/touchable';
+import { usePacks } from '../packs/packs';
+import { Text, View } from '../platform/primitives';
+import { saveRecords, useRecords } from '../storage/user-database';
+import { readFace, saveGrade } from './cards';
+import { waitName } from './next-due';
+
+// Reanimated is large, and nothing at start-up needs it.
+const FlashCard = lazy(async () => ({ default: (await import('./flash-card')).FlashCard }));
+
+const LOOKS: Record<Grade, { color: string; impact: ImpactFeedbackStyle }> = {
+  forgot: { color: 'text-wrong', impact: ImpactFeedbackStyle.Heavy },
+  hard: { color: 'text-hint', impact: ImpactFeedbackStyle.Medium },
+  known: { color: 'text-correct', impact: ImpactFeedbackStyle.Light },
+};
+const KEY = 'min-h-16 flex-1 items-center justify-center rounded-card px-1';
+
+interface CardTurnProps {
+  lemmaId: string;
+  /** Called once the grade is saved. If that fails, the card stays. */
+  onGraded: (grade: Grade) => void;
+}
+
+/** One showing of a card: its front, then its back and the three grades. */
+export function CardTurn({ lemmaId, onGraded }: CardTurnProps): ReactElement {
+  const { t } = useTranslation();
+  const face = useRecords(readFace, usePacks(), lemmaId);
+  const [isRevealed, setRevealed] = useState(false);
+  const [isSaving, setSaving] = useState(false);
+  const give = (grade: Grade): void => {
+    setSaving(true);
+    void impactAsync(LOOKS[grade].impact);
+    saveRecords(async (db) => {
+      await saveGrade(db, lemmaId, grade, dayOf(new Date())).finally(() => setSaving(false));
+      onGraded(grade);
+    });
+  };
+  return (
+    <>
+      <Scroller>
+        <Suspense>
+          {face !== undefined && <FlashCard face={face} isRevealed={isRevealed} />}
+        </Suspense>
+      </Scroller>
+      <Dock>
+        <View className="flex-row gap-2">
+          {isRevealed ? (
+            GRADES.map((grade) => (
+              <Touchable
+                key={grade}
+                className={`${KEY} bg-card`}
+                disabled={isSaving}
+                onPress={() => give(grade)}
+              >
+                <Text className={`text-base font-semibold ${LOOKS[grade].color}`}>
+                  {t(`review.grades.${grade}`)}
+                </Text>
+                <Text className="text-center text-xs text-muted">
+                  {waitName(intervalAfter(face?.stage ?? 0, grade), t)}
+                </Text>
+              </Touchable>
+            ))
+          ) : (
+            <Touchable className={`${KEY} bg-accent`} onPress={() => setRevealed(true)}>
+              <Text className="text-base font-semibold text-on-accent">{t('review.reveal')}</Text>
+            </Touchable>
+          )}
+        </View>
+      </Dock>
+    </>
+  );
+}

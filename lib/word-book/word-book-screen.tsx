@@ -1,0 +1,111 @@
+import { router } from 'expo-router';
+import { useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconButton } from '../components/buttons';
+import { Notice } from '../components/notice';
+import { Dock, Screen } from '../components/screen';
+import { showToast } from '../components/toast';
+import { useRecords, userDatabase } from '../storage/user-database';
+import { FilterBar } from './filter-bar';
+import { ImportSheet } from './import-sheet';
+import { SavedWordList } from './saved-word-list';
+import { SelectionBar } from './selection-bar';
+import { ALL_WORDS, readFolders, readWords } from './word-book';
+import type { WordQuery } from './word-book';
+import { exportWords } from './word-files';
+
+/** How many words are read at first. Scrolling to the end doubles it. */
+const FIRST_PAGE = 50;
+const NONE: ReadonlySet<string> = new Set();
+
+export function WordBookScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState(ALL_WORDS);
+  const [limit, setLimit] = useState(FIRST_PAGE);
+  const [selected, setSelected] = useState(NONE);
+  const [isImporting, setImporting] = useState(false);
+  const words = useRecords(readWords, query, limit);
+  const folders = useRecords(readFolders);
+
+  const changeQuery = (change: Partial<WordQuery>): void => {
+    setQuery({ ...query, ...change });
+    setLimit(FIRST_PAGE);
+  };
+  // A folder ends with its last word.
+  if (query.folder !== null && folders?.every(({ name }) => name !== query.folder))
+    changeQuery({ folder: null });
+
+  const toggle = useCallback((lemmaId: string) => {
+    setSelected((before) => {
+      const next = new Set(before);
+      if (!next.delete(lemmaId)) next.add(lemmaId);
+      return next;
+    });
+  }, []);
+  const selectAll = (): void => {
+    readWords(userDatabase(), query).then(
+      (all) => setSelected(new Set(all.map(({ lemmaId }) => lemmaId))),
+      () => showToast(t('common.readFailed')),
+    );
+  };
+  const share = (): void => {
+    exportWords(query).catch(() => showToast(t('wordBook.exportFailed')));
+  };
+  const startImport = (): void => setImporting(true);
+
+  const isEmpty = folders?.length === 0;
+  const isSelecting = selected.size > 0;
+  const actions = isSelecting ? (
+    <>
+      <IconButton icon="check-all" label={t('wordBook.selectAll')} onPress={selectAll} />
+      <IconButton icon="close" label={t('common.cancel')} onPress={() => setSelected(NONE)} />
+    </>
+  ) : (
+    <>
+      <IconButton icon="tray-arrow-down" label={t('wordBook.import.title')} onPress={startImport} />
+      <IconButton icon="export-variant" label={t('wordBook.export')} onPress={share} />
+    </>
+  );
+  return (
+    <Screen
+      title={isSelecting ? t('wordBook.selected', { number: selected.size }) : t('wordBook.title')}
+      actions={!isEmpty && actions}
+    >
+      {isEmpty && (
+        <Notice
+          icon="star-plus-outline"
+          title={t('wordBook.empty')}
+          detail={t('wordBook.emptyHint')}
+        >
+          <Button label={t('wordBook.goSearch')} onPress={() => router.dismissTo('/')} />
+          <Button quiet label={t('wordBook.import.title')} onPress={startImport} />
+        </Notice>
+      )}
+      {!isEmpty && words !== undefined && folders !== undefined && (
+        <>
+          <SavedWordList
+            key={JSON.stringify([query.folder, query.order])}
+            words={words}
+            selected={selected}
+            onToggle={toggle}
+            onEndReached={() => setLimit(Math.max(limit, 2 * words.length))}
+          />
+          <Dock>
+            {isSelecting ? (
+              <SelectionBar
+                lemmaIds={[...selected]}
+                folders={folders}
+                onDone={() => setSelected(NONE)}
+              />
+            ) : (
+              <FilterBar folders={folders} query={query} onChange={changeQuery} />
+            )}
+          </Dock>
+        </>
+      )}
+      {isImporting && <ImportSheet onClose={() => setImporting(false)} />}
+    </Screen>
+  );
+}
