@@ -32,7 +32,8 @@ export function sourceDirs(): string[] {
 
 /** A data file of an installed package, whose `exports` may not list it. */
 export function packageFile(name: string, file: string): string {
-  const folders = require.resolve.paths(name) ?? [];
+  // A bare name such as `buffer` would be taken for the module that is built into Node.
+  const folders = require.resolve.paths(`${name}/${file}`) ?? [];
   const found = folders.map((folder) => path.join(folder, name, file)).find(existsSync);
   if (found === undefined) throw new Error(`${name} is not installed: run npm ci`);
   return found;

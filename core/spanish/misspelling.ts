@@ -23,7 +23,7 @@ export function soundKey(folded: string): string {
 }
 
 /** FNV-1a: the index stores four bytes in place of each key. */
-function hash(text: string): number {
+export function hash(text: string): number {
   let value = 0x811c9dc5;
   for (let i = 0; i < text.length; i++) value = Math.imul(value ^ text.charCodeAt(i), 0x01000193);
   return value | 0;

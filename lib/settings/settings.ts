@@ -2,8 +2,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-const NEW_CARD_CAPS = Array.from({ length: 96 }, (_, i) => String(i + 5));
-
 /** Every value that each setting can have. The first is its default. */
 export const CHOICES = {
   language: ['system', 'zh', 'en', 'es'],
@@ -12,7 +10,7 @@ export const CHOICES = {
   speed: ['normal', 'slow'],
   entryTab: ['esZh', 'zhEs', 'esEs', 'esEn', 'related'],
   address: ['tú', 'vos'],
-  newCardCap: ['20', ...NEW_CARD_CAPS],
+  newCardCap: ['20', '5', '10', '15', '25', '30', '40', '50', '60', '80', '100'],
   translationEngine: ['ai', 'mt'],
   spokenReplies: ['on', 'off'],
   readerLanguage: ['zh', 'en', 'es', 'fr', 'de', 'ru'],

@@ -3,8 +3,7 @@ import Database from 'better-sqlite3';
 import type { SqlDatabase, SqlParams } from '@/core/sql';
 
 /** The SQL interface over better-sqlite3, for tools and tests. */
-export function openNodeDatabase(file: string, options: Database.Options = {}): SqlDatabase {
-  const db = new Database(file, options);
+export function asSqlDatabase(db: Database.Database): SqlDatabase {
   const statements = new Map<string, Database.Statement>();
   const settle = <Value>(run: () => Value): Promise<Value> =>
     new Promise((resolve) => {
@@ -22,4 +21,8 @@ export function openNodeDatabase(file: string, options: Database.Options = {}): 
     transact: (script) => settle(db.transaction(() => void db.exec(script))),
     close: () => settle(() => void db.close()),
   };
+}
+
+export function openNodeDatabase(file: string, options: Database.Options = {}): SqlDatabase {
+  return asSqlDatabase(new Database(file, options));
 }
