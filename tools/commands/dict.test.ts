@@ -49,6 +49,19 @@ test('pronounce and reference take an argument', () => {
   });
 });
 
+test('check takes JSON or plain text, and names a bad line without stopping', () => {
+  const lines = ['{"id":"a","original":"Voy a el parque."}', '{"id":', '{"id":"c"}', 'Es un casa.'];
+  const { answers, stderr, status } = dict(['check', '--core'], lines.join('\n'));
+  expect(answers).toMatchObject([
+    { id: 'a', edits: [{ start: 4, end: 8, replacement: 'al', severity: 'error' }] },
+    { error: expect.stringContaining('JSON') },
+    { error: expect.stringContaining('original') },
+    { id: null, corrected: 'Es una casa.' },
+  ]);
+  expect(stderr).toMatch(/Line 2: .*\nLine 3: /);
+  expect(status).toBe(1);
+});
+
 test('an unknown command fails with the usage', () => {
   expect(dict(['define'])).toMatchObject({ status: 1, stderr: expect.stringContaining('Usage') });
 });

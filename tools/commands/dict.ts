@@ -3,6 +3,7 @@ import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 
 import { ANSWERS } from '../dict/answers';
+import { describeError } from '../input-error';
 import { openPacks } from '../packs/open-packs';
 import { runCommand } from './run-command';
 
@@ -30,8 +31,17 @@ runCommand(async () => {
     input.length > 0
       ? [input.join(' ')]
       : createInterface({ input: process.stdin, crlfDelay: Infinity });
+  let lineNumber = 0;
   for await (const query of queries) {
-    const line = JSON.stringify({ query, ...(await answer(packs, query)) });
+    lineNumber++;
+    // A bad line still gets its line of output, so that answers stay in step with inputs.
+    const fields = await answer(packs, query).catch((failure: unknown) => {
+      const error = describeError(failure).replace(/\s+/g, ' ');
+      console.error(`Line ${lineNumber}: ${error}`);
+      process.exitCode = 1;
+      return { error };
+    });
+    const line = JSON.stringify({ query, ...fields });
     if (!process.stdout.write(`${line}\n`)) await once(process.stdout, 'drain');
   }
 });

@@ -11,6 +11,8 @@ import { pronounce } from '@/core/spanish/pronunciation';
 import { SIX_PERSONS, TENSES } from '@/core/spanish/slots';
 import { cleanText, hasChinese } from '@/core/spanish/text';
 
+import { answerCheck } from './check';
+
 type Answer = (packs: Pack[], query: string) => Promise<object>;
 
 const BANK_EXAMPLES = 10;
@@ -156,4 +158,5 @@ export const ANSWERS = new Map<string, Answer>([
   ['conjugate', answerConjugate],
   ['pronounce', answerPronounce],
   ['reference', answerReference],
+  ['check', answerCheck],
 ]);

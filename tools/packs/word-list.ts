@@ -11,7 +11,7 @@ import type { Word } from './word-writer';
 
 export const WORD_LIST_CREDIT: Credit = {
   id: 'dictionary-es',
-  name: 'RLA-ES Spanish spelling dictionary, by Santiago Bosio and others',
+  name: 'RLA-ES Spanish spelling dictionary (dictionary-es)',
   licence: 'MPL-1.1',
   url: 'https://github.com/sbosio/rla-es',
   origin: 'people',

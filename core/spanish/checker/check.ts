@@ -1,27 +1,84 @@
+/** The sentence checker. docs/checker.md explains how it works. */
 import type { Pack } from '../../dictionary/pack';
+import { Draft } from './draft';
+import type { TracedFinding } from './draft';
+import { findingSchema } from './finding';
 import type { Finding } from './finding';
-import { KINDS } from './kinds';
+import { lexiconOf } from './lexicon/lexicon';
+import type { Lexicon } from './lexicon/lexicon';
+import { HELPER_VERBS } from './rule';
+import type { Conjugate } from './rule';
+import { RULES } from './rules/all';
+import { mayBeMisspelled } from './rules/spelling';
+import { selector } from './syntax/selector';
+import { tag, tagSentences } from './syntax/tagger';
+import { span } from './syntax/token';
+import type { Token } from './syntax/token';
 
 export const LONGEST_CHECKED_TEXT = 5000;
+/** With a greater share of unknown words, a sentence is taken for another language. */
+const MOST_UNKNOWN = 0.5;
+
+const TRIGGERED_RULES = RULES.map((rule) => ({ rule, appliesTo: selector(rule.on) }));
+
+async function helperVerbs(lexicon: Lexicon): Promise<Conjugate> {
+  const entries = await lexicon.lookUp(HELPER_VERBS);
+  return (verb, slot) =>
+    slot &&
+    entries
+      .get(verb)
+      ?.readings.find((reading) => reading.tag === 'INF')
+      ?.formAt(slot);
+}
+
+function isSpanish(tokens: Token[]): boolean {
+  const words = tokens.filter((token) => token.is('!PUNCT|NUM|NAME'));
+  const unknown = words.filter((token) => token.is('@unknown|@english'));
+  return (
+    unknown.length <= Math.max(1, words.length * MOST_UNKNOWN) &&
+    tokens.some((token) => token.is('!PUNCT|NUM|FOREIGN'))
+  );
+}
+
+async function checkSentence(
+  lexicon: Lexicon,
+  edge: Token,
+  conjugate: Conjugate,
+): Promise<TracedFinding[]> {
+  const tokens = span(edge.next);
+  if (!isSpanish(tokens)) return [];
+  const suspects = tokens.filter(mayBeMisspelled);
+  for (const token of suspects) {
+    const respellings = await lexicon.respell(token.word);
+    if (respellings.length === 0) continue;
+    token.options = [...token.options.filter(({ source }) => source !== 'guess'), ...respellings];
+  }
+  if (suspects.length > 0) tag(edge);
+
+  const draft = new Draft(lexicon, edge);
+  for (const { rule, appliesTo } of TRIGGERED_RULES) {
+    for (let token = edge.next; token.tag !== 'EDGE'; token = token.next) {
+      const fix = appliesTo(token) ? rule.fix(token, conjugate) : undefined;
+      if (fix !== undefined) token = await draft.apply(rule, token, fix);
+    }
+  }
+  return draft.findings();
+}
+
+/** As `checkText`, with the rules behind each finding, for tests and the benchmark. */
+export async function traceText(packs: readonly Pack[], text: string): Promise<TracedFinding[]> {
+  if (text.length > LONGEST_CHECKED_TEXT) {
+    throw new RangeError(`The checker takes at most ${LONGEST_CHECKED_TEXT} characters`);
+  }
+  const lexicon = lexiconOf(packs);
+  const conjugate = await helperVerbs(lexicon);
+  const findings: TracedFinding[] = [];
+  for (const edge of await tagSentences(lexicon, text))
+    findings.push(...(await checkSentence(lexicon, edge, conjugate)));
+  return findings.filter(({ start, end, replacement }) => replacement !== text.slice(start, end));
+}
 
 /** The mistakes in a text, in order and without overlaps. */
-export function checkText(_packs: readonly Pack[], text: string): Promise<Finding[]> {
-  return Promise.resolve(
-    Array.from(text.matchAll(/(?<=^|\s)(a|de) el(?= \p{Ll})/gu), (match) => {
-      const replacement = match[1] === 'a' ? 'al' : 'del';
-      return {
-        start: match.index,
-        end: match.index + match[0].length,
-        replacement,
-        severity: 'error',
-        kind: 'contraction',
-        article: KINDS.contraction.article,
-        reason: {
-          zh: `${match[0]} 必须缩合成 ${replacement}。`,
-          en: `“${match[0]}” always contracts to “${replacement}”.`,
-          es: `«${match[0]}» se contrae siempre en «${replacement}».`,
-        },
-      };
-    }),
-  );
+export async function checkText(packs: readonly Pack[], text: string): Promise<Finding[]> {
+  return (await traceText(packs, text)).map((finding) => findingSchema.parse(finding));
 }

@@ -21,7 +21,7 @@ export const KINDS = {
   irregularForm: kind('irregular-present', '不规则变位', 'Irregular forms', 'Formas irregulares'),
   verbForm: kind(
     'infinitive',
-    '不定式、副动词与分词',
+    '原形动词、副动词与分词',
     'Infinitive, gerund and participle',
     'Infinitivo, gerundio y participio',
   ),

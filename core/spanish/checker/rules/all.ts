@@ -1,0 +1,54 @@
+import type { Rule } from '../rule';
+import { ACCENT_RULES } from './accents';
+import { ARTICLE_RULES } from './articles';
+import { CALQUE_RULES } from './calques';
+import { CAPITAL_RULES, OPENING_CAPITAL } from './capitals';
+import { CONJUNCTION_RULES } from './conjunctions';
+import { DEGREE_RULES } from './degree';
+import { GUSTAR_RULES } from './gustar';
+import { NOUN_AGREEMENT_RULES } from './noun-agreement';
+import { PERSONAL_A_RULES } from './personal-a';
+import { PREDICATE_RULES } from './predicate-agreement';
+import { PREPOSITION_RULES } from './prepositions';
+import { PRONOUN_RULES } from './pronouns';
+import { CHINESE_MARKS, PUNCTUATION_RULES } from './punctuation';
+import { SER_ESTAR_RULES } from './ser-estar';
+import { SHORT_FORM_RULES } from './short-forms';
+import { SPELLING_RULES } from './spelling';
+import { STYLE_RULES } from './style';
+import { SUBJECT_VERB_RULES } from './subject-verb';
+import { SUBJUNCTIVE_RULES } from './subjunctive';
+import { TENSE_RULES } from './tenses';
+import { VERB_FORM_RULES } from './verb-forms';
+import { WORD_ORDER_RULES } from './word-order';
+
+/**
+ * In the order that they run. Each sees the fixes of those before, so words are mended first,
+ * then chosen, then made to agree; capitals and marks wait until the words are settled.
+ */
+export const RULES: readonly Rule[] = [
+  CHINESE_MARKS,
+  ...SPELLING_RULES,
+  ...ACCENT_RULES,
+  ...CAPITAL_RULES,
+  ...WORD_ORDER_RULES,
+  ...CALQUE_RULES,
+  ...DEGREE_RULES,
+  ...SHORT_FORM_RULES,
+  ...CONJUNCTION_RULES,
+  ...VERB_FORM_RULES,
+  ...PREPOSITION_RULES,
+  ...SER_ESTAR_RULES,
+  ...ARTICLE_RULES,
+  ...NOUN_AGREEMENT_RULES,
+  ...GUSTAR_RULES,
+  ...PRONOUN_RULES,
+  ...SUBJECT_VERB_RULES,
+  ...PREDICATE_RULES,
+  ...PERSONAL_A_RULES,
+  ...TENSE_RULES,
+  ...SUBJUNCTIVE_RULES,
+  OPENING_CAPITAL,
+  ...PUNCTUATION_RULES,
+  ...STYLE_RULES,
+];

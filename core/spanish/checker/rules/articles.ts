@@ -1,0 +1,135 @@
+/** Articles that Spanish needs or forbids, and their contractions. */
+import { patternRule } from '../patterns';
+import type { Explanation, Fix, Rule } from '../rule';
+import { definiteArticle } from '../syntax/inflect';
+import { phraseEnd } from '../syntax/noun-phrase';
+import type { Token } from '../syntax/token';
+
+function withArticle(noun: Token): Fix | undefined {
+  const article = definiteArticle(noun);
+  if (article === undefined) return undefined;
+  const names = { noun: noun.word, cue: noun.prev.word };
+  return article === 'el' && noun.prev.is('a')
+    ? { first: noun.prev, text: `al ${noun.word}`, names }
+    : { text: `${article} ${noun.word}`, names };
+}
+
+const missingArticle = (
+  explanation: Omit<Explanation, 'kind'>,
+  on: string,
+  needsOne: (noun: Token) => boolean,
+): Rule => ({
+  ...explanation,
+  kind: 'article',
+  on,
+  fix: (noun) => (needsOne(noun) ? withArticle(noun) : undefined),
+});
+
+export const ARTICLE_RULES: Rule[] = [
+  patternRule(
+    {
+      id: 'un-otro',
+      kind: 'article',
+      article: 'indefinite-article',
+      reason: {
+        zh: '{next} 前面不加不定冠词 {from}。',
+        en: '{next} never takes {from} before it.',
+        es: '{next} no lleva delante el artículo {from}.',
+      },
+    },
+    `[un|una] otro|otra → ∅
+    !y|NUM [un] mil|cien !por → ∅`,
+  ),
+  missingArticle(
+    {
+      id: 'todos-los',
+      article: 'indefinites',
+      reason: {
+        zh: '{cue} 和名词 {noun} 之间要有定冠词：{cue} {to}。',
+        en: 'The article goes between {cue} and {noun}: {to}.',
+        es: 'Entre {cue} y {noun} va el artículo: {to}.',
+      },
+    },
+    '=NOUN&@pl&-partes&-lados&-modos&-formas&-maneras&-horas&-luces&-direcciones&-sitios',
+    ({ prev }) => prev.is('todos|todas') && prev.prev.is('!~ser|a'),
+  ),
+  missingArticle(
+    {
+      id: 'bare-subject',
+      reason: {
+        zh: '名词 {noun} 作主语，即使是泛指也要带定冠词：{to}。',
+        en: 'As the subject, {noun} needs its article even in a general sense: {to}.',
+        es: 'Como sujeto, {noun} lleva artículo aunque sea genérico: {to}.',
+      },
+    },
+    '=NOUN&@core&-@time&-@kin&-@course&-dios|@language&@m&@sg',
+    (noun) =>
+      noun.prev.is('EDGE') &&
+      noun.next.is('!NAME') &&
+      phraseEnd(noun).after('@aside').is('es|son|era|eran|está|están|tiene|tienen'),
+  ),
+  missingArticle(
+    {
+      id: 'bare-place',
+      reason: {
+        zh: '{noun} 在 {cue} 后面表示地点，要带冠词：{to}。',
+        en: 'As a place after {cue}, {noun} needs an article: {to}.',
+        es: 'Como lugar tras {cue}, {noun} lleva artículo: {to}.',
+      },
+    },
+    'NOUN&@place&@sg&-cine&-teatro&-cocina&-baño&-montaña&-ciudad&-habitación&-banco&-piscina&-hotel',
+    ({ prev, word }) =>
+      prev.is('a|en') &&
+      prev.prev.word !== word &&
+      prev.prev.is('!~convertir|~transformar') &&
+      prev.prev.prev.is('!de'),
+  ),
+  patternRule(
+    {
+      id: 'fixed-article',
+      kind: 'article',
+      reason: {
+        zh: '这里的 {from} 前面要带定冠词：{to}。',
+        en: 'Here {from} needs the article: {to}.',
+        es: 'Aquí {from} lleva artículo: {to}.',
+      },
+    },
+    `!DET|PREP|NUM|ADJ [año|mes|verano|invierno|trimestre|semestre] pasado → el $1
+    !DET|PREP|NUM|ADJ [semana] pasada → la $1
+    !DET|PREP|NUM|ADJ [próximo] año|mes|verano|trimestre → el $1
+    EDGE|CONJ|SUB|, [mayoría] de → la $1
+    cumpleaños es [NUM] de @month → el $1
+    ~nacer [NUM] de @month → el $1
+    VERB&-~ser&-~llamar&-~decir|con|para|por [señor&-@capitalised] NAME → el $1
+    VERB&-~ser&-~llamar&-~decir|PREP [señora&-@capitalised] NAME → la $1`,
+  ),
+  patternRule(
+    {
+      id: 'doubled-word',
+      kind: 'article',
+      reason: {
+        zh: '{from} 里有重复的成分，写 {to} 就够了。',
+        en: '{from} says the same thing twice. {to} is enough.',
+        es: 'En {from} hay una repetición; basta con {to}.',
+      },
+    },
+    `[al el] NOUN → al
+    [del el] NOUN → del
+    [al la|los|las|un|una|mi|su|mis|sus] NOUN → a $2
+    [del la|los|las|un|una|mi|su|mis|sus] NOUN → de $2
+    [el|la|los|las mi|mis|tu|tus|su|sus] NOUN → $2`,
+  ),
+  patternRule(
+    {
+      id: 'contraction',
+      kind: 'contraction',
+      reason: {
+        zh: '{from} 必须缩合成 {to}。',
+        en: '{from} always contracts to {to}.',
+        es: '{from} se contrae siempre en {to}.',
+      },
+    },
+    `[a el&-@capitalised] !PUNCT|EDGE → al
+    [de el&-@capitalised] !PUNCT|EDGE → del`,
+  ),
+];

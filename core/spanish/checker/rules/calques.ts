@@ -1,0 +1,119 @@
+/** Chinese and English put into Spanish word for word. */
+import { patternRule } from '../patterns';
+import type { Rule } from '../rule';
+
+const calque = (
+  id: string,
+  article: string,
+  [zh, en, es]: [string, string, string],
+  patterns: string,
+): Rule =>
+  patternRule(
+    {
+      id,
+      kind: 'calque',
+      article,
+      reason: {
+        zh: `${zh}：{from} 应改为 {to}。`,
+        en: `${en}: {to}, not {from}.`,
+        es: `${es}: {to}, no {from}.`,
+      },
+    },
+    patterns,
+  );
+
+export const CALQUE_RULES: Rule[] = [
+  calque(
+    'age',
+    'tener-expressions',
+    [
+      '说年龄用 tener … años',
+      'Age is told with “tener … años”',
+      'La edad se dice con «tener … años»',
+    ],
+    `[soy|eres|estoy] NUM NUM|y* años @pause|CONJ|de → ~tener
+    @subject|@person|cuando|NAME [es|era|está|estaba] NUM NUM|y* años @pause|CONJ|de → ~tener
+    ~tener NUM NUM|y* [años ~viejo] → años`,
+  ),
+  calque(
+    'sensation',
+    'tener-expressions',
+    [
+      '{cue} 是名词，要与 tener 搭配',
+      '{cue} is a noun, which one has',
+      '{cue} es un sustantivo y va con «tener»',
+    ],
+    `[~estar&@verbal|soy|eres|somos] muy|~mucho* @sensation&@sg → ~tener`,
+  ),
+  calque(
+    'weather',
+    'defective-verbs',
+    ['说天气用 hacer', 'Weather is told with “hacer”', 'El tiempo se dice con «hacer»'],
+    `EDGE|hoy|aquí|porque|cuando|y [es|era] muy|mucho* calor|viento|sol @pause|CONJ|en → ~hacer`,
+  ),
+  calque(
+    'name',
+    'pronominal-verbs',
+    [
+      'llamarse 已经是“名叫”，后面不再加 es',
+      '“Llamarse” needs no “es” after it',
+      '«Llamarse» no lleva «es» detrás',
+    ],
+    `me|te|se [~llamar&VERB es] NAME → $1`,
+  ),
+  calque(
+    'know',
+    'saber-conocer',
+    [
+      '认识人、熟悉地方用 conocer，知道事情、会做某事用 saber',
+      '“Conocer” is for people and places, and “saber” for facts and skills',
+      '«Conocer» va con personas y lugares, y «saber», con datos y habilidades',
+    ],
+    `[sé|sabes|sabemos] a @possessive @person → ~conocer
+    !a [~conocer&VERB] qué|dónde|cuándo|si|=INF → ~saber`,
+  ),
+  calque(
+    'ask',
+    'pedir-preguntar',
+    [
+      '请求用 pedir，提问说 hacer una pregunta',
+      'One asks for things with “pedir”, and a question with “hacer”',
+      'Las cosas se piden y las preguntas se hacen',
+    ],
+    `[~preguntar&@verbal] ayuda|permiso|perdón|dinero → ~pedir
+    [~pedir&@verbal|~preguntar&@verbal] una|muchas|unas ~pregunta → ~hacer`,
+  ),
+  calque(
+    'play',
+    'verb-prepositions',
+    ['演奏乐器用 tocar', 'Instruments are played with “tocar”', 'Los instrumentos se tocan'],
+    `[~jugar&@verbal] el|la|un|una* @instrument → ~tocar`,
+  ),
+  calque(
+    'occasions',
+    'time-expressions',
+    [
+      '表示次数用 vez，tiempo 指时间',
+      'An occasion is “vez”; “tiempo” is time that passes',
+      'Cada ocasión es una «vez», no un «tiempo»',
+    ],
+    `!en|de|~haber|~tener [muchos tiempos] !verbales → muchas veces
+    [a tiempos] , → a veces`,
+  ),
+  calque(
+    'holiday',
+    'plural',
+    ['“假期”总是用复数', 'A holiday is always plural', 'Se usa siempre en plural'],
+    `de [vacación] → vacaciones`,
+  ),
+  calque(
+    'stacked-verbs',
+    'verb-basics',
+    [
+      '一个谓语只要一个变位动词，前面不加“是”',
+      'A verb needs no “ser” or “estar” before it',
+      'El verbo conjugado no lleva «ser» ni «estar» delante',
+    ],
+    `EDGE yo* [soy|estoy =VERB&@first&@present] → $2`,
+  ),
+];

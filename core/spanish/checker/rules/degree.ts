@@ -1,0 +1,89 @@
+/** Muy and mucho, bien and bueno, and comparisons. */
+import { patternRule } from '../patterns';
+import type { Rule } from '../rule';
+
+export const DEGREE_RULES: Rule[] = [
+  patternRule(
+    {
+      id: 'muy',
+      kind: 'muyMucho',
+      reason: {
+        zh: '修饰形容词或副词（{next}）用 muy，不用 {from}。',
+        en: 'Before an adjective or adverb such as {next}, use “muy”, not {from}.',
+        es: 'Ante un adjetivo o adverbio como {next} va «muy», no {from}.',
+      },
+    },
+    `@copula|~sentir|NOUN @aside* [~mucho] ?ADJ&-~mejor&-~peor&-~mayor&-~menor&-@person&-@mass&-~superior&-~inferior @pause|CONJ|PREP|SUB → muy
+    @copula [mucho] bien|lejos|cerca|tarde → muy`,
+  ),
+  patternRule(
+    {
+      id: 'mucho',
+      kind: 'muyMucho',
+      reason: {
+        zh: 'muy 只修饰形容词和副词的原级；修饰名词、动词或比较级要用 mucho：{from} 应改为 {to}。',
+        en: 'Nouns, verbs and comparatives take “mucho”, not “muy”: {to}, not {from}.',
+        es: 'Con sustantivos, verbos y comparativos va «mucho», no «muy»: {to}, no {from}.',
+      },
+    },
+    `[muy ~mucho] → $2
+    [muy] más|menos|mejor|peor → mucho
+    ~tener|~hacer|~haber [muy] =NOUN|frío|sueño !NOUN|ADJ → mucho
+    @gustar [muy] @stop|el|la|los|las|INF → mucho
+    [muy me|te|le|nos|les @liking] → $2 $3 mucho`,
+  ),
+  patternRule(
+    {
+      id: 'bien-bueno',
+      kind: 'calque',
+      article: 'adverbs',
+      reason: {
+        zh: 'bueno 是形容词，修饰名词；bien 是副词，修饰动词。这里的 {from} 应改为 {to}。',
+        en: '“Bueno” describes a noun and “bien” a verb: {to}, not {from}.',
+        es: '«Bueno» califica a un sustantivo, y «bien», a un verbo: {to}, no {from}.',
+      },
+    },
+    `~ser|~tener un|una NOUN muy* [bien] @stop|CONJ|porque|para → bueno
+    un|una muy* [bien] =NOUN&@core&@f → buena
+    ~cocinar|~cantar|~bailar|~hablar|~jugar|~dormir|~escribir muy* [bueno] @stop|CONJ → bien`,
+  ),
+  patternRule(
+    {
+      id: 'irregular-comparative',
+      kind: 'comparison',
+      reason: {
+        zh: '{to} 本身已表示“更”或“极”，不说 {from}。',
+        en: '{to} already holds the comparison, so {from} is not said.',
+        es: '{to} ya expresa el grado; no se dice {from}.',
+      },
+    },
+    `!cuanto|mientras|vez|nada [más ~mejor|~peor] → $2
+    [muy|más @superlative] → $2`,
+  ),
+  patternRule(
+    {
+      id: 'comparison-link',
+      kind: 'comparison',
+      reason: {
+        zh: '“和……一样”是 tan … como，“多于某个数”是 más de：这里的 {from} 应改为 {to}。',
+        en: 'Equality is “tan … como”, and a number follows “más de”: {to}, not {from}.',
+        es: 'La igualdad es «tan … como», y ante una cifra va «más de»: {to}, no {from}.',
+      },
+    },
+    `tan ADJ|ADV [que] @subject|NAME @stop → como
+    EDGE !no|nunca|sin|nada|ni|~valer|más|menos* más|menos [que] NUM&-uno&-una NOUN → de`,
+  ),
+  patternRule(
+    {
+      id: 'superlative-article',
+      kind: 'comparison',
+      article: 'superlative',
+      reason: {
+        zh: '最高级里冠词只出现一次：{cue} 后面不再加 {from}。',
+        en: 'A superlative has its article once: leave out {from} after {cue}.',
+        es: 'El superlativo lleva un solo artículo: sobra {from} tras {cue}.',
+      },
+    },
+    'EDGE|~ser ~el NOUN [~el] más|menos ADJ → ∅',
+  ),
+];

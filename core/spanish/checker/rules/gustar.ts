@@ -1,0 +1,194 @@
+/** Verbs like gustar, whose subject is the thing liked. */
+import type { Person } from '../../slots';
+import { patternRule } from '../patterns';
+import type { Fix, Rule } from '../rule';
+import { subjectOf, subjectText, verbStart } from '../syntax/clause';
+import type { Subject } from '../syntax/clause';
+import { conjugated, definiteArticle } from '../syntax/inflect';
+import { headFrom, isHuman, nounFeatures, phraseEnd, phraseStart } from '../syntax/noun-phrase';
+import { span } from '../syntax/token';
+import type { Token } from '../syntax/token';
+
+const DATIVE = 'me|te|le|nos|os|les';
+const DATIVE_OF: Record<Person, string> = {
+  1: 'me',
+  2: 'te',
+  vos: 'te',
+  3: 'le',
+  4: 'nos',
+  5: 'os',
+  6: 'les',
+};
+
+/** The first word of what is liked, when that follows the verb. */
+function likedAfter(verb: Token): Token | undefined {
+  const first = verb.after('ADV|mucho');
+  const isThing =
+    first.is('INF|que|NAME') ||
+    headFrom(first)?.is('!@time') === true ||
+    (first.is('~el') && verb.is('@gustar'));
+  return isThing ? first : undefined;
+}
+
+/** The person who likes, wrongly put as the subject. */
+function likerBefore(verb: Token): Subject | undefined {
+  const subject = subjectOf(verb);
+  if (subject === undefined || likedAfter(verb) === undefined) return undefined;
+  return subject.head.is('PRON|NAME') ||
+    isHuman(subject.head) ||
+    (subject.head.is('!@time') && likedAfter(verb)?.is('INF') === true)
+    ? subject
+    : undefined;
+}
+
+function agreeWithLiked(verb: Token): Fix | undefined {
+  const liked = likedAfter(verb);
+  if (liked === undefined || verb.prev.is(`!${DATIVE}`) || liked.is('que')) return undefined;
+  if (liked.is('NAME'))
+    return verb.is('@first&-@third')
+      ? { text: conjugated(verb, { person: 3 }), names: { liked: liked.text } }
+      : undefined;
+  const before = verbStart(verb).before('más');
+  if (before.is('que') && before.prev.is('!VERB')) return undefined;
+  const tense = verb.is('INF') ? 'indicative.present' : undefined;
+  if (liked.is('INF'))
+    return { text: conjugated(verb, { tense, person: 3 }), names: { liked: liked.word } };
+  const noun = headFrom(liked);
+  const number = noun && nounFeatures(noun).number;
+  // Me importan un pepino says how little, not what.
+  if (noun === undefined || number === null || (verb.is('~importar') && liked.is('un')))
+    return undefined;
+  if (
+    number === 'sg' &&
+    verb.is('@they') &&
+    span(phraseEnd(noun)).some((token) => token.is('y|e|,|como|ni'))
+  )
+    return undefined;
+  return {
+    text: conjugated(verb, { tense, person: number === 'pl' ? 6 : 3 }),
+    names: { liked: noun.word },
+  };
+}
+
+export const GUSTAR_RULES: Rule[] = [
+  patternRule(
+    {
+      id: 'liker-pronoun',
+      kind: 'gustar',
+      reason: {
+        zh: '{cue} 前面要用与格代词表示“谁”有这种感受：{from} 应改为 {to}。',
+        en: 'With {cue}, the person is an indirect object: {to}, not {from}.',
+        es: 'Con {cue}, la persona es objeto indirecto: {to}, no {from}.',
+      },
+    },
+    `!PREP [mi|mí] gusta|gustan|encanta|encantan|gustaría|gustaba|gustó|encantaría → me
+    [se] @gustar&VERB ADV|mucho* INF|DET|NOUN → le
+    [lo|la] @gustar&VERB&@third ADV|mucho* INF|DET|NOUN → le
+    [los|las] gusta|encanta ADV|mucho* INF|DET|NOUN → les
+    !y [yo] @gustar&@verbal&-@enclitic ADV|mucho* INF|DET|NOUN|NAME → me
+    !y [yo no] @gustar&VERB ADV|mucho* INF|DET|NOUN → no me
+    !y|que|como [yo me] @gustar&-@first|gustaría|gustaba|encantaría → me
+    !y|que|como [yo] @aside @aside* me @gustar&-@first|gustaría|gustaba → a mí
+    !y|que|como [tú] @aside* te @gustar&@third|@gustar&@they → a ti`,
+  ),
+  {
+    id: 'missing-dative',
+    kind: 'gustar',
+    reason: {
+      zh: '{verb} 的主语是被喜欢的事物，人要用与格代词表示：{to}。',
+      en: 'The subject of {verb} is the thing liked, and the person needs a pronoun: {to}.',
+      es: 'El sujeto de {verb} es lo que gusta, y la persona necesita un pronombre: {to}.',
+    },
+    on: 'VERB&@gustar',
+    fix(verb) {
+      const person = verb.prev.is('CLITIC') ? undefined : likerBefore(verb)?.persons[0];
+      return person === undefined
+        ? undefined
+        : { text: `${DATIVE_OF[person]} ${verb.word}`, names: { verb: verb.lemma } };
+    },
+  },
+  {
+    id: 'liker-without-a',
+    kind: 'gustar',
+    reason: {
+      zh: '{liker} 不是 {verb} 的主语，而是间接宾语，前面要加 a。',
+      en: '{liker} is the indirect object of {verb}, not its subject, so it needs “a”.',
+      es: '{liker} es el objeto indirecto de {verb}, no su sujeto, y lleva «a».',
+    },
+    on: 'VERB&@liking',
+    fix(verb) {
+      const liker = verb.prev.is('le|les|nos') ? likerBefore(verb) : undefined;
+      if (
+        liker === undefined ||
+        liker.head.is('yo|tú') ||
+        verb.prev.is('nos') !== liker.head.is('~nosotros')
+      )
+        return undefined;
+      const { first } = liker;
+      return {
+        first,
+        last: first,
+        text: first.is('el') ? 'al' : `a ${first.plain}`,
+        names: { liker: subjectText(liker), verb: verb.lemma },
+      };
+    },
+  },
+  {
+    id: 'dative-number',
+    kind: 'gustar',
+    reason: {
+      zh: '与格代词要与它所指的 {liker} 单复数一致：{from} 应改为 {to}。',
+      en: 'The pronoun stands for {liker}, so it is {to}, not {from}.',
+      es: 'El pronombre se refiere a {liker}, así que es {to}, no {from}.',
+    },
+    on: 'le|les',
+    fix(pronoun) {
+      const liker = pronoun.before('@aside|ADJ');
+      if (pronoun.next.is('!@liking') || liker.is('!NOUN|~él') || liker.number === null)
+        return undefined;
+      const marker = phraseStart(liker).prev;
+      if (
+        marker.is('!a') ||
+        marker.prev.is('!@pause|SUB|pero') ||
+        marker.prev.is(',') ||
+        liker.is('@partitive')
+      )
+        return undefined;
+      return { text: liker.number === 'pl' ? 'les' : 'le', names: { liker: liker.word } };
+    },
+  },
+  {
+    id: 'liked-agreement',
+    kind: 'gustar',
+    reason: {
+      zh: '这里真正的主语是 {liked}，动词要与它一致：{from} 应改为 {to}。',
+      en: 'The subject here is {liked}, and the verb agrees with it: {to}, not {from}.',
+      es: 'El sujeto aquí es {liked}, y el verbo concuerda con él: {to}, no {from}.',
+    },
+    on: 'VERB&@liking&-~molestar&-~interesar|INF&@gustar|interesa|molesta',
+    fix: agreeWithLiked,
+  },
+  {
+    id: 'liked-article',
+    kind: 'article',
+    article: 'gustar',
+    reason: {
+      zh: '{noun} 是 {verb} 的主语，泛指一类事物时也要带定冠词：{to}。',
+      en: '{noun} is the subject of {verb}, and needs its article even in a general sense: {to}.',
+      es: '{noun} es el sujeto de {verb} y lleva artículo aunque sea genérico: {to}.',
+    },
+    on: 'NOUN&@core&-?INF&-?ADV',
+    fix(noun) {
+      const verb = noun.before('mucho|más|también');
+      const article = definiteArticle(noun);
+      if (
+        verb.is('!VERB&@gustar') ||
+        verb.prev.is(`!${DATIVE}`) ||
+        article === undefined ||
+        noun.prev.is('DET')
+      )
+        return undefined;
+      return { text: `${article} ${noun.word}`, names: { noun: noun.word, verb: verb.lemma } };
+    },
+  },
+];

@@ -1,0 +1,76 @@
+/** The a before a direct object that is a person, and only there. */
+import { patternRule } from '../patterns';
+import type { Fix, Rule } from '../rule';
+import { subjectOf, verbStart } from '../syntax/clause';
+import { personsOf } from '../syntax/inflect';
+import { headFrom, isHuman } from '../syntax/noun-phrase';
+import type { Token } from '../syntax/token';
+
+/** Whether what follows the verb cannot be its subject: ayer llamó tu madre. */
+function hasOtherSubject(verb: Token, object: Token): boolean {
+  if (verb.is('@enclitic')) return false;
+  if (verb.is('!VERB')) {
+    const governor = verb.before('a|que|de');
+    if (verb.is('PART') && governor.is('!~haber')) return false;
+    return governor.is('VERB&-@liking&-~ser')
+      ? hasOtherSubject(governor, object) ||
+          (verbStart(governor).prev.is('EDGE|CONJ') && governor.prev.is('!CLITIC'))
+      : governor.is('!al');
+  }
+  if (verb.prev.is('CLITIC')) return false;
+  return (
+    !personsOf(verb).includes(object.is('@pl') ? 6 : 3) ||
+    subjectOf(verb)?.head.is('PRON|NAME|@person') === true
+  );
+}
+
+function missingA(verb: Token): Fix | undefined {
+  const first = verb.after('mucho&-DET|también|siempre');
+  const object = first.is('NAME|PRON') ? first : headFrom(first);
+  if (object === undefined || !hasOtherSubject(verb, object)) return undefined;
+  const isKnown = first.is('@definite') || (first.is('~todo') && first.next.is('@definite'));
+  const needsA = object.is('NOUN')
+    ? isHuman(object) &&
+      (isKnown
+        ? verb.is('@personObject') || first.is('@possessive')
+        : verb.is('@onlyPersonObject') && first.is('DET'))
+    : object.is('NAME')
+      ? verb.is('@onlyPersonObject')
+      : object.is('alguien|nadie');
+  if (!needsA || (verb.is('~esperar') && object.is('~hijo|~bebé'))) return undefined;
+  return {
+    first,
+    last: first,
+    text: first.is('el') ? 'al' : `a ${first.plain}`,
+    names: { verb: verb.lemma, object: object.plain },
+  };
+}
+
+export const PERSONAL_A_RULES: Rule[] = [
+  {
+    id: 'missing-personal-a',
+    kind: 'personalA',
+    reason: {
+      zh: '{verb} 的直接宾语 {object} 指人，前面要加前置词 a。',
+      en: 'The object of {verb}, {object}, is a person, so it takes “a”.',
+      es: 'El objeto directo de {verb}, {object}, es de persona y lleva «a».',
+    },
+    on: '@personObject&@verbal|@definiteObject&@verbal',
+    fix: missingA,
+  },
+  patternRule(
+    {
+      id: 'needless-personal-a',
+      kind: 'personalA',
+      reason: {
+        zh: '只有指特定的人的直接宾语才加 a，{cue} 后面这里不用。',
+        en: 'Only an object that is a particular person takes “a”, so {cue} needs none here.',
+        es: 'Solo lleva «a» el objeto que es una persona determinada; aquí {cue} va sin ella.',
+      },
+    },
+    `@thingObject&@verbal&-@enclitic&-ven&-ve [a] DET* @thing|@place&-@institution → ∅
+    @thingObject&@verbal&-@enclitic&-ven&-ve [al] @thing|@place&-@institution → el
+    ~visitar|~explorar [a] NAME&@core&-santiago → ∅
+    hay [a] muchos|muchas|NUM @person → ∅`,
+  ),
+];

@@ -1,0 +1,218 @@
+/** Prepositions that a verb, a noun or an adverb calls for, or does not. */
+import { patternRule } from '../patterns';
+import type { Rule } from '../rule';
+
+/** Fue and fui are forms of ser too. */
+const IR = '~ir&@verbal&-fue&-fuera&-fueron&-vaya';
+const AMOUNT = 'NUM&-@year|unos|unas|muchos|muchas|mucho|varios|varias|algunos|algunas';
+
+export const PREPOSITION_RULES: Rule[] = [
+  patternRule(
+    {
+      id: 'infinitive-link',
+      kind: 'preposition',
+      article: 'infinitive-periphrases',
+      reason: {
+        zh: '{cue} 不能直接接原形动词，要说 {to}。',
+        en: '{cue} needs a link before an infinitive: {to}.',
+        es: '{cue} necesita un enlace ante el infinitivo: {to}.',
+      },
+    },
+    `${IR} [INF] → a $1
+    !le|me|te|nos|les @aInfinitive&@verbal&-~acostumbrar [INF] → a $1
+    ~empezar|~comenzar|~enseñar [INF] → a $1
+    !se|le|me|te|nos|les ~tratar&@verbal|~acabar&@verbal [INF] → de $1
+    !que ~tener&@verbal [=INF] → que $1
+    ~tener DET* oportunidad|ganas|posibilidad|intención|capacidad [=INF] → de $1
+    ~soñar [INF&-ser] → con $1`,
+  ),
+  patternRule(
+    {
+      id: 'needless-link',
+      kind: 'preposition',
+      article: 'infinitive-periphrases',
+      reason: {
+        zh: '{cue} 后面直接接原形动词 {next}，不加 {from}。',
+        en: '{cue} takes the infinitive {next} directly, without {from}.',
+        es: '{cue} va seguido del infinitivo {next} sin {from}.',
+      },
+    },
+    `@modal&VERB&-~decidir|@gustar&VERB [a] INF → ∅
+    ~querer&VERB|~poder&VERB|~necesitar&VERB|~intentar&VERB|~preferir&VERB [de|que] INF → ∅
+    me|te|le|nos|les @gustar&VERB [de] INF → ∅
+    !CLITIC ~decidir&VERB [a|de] INF → ∅
+    es|era|fue|sería|será @degree* @evaluating [a] INF → ∅
+    EDGE es|era|fue @degree* @evaluating [de] INF NOUN|DET → ∅`,
+  ),
+  patternRule(
+    {
+      id: 'governed-preposition',
+      kind: 'preposition',
+      reason: {
+        zh: '{cue} 在这里要搭配 {to}，不用 {from}。',
+        en: 'Here {cue} goes with {to}, not {from}.',
+        es: 'Aquí {cue} se construye con {to}, no con {from}.',
+      },
+    },
+    `~soñar [de|sobre] !noche|día|niño|niña|pequeño|pequeña|nuevo|joven → con
+    ~enamorar|~enamorado [con] NAME|@subject|@possessive → de
+    ~depender [en] !gran|parte|buena|exceso|absoluto|cierta → de
+    ~casar&@verbal&@enclitic [a] NAME|@subject → con
+    se ~casar&VERB [a] NAME|@subject → con
+    ~consistir [de] → en
+    ~confiar [de|a] ti|mí → en
+    !que|qué ~pensar [de] INF|ti|mí @pause → en
+    ~preocupar|~preocupado [sobre] → por
+    ~convertir [a] un|una → en
+    gracias [para] INF|@possessive|todo|~el → por
+    oportunidad|ganas|capacidad|habilidad [a] INF → de
+    cerca [con] → de
+    diferente|diferentes [desde] → de
+    ~interesado [sobre|de] → en
+    ~llegar&@verbal|${IR} [en] NAME&@core|casa → a
+    ~llegar&@verbal|${IR} [en] la|una|mi|su @place → a`,
+  ),
+  patternRule(
+    {
+      id: 'needless-preposition',
+      kind: 'preposition',
+      reason: {
+        zh: '{cue} 后面不需要 {from}。',
+        en: '{cue} takes no {from} here.',
+        es: 'Aquí {cue} no lleva {from}.',
+      },
+    },
+    `~buscar&@verbal [por|para] @possessive|un|una NOUN&-@time&-@place&-@person&-casa&-cuenta&-lado&-~nombre → ∅
+    ~pensar|~creer|~opinar [de] que → ∅
+    ~solicitar&@verbal [para|por] un|una ~trabajo|~beca|~puesto → ∅`,
+  ),
+  patternRule(
+    {
+      id: 'todo-de',
+      kind: 'preposition',
+      article: 'indefinites',
+      reason: {
+        zh: '{prev} 直接放在 {next} 前面，不加 de。',
+        en: '{prev} goes straight before {next}, without “de”.',
+        es: '{prev} va justo delante de {next}, sin «de».',
+      },
+    },
+    `!~ser|NOUN|, todos|todas [de] mis|tus|sus|los|las|nuestros|nuestras|estos|estas → ∅
+    PREP&-sobre&-del&-de todo|toda [de] mi|tu|su → ∅`,
+  ),
+  patternRule(
+    {
+      id: 'missing-de',
+      kind: 'preposition',
+      article: 'other-prepositions',
+      reason: {
+        zh: '{prev} 后面接名词或原形动词时要加 de：{prev} {to}。',
+        en: '{prev} needs “de” before a noun or an infinitive: {to}.',
+        es: '{prev} necesita «de» ante un sustantivo o un infinitivo: {to}.',
+      },
+    },
+    `@pause antes|después [INF] → de $1
+    ~estar|~vivir|NOUN @degree* cerca|lejos [la|los|las|mi|mis|su|sus|NAME] → de $1
+    ~estar|~vivir|NOUN @degree* cerca|lejos [el] → del
+    EDGE después|antes [la|las|mi|su|unos|unas|NUM] NOUN , → de $1
+    EDGE después [eso|esto] , → de $1
+    millón|millones [=NOUN&@pl] → de $1
+    ~dar cuenta [que] → de que`,
+  ),
+  patternRule(
+    {
+      id: 'destination',
+      kind: 'preposition',
+      article: 'a-de-en',
+      reason: {
+        zh: '{cue} 后面的去处要用 a 引出：{to}。',
+        en: 'The place after {cue} takes “a”: {to}.',
+        es: 'El destino de {cue} lleva «a»: {to}.',
+      },
+    },
+    `voy|vas|vamos|fui|fuimos|ir|iré|iría|iremos|viajar|viajé|viajamos|viajaría|llegué|llegamos [NAME&@core|casa] → a $1
+    voy|vas|vamos|fui|fuimos|ir|iré|iremos|viajar|llegué|llegamos|~asistir [la|una] @place|clase|fiesta → a $1
+    voy|vas|vamos|fui|fuimos|ir|iré|iremos|llegué|llegamos|~asistir [el] @place|concierto → al`,
+  ),
+  patternRule(
+    {
+      id: 'location',
+      kind: 'preposition',
+      article: 'a-de-en',
+      reason: {
+        zh: 'a 表示去向；{cue} 说的是“在哪里”，要用 {to}。',
+        en: '“A” is for where one goes. With {cue}, the place takes {to}.',
+        es: '«A» indica destino; con {cue}, el lugar lleva {to}.',
+      },
+    },
+    `!a @staying&@verbal&-~quedar [a] NAME&@core|casa → en
+    !a @staying&@verbal&-~quedar [a] la|una|un|mi|su @place|casa → en
+    !a @staying&@verbal&-~quedar [al] @place → en el`,
+  ),
+  patternRule(
+    {
+      id: 'duration',
+      kind: 'preposition',
+      article: 'por-para',
+      reason: {
+        zh: '说动作持续了多久不用 {from}，可以用 {to} 或 durante，也可以不加前置词。',
+        en: 'How long something lasts takes {to}, “durante” or nothing, but not {from}.',
+        es: 'La duración se expresa con {to}, con «durante» o sin preposición, no con {from}.',
+      },
+    },
+    `@lasting !@verbal|@pause* [para] ${AMOUNT}|un|una @duration !de|ADJ → por`,
+  ),
+  patternRule(
+    {
+      id: 'set-phrase',
+      kind: 'preposition',
+      article: 'por-para',
+      reason: {
+        zh: '这是固定说法：应为 {to}，不是 {from}。',
+        en: 'This is a set phrase: {to}, not {from}.',
+        es: 'Es una expresión fija: {to}, no {from}.',
+      },
+    },
+    `[para ejemplo|supuesto|favor] → por $2
+    [por ejemplos] , → por ejemplo
+    [para|por la primera vez] !que → por primera vez
+    [para primera vez] → por primera vez
+    EDGE [en último] , → por último
+    EDGE [en hecho|facto] → de hecho
+    [en|de el|la otro|otra mano] , → por otro lado
+    ${IR}|~estar [en vacaciones] @stop|con|a → de vacaciones
+    [al|a la mismo tiempo] → al mismo tiempo
+    [en el mismo tiempo] !que → al mismo tiempo
+    [porque de] @possessive|eso|esto|~el|@demonstrative !@verbal|@pause* @pause → por`,
+  ),
+  patternRule(
+    {
+      id: 'date-preposition',
+      kind: 'preposition',
+      article: 'dates-time',
+      reason: {
+        zh: '星期和日期前面只用定冠词，不加前置词：{from} 应改为 {to}。',
+        en: 'Days and dates take the article and no preposition: {to}, not {from}.',
+        es: 'Los días y las fechas llevan artículo, sin preposición: {to}, no {from}.',
+      },
+    },
+    `!~pensar|~caer|~convertir|~fijar [en el|los] @weekday → $2
+    !~pensar|~fijar [en el] NUM de @month → el
+    !~pensar [en los] fines de semana → los
+    ~clase|~examen|~reunión|~cita [en] @weekday&-@pl !NUM → el`,
+  ),
+  patternRule(
+    {
+      id: 'time-of-day',
+      kind: 'preposition',
+      article: 'dates-time',
+      reason: {
+        zh: '钟点后面接时段、月份后面接年份，都用 {to}，不用 {from}。',
+        en: 'The part of the day after an hour, and the year after a date, take {to}, not {from}.',
+        es: 'La parte del día tras la hora y el año tras la fecha llevan {to}, no {from}.',
+      },
+    },
+    `las NUM y|media|cuarto* [en] la mañana|tarde|noche → de
+    de @month [en] @year → de`,
+  ),
+];

@@ -1,0 +1,99 @@
+/** Opening marks, Chinese marks and the few commas that are not a matter of taste. */
+import { patternRule } from '../patterns';
+import type { Fix, Rule } from '../rule';
+import { sentenceStart } from '../syntax/clause';
+import { span } from '../syntax/token';
+import type { Token } from '../syntax/token';
+
+// prettier-ignore
+const SPANISH_MARKS = new Map([
+  ['，', ','], ['、', ','], ['。', '.'], ['．', '.'], ['！', '!'], ['？', '?'], ['：', ':'], ['；', ';'],
+  ['（', '('], ['）', ')'], ['《', '«'], ['》', '»'], ['「', '«'], ['」', '»'],
+]);
+
+/** A Chinese mark has its space built in, so the Spanish one needs a space beside it. */
+function spanishMark(mark: Token): Fix | undefined {
+  const text = SPANISH_MARKS.get(mark.word);
+  const { prev, next } = mark;
+  if (text === undefined || prev.is('FOREIGN') || next.is('FOREIGN')) return undefined;
+  if ('(«'.includes(text)) {
+    return mark.gap === '' && prev.is('!EDGE')
+      ? { first: prev, text: `${prev.text} ${text}`, names: { from: mark.text, to: text } }
+      : { text };
+  }
+  const needsSpace = next.gap === '' && next.is('!PUNCT|EDGE');
+  return needsSpace
+    ? { last: next, text: `${text} ${next.text}`, names: { from: mark.text, to: text } }
+    : { text };
+}
+
+function openingMark(closing: Token): Fix | undefined {
+  const mark = closing.is('?') ? '¿' : '¡';
+  const tokens = span(sentenceStart(closing), closing.prev);
+  if (closing.prev.is('EDGE') || tokens.some((token) => token.is('¿|¡|?|!'))) return undefined;
+  const quotes = tokens.filter((token) => token.is('@quote'));
+  const opener =
+    quotes.length % 2 === 1 ? quotes.at(-1) : tokens.filter((token) => token.is(':')).at(-1);
+  const asking = tokens.find(
+    (token) => token.prev.is(',') && token.prev.after('PREP').is('@question'),
+  );
+  const tag =
+    closing.prev.is('no|verdad') && closing.prev.prev.is(',') && mark === '¿'
+      ? closing.prev
+      : undefined;
+  const first = tag ?? asking ?? opener?.next ?? tokens.find((token) => token.is('!PUNCT'));
+  if (
+    first === undefined ||
+    first === closing ||
+    (first.is('NAME') && first.after('NAME') === closing && closing.next.is('!EDGE'))
+  )
+    return undefined;
+  return {
+    first,
+    last: first,
+    text: mark + first.text,
+    names: { mark, closing: closing.text, from: first.text },
+  };
+}
+
+export const CHINESE_MARKS: Rule = {
+  id: 'chinese-mark',
+  kind: 'punctuation',
+  reason: {
+    zh: '“{from}”是中文标点。西班牙语要用半角的“{to}”。',
+    en: '{from} is a Chinese mark. Spanish uses {to}.',
+    es: '{from} es un signo chino; en español se usa {to}.',
+  },
+  on: 'PUNCT',
+  fix: spanishMark,
+};
+
+export const PUNCTUATION_RULES: Rule[] = [
+  {
+    id: 'opening-mark',
+    kind: 'punctuation',
+    reason: {
+      zh: '问号和感叹号要成对使用：句末有“{closing}”，{from} 前面就要加“{mark}”。',
+      en: 'What ends with {closing} opens with {mark}: put it before {from}.',
+      es: 'Lo que se cierra con {closing} se abre con {mark}: ponlo delante de {from}.',
+    },
+    on: '?|!',
+    fix: openingMark,
+  },
+  patternRule(
+    {
+      id: 'connector-comma',
+      kind: 'punctuation',
+      article: 'connectors',
+      reason: {
+        zh: '句首的连接语 {from} 后面要加逗号。',
+        en: 'A comma follows {from} at the start of a sentence.',
+        es: 'Tras el conector {from} se escribe coma.',
+      },
+    },
+    `EDGE [sin embargo] !PUNCT|EDGE → $1 $2,
+    EDGE [por ejemplo|último|desgracia] !PUNCT|EDGE|para → $1 $2,
+    EDGE [en conclusión|resumen|cambio] !PUNCT|EDGE|de → $1 $2,
+    EDGE [además] !PUNCT|EDGE|de|del → $1,`,
+  ),
+];

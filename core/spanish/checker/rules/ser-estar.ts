@@ -1,0 +1,100 @@
+/** Ser, estar and hay, where only one of them is possible. */
+import { patternRule } from '../patterns';
+import type { Rule } from '../rule';
+
+/** Fue and fui are forms of ir too, which a place or a gerund may follow. */
+const SER = '~ser&@verbal&-@preterite&-@pastSubjunctive&-sea';
+const ESTAR = '~estar&@verbal';
+const GRADED = '@degree|@aside&ADV*';
+
+export const SER_ESTAR_RULES: Rule[] = [
+  patternRule(
+    {
+      id: 'state-with-estar',
+      kind: 'serEstar',
+      reason: {
+        zh: '{cue} 说的是状态，要用 estar：{from} 应改为 {to}。',
+        en: '{cue} is a state, which takes “estar”: {to}, not {from}.',
+        es: '{cue} expresa un estado y va con «estar»: {to}, no {from}.',
+      },
+    },
+    `[${SER}] ${GRADED} @withEstar&-NOUN !NOUN|por → ~estar
+    [${SER}] muy* bien|mal @pause|CONJ → ~estar
+    [${SER}] de acuerdo|vacaciones|pie → ~estar
+    [${SER}] casado|casada con → ~estar`,
+  ),
+  patternRule(
+    {
+      id: 'progressive-with-estar',
+      kind: 'serEstar',
+      article: 'gerund-periphrases',
+      reason: {
+        zh: '“正在做”用 estar 加副动词：{next} 前面应是 {to}，不是 {from}。',
+        en: 'An action under way takes “estar”: {to} before {next}, not {from}.',
+        es: 'La acción en curso va con «estar»: {to} ante {next}, no {from}.',
+      },
+    },
+    `EDGE|@subject @aside* [${SER}] =GER !como|que|cuando → ~estar`,
+  ),
+  patternRule(
+    {
+      id: 'place-with-estar',
+      kind: 'serEstar',
+      reason: {
+        zh: '说人或物在哪里要用 estar：{from} 应改为 {to}。',
+        en: 'Where someone or something is takes “estar”: {to}, not {from}.',
+        es: 'Para situar a alguien o algo se usa «estar»: {to}, no {from}.',
+      },
+    },
+    `@subject|@person|@place|NAME&@core|casa|cuando @aside* [${SER}] en DET* @place|NAME|casa|clase|norte|sur|centro @pause|CONJ|PREP|ADJ → ~estar
+    [soy|eres|somos|éramos] en DET* @place|NAME|casa|clase → ~estar
+    @subject|@person|@place|NAME|casa|que @aside* [${SER}] ${GRADED} cerca|lejos → ~estar
+    [soy|eres|somos] aquí|allí @pause → ~estar`,
+  ),
+  patternRule(
+    {
+      id: 'identity-with-ser',
+      kind: 'serEstar',
+      reason: {
+        zh: '说明身份或固有的特点（{cue}）要用 ser：{from} 应改为 {to}。',
+        en: 'What someone or something is ({cue}) takes “ser”: {to}, not {from}.',
+        es: 'La identidad y las cualidades ({cue}) van con «ser»: {to}, no {from}.',
+      },
+    },
+    `[${ESTAR}] ${GRADED} @withSer&ADJ → ~ser
+    [${ESTAR}] @profession&NOUN|amigos|amigas → ~ser
+    [estoy|estás|estamos|estar] un|una ADJ* NOUN&-@time&-@partitive&-@measure → ~ser
+    @subject|NAME @aside* [${ESTAR}] un|una ADJ* NOUN&-@time&-@partitive&-@measure → ~ser
+    [estoy|estás|estar] @possessive ADJ* @person → ~ser`,
+  ),
+  patternRule(
+    {
+      id: 'impersonal-haber',
+      kind: 'subjectVerb',
+      article: 'hay-estar',
+      reason: {
+        zh: '表示“有”的 haber 和表示时间的 hacer 没有主语，只用单数：{from} 应改为 {to}。',
+        en: '“Haber” for “there is” and “hacer” for time stay singular: {to}, not {from}.',
+        es: '«Haber» existencial y «hacer» temporal son impersonales: {to}, no {from}.',
+      },
+    },
+    `[habían] DET|NUM|=NOUN → había
+    [hubieron] DET|NUM|=NOUN → hubo
+    [habrán] DET|NUM|=NOUN → habrá
+    EDGE|desde [hacen] NUM|muchos|unos año|años|meses|días|semanas !de → hace`,
+  ),
+  patternRule(
+    {
+      id: 'clock-time',
+      kind: 'subjectVerb',
+      article: 'dates-time',
+      reason: {
+        zh: '一点钟用 es，两点及以上用 son：{from} 应改为 {to}。',
+        en: 'One o’clock takes “es”, and the other hours “son”: {to}, not {from}.',
+        es: 'La una va con «es», y las demás horas, con «son»: {to}, no {from}.',
+      },
+    },
+    `[son] la una @pause|y|menos|de|en → es
+    EDGE|ahora|ya [es] las NUM @pause|y|menos|de|en → son`,
+  ),
+];

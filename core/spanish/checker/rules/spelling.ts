@@ -1,0 +1,155 @@
+/** Words that are no words. */
+import { sortBy } from '../../../collections';
+import type { Reading } from '../lexicon/reading';
+import type { Respelling } from '../lexicon/respellings';
+import { patternRule } from '../patterns';
+import type { Fix, Rule } from '../rule';
+import { span } from '../syntax/token';
+import type { Token } from '../syntax/token';
+import { transitionCost } from '../syntax/transitions';
+import { TOLERATED, PLACE_NAMES } from '../words/english';
+
+/** How much likelier than the next a respelling must be, on the tagger's scale. */
+const MARGIN = 1;
+const SHORTEST = 3;
+const LONGEST_TITLE = 4;
+
+/** In a short quotation, a word is mentioned or foreign more often than it is misspelled. */
+function isQuoted(token: Token): boolean {
+  const [open, close] = [token.before('!PUNCT'), token.after('!PUNCT')];
+  return (
+    open.is('@quote|(') &&
+    (close.is('@quote|)') || close.next.is('@quote')) &&
+    span(open.next, close.prev).length <= LONGEST_TITLE
+  );
+}
+
+export function mayBeMisspelled(token: Token): boolean {
+  if (token.is('!@unlisted') || token.is('FOREIGN|NAME|@english') || token.word.length < SHORTEST)
+    return false;
+  // A noun that only lacks its accent is plain to see, but a verb form that near may be chance.
+  if (
+    TOLERATED.has(token.word) ||
+    token.entry.variants.some(({ tag, source }) => tag !== 'VERB' && source === 'core')
+  )
+    return false;
+  const isForeign = (other: Token): boolean =>
+    other.is('@english&-my&-and|@unknown&-NAME&@foreign');
+  return !isForeign(token.prev) && !isForeign(token.next) && !isQuoted(token);
+}
+
+const isRespelling = (reading: Reading): reading is Respelling => 'misconjugated' in reading;
+
+function respelled(token: Token, misconjugated: boolean): Fix | undefined {
+  const { reading, prev, next } = token;
+  if (!isRespelling(reading) || reading.misconjugated !== misconjugated) return undefined;
+  const costHere = (option: Reading): number =>
+    transitionCost(prev.reading, option) + option.cost + transitionCost(option, next.reading);
+  const [rival] = sortBy(
+    token.options.filter(({ lemma, form }) => lemma !== reading.lemma && form !== reading.form),
+    costHere,
+  );
+  return rival === undefined || costHere(rival) - costHere(reading) >= MARGIN
+    ? { text: reading.form, names: { verb: reading.lemma } }
+    : undefined;
+}
+
+export const SPELLING_RULES: Rule[] = [
+  patternRule(
+    {
+      id: 'word-division',
+      kind: 'spelling',
+      reason: {
+        zh: '注意连写与分写：这里应写作 {to}，而不是 {from}。',
+        en: 'Mind where the words divide: this is written {to}, not {from}.',
+        es: 'Atención a la separación de palabras: se escribe {to}, no {from}.',
+      },
+    },
+    `[aveces] → a veces
+    [amenudo] → a menudo
+    [atraves|através] → a través
+    [apesar] de → a pesar
+    [derrepente|derepente] → de repente
+    [porfavor] → por favor
+    [porsupuesto] → por supuesto
+    [sinembargo] → sin embargo
+    [enserio] → en serio
+    [osea] → o sea
+    [almenos] → al menos
+    [con migo] → conmigo
+    [con tigo] → contigo
+    [video|vídeo juego|juegos] → video$2
+    [tan bien] @gustar&VERB → también`,
+  ),
+  patternRule(
+    {
+      id: 'english-word',
+      kind: 'spelling',
+      reason: {
+        zh: '{from} 是英语，西班牙语写作 {to}。',
+        en: '{from} is English. The Spanish is {to}.',
+        es: '{from} es inglés; en español se escribe {to}.',
+      },
+    },
+    `@core&-NAME|, [and] @core&-NAME&-@english → y
+    @core&-NAME|, [or] @core&-NAME&-@english → o
+    !@english [my] NOUN&@core|ADJ&@core → mi
+    @core&-@english [is] @core&-NAME&-@english&-a → es
+    @core&-NAME&-@english [in] DET|NUM|NAME&@core → en`,
+  ),
+  {
+    id: 'place-name',
+    kind: 'spelling',
+    reason: {
+      zh: '这个地名在西班牙语里写作 {to}，不是 {from}。',
+      en: 'In Spanish, {from} is written {to}.',
+      es: 'En español, {from} se escribe {to}.',
+    },
+    on: 'NAME',
+    fix: (name) =>
+      name.prev.is('NAME|@english|@quote') || name.next.is('NAME|@english')
+        ? undefined
+        : { text: PLACE_NAMES.get(name.text) },
+  },
+  {
+    id: 'misconjugated',
+    kind: 'irregularForm',
+    reason: {
+      zh: '{verb} 的变位有不规则之处：没有 {from} 这个形式，应为 {to}。',
+      en: '{verb} is not fully regular: the form is {to}, not {from}.',
+      es: '{verb} no es del todo regular: la forma es {to}, no {from}.',
+    },
+    on: '@unlisted',
+    fix: (token) => respelled(token, true),
+  },
+  {
+    id: 'misspelled',
+    kind: 'spelling',
+    reason: {
+      zh: '{from} 拼写有误，你想写的应该是 {to}。',
+      en: '{from} is misspelled. You probably mean {to}.',
+      es: '{from} está mal escrito; seguramente querías escribir {to}.',
+    },
+    on: '@unlisted',
+    fix: (token) => respelled(token, false),
+  },
+  patternRule(
+    {
+      id: 'sound-alike',
+      kind: 'spelling',
+      article: 'f-h',
+      reason: {
+        zh: '{from} 和 {to} 读音相近，却是两个不同的词，这里要用 {to}。',
+        en: '{from} and {to} sound alike but are different words. Here it is {to}.',
+        es: '{from} y {to} suenan parecido, pero son palabras distintas; aquí va {to}.',
+      },
+    },
+    `EDGE|ya|no|yo|CLITIC|nunca [e] ?PART&@m&@sg → he
+    se|le|me|te|nos|les [a] ?PART&@m&@sg → ha
+    que CLITIC|no* [halla] =PART&@m&@sg&-@state&-@withEstar → haya
+    ~ir [ha] INF → a
+    ~haber [echo] → hecho
+    [hecho] de menos → echo
+    @subject|no|CLITIC&-lo [tubo] que|DET → tuvo`,
+  ),
+];

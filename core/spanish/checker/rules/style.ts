@@ -1,0 +1,52 @@
+/** What is correct, but not how a native speaker would put it. */
+import { patternRule } from '../patterns';
+import type { Rule } from '../rule';
+import { sentenceStart } from '../syntax/clause';
+import { span } from '../syntax/token';
+import type { Token } from '../syntax/token';
+
+/** Whether yo adds nothing: its verb shows the person, and it is set against nobody else. */
+function isNeedless(pronoun: Token): boolean {
+  const verb = pronoun.after('CLITIC|no');
+  if (verb.is('!@first&-@third') || pronoun.prev.is('!EDGE|porque|cuando|y|pero|,')) return false;
+  const tokens = span(sentenceStart(pronoun));
+  if (tokens.some((token) => token.is('@subject&-yo|~mismo|~solo|también|tampoco|sí|VERB&-@first')))
+    return false;
+  if (tokens.some((token) => token.is('yo') && token.start < pronoun.start)) return true;
+  // With other verbs, an opening yo is often an offer: yo invito, yo lavo los platos.
+  const describesSelf =
+    verb.is('@stative|~estudiar|~trabajar|~llamar|~hablar') && verb.next.is('!@pause');
+  return pronoun.prev.is('EDGE') && describesSelf && !tokens.some((token) => token.is(','));
+}
+
+export const STYLE_RULES: Rule[] = [
+  {
+    id: 'needless-yo',
+    kind: 'subjectPronoun',
+    isStyle: true,
+    reason: {
+      zh: '{verb} 的词尾已经表明主语是“我”。不强调、不对比时，省去 {from} 更地道。',
+      en: '{verb} already shows who. Unless you mean a contrast, it is more natural without {from}.',
+      es: '{verb} ya indica la persona; si no hay contraste, suena más natural sin {from}.',
+    },
+    on: 'yo',
+    fix: (pronoun) =>
+      isNeedless(pronoun)
+        ? { text: '', names: { verb: pronoun.after('CLITIC|no').word } }
+        : undefined,
+  },
+  patternRule(
+    {
+      id: 'profession-article',
+      kind: 'article',
+      article: 'indefinite-article',
+      isStyle: true,
+      reason: {
+        zh: '只说明职业或身份时，{next} 前面一般不加 {from}。',
+        en: 'To say only what someone does, {next} usually goes without {from}.',
+        es: 'Para decir solo la profesión, {next} suele ir sin {from}.',
+      },
+    },
+    '~ser&@verbal [un|una] @profession&-~artista&-~maestro .|EDGE|y → ∅',
+  ),
+];

@@ -1,0 +1,99 @@
+/** A verb takes its subject's person and number. */
+import type { Fix, Rule } from '../rule';
+import { isMainVerb, subjectOf, subjectText, verbsAround, verbStart } from '../syntax/clause';
+import type { Subject } from '../syntax/clause';
+import { conjugated, personsOf } from '../syntax/inflect';
+import { headFrom } from '../syntax/noun-phrase';
+import { isSetInPast } from '../syntax/time';
+import { span } from '../syntax/token';
+import type { Token } from '../syntax/token';
+
+/** Whether a noun before the verb may be its object, a time, or what the subject is said to be. */
+function mayBeOther({ head, first, number }: Subject, verb: Token): boolean {
+  if (head.is('PRON'))
+    return head.is('tú|vos') && verb.is('@command') && verb.prev.is('!CLITIC|no');
+  if (verb.next.is('que') && verb.is('puede|parece|es')) return true;
+  if (verb.is('es') && verb.next.is('@evaluating') && verb.next.next.is('INF')) return true;
+  if (verb.is('@impersonal&@third') || verb.is('@enclitic')) return true;
+  if (head.is('@time')) return first.is('!@possessive') || verb.is('!~ser');
+  if (span(verbStart(verb), verb).some((token) => token.is('lo|la|los|las'))) return true;
+  if (verb.is('~ser&@they') && number === 'sg')
+    return verb.after('ADV').is('!ADJ|PART') || headFrom(verb.after('ADV')) !== undefined;
+  const isThird = verb.is('@third|@they');
+  // Things joined by y may count as one, and a thing before a verb in another person is its object.
+  return head.is('!@person|@group|NAME') && (!isThird || (number === 'pl' && head.is('@sg')));
+}
+
+/** Hablo for habló and hable for hablé differ from the right form by an accent alone. */
+function withAccent(verb: Token, { persons }: Subject): string | undefined {
+  return verb.entry.variants.find(
+    ({ lemma, slots }) =>
+      lemma === verb.lemma && slots.includes(`indicative.preterite/${persons[0] ?? 3}`),
+  )?.form;
+}
+
+function agreeing(verb: Token): Fix | undefined {
+  const subject = subjectOf(verb);
+  const persons = personsOf(verb);
+  if (
+    subject === undefined ||
+    persons.length === 0 ||
+    subject.persons.some((person) => persons.includes(person))
+  )
+    return undefined;
+  if (
+    mayBeOther(subject, verb) ||
+    (subject.head.is('NAME') &&
+      subject.number === null &&
+      (verb.is('!@first') ||
+        subject.first.prev.is('!EDGE') ||
+        (subject.head.is('@unknown') && subject.first === subject.head)))
+  )
+    return undefined;
+  const isPresent =
+    verbsAround(verb).some((other) => other !== verb && other.is('@present')) && !isSetInPast(verb);
+  const accented = isPresent || verb.is('@stative|~llamar') ? undefined : withAccent(verb, subject);
+  return {
+    text: accented ?? conjugated(verb, { person: subject.persons[0] }),
+    names: { subject: subjectText(subject) },
+  };
+}
+
+export const SUBJECT_VERB_RULES: Rule[] = [
+  {
+    id: 'subject-verb',
+    kind: 'subjectVerb',
+    reason: {
+      zh: '动词要随主语变位：主语是 {subject}，{from} 应改为 {to}。',
+      en: 'The verb agrees with its subject, {subject}: {from} becomes {to}.',
+      es: 'El verbo concuerda con el sujeto, {subject}: va {to}, no {from}.',
+    },
+    on: 'VERB&@core&-@liking&-hay&-acerca',
+    fix: agreeing,
+  },
+  {
+    id: 'unconjugated',
+    kind: 'subjectVerb',
+    reason: {
+      zh: '作谓语的动词必须变位：主语是 {subject}，原形 {from} 应改为 {to}。',
+      en: 'The main verb must be conjugated. With {subject}, {from} becomes {to}.',
+      es: 'El verbo principal se conjuga: con {subject}, va {to}, no {from}.',
+    },
+    on: 'INF&@core&-@enclitic&-@liking',
+    fix(verb) {
+      const subject = subjectOf(verb);
+      if (
+        subject === undefined ||
+        subject.head.is('!PRON|@person|@group') ||
+        subject.first.prev.is('¿|¡')
+      )
+        return undefined;
+      if (!isMainVerb(verb) && subject.first.prev.is('que')) return undefined;
+      const tense = isSetInPast(verb) ? 'indicative.preterite' : 'indicative.present';
+      return {
+        text: conjugated(verb, { tense, person: subject.persons[0] }),
+        names: { subject: subjectText(subject) },
+      };
+    },
+  },
+];

@@ -1,0 +1,252 @@
+/** Words that settle the mood of the clause that they open. */
+import type { Tense } from '../../slots';
+import type { Explanation, Rule } from '../rule';
+import {
+  isMainVerb,
+  isNegated,
+  isQuestion,
+  subjectOf,
+  verbAfter,
+  verbsAround,
+} from '../syntax/clause';
+import { conjugated, personsOf } from '../syntax/inflect';
+import { isSetInPast } from '../syntax/time';
+import { span, textOf } from '../syntax/token';
+import type { Token } from '../syntax/token';
+
+/** The first word of what calls for another tense, and that tense. */
+type Demand = [cue: Token, tense: Tense] | undefined;
+
+/** A rule on the verb of the clause that a conjunction opens. */
+function clauseRule(
+  explanation: Omit<Explanation, 'kind'>,
+  on: string,
+  demand: (opener: Token, verb: Token) => Demand,
+): Rule {
+  return {
+    ...explanation,
+    kind: 'subjunctive',
+    on,
+    fix(opener) {
+      const verb = verbAfter(opener);
+      const [cue, tense] = (verb?.is('@core') === true ? demand(opener, verb) : undefined) ?? [];
+      if (verb === undefined || cue === undefined) return undefined;
+      const person = subjectOf(verb)?.persons.find((each) => personsOf(verb).includes(each));
+      return {
+        first: verb,
+        last: verb,
+        text: conjugated(verb, { tense, person }),
+        names: { cue: textOf(span(cue, opener)) },
+      };
+    },
+  };
+}
+
+function subjunctiveAfter(main: Token | undefined, verb: Token): Tense {
+  return verb.is('@past|@conditional') || main?.is('@past|@conditional') === true
+    ? 'subjunctive.imperfect'
+    : 'subjunctive.present';
+}
+
+const needsSubjunctive = (zh: string, en: string, es: string): Explanation['reason'] => ({
+  zh: `{cue} ${zh}，从句要用虚拟式：{from} 应改为 {to}。`,
+  en: `{cue} ${en}, so the subjunctive follows: {to}, not {from}.`,
+  es: `{cue} ${es} y pide subjuntivo: {to}, no {from}.`,
+});
+
+/** The only other conjugated verb of a sentence with two clauses. */
+function mainVerbBeside(verb: Token): Token | undefined {
+  const others = verbsAround(verb).filter((other) => other !== verb);
+  return others.length === 1 ? others[0] : undefined;
+}
+
+export const SUBJUNCTIVE_RULES: Rule[] = [
+  clauseRule(
+    {
+      id: 'wish',
+      article: 'subjunctive-wishes',
+      reason: needsSubjunctive(
+        '表示愿望或要求',
+        'is a wish or a request',
+        'expresa deseo o petición',
+      ),
+    },
+    'que|ojalá',
+    (opener, verb) => {
+      const cue = opener.is('ojalá') ? opener : opener.prev;
+      if (
+        verb.is('!@indicative') ||
+        cue.is('!ojalá|@wishing&VERB|~esperar&VERB') ||
+        cue.before('CLITIC').is('que')
+      )
+        return undefined;
+      if (cue.is('@present') && verb.is('@past')) return undefined;
+      return [cue, cue.is('@present') ? 'subjunctive.present' : subjunctiveAfter(cue, verb)];
+    },
+  ),
+  clauseRule(
+    {
+      id: 'judgement',
+      article: 'subjunctive-emotion',
+      reason: needsSubjunctive(
+        '表达的是感受或评价',
+        'is a feeling or a judgement',
+        'expresa un sentimiento o una valoración',
+      ),
+    },
+    'que',
+    ({ prev }, verb) => {
+      const main = prev.is('@judging') ? prev.before('@degree') : prev.next.before('mucho');
+      const judges = prev.is('@judging')
+        ? main.is('es|era|fue|sería|será') && prev.prev.is('!tan|más|menos')
+        : main.is('@gustar&VERB|alegra|molesta');
+      return judges && verb.is('@indicative') && !(main.is('@present') && verb.is('@past'))
+        ? [main, subjunctiveAfter(main, verb)]
+        : undefined;
+    },
+  ),
+  clauseRule(
+    {
+      id: 'doubt',
+      article: 'subjunctive-doubt',
+      reason: needsSubjunctive('表示不相信', 'denies a belief', 'niega una creencia'),
+    },
+    'que',
+    ({ prev }, verb) =>
+      prev.is('creo|pienso|creemos') && prev.prev.is('no') && verb.is('@present|@future')
+        ? [prev.prev, 'subjunctive.present']
+        : undefined,
+  ),
+  clauseRule(
+    {
+      id: 'purpose',
+      article: 'subjunctive-purpose',
+      reason: needsSubjunctive(
+        '引出的事还没有发生',
+        'brings in what has not happened',
+        'introduce algo no realizado',
+      ),
+    },
+    'que',
+    ({ prev }, verb) => {
+      const isPhrase =
+        (prev.is('de') && prev.prev.is('antes')) || (prev.is('menos') && prev.prev.is('a'));
+      if (
+        verb.is('!@indicative') ||
+        (!isPhrase && prev.is('!para|sin')) ||
+        prev.prev.is('~saber|¿')
+      )
+        return undefined;
+      return [isPhrase ? prev.prev : prev, subjunctiveAfter(mainVerbBeside(verb), verb)];
+    },
+  ),
+  clauseRule(
+    {
+      id: 'future-time',
+      article: 'subjunctive-time',
+      reason: needsSubjunctive(
+        '在这里指将来',
+        'points to the future here',
+        'se refiere aquí al futuro',
+      ),
+    },
+    'cuando',
+    (opener, verb) => {
+      const main = mainVerbBeside(verb);
+      const isAhead =
+        main?.is('@future&-~ser') === true ||
+        (main?.is('~ir&@present') === true && main.next.is('a') && main.next.next.is('INF'));
+      const isRelative = opener.prev.is(',|~ser|~saber');
+      return !isRelative && (verb.is('@future') || (verb.is('@present') && isAhead))
+        ? [opener, 'subjunctive.present']
+        : undefined;
+    },
+  ),
+  clauseRule(
+    {
+      id: 'unreal-condition',
+      article: 'conditions',
+      reason: needsSubjunctive(
+        '引出与事实不符的假设',
+        'supposes what is not so',
+        'plantea algo irreal',
+      ),
+    },
+    'si',
+    (opener, verb) => {
+      if (opener.prev.is('como'))
+        return verb.is('@indicative') &&
+          !span(opener.before('!EDGE').next, opener).some((token) => token.is('tanto'))
+          ? [opener.prev, 'subjunctive.imperfect']
+          : undefined;
+      return opener.prev.is('EDGE|,|pero|y') &&
+        verb.is('@conditional') &&
+        mainVerbBeside(verb)?.is('@conditional') === true
+        ? [opener, 'subjunctive.imperfect']
+        : undefined;
+    },
+  ),
+  clauseRule(
+    {
+      id: 'real-condition',
+      article: 'conditions',
+      reason: {
+        zh: '{cue} 表示“如果”时，后面不用将来时或虚拟式现在时，而用陈述式现在时：{from} 应改为 {to}。',
+        en: 'A likely condition after {cue} is in the present indicative: {to}, not {from}.',
+        es: 'La condición real tras {cue} va en presente de indicativo: {to}, no {from}.',
+      },
+    },
+    'si',
+    (opener, verb) =>
+      opener.prev.is('EDGE') &&
+      verb.is('@future|@subjunctive&@presentSubjunctive') &&
+      mainVerbBeside(verb) !== undefined
+        ? [opener, 'indicative.present']
+        : undefined,
+  ),
+  clauseRule(
+    {
+      id: 'assertion',
+      article: 'subjunctive-doubt',
+      reason: {
+        zh: '{cue} 是肯定的判断，从句用陈述式：{from} 应改为 {to}。',
+        en: '{cue} asserts something, so the indicative follows: {to}, not {from}.',
+        es: '{cue} afirma algo y pide indicativo: {to}, no {from}.',
+      },
+    },
+    'que',
+    ({ prev }, verb) => {
+      const main = prev.is('@asserting') && prev.prev.is('es') ? prev.prev : prev;
+      const asserts =
+        (main !== prev || main.is('@believing&@present')) &&
+        !isNegated(main) &&
+        !isQuestion(main) &&
+        main.before('@subject|@aside').is('EDGE|,|y|pero');
+      return asserts && verb.is('@subjunctive&@presentSubjunctive')
+        ? [main, 'indicative.present']
+        : undefined;
+    },
+  ),
+  {
+    id: 'needless-subjunctive',
+    kind: 'subjunctive',
+    reason: {
+      zh: '{from} 是虚拟式，而这里是在陈述事实，应该用 {to}。',
+      en: '{from} is a subjunctive, but this states a fact: {to}.',
+      es: '{from} es subjuntivo, pero aquí se afirma un hecho: {to}.',
+    },
+    on: '@subjunctive&@presentSubjunctive&@core',
+    fix(verb) {
+      const subject = subjectOf(verb);
+      if (subject === undefined || subject.head.is('!yo|~él|@kin') || !isMainVerb(verb))
+        return undefined;
+      const isPast = isSetInPast(verb) || (subject.head.is('yo') && verb.word.endsWith('e'));
+      return {
+        text: conjugated(verb, {
+          tense: isPast ? 'indicative.preterite' : 'indicative.present',
+          person: subject.persons[0],
+        }),
+      };
+    },
+  },
+];

@@ -1,0 +1,106 @@
+/** Tenses that clash with the sentence's own words for time. */
+import type { Rule } from '../rule';
+import { verbAfter, verbsAround } from '../syntax/clause';
+import { conjugated } from '../syntax/inflect';
+import { pastTimeAt } from '../syntax/time';
+import { span, textOf } from '../syntax/token';
+import type { Token } from '../syntax/token';
+
+const WITHIN_CLAUSE = '!VERB|SUB|CONJ|PUNCT|INF|PART|GER';
+
+/** Whether a verb gives someone's age or time of life: tenía diez años, era niño. */
+function tellsAge(verb: Token): boolean {
+  if (verb.is('~tener')) return verb.next.is('NUM') && verb.after('NUM|y').is('años');
+  return (
+    verb.is('~ser|fui|fue') && verb.after('un|una|muy|más').is('~niño|~pequeño|~joven|~adolescente')
+  );
+}
+
+export const TENSE_RULES: Rule[] = [
+  {
+    id: 'past-time',
+    kind: 'tense',
+    article: 'preterite',
+    reason: {
+      zh: '{time} 指过去，动词也要用过去时：{from} 应改为 {to}。',
+      en: '{time} is in the past, so the verb must be too: {to}, not {from}.',
+      es: '{time} sitúa la acción en el pasado: va {to}, no {from}.',
+    },
+    on: 'ayer|anoche|anteayer|el|la',
+    fix(token) {
+      const time = pastTimeAt(token);
+      const last = time?.at(-1);
+      if (time === undefined || last === undefined) return undefined;
+      const verb = token.prev.is('EDGE')
+        ? verbAfter(last.next.is(',') ? last.next : last)
+        : token.before(WITHIN_CLAUSE);
+      if (
+        verb === undefined ||
+        verb.is('!@present&@core') ||
+        verb.is('~haber&-hay|~ser|~parecer|~recordar')
+      )
+        return undefined;
+      return {
+        first: verb,
+        last: verb,
+        text: conjugated(verb, { tense: 'indicative.preterite' }),
+        names: { time: textOf(time) },
+      };
+    },
+  },
+  {
+    id: 'age-in-past',
+    kind: 'tense',
+    article: 'imperfect',
+    reason: {
+      zh: '交代过去的年龄是在描写背景，用过去未完成时：{from} 应改为 {to}。',
+      en: 'Someone’s age in the past is background, and takes the imperfect: {to}, not {from}.',
+      es: 'La edad en el pasado es el marco de la acción y va en imperfecto: {to}, no {from}.',
+    },
+    on: 'cuando',
+    fix(opener) {
+      const verb = verbAfter(opener);
+      if (verb === undefined || verb.is('!@present|@preterite') || !tellsAge(verb))
+        return undefined;
+      if (!verbsAround(verb).some((other) => other !== verb && other.is('@past'))) return undefined;
+      return {
+        first: verb,
+        last: verb,
+        text: verb.is('fui|fue') ? 'era' : conjugated(verb, { tense: 'indicative.imperfect' }),
+      };
+    },
+  },
+  {
+    id: 'past-frame',
+    kind: 'tense',
+    reason: {
+      zh: '{time} 说的是过去，主句也要用过去时：{from} 应改为 {to}。',
+      en: '{time} sets the sentence in the past, so the main verb is {to}, not {from}.',
+      es: '{time} sitúa la oración en el pasado: el verbo principal es {to}, no {from}.',
+    },
+    on: 'cuando&@opening',
+    fix(opener) {
+      const frame = verbAfter(opener);
+      const comma = frame?.after('!VERB|SUB|PUNCT');
+      const verb = comma?.is(',') === true ? verbAfter(comma) : undefined;
+      if (
+        frame === undefined ||
+        verb === undefined ||
+        frame.is('!@past') ||
+        verb.is('!@present&@core') ||
+        verb.is('~recordar|~acordar|@believing|hace')
+      )
+        return undefined;
+      const tense =
+        verb.is('@stative') || (tellsAge(frame) && frame.is('~ser'))
+          ? 'indicative.imperfect'
+          : 'indicative.preterite';
+      return {
+        first: verb,
+        last: verb,
+        text: conjugated(verb, { tense }),
+        names: { time: textOf(span(opener, frame)) },
+      };
+    },
+  },
+];

@@ -1,0 +1,58 @@
+/** The place of adjectives and of negation. */
+import { patternRule } from '../patterns';
+import type { Rule } from '../rule';
+
+export const WORD_ORDER_RULES: Rule[] = [
+  patternRule(
+    {
+      id: 'adjective-after',
+      kind: 'wordOrder',
+      article: 'adjective-position',
+      reason: {
+        zh: '{1} 这类起区分作用的形容词要放在名词后面：{to}。',
+        en: 'An adjective that classifies, such as {1}, follows its noun: {to}.',
+        es: 'Un adjetivo que clasifica, como {1}, va tras el sustantivo: {to}.',
+      },
+    },
+    'DET [@postposed =NOUN&@core] → $2 $1',
+  ),
+  patternRule(
+    {
+      id: 'no-before-verb',
+      kind: 'negation',
+      reason: {
+        zh: '否定词 no 要放在动词前面：{to}。',
+        en: '“No” goes before the verb: {to}.',
+        es: '«No» va delante del verbo: {to}.',
+      },
+    },
+    `!no [hay|tengo|tiene no] NOUN|~mucho → no $1
+    !no|que [es|soy|está|estoy no] muy|un|una → no $1`,
+  ),
+  patternRule(
+    {
+      id: 'double-negative',
+      kind: 'negation',
+      reason: {
+        zh: '{next} 放在动词后面时，动词前还要加 no：{to}。',
+        en: 'When {next} follows the verb, “no” must come before it: {to}.',
+        es: 'Si {next} va tras el verbo, hace falta «no» delante: {to}.',
+      },
+    },
+    'EDGE @subject* [VERB&@indicative&-~ser] nada|nadie|ningún|ninguna !más|menos → no $1',
+  ),
+  patternRule(
+    {
+      id: 'single-negative',
+      kind: 'negation',
+      reason: {
+        zh: '动词前面只用一个否定词：{from} 应改为 {to}。',
+        en: 'One negative word is enough before the verb: {to}, not {from}.',
+        es: 'Delante del verbo va una sola palabra negativa: {to}, no {from}.',
+      },
+    },
+    `!PREP|VERB|INF [nadie|nunca|tampoco no] CLITIC* VERB → $1
+    !VERB [no nunca] CLITIC* VERB → nunca
+    !sino [también no] CLITIC* VERB → tampoco`,
+  ),
+];

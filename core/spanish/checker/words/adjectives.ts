@@ -1,0 +1,46 @@
+/** Classes of adjectives, by lemma. */
+import { list } from './list';
+
+export const ADJECTIVE_CLASSES = {
+  /** Used unchanged as adverbs or in linking phrases: hablan rápido, junto a. */
+  adverbial: list(`rápido solo claro junto mismo primero medio alto bajo duro fuerte lento justo
+    debido dado respecto incluido seguro igual mejor peor pronto temprano derecho directo fácil
+    barato caro gratis puesto visto cierto tarde fijo seguido distinto diferente previo conforme
+    diario completo`),
+  /** Nouns at heart, which need not agree: ojos café, palabras clave. */
+  invariable:
+    list(`café rosa naranja violeta lila turquesa clave estándar extra modelo límite piloto
+    beige granate macho hembra récord relámpago estrella súper porno pop sexy tabú norte sur este
+    oeste online punta pirata fantasma base tipo ex mini light`),
+  colour: list(
+    'rojo azul verde amarillo negro blanco gris marrón morado castaño rubio rosado anaranjado',
+  ),
+  /** States, which may describe the subject from after the object: llegó a casa contento. */
+  state: list(`contento feliz triste solo junto enfermo borracho tranquilo nervioso vivo muerto
+    sano listo desnudo descalzo libre furioso orgulloso lleno vacío despierto quieto alegre ansioso
+    satisfecho dispuesto joven entero limpio intacto ileso atento molesto inmóvil impaciente`),
+  /** Said with estar, never ser. */
+  withEstar: list(`contento enfermo enojado enfadado emocionado preocupado enamorado lleno vacío
+    embarazado harto sentado dormido asustado estresado deprimido ubicado situado muerto
+    entusiasmado agotado despierto acostumbrado disponible`),
+  /** Said with ser, never estar. */
+  withSer: list(`inteligente importante famoso necesario posible imposible favorito popular
+    responsable honesto extrovertido introvertido talentoso trabajador atlético generoso obvio
+    estudioso ambicioso creativo común único`),
+  /** Classify, and so follow the noun. */
+  postposed: list(`favorito chino español inglés francés alemán italiano japonés mexicano americano
+    coreano europeo asiático nacional internacional primario secundario político social familiar
+    profesional musical`),
+  /** Often stand before the noun. */
+  preposed: list(`bueno malo grande nuevo viejo pequeño primero segundo tercero último próximo mejor
+    peor mismo propio único mayor menor largo verdadero antiguo diferente distinto cierto`),
+  /** Es … que takes the subjunctive. */
+  judging:
+    list(`importante necesario posible imposible probable improbable mejor normal raro esencial
+    imprescindible fundamental lógico natural preferible recomendable conveniente urgente extraño`),
+  /** Es … que takes the indicative. */
+  asserting: list('obvio evidente cierto verdad seguro indudable'),
+  /** Es … takes an infinitive as its subject. */
+  evaluating: list(`difícil fácil importante necesario posible imposible divertido interesante bueno
+    mejor aburrido agradable peligroso útil`),
+};

@@ -1,0 +1,45 @@
+/** Classes of verbs, by lemma. */
+import { list } from './list';
+
+export const VERB_CLASSES = {
+  copula: list('ser estar parecer'),
+  /** The thing is the subject, and the person an indirect object. */
+  liking: list('gustar encantar fascinar interesar doler apetecer molestar importar'),
+  /** Of those, the ones with no other everyday use. */
+  gustar: list('gustar encantar'),
+  /** Take an infinitive with nothing between. */
+  modal: list('querer poder deber necesitar soler preferir desear intentar lograr decidir planear'),
+  aInfinitive: list(
+    'empezar comenzar aprender ayudar enseñar atrever invitar obligar animar acostumbrar motivar inspirar',
+  ),
+  /** Que after these takes the subjunctive. */
+  wishing: list(
+    'querer desear pedir recomendar aconsejar preferir necesitar permitir prohibir exigir rogar impedir dudar',
+  ),
+  /** Que after these takes the indicative, unless they are negated. */
+  believing: list('creer pensar saber opinar'),
+  /** Their object is often a person, who then needs a. */
+  personObject: list(`visitar conocer ayudar amar ver llamar invitar admirar respetar abrazar besar
+    extrañar apoyar cuidar escuchar mirar matar salvar acompañar odiar proteger saludar adorar
+    inspirar convencer engañar rescatar educar criar entrevistar perdonar`),
+  /** Take a before a known person, but have other uses too. */
+  definiteObject: list(
+    'buscar encontrar esperar llevar querer recordar describir entender despertar recoger oír',
+  ),
+  /** Their object is nearly always a person, so a name after them is a person's. */
+  onlyPersonObject: list(
+    'ayudar invitar abrazar besar matar saludar convencer engañar entrevistar',
+  ),
+  /** Their object takes no preposition when it is a thing. */
+  thingObject: list('visitar escuchar ver explorar buscar conocer comprar leer beber'),
+  /** Go on for a time, which para cannot give. */
+  lasting:
+    list(`vivir estudiar trabajar jugar dormir esperar hablar caminar correr estar ser conocer
+    viajar nadar bailar llorar practicar tocar visitar ver mirar manejar conducir`),
+  /** Do not move, so their place takes en. */
+  staying: list('vivir trabajar estudiar nacer estar quedar'),
+  /** Their subject may follow them, so a noun before may belong to something else. */
+  impersonal: list('haber llover nevar hacer'),
+  /** Describe states, whose past is the imperfect. */
+  stative: list('ser estar tener querer gustar encantar saber vivir haber poder necesitar parecer'),
+};
