@@ -17,6 +17,7 @@ const DEADLINE_MS = AI_TIMEOUT_MS - 500;
 
 export interface AiCall {
   kind: AiKindName;
+  input: unknown;
   request: FastifyRequest;
   signal: AbortSignal;
   answer: () => Promise<AiReply<unknown> | null>;
@@ -69,7 +70,7 @@ export function addAiRoutes(api: Api, { db, memberships, engines, standIn }: AiO
       const answer: AiCall['answer'] = () =>
         handler.answer(input, { ...engines, language, signal, logFailure });
       return withinDailyLimit(db, request.userId, timeZone, () =>
-        settle({ kind, request, signal, answer }),
+        settle({ kind, input, request, signal, answer }),
       );
     });
   }

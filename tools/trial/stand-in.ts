@@ -6,8 +6,8 @@ import { ApiFailure } from '@/server/failures';
 import { SAMPLE_REPLIES } from './sample-replies';
 
 /** Gives a sample where no engine is set up, and what an `X-Stand-In` header demands. */
-export const standIn: StandIn = async ({ kind, request, signal, answer }) => {
-  const sample = { engine: 'standIn', output: SAMPLE_REPLIES[kind] } as const;
+export const standIn: StandIn = async ({ kind, input, request, signal, answer }) => {
+  const sample = { engine: 'standIn', output: SAMPLE_REPLIES[kind]?.(input as never) } as const;
   switch (request.headers['x-stand-in']) {
     case undefined:
       return (await answer()) ?? sample;

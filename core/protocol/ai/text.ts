@@ -19,3 +19,5 @@ export const LONGEST_WORD = 80;
 export function typedText(longest: number): z.ZodString {
   return z.string().trim().min(1).max(longest);
 }
+
+export const message = typedText(LONGEST_MESSAGE);
