@@ -1,7 +1,7 @@
 /** AI replies kept on the device, to read offline and after a membership ends. */
 import uuid from 'react-native-uuid';
 
-import type { AiKind, AiKindName, AiReply } from '@/core/protocol/ai/kind';
+import type { AiKindName, AiReply } from '@/core/protocol/ai/kind';
 import type { SqlDatabase } from '@/core/sql';
 
 import { CURRENT_OWNER } from '../storage/owner';
@@ -31,22 +31,39 @@ export function saveOutput(
   );
 }
 
-/** The newest first. */
-export async function readOutputs<Input, Output>(
-  db: SqlDatabase,
-  { kind }: AiKind<Input, Output>,
-  limit = -1,
-): Promise<SavedOutput<Input, Output>[]> {
-  const rows = await db.all<SavedOutput<string, string>>(
-    `SELECT id, engine, input, output, createdAt FROM ai_output
-     WHERE owner = ${CURRENT_OWNER} AND kind = :kind ORDER BY createdAt DESC LIMIT :limit`,
-    { kind, limit },
-  );
-  return rows.map((row) => ({
+const OUTPUTS_SQL = `SELECT id, engine, input, output, createdAt FROM ai_output
+  WHERE owner = ${CURRENT_OWNER} AND kind = :kind`;
+
+type Row = SavedOutput<string, string>;
+
+function fromRow<Input, Output>(row: Row): SavedOutput<Input, Output> {
+  return {
     ...row,
     input: JSON.parse(row.input) as Input,
     output: JSON.parse(row.output) as Output,
-  }));
+  };
+}
+
+/** The newest first. */
+export async function readOutputs<Input, Output>(
+  db: SqlDatabase,
+  kind: AiKindName,
+  limit = -1,
+): Promise<SavedOutput<Input, Output>[]> {
+  const rows = await db.all<Row>(`${OUTPUTS_SQL} ORDER BY createdAt DESC LIMIT :limit`, {
+    kind,
+    limit,
+  });
+  return rows.map(fromRow<Input, Output>);
+}
+
+export async function readOutput<Input, Output>(
+  db: SqlDatabase,
+  kind: AiKindName,
+  id: string,
+): Promise<SavedOutput<Input, Output> | null> {
+  const [row] = await db.all<Row>(`${OUTPUTS_SQL} AND id = :id`, { kind, id });
+  return row === undefined ? null : fromRow(row);
 }
 
 export function deleteOutput(db: SqlDatabase, id: string): Promise<unknown> {

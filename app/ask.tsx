@@ -1,0 +1,1 @@
+export { AskScreen as default } from '@/lib/ask/ask-screen';

@@ -1,0 +1,1 @@
+export { ExplainScreen as default } from '@/lib/explain/explain-screen';

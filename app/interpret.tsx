@@ -1,0 +1,1 @@
+export { InterpretScreen as default } from '@/lib/interpret/interpret-screen';

@@ -1,0 +1,1 @@
+export { SavedListScreen as default } from '@/lib/saved/saved-list-screen';

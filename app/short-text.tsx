@@ -1,0 +1,1 @@
+export { ShortTextScreen as default } from '@/lib/short-text/short-text-screen';

@@ -1,0 +1,42 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SpanishText } from '../bubble/spanish-text';
+import { IconButton } from '../components/buttons';
+import { Card } from '../components/surfaces';
+import { showToast } from '../components/toast';
+import { Text, View } from '../platform/primitives';
+import type { Passage } from '../speech/passages';
+import { ReadAloudButton } from '../speech/read-aloud-button';
+
+/** Spanish words can be tapped. It goes inside a `Text`. */
+export function PassageText({ text, language }: Passage): ReactNode {
+  return language === 'es' ? <SpanishText text={text} /> : text;
+}
+
+/** A text that can be heard and copied. `children` take the place of its plain words. */
+export function TextCard({
+  children,
+  ...passage
+}: Passage & { children?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const copy = async (): Promise<void> => {
+    const isCopied = await setStringAsync(passage.text).catch(() => false);
+    showToast(t(isCopied ? 'output.copied' : 'output.copyFailed'));
+  };
+  return (
+    <Card>
+      <Text className="px-4 pt-3 text-lg text-ink">{children ?? <PassageText {...passage} />}</Text>
+      <View className="flex-row justify-end">
+        <ReadAloudButton passages={[passage]} />
+        <IconButton
+          icon="content-copy"
+          size={20}
+          label={t('output.copy')}
+          onPress={() => void copy()}
+        />
+      </View>
+    </Card>
+  );
+}

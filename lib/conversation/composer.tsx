@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LONGEST_MESSAGE, message } from '@/core/protocol/ai/text';
+
+import { IconButton } from '../components/buttons';
+import { TextField } from '../components/text-field';
+import { Text, View } from '../platform/primitives';
+
+interface ComposerProps {
+  label: string;
+  draft: string;
+  isBusy?: boolean;
+  onChange: (draft: string) => void;
+  onSend: (text: string) => void;
+  /** A button before the field. */
+  children?: ReactNode;
+}
+
+export function Composer({
+  label,
+  draft,
+  isBusy = false,
+  onChange,
+  onSend,
+  children,
+}: ComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const text = isBusy ? undefined : message.safeParse(draft).data;
+  const send = (): void => {
+    if (text !== undefined) onSend(text);
+  };
+  return (
+    <>
+      {draft.length > LONGEST_MESSAGE && (
+        <Text role="alert" className="px-4 pb-1 text-right text-xs text-wrong">
+          {t('common.tooLong')} {draft.length} / {LONGEST_MESSAGE}
+        </Text>
+      )}
+      <View className="min-h-12 flex-row items-center rounded-full border border-rule bg-card px-1 web:focus-within:border-link">
+        {children ?? <View className="w-3" />}
+        <TextField
+          label={label}
+          className="text-base web:outline-none"
+          autoCapitalize="sentences"
+          enterKeyHint="send"
+          value={draft}
+          onChangeText={onChange}
+          onSubmitEditing={send}
+        />
+        <IconButton
+          icon="send"
+          color="link"
+          label={t('conversation.send')}
+          disabled={text === undefined}
+          onPress={send}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../components/buttons';
+import { useSetting } from '../settings/setting-controls';
+import { useSettings } from '../settings/settings';
+import type { Passage } from '../speech/passages';
+import { readAloud, startPlaying, stopPlaying } from '../speech/player';
+
+export const areRepliesSpoken = (): boolean => useSettings.getState().spokenReplies === 'on';
+
+/** Reads a reply out, unless the user has muted replies or left the screen. Resolves at its end. */
+export function useSpokenReplies(): (passages: Passage[]) => Promise<void> {
+  const navigation = useNavigation();
+  return async (passages) => {
+    if (!areRepliesSpoken() || !navigation.isFocused()) return;
+    const reading = readAloud(passages);
+    startPlaying(reading);
+    await Promise.allSettled([reading]);
+  };
+}
+
+export function SpokenRepliesSwitch(): ReactElement {
+  const { t } = useTranslation();
+  const [setting, setSetting] = useSetting('spokenReplies');
+  const isOn = setting === 'on';
+  return (
+    <IconButton
+      icon={isOn ? 'volume-high' : 'volume-off'}
+      color={isOn ? 'link' : 'muted'}
+      label={t(isOn ? 'conversation.mute' : 'conversation.unmute')}
+      onPress={() => {
+        stopPlaying();
+        setSetting(isOn ? 'off' : 'on');
+      }}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { ExpoSpeechRecognitionModule as Native } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
+
+import { faultOf, joinHeard } from './recognition';
+import type { Heard, Listening, Recogniser } from './recognition';
+
+/** Android 13 brought on-device packs and listening through pauses. */
+const isNewAndroid = Platform.OS === 'android' && Platform.Version >= 33;
+
+function hear({ locale, mayLeaveDevice, throughPauses, stop, onHeard }: Listening): Promise<Heard> {
+  return new Promise((resolve) => {
+    const heard: Heard = { text: '', fault: null };
+    const finished: string[] = [];
+    const halt = (): void => Native.stop();
+    const subscriptions = [
+      Native.addListener('result', ({ isFinal, results: [best] }) => {
+        if (best === undefined) return;
+        heard.text = joinHeard([...finished, best.transcript], locale);
+        if (isFinal) finished.push(best.transcript);
+        onHeard(heard.text);
+      }),
+      Native.addListener('error', ({ error }) => {
+        heard.fault = faultOf(error);
+      }),
+      Native.addListener('end', () => {
+        for (const subscription of subscriptions) subscription.remove();
+        stop.removeEventListener('abort', halt);
+        resolve(heard);
+      }),
+    ];
+    stop.addEventListener('abort', halt);
+    Native.start({
+      lang: locale,
+      interimResults: true,
+      maxAlternatives: 1,
+      addsPunctuation: true,
+      continuous: throughPauses && (Platform.OS === 'ios' || isNewAndroid),
+      requiresOnDeviceRecognition: Platform.OS === 'ios' || !mayLeaveDevice,
+    });
+  });
+}
+
+export const recogniser: Recogniser = {
+  async placeFor(locale) {
+    if (isNewAndroid && (await Native.getSupportedLocales({})).installedLocales.includes(locale))
+      return 'onDevice';
+    if (!Native.isRecognitionAvailable()) return 'nowhere';
+    // iOS lists every locale as installed, and uses Apple's servers for those that are not.
+    return Platform.OS === 'ios' ? 'either' : 'elsewhere';
+  },
+  async install(locale) {
+    if (isNewAndroid && Native.supportsOnDeviceRecognition())
+      await Native.androidTriggerOfflineModelDownload({ locale });
+  },
+  async listen(listening) {
+    const { granted } = await Native.requestPermissionsAsync();
+    if (granted && !listening.stop.aborted) return hear(listening);
+    return { text: '', fault: granted ? null : 'denied' };
+  },
+};

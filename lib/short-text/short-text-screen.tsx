@@ -1,0 +1,103 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MOST_WORDS, shortText, TEXT_LEVELS, TEXT_STYLES } from '@/core/protocol/ai/short-text';
+import type { ShortTextInput } from '@/core/protocol/ai/short-text';
+import { LONGEST_WORD } from '@/core/protocol/ai/text';
+
+import { useAi } from '../ai/use-ai';
+import { AssistantScreen } from '../assistant/assistant-screen';
+import { Choices } from '../assistant/choices';
+import { Submit } from '../assistant/submit';
+import { Banner } from '../components/banner';
+import { Chip } from '../components/buttons';
+import { Scroller } from '../components/screen';
+import { Card } from '../components/surfaces';
+import { TextField } from '../components/text-field';
+import { showToast } from '../components/toast';
+import { Text, View } from '../platform/primitives';
+import { shelve } from './shelve';
+import { ShortTextView } from './short-text-view';
+import { WordBookSheet } from './word-book-sheet';
+import { formatWordList, parseWordList } from './word-list';
+
+export function ShortTextScreen(): ReactElement {
+  const { t } = useTranslation();
+  const given = String(useLocalSearchParams().words ?? '');
+  const [typed, setTyped] = useState(formatWordList(parseWordList(given)));
+  const [style, setStyle] = useState<ShortTextInput['style']>('story');
+  const [level, setLevel] = useState<ShortTextInput['level']>('A2');
+  const [isPicking, setPicking] = useState(false);
+  const ai = useAi(shortText);
+  const words = parseWordList(typed);
+  return (
+    <AssistantScreen kind="shortText">
+      <Scroller>
+        <Card className="border border-rule web:focus-within:border-link">
+          <View className="min-h-24 flex-row">
+            <TextField
+              multiline
+              textAlignVertical="top"
+              label={t('shortText.words')}
+              placeholder={t('shortText.wordsHint')}
+              className="px-3 pt-2 text-base web:outline-none"
+              value={typed}
+              onChangeText={setTyped}
+            />
+          </View>
+          <View className="flex-row items-center justify-between px-3">
+            <Chip
+              icon="star-outline"
+              label={t('shortText.fromWordBook')}
+              onPress={() => setPicking(true)}
+            />
+            <Text className="text-xs text-muted">
+              {t('shortText.wordCount', { count: words.length, most: MOST_WORDS })}
+            </Text>
+          </View>
+        </Card>
+        {words.length > MOST_WORDS && (
+          <Banner
+            tone="wrong"
+            icon="alert-circle-outline"
+            text={t('shortText.tooMany', { most: MOST_WORDS })}
+          />
+        )}
+        {words.some(({ length }) => length > LONGEST_WORD) && (
+          <Banner tone="wrong" icon="alert-circle-outline" text={t('shortText.tooLong')} />
+        )}
+        <Choices
+          title={t('shortText.style')}
+          choices={TEXT_STYLES}
+          labelOf={(value) => t(`shortText.styles.${value}`)}
+          selected={style}
+          onSelect={setStyle}
+        />
+        <Choices
+          title={t('shortText.level')}
+          choices={TEXT_LEVELS}
+          labelOf={String}
+          selected={level}
+          onSelect={setLevel}
+        />
+        <Submit
+          label={t('shortText.submit')}
+          kind={shortText}
+          ai={ai}
+          input={{ words, style, level }}
+          onAnswer={({ output }) => shelve(output, () => showToast(t('shortText.saved')))}
+        />
+        {ai.answer !== null && <ShortTextView output={ai.answer.output} />}
+      </Scroller>
+      {isPicking && (
+        <WordBookSheet
+          chosen={words}
+          onChange={(next) => setTyped(formatWordList(next))}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </AssistantScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import { Fragment } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ShortTextOutput } from '@/core/protocol/ai/short-text';
+
+import { Points } from '../assistant/points';
+import { TextCard } from '../assistant/text-card';
+import { SpanishText } from '../bubble/spanish-text';
+import { Banner } from '../components/banner';
+import { Chip } from '../components/buttons';
+import { Heading } from '../components/surfaces';
+import { Text } from '../platform/primitives';
+import { openDocument } from '../reader/library';
+import { shelve } from './shelve';
+import { formatWordList } from './word-list';
+
+export function ShortTextView({ output }: { output: ShortTextOutput }): ReactElement {
+  const { t } = useTranslation();
+  const { title, text, translation, bold, missing } = output;
+  const open = (
+    <Chip
+      icon="book-open-outline"
+      label={t('shortText.open')}
+      onPress={() => shelve(output, openDocument)}
+    />
+  );
+  return (
+    <>
+      <Heading action={open}>{title}</Heading>
+      <TextCard text={text} language="es">
+        {bold.map(({ start, end }, place) => (
+          <Fragment key={start}>
+            <SpanishText text={text.slice(bold[place - 1]?.end, start)} />
+            <Text className="font-bold text-link">
+              <SpanishText text={text.slice(start, end)} />
+            </Text>
+          </Fragment>
+        ))}
+        <SpanishText text={text.slice(bold.at(-1)?.end)} />
+      </TextCard>
+      {missing.length > 0 && (
+        <Banner
+          icon="alert-outline"
+          text={t('shortText.missing', { words: formatWordList(missing) })}
+        />
+      )}
+      {translation !== '' && <Points title={t('translate.result')} points={[translation]} />}
+    </>
+  );
+}

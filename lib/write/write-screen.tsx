@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LONGEST_TEXT } from '@/core/protocol/ai/text';
+import { write, WRITE_MODES } from '@/core/protocol/ai/write';
+import type { WriteMode } from '@/core/protocol/ai/write';
+
+import { useAi } from '../ai/use-ai';
+import { AssistantScreen } from '../assistant/assistant-screen';
+import { Choices } from '../assistant/choices';
+import { Submit } from '../assistant/submit';
+import { Scroller } from '../components/screen';
+import { TextArea } from '../components/text-area';
+import { WritingView } from './writing-view';
+
+export function WriteScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [mode, setMode] = useState<WriteMode>('correct');
+  const [text, setText] = useState('');
+  const ai = useAi(write);
+  return (
+    <AssistantScreen kind="write">
+      <Scroller>
+        <Choices
+          title={t('write.mode')}
+          choices={WRITE_MODES}
+          labelOf={(value) => t(`write.modes.${value}`)}
+          selected={mode}
+          onSelect={setMode}
+        />
+        <TextArea
+          label={t(`write.fields.${mode}`)}
+          limit={LONGEST_TEXT}
+          className="min-h-40"
+          autoCapitalize="sentences"
+          value={text}
+          onChangeText={setText}
+        />
+        <Submit label={t(`write.submit.${mode}`)} kind={write} ai={ai} input={{ mode, text }} />
+        {ai.answer !== null && <WritingView {...ai.answer} />}
+      </Scroller>
+    </AssistantScreen>
+  );
+}
