@@ -64,6 +64,10 @@ export function readDocumentHighlights(db: SqlDatabase, docId: string): Promise<
   return db.all('SELECT * FROM highlight WHERE docId = :docId ORDER BY updatedAt', { docId });
 }
 
+export async function isHighlightSaved(db: SqlDatabase, id: string): Promise<boolean> {
+  return (await db.all('SELECT 1 FROM highlight WHERE id = :id', { id })).length > 0;
+}
+
 export function saveHighlight(db: SqlDatabase, highlight: Highlight): Promise<void> {
   return putRecords(db, 'highlight', [highlight]);
 }

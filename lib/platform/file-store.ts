@@ -1,7 +1,7 @@
 /** The user's files, by relative path such as `documents/a.epub`: iOS moves the app's folder. */
 export interface FileStore {
-  /** A file is written whole or not at all. */
-  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** A file is written whole or not at all. Safari plays one only if it has its media type. */
+  write(path: string, bytes: Uint8Array, type?: string): Promise<void>;
   /** Keeps a copy of what a picker, a recorder or a camera left in a cache. */
   copyIn(path: string, uri: string): Promise<void>;
   read(path: string): Promise<Uint8Array>;

@@ -29,7 +29,7 @@ export async function readUri(uri: string): Promise<Uint8Array<ArrayBuffer>> {
 }
 
 export const userFiles: FileStore = {
-  write: (path, bytes) => put(path, new Blob([bytes as Uint8Array<ArrayBuffer>])),
+  write: (path, bytes, type) => put(path, new Blob([bytes as Uint8Array<ArrayBuffer>], { type })),
   copyIn: async (path, uri) => put(path, await (await fetch(uri)).blob()),
   read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
   exists: async (path) => (await (await store()).keys(keyOf(path))).length > 0,

@@ -37,12 +37,20 @@ export function reportFailedSave(saving: Promise<unknown>): void {
   });
 }
 
+const editListeners = new Set<() => void>();
+
+/** Hears of each change that the user makes on this device. */
+export function onEdit(listener: () => void): void {
+  editListeners.add(listener);
+}
+
 /** Writes and refreshes the screens, for a caller that waits for the outcome. */
 export async function changeRecords<Result>(
   write: (db: SqlDatabase) => Promise<Result>,
 ): Promise<Result> {
   const result = await write(userDatabase());
   refreshRecords();
+  for (const listener of editListeners) listener();
   return result;
 }
 

@@ -2,10 +2,13 @@ import type { Migration } from 'kysely';
 
 import * as accounts from './migrations/01-accounts';
 import type { AccountTables } from './migrations/01-accounts';
+import * as sync from './migrations/02-sync';
+import type { SyncTables } from './migrations/02-sync';
 
 /** Forward only: a released step is never edited. Times are milliseconds since 1970. */
 export const MIGRATIONS: Record<string, Migration> = {
   '01-accounts': accounts,
+  '02-sync': sync,
 };
 
-export type Tables = AccountTables;
+export type Tables = AccountTables & SyncTables;

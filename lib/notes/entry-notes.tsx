@@ -1,0 +1,61 @@
+/** What an entry shows of its highlights. */
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LemmaName } from '@/core/dictionary/model';
+
+import { IconButton } from '../components/buttons';
+import { Text } from '../platform/primitives';
+import { useRecords } from '../storage/user-database';
+import { markerGround } from './colors';
+import { newLemmaHighlight, readEntryHighlights } from './highlights';
+import type { Highlight } from './highlights';
+import { NoteCard } from './note-card';
+import { NoteEditor } from './note-editor';
+
+export function HighlightButton({ lemma }: { lemma: LemmaName }): ReactElement {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useState<Highlight>();
+  return (
+    <>
+      <IconButton
+        icon="marker"
+        color="ink"
+        label={t('notes.add')}
+        onPress={() => setDraft(newLemmaHighlight(lemma))}
+      />
+      {draft !== undefined && <NoteEditor highlight={draft} onClose={() => setDraft(undefined)} />}
+    </>
+  );
+}
+
+export function useEntryHighlights(headword: string): Highlight[] {
+  return useRecords(readEntryHighlights, headword) ?? [];
+}
+
+/** The headword, on the colour of its latest highlight. */
+export function MarkedWord({
+  highlights: [latest],
+  children,
+}: {
+  highlights: Highlight[];
+  children: string;
+}): ReactElement {
+  if (latest === undefined) return <>{children}</>;
+  return <Text style={{ backgroundColor: markerGround(latest.color) }}>{children}</Text>;
+}
+
+export function NoteCards({ highlights }: { highlights: Highlight[] }): ReactElement {
+  const [opened, setOpened] = useState<Highlight>();
+  return (
+    <>
+      {highlights.map((highlight) => (
+        <NoteCard key={highlight.id} highlight={highlight} onPress={() => setOpened(highlight)} />
+      ))}
+      {opened !== undefined && (
+        <NoteEditor highlight={opened} onClose={() => setOpened(undefined)} />
+      )}
+    </>
+  );
+}

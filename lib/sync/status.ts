@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+import type { Backlog } from './replica';
+
+export interface SyncStatus extends Backlog {
+  connection: 'signedOut' | 'syncing' | 'failed' | 'synced';
+  /** By the server's clock. 0 before the first sync. */
+  syncedAt: number;
+}
+
+export const useSyncStatus = create<SyncStatus>(() => ({
+  connection: 'signedOut',
+  pending: 0,
+  refused: 0,
+  syncedAt: 0,
+}));
+
+/** What most needs saying. */
+export function syncState(status: SyncStatus): SyncStatus['connection'] | keyof Backlog {
+  if (status.connection === 'syncing') return 'syncing';
+  if (status.refused > 0) return 'refused';
+  return status.pending > 0 ? 'pending' : status.connection;
+}
+
+/** Whether to show the "Pending" badge: a signed-in user has edits that the server lacks. */
+export function useIsSyncPending(): boolean {
+  return useSyncStatus(({ pending, refused }) => pending + refused > 0);
+}

@@ -1,0 +1,105 @@
+/** When the app syncs, and for whom. */
+import { AppState } from 'react-native';
+
+import { useSession } from '../account/session';
+import { api } from '../api/client';
+import { exclusively } from '../platform/exclusively';
+import { userFiles } from '../platform/files';
+import { watchNetwork } from '../platform/network';
+import { switchOwner } from '../storage/owner';
+import { onEdit, refreshRecords, reportFailedSave, userDatabase } from '../storage/user-database';
+import { removeUnusedAttachments, uploadAttachments } from './attachments';
+import { exchangeRecords } from './exchange';
+import type { Send } from './exchange';
+import { Replica } from './replica';
+import { useSyncStatus } from './status';
+import type { SyncStatus } from './status';
+
+const AFTER_EDIT_MS = 10_000;
+const POLL_MS = 15_000;
+
+const signedInId = (): string | undefined => useSession.getState().account?.id;
+const replicaOf = (accountId: string): Replica => new Replica(userDatabase(), accountId);
+
+/** With an id, a request fails rather than go out as another account. */
+export function senderFor(accountId?: string): Send {
+  return async (request) => (await api.request<unknown>({ ...request, accountId })).data;
+}
+
+async function showStatus(accountId: string, news?: Partial<SyncStatus>): Promise<void> {
+  const replica = replicaOf(accountId);
+  const [{ syncedAt }, backlog] = await Promise.all([replica.progress(), replica.backlog()]);
+  if (accountId === signedInId()) useSyncStatus.setState({ ...backlog, syncedAt, ...news });
+}
+
+/** A job for the signed-in account. Asked for while it runs, it runs once more afterwards. */
+function job(name: string, work: (accountId: string) => Promise<void>): () => void {
+  let running = Promise.resolve();
+  let isWaiting = false;
+  const run = async (): Promise<void> => {
+    isWaiting = false;
+    const accountId = signedInId();
+    if (accountId !== undefined) await work(accountId);
+  };
+  return () => {
+    if (isWaiting) return;
+    isWaiting = true;
+    running = running
+      .then(() => exclusively(name, run))
+      .catch(() => {
+        if (signedInId() !== undefined) useSyncStatus.setState({ connection: 'failed' });
+      });
+  };
+}
+
+// Apart from the records, so that a slow upload delays no edit.
+const syncFiles = job('sync-files', async (accountId) => {
+  await uploadAttachments(replicaOf(accountId), userFiles, senderFor(accountId));
+  await showStatus(accountId);
+});
+
+const sync = job('sync-records', async (accountId) => {
+  await showStatus(accountId);
+  await exchangeRecords(replicaOf(accountId), senderFor(accountId), refreshRecords);
+  await showStatus(accountId, { connection: 'synced' });
+  syncFiles();
+});
+
+/** Unlike the syncs that run by themselves, this one shows, and retries what the server refused. */
+export function syncNow(): void {
+  const accountId = signedInId();
+  if (accountId === undefined) return;
+  useSyncStatus.setState({ connection: 'syncing' });
+  reportFailedSave(replicaOf(accountId).requeueRefused().finally(sync));
+}
+
+async function followSession(): Promise<void> {
+  useSyncStatus.setState(useSyncStatus.getInitialState());
+  const accountId = signedInId();
+  if (accountId === undefined) return;
+  await switchOwner(userDatabase(), accountId);
+  refreshRecords();
+  syncNow();
+}
+
+/** Called once, when the database is open and the session read, and before any screen shows. */
+export async function startSync(): Promise<void> {
+  await followSession();
+  useSession.subscribe(() => reportFailedSave(followSession()));
+
+  let debounce: ReturnType<typeof setTimeout> | undefined;
+  onEdit(() => {
+    const accountId = signedInId();
+    if (accountId === undefined) return;
+    reportFailedSave(showStatus(accountId));
+    clearTimeout(debounce);
+    debounce = setTimeout(sync, AFTER_EDIT_MS);
+  });
+  // On leaving too, since the user may be about to pick up another device.
+  AppState.addEventListener('change', sync);
+  watchNetwork(sync);
+  setInterval(() => {
+    if (AppState.currentState === 'active') sync();
+  }, POLL_MS);
+  void Promise.allSettled([removeUnusedAttachments(userDatabase(), userFiles)]);
+}
