@@ -17,8 +17,8 @@ export const storesSchema = z.object({ stores: z.array(storeNameSchema) });
 
 export const receiptSchema = z.object({
   store: storeNameSchema,
-  /** Apple's transaction id, Google's purchase token, or the sandbox's entitlement as JSON. */
-  receipt: z.string().min(1).max(2000),
+  /** Apple's signed transaction, Google's purchase token, or the sandbox's entitlement as JSON. */
+  receipt: z.string().min(1).max(20_000),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
@@ -31,3 +31,6 @@ export function entitlementNow(known: Entitlement): Entitlement {
   const hasLapsed = known.expiresAt !== null && Date.parse(known.expiresAt) <= Date.now();
   return hasLapsed ? { ...known, state: 'expired' } : known;
 }
+
+/** The monthly subscription's id in both stores. */
+export const MEMBERSHIP_PRODUCT = 'membership.monthly';

@@ -1,5 +1,6 @@
 /** The server's last word on the signed-in account's membership, kept for launches offline. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { AxiosResponse } from 'axios';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -8,7 +9,6 @@ import type { Entitlement, Receipt } from '@/core/protocol/membership';
 
 import { useSession } from '../account/session';
 import { api } from '../api/client';
-import type { AxiosResponse } from 'axios';
 
 interface LastAnswer {
   accountId?: string;
@@ -48,5 +48,3 @@ export function useMembership(): Entitlement {
     ? entitlementNow(entitlement)
     : NO_ENTITLEMENT;
 }
-
-useSession.subscribe(checkMembership);

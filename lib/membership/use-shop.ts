@@ -6,7 +6,7 @@ import { openApi } from '../api/client';
 import { failureOf } from '../api/failure';
 import type { FailureCode } from '../api/failure';
 import type { Billing, Offer } from './billing';
-import { sandboxBilling } from './sandbox-billing';
+import { BILLINGS } from './billings';
 
 export interface OpenShop {
   status: 'open';
@@ -18,7 +18,7 @@ type Shop =
 
 async function findShop(): Promise<Shop> {
   const { stores } = storesSchema.parse((await openApi.get('/membership/stores')).data);
-  const billing = [sandboxBilling].find(({ store }) => stores.includes(store));
+  const billing = BILLINGS.find(({ store }) => stores.includes(store));
   return billing === undefined
     ? { status: 'closed' }
     : { status: 'open', billing, offer: await billing.getOffer() };

@@ -4,9 +4,9 @@ import { loadAsync } from 'expo-font';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { sessionKeeper } from '../account/session';
+import { sessionKeeper, useSession } from '../account/session';
 import { applyLanguage } from '../i18n/i18n';
-import { checkMembership } from '../membership/membership';
+import { confirmMembership } from '../membership/billings';
 import { packManager } from '../packs/packs';
 import { keepOffline } from '../platform/host';
 import { loadSettings } from '../settings/settings';
@@ -34,8 +34,10 @@ async function start(): Promise<void> {
 function catchUp(): void {
   applyLanguage();
   refreshRecords();
-  checkMembership();
+  confirmMembership();
 }
+
+useSession.subscribe(confirmMembership);
 
 export function useStartup(): Startup {
   const [state, setState] = useState<Omit<Startup, 'retry'>>({ isReady: false, error: null });

@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { milliseconds } from 'date-fns/milliseconds';
 
 import { NO_ENTITLEMENT } from '@/core/protocol/membership';
@@ -12,6 +14,7 @@ type Purchase = Tables['purchase'];
 
 /** How long a store's answer is trusted: while paid it can only be refunded, after that renewed. */
 const TRUSTED_MS = { paid: milliseconds({ hours: 1 }), lapsed: milliseconds({ minutes: 5 }) };
+const STORE_TIMEOUT_MS = 6000;
 
 function isStale({ paidUntil, checkedAt }: Purchase, now: number): boolean {
   return checkedAt < paidUntil
@@ -25,6 +28,19 @@ function entitlementOf(subscriptions: Subscription[], now: number): Entitlement 
   if (paidUntil > now) return { state: 'active', expiresAt: new Date(paidUntil).toISOString() };
   const end = Math.max(paidUntil, ...subscriptions.map((each) => each.graceUntil));
   return { state: end > now ? 'grace' : 'expired', expiresAt: new Date(end).toISOString() };
+}
+
+/** A store's answer, or an `ApiFailure` in good time. */
+async function answerOf(asking: Promise<Subscription>): Promise<Subscription> {
+  const failed = (how: string): never => {
+    throw new ApiFailure('storeFailed', `The store failed: ${how}`);
+  };
+  const answer = await Promise.race([asking, setTimeout(STORE_TIMEOUT_MS, null, { ref: false })]).catch((error: unknown) => {
+    if (error instanceof ApiFailure) throw error;
+    const { httpStatusCode, status = httpStatusCode } = error as Record<string, number | undefined>;
+    return failed(`status ${status ?? 'unknown'}`);
+  });
+  return answer ?? failed('no answer in time');
 }
 
 /** Who is a member, by what the stores say of their purchases. */
@@ -45,17 +61,19 @@ export class Memberships {
       .selectAll()
       .where('userId', '=', userId)
       .execute();
+    // What a trial gave away is worth nothing once its sandbox is off.
+    const trusted = purchases.filter(({ store }) => store in this.stores);
     return entitlementOf(
-      await Promise.all(purchases.map((each) => this.current(each))),
+      await Promise.all(trusted.map((each) => this.current(each))),
       Date.now(),
     );
   }
 
   async claim(userId: string, { store, receipt }: Receipt): Promise<Entitlement> {
-    const subscription = await this.stores[store]?.verify(receipt, userId);
-    if (subscription === undefined)
+    const asking = this.stores[store]?.verify(receipt, userId);
+    if (asking === undefined)
       throw new ApiFailure('forbidden', `This server takes no ${store} purchases`);
-    await this.save({ ...subscription, store, userId });
+    await this.save({ ...(await answerOf(asking)), store, userId });
     return this.of(userId);
   }
 
@@ -81,9 +99,8 @@ export class Memberships {
   private async current(purchase: Purchase): Promise<Subscription> {
     const store = this.stores[purchase.store];
     if (store?.recheck === undefined || !isStale(purchase, Date.now())) return purchase;
-    const latest = await store.recheck(purchase.id).catch((error: unknown) => {
-      if (!(error instanceof ApiFailure)) throw error;
-      this.logFailure(error.message);
+    const latest = await answerOf(store.recheck(purchase.id)).catch((error: unknown) => {
+      this.logFailure((error as ApiFailure).message);
       return purchase;
     });
     await this.save({ ...purchase, ...latest });

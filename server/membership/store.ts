@@ -10,7 +10,7 @@ export interface Subscription {
 }
 
 export interface Store {
-  /** Throws an `ApiFailure` if the receipt is not for our membership, or the store does not answer. */
+  /** Throws an `ApiFailure` if the receipt is not for our membership. */
   verify(receipt: string, userId: string): Promise<Subscription>;
   /** Asks again, for a store where subscriptions renew and are refunded. */
   recheck?(id: string): Promise<Subscription>;

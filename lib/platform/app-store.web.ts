@@ -1,0 +1,3 @@
+import type { AppStore } from '../membership/store-billing';
+
+export const appStore: AppStore | null = null;
