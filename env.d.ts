@@ -27,6 +27,7 @@ declare namespace NodeJS {
     DATA_DIR?: string;
     EVAL_DIR?: string;
     EXPO_PUBLIC_API_URL?: string;
+    EXPO_PUBLIC_BUGSNAG_KEY?: string;
     EXPO_PUBLIC_DEV_API_PORT?: string;
     HOST?: string;
     PATH?: string;

@@ -20,7 +20,9 @@ import { connectModel } from './ai/model';
 import type { Api } from './api';
 import { openDatabase } from './database/database';
 import { sendFailure } from './failures';
+import { addFeedbackRoutes } from './feedback/feedback-routes';
 import { everyHour } from './housekeeping';
+import { connectStores } from './membership/connect-stores';
 import { addMembershipRoutes, addStoreRoutes } from './membership/membership-routes';
 import { Memberships } from './membership/memberships';
 import type { Stores } from './membership/store';
@@ -46,6 +48,7 @@ export interface ServerOptions {
 
 export async function createServer(options: ServerOptions): Promise<Api> {
   const { settings, packs, standIn, log = process.stderr } = options;
+  const stores = { ...(await connectStores(settings)), ...options.stores };
   const db = await openDatabase(settings.DATABASE_URL, options.dataDir);
   const api: Api = Fastify({
     forceCloseConnections: true,
@@ -61,13 +64,12 @@ export async function createServer(options: ServerOptions): Promise<Api> {
   await api.register(swagger, { openapi: {}, transform: jsonSchemaTransform });
   await addWebApp(api, options.webDir);
 
-  const memberships = new Memberships(db, { ...options.stores }, (message) =>
-    api.log.error(message),
-  );
+  const memberships = new Memberships(db, stores, (message) => api.log.error(message));
   const engines = { packs, settings, model: connectModel(settings) };
 
   addPackRoutes(api, options.packsDir);
   addSessionRoutes(api, db);
+  addFeedbackRoutes(api, db);
   addStoreRoutes(api, memberships);
   await api.register((signedIn: Api, _, done) => {
     requireSignIn(signedIn, db);

@@ -42,7 +42,9 @@ export type Environment = Record<string, string | undefined>;
 
 /** An empty variable counts as unset. */
 export function readSettings(environment: Environment): Settings {
-  const given = Object.fromEntries(Object.entries(environment).filter(([, value = '']) => value !== ''));
+  const given = Object.fromEntries(
+    Object.entries(environment).filter(([, value = '']) => value !== ''),
+  );
   const read = <Part>(schema: z.ZodType<Part>): Part => {
     const result = schema.safeParse(given);
     if (!result.success) throw new Error(`A setting is wrong:\n${z.prettifyError(result.error)}`);

@@ -13,6 +13,11 @@ export const feedbackSchema = z.object({
   text: z.string().trim().min(1).max(LONGEST_FEEDBACK),
   /** The app's version and platform. */
   app: z.string().max(100).default(''),
-  screenshot: z.string().max(LONGEST_SCREENSHOT).nullable().default(null).describe('A PNG, JPEG or WebP image in base64'),
+  screenshot: z
+    .string()
+    .max(LONGEST_SCREENSHOT)
+    .nullable()
+    .default(null)
+    .describe('A PNG, JPEG or WebP image in base64'),
 });
 export type Feedback = z.infer<typeof feedbackSchema>;

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import { failureOf } from '../api/failure';
 import type { FailureCode } from '../api/failure';
+import { logError } from '../diagnostics/error-log';
 
 export interface Task {
   isBusy: boolean;
@@ -19,7 +20,14 @@ export function useTask(): Task {
     isRunning.current = true;
     setState({ isBusy: true, failure: null });
     void work()
-      .then(() => null, failureOf)
+      .then(
+        () => null,
+        (error: unknown) => {
+          const failure = failureOf(error);
+          if (failure === 'internal') logError(error);
+          return failure;
+        },
+      )
       .then((failure) => {
         isRunning.current = false;
         setState({ isBusy: false, failure });

@@ -4,7 +4,8 @@ import { sandboxBilling } from './sandbox-billing';
 import { storeBilling } from './store-billing';
 
 /** This device's ways to pay, its own store first. */
-export const BILLINGS: [Billing, ...Billing[]] = appStore === null ? [sandboxBilling] : [storeBilling(appStore), sandboxBilling];
+export const BILLINGS: [Billing, ...Billing[]] =
+  appStore === null ? [sandboxBilling] : [storeBilling(appStore), sandboxBilling];
 
 /** At launch, at sign-in and on return: asks the server, after handing it any purchase that it missed. */
 export function confirmMembership(): void {

@@ -48,6 +48,7 @@ export function storeBilling(store: AppStore): Billing {
     },
     restore: () => store.refresh().then(claimOwned, storeFailed),
     // A payment can clear, or the app be killed, before the server hears of it.
-    currentEntitlement: async () => ((await AsyncStorage.getItem(BUYER_KEY)) === accountId() ? claimOwned() : fetchMembership()),
+    currentEntitlement: async () =>
+      (await AsyncStorage.getItem(BUYER_KEY)) === accountId() ? claimOwned() : fetchMembership(),
   };
 }

@@ -1,5 +1,15 @@
 /** The App Store or Google Play, through expo-iap. */
-import { ErrorCode, fetchProducts, finishTransaction, getAvailablePurchases, initConnection, purchaseErrorListener, purchaseUpdatedListener, requestPurchase, restorePurchases } from 'expo-iap';
+import {
+  ErrorCode,
+  fetchProducts,
+  finishTransaction,
+  getAvailablePurchases,
+  initConnection,
+  purchaseErrorListener,
+  purchaseUpdatedListener,
+  requestPurchase,
+  restorePurchases,
+} from 'expo-iap';
 import type { ProductSubscription } from 'expo-iap';
 import { Platform } from 'react-native';
 
@@ -19,7 +29,11 @@ async function buy(accountId: string): Promise<void> {
   const offerToken = (await product()).subscriptionOffers?.[0]?.offerTokenAndroid ?? '';
   const request = {
     apple: { sku, appAccountToken: accountId },
-    google: { skus: [sku], obfuscatedAccountId: accountId, subscriptionOffers: [{ sku, offerToken }] },
+    google: {
+      skus: [sku],
+      obfuscatedAccountId: accountId,
+      subscriptionOffers: [{ sku, offerToken }],
+    },
   };
   const listeners: { remove: () => void }[] = [];
   try {

@@ -9,6 +9,8 @@ import { Screen, Scroller } from '../components/screen';
 import { Card, Heading, Row } from '../components/surfaces';
 import { MembershipRow } from '../membership/membership-row';
 import { Text } from '../platform/primitives';
+import { NewCardCapRow } from '../review/new-card-cap-row';
+import { Statistics } from '../review/statistics';
 import { linkTo } from '../shell/links';
 import { useSetting } from './setting-controls';
 import { CHOICES } from './settings';
@@ -54,6 +56,13 @@ export function MeScreen(): ReactElement {
           <AccountRow />
           <MembershipRow />
         </Card>
+        <Heading>{t('settings.study')}</Heading>
+        <Statistics />
+        <Card className="mt-2">
+          <Row icon="star-outline" title={t('wordBook.title')} onPress={linkTo('/word-book')} />
+          <Row icon="bookshelf" title={t('packs.title')} onPress={linkTo('/word-packs')} />
+          <NewCardCapRow />
+        </Card>
         <Heading>{t('settings.general')}</Heading>
         <Card>
           <SettingRow
@@ -74,9 +83,14 @@ export function MeScreen(): ReactElement {
           <SettingRow name="accent" icon="earth" labelOf={(region) => t(`regions.${region}`)} />
           <SettingRow name="speed" icon="speedometer" labelOf={(speed) => t(`speech.${speed}`)} />
         </Card>
-        <Heading>{t('settings.dictionary')}</Heading>
+        <Heading>{t('settings.about')}</Heading>
         <Card>
-          <Row icon="bookshelf" title={t('packs.title')} onPress={linkTo('/word-packs')} />
+          <Row
+            icon="message-text-outline"
+            title={t('feedback.title')}
+            onPress={linkTo('/feedback')}
+          />
+          <Row icon="text-box-outline" title={t('log.title')} onPress={linkTo('/logs')} />
           <Row icon="copyright" title={t('credits.title')} onPress={linkTo('/credits')} />
         </Card>
         <Text className="mt-6 text-center text-xs text-muted">

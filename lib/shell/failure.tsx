@@ -1,9 +1,12 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
+import { CopyLogButton } from '../diagnostics/copy-log-button';
+import { logError } from '../diagnostics/error-log';
 import { View } from '../platform/primitives';
 import { ThemeScope } from '../theme/theme';
 
@@ -19,6 +22,7 @@ export function Failure({ title, detail, onRetry }: FailureProps): ReactElement 
     <View className="absolute inset-0 justify-center bg-page">
       <Notice icon="alert-circle-outline" title={title} detail={detail}>
         <Button label={t('common.retry')} onPress={onRetry} />
+        <CopyLogButton />
       </Notice>
     </View>
   );
@@ -26,6 +30,7 @@ export function Failure({ title, detail, onRetry }: FailureProps): ReactElement 
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
+  useEffect(() => logError(error), [error]);
   return (
     <ThemeScope>
       <Failure title={t('startup.crashed')} detail={error.message} onRetry={() => void retry()} />

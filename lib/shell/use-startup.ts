@@ -5,6 +5,9 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { sessionKeeper, useSession } from '../account/session';
+import { useConnection } from '../api/connection';
+import { logError } from '../diagnostics/error-log';
+import { sendQueuedFeedback } from '../feedback/outbox';
 import { applyLanguage } from '../i18n/i18n';
 import { confirmMembership } from '../membership/billings';
 import { packManager } from '../packs/packs';
@@ -28,6 +31,7 @@ async function start(): Promise<void> {
   keepOffline();
   await Promise.all([extras, loadSettings(), openUserDatabase(), packManager.start()]);
   void packManager.update();
+  sendQueuedFeedback();
 }
 
 /** The device's language, the membership or another tab's records may have changed while the app was away. */
@@ -38,6 +42,9 @@ function catchUp(): void {
 }
 
 useSession.subscribe(confirmMembership);
+useConnection.subscribe(({ isOnline }) => {
+  if (isOnline) sendQueuedFeedback();
+});
 
 export function useStartup(): Startup {
   const [state, setState] = useState<Omit<Startup, 'retry'>>({ isReady: false, error: null });
@@ -48,6 +55,7 @@ export function useStartup(): Startup {
         setState({ isReady: true, error: null });
       },
       (error: unknown) => {
+        logError(error);
         setState({ isReady: false, error: error as Error });
       },
     );

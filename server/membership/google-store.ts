@@ -17,11 +17,16 @@ export function connectToGoogle(keyFile: string): Play.Androidpublisher {
 }
 
 export function googleStore(play: Play.Androidpublisher, packageName: string): Required<Store> {
-  const unknown = (): ApiFailure => new ApiFailure('invalid', 'Not a membership that Google Play knows');
+  const unknown = (): ApiFailure =>
+    new ApiFailure('invalid', 'Not a membership that Google Play knows');
   async function readSubscription(token: string): Promise<Subscription> {
-    const { data } = await play.purchases.subscriptionsv2.get({ packageName, token }, { retry: false }).catch((error: unknown) => {
-      throw UNKNOWN_TOKEN_STATUSES.includes((error as { status: number }).status) ? unknown() : error;
-    });
+    const { data } = await play.purchases.subscriptionsv2
+      .get({ packageName, token }, { retry: false })
+      .catch((error: unknown) => {
+        throw UNKNOWN_TOKEN_STATUSES.includes((error as { status: number }).status)
+          ? unknown()
+          : error;
+      });
     const item = data.lineItems?.find(({ productId }) => productId === MEMBERSHIP_PRODUCT);
     if (typeof item?.expiryTime !== 'string') throw unknown();
     // During grace, the expiry time is the end of the grace period.

@@ -35,7 +35,10 @@ async function answerOf(asking: Promise<Subscription>): Promise<Subscription> {
   const failed = (how: string): never => {
     throw new ApiFailure('storeFailed', `The store failed: ${how}`);
   };
-  const answer = await Promise.race([asking, setTimeout(STORE_TIMEOUT_MS, null, { ref: false })]).catch((error: unknown) => {
+  const answer = await Promise.race([
+    asking,
+    setTimeout(STORE_TIMEOUT_MS, null, { ref: false }),
+  ]).catch((error: unknown) => {
     if (error instanceof ApiFailure) throw error;
     const { httpStatusCode, status = httpStatusCode } = error as Record<string, number | undefined>;
     return failed(`status ${status ?? 'unknown'}`);
@@ -63,10 +66,7 @@ export class Memberships {
       .execute();
     // What a trial gave away is worth nothing once its sandbox is off.
     const trusted = purchases.filter(({ store }) => store in this.stores);
-    return entitlementOf(
-      await Promise.all(trusted.map((each) => this.current(each))),
-      Date.now(),
-    );
+    return entitlementOf(await Promise.all(trusted.map((each) => this.current(each))), Date.now());
   }
 
   async claim(userId: string, { store, receipt }: Receipt): Promise<Entitlement> {
