@@ -43,13 +43,10 @@ onEachDatabase((database) => {
     ['application/json', `"${'a'.repeat(1_100_000)}"`, 413, 'tooLarge'],
     ['application/xml', '<email/>', 415, 'unsupported'],
   ])('a bad body gets a coded refusal (%#)', async (type, payload, status, error) => {
-    const reply = await backend.api.inject({
-      method: 'POST',
-      url: '/auth/sign-in',
+    const reply = await backend.http.post('/auth/sign-in', Buffer.from(payload), {
       headers: { 'content-type': type },
-      payload,
     });
-    expect([reply.statusCode, reply.json().error]).toEqual([status, error]);
+    expect([reply.status, reply.data.error]).toEqual([status, error]);
   });
 
   test('an unforeseen failure is logged by route and kind, without its message', async () => {

@@ -22,6 +22,7 @@ import { openDatabase } from './database/database';
 import { sendFailure } from './failures';
 import { addFeedbackRoutes } from './feedback/feedback-routes';
 import { everyHour } from './housekeeping';
+import { addMediaRoutes } from './media/media-routes';
 import { connectStores } from './membership/connect-stores';
 import { addMembershipRoutes, addStoreRoutes } from './membership/membership-routes';
 import { Memberships } from './membership/memberships';
@@ -29,6 +30,7 @@ import type { Stores } from './membership/store';
 import { addPackRoutes } from './packs/pack-routes';
 import { removeOldAttempts } from './rate-limit';
 import type { Settings } from './settings';
+import { addSyncRoutes } from './sync/sync-routes';
 import { addWebApp } from './web-app';
 
 export interface ServerOptions {
@@ -74,6 +76,8 @@ export async function createServer(options: ServerOptions): Promise<Api> {
   await api.register((signedIn: Api, _, done) => {
     requireSignIn(signedIn, db);
     addAccountRoutes(signedIn, db);
+    addSyncRoutes(signedIn, db);
+    addMediaRoutes(signedIn, db);
     addMembershipRoutes(signedIn, memberships);
     addAiRoutes(signedIn, { db, memberships, engines, standIn });
     done();

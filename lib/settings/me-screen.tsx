@@ -12,6 +12,7 @@ import { Text } from '../platform/primitives';
 import { NewCardCapRow } from '../review/new-card-cap-row';
 import { Statistics } from '../review/statistics';
 import { linkTo } from '../shell/links';
+import { SyncRow } from '../sync/sync-row';
 import { useSetting } from './setting-controls';
 import { CHOICES } from './settings';
 import type { Settings } from './settings';
@@ -55,11 +56,13 @@ export function MeScreen(): ReactElement {
         <Card>
           <AccountRow />
           <MembershipRow />
+          <SyncRow />
         </Card>
         <Heading>{t('settings.study')}</Heading>
         <Statistics />
         <Card className="mt-2">
           <Row icon="star-outline" title={t('wordBook.title')} onPress={linkTo('/word-book')} />
+          <Row icon="marker" title={t('notes.title')} onPress={linkTo('/notes')} />
           <Row icon="bookshelf" title={t('packs.title')} onPress={linkTo('/word-packs')} />
           <NewCardCapRow />
         </Card>

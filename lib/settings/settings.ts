@@ -12,6 +12,8 @@ export const CHOICES = {
   address: ['tú', 'vos'],
   newCardCap: ['20', '5', '10', '15', '25', '30', '40', '50', '60', '80', '100'],
   translationEngine: ['ai', 'mt'],
+  practiceSource: ['1', '2', '3', '4', '5', 'wordBook'],
+  practiceChallenge: ['none', 'tense', 'phrase', 'translation'],
   spokenReplies: ['on', 'off'],
   readerLanguage: ['zh', 'en', 'es', 'fr', 'de', 'ru'],
   readerStyle: ['casual', 'formal', 'literal', 'academic'],

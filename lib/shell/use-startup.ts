@@ -14,6 +14,7 @@ import { packManager } from '../packs/packs';
 import { keepOffline } from '../platform/host';
 import { loadSettings } from '../settings/settings';
 import { openUserDatabase, refreshRecords } from '../storage/user-database';
+import { startSync } from '../sync/sync';
 
 export interface Startup {
   isReady: boolean;
@@ -30,6 +31,7 @@ async function start(): Promise<void> {
   ]);
   keepOffline();
   await Promise.all([extras, loadSettings(), openUserDatabase(), packManager.start()]);
+  await startSync();
   void packManager.update();
   sendQueuedFeedback();
 }

@@ -14,10 +14,9 @@ test.each([
   jest.replaceProperty(process, 'env', { DATA_DIR: folder, ...env });
   jest.spyOn(console, 'error').mockImplementation();
   const api = await createBackend({ settings: readSettings({}), packs: [], isTrial });
-  const url = '/membership/stores';
-  expect((await api.inject(url)).json()).toEqual({ stores });
-  expect((await api.inject({ url, headers: { 'x-forwarded-proto': 'https' } })).statusCode).toBe(
-    proxiedStatus,
-  );
+  const url = `${await api.listen({ host: '127.0.0.1', port: 0 })}/membership/stores`;
+  const direct = await (await fetch(url)).json();
+  const { status } = await fetch(url, { headers: { 'x-forwarded-proto': 'https' } });
   await api.close();
+  expect([direct, status]).toEqual([{ stores }, proxiedStatus]);
 });
