@@ -6,6 +6,8 @@ import { PALETTES } from './lib/theme/palette';
 export default {
   content: ['./lib/**/*.{ts,tsx}'],
   presets: [nativewind],
+  // Icon builds its colour's class from the name.
+  safelist: Object.keys(PALETTES.light).map((name) => `text-${name}`),
   darkMode: 'class',
   theme: {
     fontSize: {

@@ -39,6 +39,19 @@
         overflow-wrap: break-word;
         min-width: 0;
       }
+      .full-run {
+        font-family: inherit;
+      }
+      :where(.run) .full-run {
+        font: inherit;
+        color: inherit;
+      }
+      :where(.one-line) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
       :where(.clamped) {
         display: -webkit-box;
         -webkit-box-orient: vertical;
@@ -52,7 +65,7 @@
       /* Naming the Chinese fonts spares the browser a search for each new character. */
       body {
         font-family:
-          -apple-system, 'Segoe UI', Roboto, 'PingFang SC', 'Microsoft YaHei', 'Noto Sans CJK SC',
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Arial, 'PingFang SC', 'Microsoft YaHei', 'Noto Sans CJK SC',
           sans-serif;
       }
       :focus-visible {

@@ -3,7 +3,6 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { Text } from '../platform/primitives';
 import type { ColorName } from '../theme/palette';
-import { usePalette } from '../theme/theme';
 
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
 
@@ -17,10 +16,10 @@ interface IconProps {
 
 /** Decoration only: whatever holds an icon carries the label. */
 export function Icon({ name, size = 24, color = 'muted' }: IconProps): ReactElement {
-  const style = { fontFamily: ICON_FONT, fontSize: size, color: usePalette()[color] };
+  const style = { fontFamily: ICON_FONT, fontSize: size };
   // The glyph is drawn directly: the library's own component is slow for lists full of icons.
   return (
-    <Text aria-hidden className="select-none web:shrink-0 web:leading-none" style={style}>
+    <Text aria-hidden className={`select-none web:shrink-0 web:leading-none text-${color}`} style={style}>
       {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
     </Text>
   );

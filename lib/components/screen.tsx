@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text, View } from '../platform/primitives';
+import { KeyboardAvoidingView, Text, View } from '../platform/primitives';
 import { IconButton } from './buttons';
 
 /** The width that a screen's content stops at. */

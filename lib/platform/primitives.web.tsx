@@ -1,12 +1,33 @@
 /**
  * Plain DOM elements in place of react-native-web's, which cost several times as much to draw.
- * They take only the props that the app uses. public/index.html gives them React Native's defaults.
+ * Props that the DOM does not share with React Native still go to react-native-web.
+ * public/index.html gives these elements React Native's defaults.
  */
-import type { CSSProperties, HTMLAttributes, KeyboardEvent, ReactElement } from 'react';
-import { Pressable as FullPressable, View as FullView } from 'react-native';
-import type { PressableProps, ViewProps } from 'react-native';
+import type { HTMLAttributes, KeyboardEvent, MouseEvent, ReactElement } from 'react';
+import { Pressable as FullPressable, Text as FullText, View as FullView } from 'react-native';
+import type { PressableProps, TextProps, ViewProps } from 'react-native';
 
-type Props = HTMLAttributes<HTMLElement> & { onPress?: (event: unknown) => void };
+type OnPress = (event: MouseEvent) => void;
+type Props = HTMLAttributes<HTMLElement> & { onPress?: OnPress };
+
+const PLAIN_PROP = /^(?:className|children|role|aria-.*|style|onPress|numberOfLines|disabled)$/;
+const PLAIN_STYLE =
+  /^(?:font(?:Family|Size)|flex(?:Basis|Grow)|width|height|(?:padding)?(?:top|bottom|left|right))$/i;
+
+function isPlain(props: Props): boolean {
+  for (const name in props) if (!PLAIN_PROP.test(name)) return false;
+  for (const name in props.style) if (!PLAIN_STYLE.test(name)) return false;
+  return true;
+}
+
+/** As in React Native, only the innermost element gets a press. */
+function onClickFor(onPress: OnPress | undefined): OnPress | undefined {
+  if (onPress === undefined) return undefined;
+  return (event) => {
+    event.stopPropagation();
+    onPress(event);
+  };
+}
 
 function pressOnKey(event: KeyboardEvent<HTMLElement>): void {
   if (event.target !== event.currentTarget || (event.key !== 'Enter' && event.key !== ' ')) return;
@@ -16,39 +37,36 @@ function pressOnKey(event: KeyboardEvent<HTMLElement>): void {
 
 const KEYBOARD = { tabIndex: 0, onKeyDown: pressOnKey };
 
-export function View({
-  className = '',
-  ...props
-}: Props & Pick<ViewProps, 'onLayout'>): ReactElement {
-  if (props.onLayout !== undefined)
-    return <FullView className={className} {...(props as ViewProps)} />;
-  return <div className={`box ${className}`} {...props} />;
+export function View(props: Props): ReactElement {
+  if (!isPlain(props)) return <FullView {...(props as ViewProps)} />;
+  return <div {...props} className={`box ${props.className ?? ''}`} />;
 }
 
-export function Text({
-  className = '',
-  onPress,
-  numberOfLines,
-  ...props
-}: Props & { numberOfLines?: number }): ReactElement {
-  const clamp: CSSProperties = { WebkitLineClamp: numberOfLines };
+/** The browser shrinks the page for its keyboard. */
+export function KeyboardAvoidingView({ className, children }: Props): ReactElement {
+  return <View className={className}>{children}</View>;
+}
+
+export function Text(all: Props & { numberOfLines?: number }): ReactElement {
+  const { className = '', onPress, numberOfLines, ...props } = all;
+  if (!isPlain(all)) return <FullText {...(all as TextProps)} className={`full-run ${className}`} />;
+  const clamp = numberOfLines === undefined ? '' : numberOfLines === 1 ? 'one-line' : 'clamped';
   return (
     <span
-      className={`run ${onPress === undefined ? '' : 'cursor-pointer'} ${numberOfLines === undefined ? '' : 'clamped'} ${className}`}
-      onClick={onPress}
-      {...(numberOfLines !== undefined && { style: clamp })}
-      {...(props.role === 'link' && KEYBOARD)}
+      className={`run ${onPress === undefined ? '' : 'cursor-pointer'} ${clamp} ${className}`}
+      onClick={onClickFor(onPress)}
+      {...((props.role === 'link' || props.role === 'button') && KEYBOARD)}
       {...(props.role === 'heading' && { 'aria-level': 1 })}
       {...props}
+      {...(clamp === 'clamped' && { style: { ...props.style, WebkitLineClamp: numberOfLines } })}
     />
   );
 }
 
-export function Pressable(
-  all: Props & Pick<PressableProps, 'disabled' | 'onLongPress'>,
-): ReactElement {
-  const { className = '', onPress, disabled, onLongPress, ...props } = all;
-  if (onLongPress !== undefined) return <FullPressable {...(all as PressableProps)} />;
-  const state = disabled === true ? { 'aria-disabled': true } : { onClick: onPress, ...KEYBOARD };
+export function Pressable(all: Props & Pick<PressableProps, 'disabled'>): ReactElement {
+  if (!isPlain(all)) return <FullPressable {...(all as PressableProps)} />;
+  const { className = '', onPress, disabled, ...props } = all;
+  const state =
+    disabled === true ? { 'aria-disabled': true } : { onClick: onClickFor(onPress), ...KEYBOARD };
   return <div className={`box pressable ${className}`} {...state} {...props} />;
 }
