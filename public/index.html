@@ -65,8 +65,8 @@
       /* Naming the Chinese fonts spares the browser a search for each new character. */
       body {
         font-family:
-          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Arial, 'PingFang SC', 'Microsoft YaHei', 'Noto Sans CJK SC',
-          sans-serif;
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Arial, 'PingFang SC',
+          'Microsoft YaHei', 'Noto Sans CJK SC', sans-serif;
       }
       :focus-visible {
         outline: 2px solid var(--link);

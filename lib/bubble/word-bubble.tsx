@@ -12,6 +12,7 @@ import { usePackQuery } from '../hooks/use-query';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SpeakButton } from '../speech/speak-button';
+import { WordBookButton } from '../word-book/word-book-button';
 import { FormLine, Gloss, WordTitle } from '../words/word-row';
 import { closeBubble, useBubble } from './bubble-store';
 import type { BubbleTarget } from './bubble-store';
@@ -58,22 +59,24 @@ function Bubble({ word, x, y }: BubbleTarget): ReactElement | null {
             </Text>
           )}
           {shown.map(({ lemma, via }) => (
-            <Touchable
-              key={lemmaId(lemma)}
-              role="link"
-              className="flex-row items-center border-t border-rule py-2 pl-3 pr-2"
-              onPress={() => {
-                closeBubble();
-                openEntry(lemma.headword, via?.form);
-              }}
-            >
-              <View className="flex-1">
-                <WordTitle lemma={lemma} />
-                <Gloss lemma={lemma} />
-                {via !== null && <FormLine lemma={lemma} via={via} />}
-              </View>
-              <Icon name="chevron-right" size={20} />
-            </Touchable>
+            <View key={lemmaId(lemma)} className="flex-row items-center border-t border-rule">
+              <Touchable
+                role="link"
+                className="flex-1 flex-row items-center py-2 pl-3"
+                onPress={() => {
+                  closeBubble();
+                  openEntry(lemma.headword, via?.form);
+                }}
+              >
+                <View className="flex-1">
+                  <WordTitle lemma={lemma} />
+                  <Gloss lemma={lemma} />
+                  {via !== null && <FormLine lemma={lemma} via={via} />}
+                </View>
+                <Icon name="chevron-right" size={20} />
+              </Touchable>
+              <WordBookButton lemmas={[lemma]} />
+            </View>
           ))}
         </ScrollView>
       </View>

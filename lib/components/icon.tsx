@@ -19,7 +19,11 @@ export function Icon({ name, size = 24, color = 'muted' }: IconProps): ReactElem
   const style = { fontFamily: ICON_FONT, fontSize: size };
   // The glyph is drawn directly: the library's own component is slow for lists full of icons.
   return (
-    <Text aria-hidden className={`select-none web:shrink-0 web:leading-none text-${color}`} style={style}>
+    <Text
+      aria-hidden
+      className={`select-none web:shrink-0 web:leading-none text-${color}`}
+      style={style}
+    >
       {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
     </Text>
   );

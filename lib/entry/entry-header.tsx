@@ -8,6 +8,7 @@ import { pronounce } from '@/core/spanish/pronunciation';
 
 import { Chip } from '../components/buttons';
 import { Badge } from '../components/surfaces';
+import { MarkedWord, NoteCards, useEntryHighlights } from '../notes/entry-notes';
 import { Text, View } from '../platform/primitives';
 import { IpaLine } from '../pronunciation/word-sound';
 import { openConjugation } from '../shell/links';
@@ -18,7 +19,7 @@ import { PronunciationSheet } from './pronunciation-sheet';
 
 const BAND_SIZES = [1000, 2000, 4000, 6000];
 
-interface EntryHeaderProps {
+export interface EntryHeaderProps {
   entry: Entry;
   /** The reading of the form that led here. */
   typed: Hit | undefined;
@@ -30,6 +31,7 @@ export function EntryHeader({
 }: EntryHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setSheetOpen] = useState(false);
+  const highlights = useEntryHighlights(headword);
   const lemmas = sections.map(({ lemma }) => lemma);
   const [lead] = lemmas;
   const word = lead === undefined ? headword : citationForm(lead);
@@ -41,7 +43,7 @@ export function EntryHeader({
     <View className="px-4 pb-1">
       <View className="flex-row items-center">
         <Text role="heading" className="flex-1 text-3xl font-bold text-ink">
-          {word}
+          <MarkedWord highlights={highlights}>{word}</MarkedWord>
           {lead !== undefined && (
             <Text className="text-xl font-normal text-muted">{feminineMark(lead)}</Text>
           )}
@@ -77,6 +79,7 @@ export function EntryHeader({
           }}
         />
       </View>
+      <NoteCards highlights={highlights} />
       {isSheetOpen && (
         <PronunciationSheet
           word={word}

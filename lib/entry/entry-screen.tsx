@@ -18,6 +18,7 @@ import { useSetting } from '../settings/setting-controls';
 import { CHOICES } from '../settings/settings';
 import type { Settings } from '../settings/settings';
 import { ChineseTab } from './chinese-tab';
+import { EntryActions } from './entry-actions';
 import { EntryHeader } from './entry-header';
 import { MissingWord } from './missing-word';
 import { RelatedTab } from './related-tab';
@@ -84,7 +85,7 @@ export function EntryScreen(): ReactElement {
   const { word, typed } = useLocalSearchParams<{ word: string; typed?: string }>();
   const { value: page, error } = usePackQuery(readPage, word, typed);
   return (
-    <Screen ground="card">
+    <Screen ground="card" actions={page && <EntryActions entry={page.entry} typed={page.typed} />}>
       <ReadError error={error} />
       {page === null ? (
         <MissingWord word={word} />

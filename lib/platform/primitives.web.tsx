@@ -12,7 +12,7 @@ type Props = HTMLAttributes<HTMLElement> & { onPress?: OnPress };
 
 const PLAIN_PROP = /^(?:className|children|role|aria-.*|style|onPress|numberOfLines|disabled)$/;
 const PLAIN_STYLE =
-  /^(?:font(?:Family|Size)|flex(?:Basis|Grow)|width|height|(?:padding)?(?:top|bottom|left|right))$/i;
+  /^(?:backgroundColor|font(?:Family|Size)|flex(?:Basis|Grow)|width|height|(?:padding)?(?:top|bottom|left|right))$/i;
 
 function isPlain(props: Props): boolean {
   for (const name in props) if (!PLAIN_PROP.test(name)) return false;
@@ -49,7 +49,8 @@ export function KeyboardAvoidingView({ className, children }: Props): ReactEleme
 
 export function Text(all: Props & { numberOfLines?: number }): ReactElement {
   const { className = '', onPress, numberOfLines, ...props } = all;
-  if (!isPlain(all)) return <FullText {...(all as TextProps)} className={`full-run ${className}`} />;
+  if (!isPlain(all))
+    return <FullText {...(all as TextProps)} className={`full-run ${className}`} />;
   const clamp = numberOfLines === undefined ? '' : numberOfLines === 1 ? 'one-line' : 'clamped';
   return (
     <span

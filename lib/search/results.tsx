@@ -12,9 +12,10 @@ import { Card, Heading, Row } from '../components/surfaces';
 import { useGradualCount } from '../hooks/use-gradual';
 import { Text } from '../platform/primitives';
 import { ArticleLinks } from '../reference/article-links';
-import { openTranslation } from '../shell/links';
+import { linkTo, openTranslation } from '../shell/links';
 import { SentenceList } from '../words/sentence-list';
 import { HitRow, remember } from './hit-row';
+import { useLiveSearch } from './live-search';
 import { WordByWord } from './word-by-word';
 
 /** The rows that fit above a keyboard, with some to spare. */
@@ -46,6 +47,16 @@ function Suggestions({ result, onPick }: ResultsProps): ReactElement {
         />
       ))}
     </ScrollView>
+  );
+}
+
+function TranslateThis(): ReactElement {
+  const { t } = useTranslation();
+  const translate = (): void => linkTo('/translate', { text: useLiveSearch.getState().query })();
+  return (
+    <Card className="mb-2">
+      <Row icon="translate" title={t('search.translateThis')} onPress={translate} />
+    </Card>
   );
 }
 
@@ -103,6 +114,7 @@ export const Results = memo(function Results({ result, onPick }: ResultsProps): 
       )}
       {articlesLead && <ArticleLinks title={t('reference.title')} articles={articles} />}
       {gloss.length > 0 && <WordByWord segments={gloss.slice(0, shown)} />}
+      {(hits.length === 0 || gloss.length > 0) && shown === Infinity && <TranslateThis />}
       {isForeignFirst && headwordRow}
       <Card className="mb-2">
         {hits.slice(0, shown).map((hit, place) => (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/icon';
+import { useIsSyncPending } from '../sync/status';
 import { TAB_NAMES, TABS } from '../tab-bar/tabs';
 import { usePalette } from '../theme/theme';
 
@@ -11,6 +12,7 @@ const BAR_HEIGHT = 58;
 
 export function TabLayout(): ReactElement {
   const { t } = useTranslation();
+  const isSyncPending = useIsSyncPending();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -35,6 +37,7 @@ export function TabLayout(): ReactElement {
           name={TABS[name].route}
           options={{
             title: t(`tabBar.names.${name}`),
+            tabBarBadge: name === 'me' && isSyncPending ? t('sync.states.pending') : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon name={TABS[name].icon} size={26} color={focused ? 'link' : 'muted'} />
             ),
