@@ -10,6 +10,7 @@ import { CORE_PACK } from '@/core/dictionary/pack';
 import { WordBubble } from '../bubble/word-bubble';
 import { ProgressBar } from '../components/surfaces';
 import { Toast } from '../components/toast';
+import { SystemSearch } from '../outside-lookup/system-search';
 import { usePackState } from '../packs/packs';
 import { Text, View } from '../platform/primitives';
 import { ThemeScope, usePalette, useScheme } from '../theme/theme';
@@ -54,6 +55,7 @@ export function RootLayout(): ReactElement {
           onRetry={retry}
         />
       )}
+      {isReady && <SystemSearch />}
       <WordBubble />
       <Toast />
     </ThemeScope>
