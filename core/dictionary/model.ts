@@ -69,6 +69,8 @@ export interface Sense {
   collocations?: Collocation[];
   synonyms?: string[];
   antonyms?: string[];
+  /** A pack that says this better. While it is open, the entry page leaves this sense out. */
+  hiddenBy?: string;
 }
 
 export type RelationKind = 'synonym' | 'antonym' | 'base' | 'derivative' | 'associated' | 'phrase';

@@ -7,6 +7,7 @@ const MARKUP: [RegExp, string][] = [
   [/\^\(([^)]*)\)/g, '$1'],
   // Sense numbers on a Spanish word point into a page that is not shown.
   [/(?<=\p{Ll}{3})[₀-₉¹²³⁰⁴-⁹][₀-₉,–-]*(?<![,–-])/gu, ''],
+  [/(?<=\p{Ll}{4})\d(?=[ ,.;])/gu, ''],
   [/(?: [oy])? [₀-₉]+(?![₀-₉\p{L}])/gu, ''],
   [/\[([^\]]*)\]/g, '($1)'],
   [/[[\]{}|]|\(\s*\)/g, ''],
@@ -39,8 +40,8 @@ const NOT_MEANINGS = [
   /\b(?:given name|surname)\b(?<!^(?:given name|surname))/i,
   // Inflected forms.
   /^(?:participio|gerundio|infinitivo|plural|femenino|superlativo)(?: \p{L}+){0,2} del? \p{L}+(?: o de \p{L}+)?(?: ?[.(]|$)/iu,
-  /^(?:forma (?:del? (?:plural|femenino|masculino|singular)|pronominal|femenina|flexiva|verbal)|(?:primera|segunda|tercera) persona del (?:singular|plural) \()/i,
-  /\(uso pronominal de/,
+  /^(?:forma (?:del? (?:plural|femenino|masculino|singular)|plural|pronominal|femenina|flexiva|verbal)|(?:primera|segunda|tercera) persona del (?:singular|plural) \()/i,
+  /\(uso pronominal de|^\p{L}+, con (?:el|los) (?:pronombres? )?enclíticos?/u,
   /^\(?(?:the |informal |formal )*(?:(?:feminine|masculine|female|plural|singular|reflexive|past|present|superlative|compound|equivalent|participle|gerund|inflection|form) )+of /i,
   /^(?:the |informal |formal )*(?:first|second|third)-person .*\b(?:form|indicative|subjunctive|imperative)\b.* of /i,
   // Spellings that nobody should learn.

@@ -75,7 +75,8 @@ function* join(spanish: BySense, chinese: BySense, weight: number): Generator<Vo
 
 /** Joins a Spanish word to Chinese through an English equivalent that has few senses. */
 async function throughEnglish(spanishEnglish: WordSource[], chinese: BySense): Promise<Vote[]> {
-  const byWord = groupBy(chinese, ([sense]) => sense.split('|', 2).join('|'));
+  const wordOf = (sense: string): string => sense.split('|', 2).join('|');
+  const byWord = groupBy(chinese, ([sense]) => wordOf(sense));
   const spanish: BySense = new Map();
   for (const source of spanishEnglish) {
     for await (const { headword, pos, senses: [first] = [] } of source) {
@@ -91,7 +92,12 @@ async function throughEnglish(spanishEnglish: WordSource[], chinese: BySense): P
       }
     }
   }
-  return [...join(spanish, chinese, WEIGHTS.equivalent)];
+  // Only one sense of "lie" is meant, so its senses share the weight and need other support.
+  const sensesOfWord = ([sense]: [string, unknown]): number =>
+    byWord.get(wordOf(sense))?.length ?? 1;
+  return Array.from(groupBy(spanish, sensesOfWord), ([count, senses]) => [
+    ...join(new Map(senses), chinese, WEIGHTS.equivalent / count),
+  ]).flat();
 }
 
 export interface MatchedFiles {

@@ -14,6 +14,8 @@ export interface SourceWord extends Partial<Omit<LemmaBody, 'forms' | 'note'>> {
   addsOnly?: boolean;
   /** The source lost its capitals, so the row may be about a name. */
   lowerCased?: boolean;
+  /** Its senses are from an older edition of another source, or an English word's table turned round. */
+  standing?: 'older' | 'reversed';
 }
 
 export type WordSource = Iterable<SourceWord> | AsyncIterable<SourceWord>;

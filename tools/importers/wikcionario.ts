@@ -23,6 +23,8 @@ const shard = z.array(
 export const PARTICIPLE = /^Participio (?:irregular )?de \p{L}+(?: o de \p{L}+)?\.$/u;
 const OLD_VARIANT = /^Variante (?:anticuada|obsoleta)/;
 const RARE_VARIANT = /^Variante (?:poco usada|subestándar)/;
+/** These extracts have no labels to warn with, so a coarse example is left out. */
+const COARSE = /\b(?:put[ao]s?|mierda|coño|joder|pollas?|vergas?|follar)(?!\p{L})/iu;
 /** Longer examples are quotations from old books. */
 const LONGEST_EXAMPLE = 140;
 
@@ -35,8 +37,12 @@ function senseOf(definition: string, example = ''): Sense[] {
       ? ['rar.']
       : [];
   const sentence = cleanGloss(example);
-  const isShown = sentence !== '' && example.length <= LONGEST_EXAMPLE && !example.includes('…');
-  const es = gloss.charAt(0).toUpperCase() + gloss.slice(1);
+  const isShown =
+    sentence !== '' &&
+    example.length <= LONGEST_EXAMPLE &&
+    !example.includes('…') &&
+    !COARSE.test(sentence);
+  const es = gloss.charAt(0).toUpperCase() + gloss.slice(1).replace(/\p{L}$/u, '$&.');
   return [{ source: WIKCIONARIO, labels, es, ...(isShown && { examples: [{ es: sentence }] }) }];
 }
 

@@ -32,6 +32,7 @@ export function readSpanishEnglish(file: string): AsyncGenerator<SourceWord> {
         gender: GENDERS[code],
         pluralOnly: /^[mf]p$/.test(code),
         senses,
+        standing: 'older',
       },
     ];
   });
@@ -76,7 +77,8 @@ export async function* readEnglishSpanish(file: string): AsyncGenerator<SourceWo
       ? translations
       : []) {
       const senses = [{ source: WIKTIONARY, labels: labelsOf(tags), en }];
-      yield { headword: text, pos, senses, addsOnly: pos !== 'noun' || !text.includes(' ') };
+      const addsOnly = pos !== 'noun' || !text.includes(' ');
+      yield { headword: text, pos, senses, addsOnly, standing: 'reversed' };
     }
   }
 }

@@ -10,7 +10,6 @@ import { relationsTo } from './wiktionary-2026';
 
 export const THESAURUS = 'thesaurus';
 export const DERIVATIONS = 'derivations';
-const SYNONYMS = 12;
 
 function genderOf(category: string): Gender | undefined {
   if (/^(?:MF|FM)/.test(category)) return 'mf';
@@ -69,10 +68,7 @@ export async function* readThesaurus(file: string): AsyncGenerator<SourceWord> {
   }
   for (const [headword, words] of listed) {
     const mutual = unique(words).filter((word) => listed.get(word)?.includes(headword));
-    const common = sortBy(mutual, (word) => spellingRank(word) ?? Number.MAX_SAFE_INTEGER).slice(
-      0,
-      SYNONYMS,
-    );
+    const common = sortBy(mutual, (word) => spellingRank(word) ?? Number.MAX_SAFE_INTEGER);
     yield {
       headword,
       pos: 'unclassed',

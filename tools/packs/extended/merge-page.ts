@@ -1,9 +1,10 @@
 /** Turns all the source rows of one spelling into lemmas. */
-import { uniqueBy } from '@/core/collections';
+import { sortBy, uniqueBy } from '@/core/collections';
 import { UNCOMMON_RANK } from '@/core/dictionary/lemma-rows';
 import { lemmaId } from '@/core/dictionary/model';
 import type { Lemma, LemmaBody, LemmaName, Sense, WordClass } from '@/core/dictionary/model';
 
+import type { WrittenEntry } from '../../content/entries';
 import { MATCHED } from '../../importers/matched-chinese';
 import type { SourceWord } from '../../importers/source-word';
 import { PARTICIPLE } from '../../importers/wikcionario';
@@ -13,7 +14,16 @@ import { lemmaForms } from '../lemma-forms';
 import { rowGloss } from '../row-gloss';
 import type { Word } from '../word-writer';
 import type { KnownWord } from './known-words';
+import { linkedRelations } from './links';
+import type { Pages } from './links';
 import { mergeSenses } from './merge-senses';
+import { EXTENDED_PACK, sensesOfRows, yieldToWordPacks } from './superseded';
+
+/** What the project wrote of a page: in the core dictionary, and in its word packs. */
+interface Written {
+  known: KnownWord[];
+  terms: WrittenEntry[];
+}
 
 interface Draft extends LemmaName {
   known?: KnownWord;
@@ -56,8 +66,12 @@ function findDraft(
   );
 }
 
-function draftsOf(headword: string, rows: SourceWord[], known: KnownWord[]): Draft[] {
-  const drafts: Draft[] = known.map((word) => ({ ...word.lemma, known: word, rows: [] }));
+function draftsOf(headword: string, rows: SourceWord[], { known, terms }: Written): Draft[] {
+  const drafts: Draft[] = [
+    ...known.map((word) => ({ ...word.lemma, known: word, rows: [] })),
+    // With a term's class and gender, its rows join it when its word pack is installed.
+    ...terms.map(({ pos, gender }) => ({ headword, pos, gender, rows: [] })),
+  ];
   const page: Draft = { headword, pos: 'unclassed', gender: null, rows: [] };
   for (const row of [
     ...rows.filter(({ addsOnly }) => addsOnly !== true),
@@ -71,8 +85,11 @@ function draftsOf(headword: string, rows: SourceWord[], known: KnownWord[]): Dra
     else if (row.addsOnly !== true)
       drafts.push({ headword, pos: row.pos, gender: row.gender ?? null, rows: [row] });
   }
-  const isWord = drafts.length > 0 || page.rows.some(({ addsOnly }) => addsOnly !== true);
-  return isWord ? [...drafts, page] : [];
+  const used = drafts.filter((draft) => draft.known !== undefined || draft.rows.length > 0);
+  const isWord = used.length > 0 || page.rows.some(({ addsOnly }) => addsOnly !== true);
+  // Past the core's own lemmas, the commoner class leads.
+  const ordered = sortBy(used, (draft) => (draft.known === undefined ? rankOf(draft) : 0));
+  return isWord ? [...ordered, page] : [];
 }
 
 function firstOf<Key extends keyof SourceWord>(
@@ -102,7 +119,7 @@ function lemmaOf(draft: Draft, senses: Sense[]): Lemma {
     pronominal: pos === 'verb' && INFINITIVE.test(headword) ? pronominal : null,
     rank: rankOf(draft),
     band: null,
-    gloss: rowGloss(senses),
+    gloss: rowGloss(senses.filter(({ hiddenBy }) => hiddenBy !== EXTENDED_PACK)),
     glossMatched: senses.find(({ zh }) => zh !== undefined)?.source === MATCHED,
   };
 }
@@ -115,16 +132,10 @@ function compact<Value extends object>(value: Value): Value {
   return Object.fromEntries(entries) as Value;
 }
 
-function bodyOf(
-  { headword, rows }: Draft,
-  senses: Sense[],
-  hasPage: (word: string) => boolean,
-): LemmaBody {
+function bodyOf({ headword, rows }: Draft, senses: Sense[], pages: Pages): LemmaBody {
   const links = (words: string[] = []): string[] =>
-    words.filter((word) => word !== headword && hasPage(word));
-  const relations = rows
-    .flatMap((row) => row.relations ?? [])
-    .filter(({ word }) => links([word]).length > 0);
+    words.filter((word) => word !== headword && pages.has(word));
+  const relations = rows.flatMap((row) => row.relations ?? []);
   return {
     ...compact({
       etymology: firstOf(rows, 'etymology'),
@@ -132,7 +143,7 @@ function bodyOf(
         rows.flatMap((row) => row.examples ?? []),
         ({ es }) => es,
       ),
-      relations: uniqueBy(relations, ({ kind, word }) => kind + word),
+      relations: linkedRelations(headword, relations, pages),
     }),
     senses: senses.map((sense) =>
       compact({ ...sense, synonyms: links(sense.synonyms), antonyms: links(sense.antonyms) }),
@@ -151,22 +162,29 @@ function withoutLastResorts(senses: Sense[], page: Sense[]): Sense[] {
   });
 }
 
-/** `hasPage` says whether a word has an entry, since only those are linked to. */
 export function mergePage(
   headword: string,
   rows: SourceWord[],
-  known: KnownWord[],
-  hasPage: (word: string) => boolean,
+  written: Written,
+  pages: Pages,
 ): Word[] {
+  const { known } = written;
+  const termSenses = written.terms.flatMap(({ senses }) => senses);
+  const etymologies = new Set<string | undefined>();
   const shown = known.flatMap(({ body }) => body.senses);
   const pageLead = shown[0] ?? rows.flatMap(({ senses = [] }) => senses)[0];
-  const words = draftsOf(headword, rows, known).flatMap((draft): Word[] => {
-    const imported = draft.rows.flatMap(({ senses = [] }) => senses);
+  const words = draftsOf(headword, rows, written).flatMap((draft): Word[] => {
+    const isCore = draft.pos === 'unclassed' ? known.length > 0 : draft.known !== undefined;
+    const imported = sensesOfRows(draft.rows, isCore);
     const candidates = withoutLastResorts(imported, [...shown, ...imported]);
     const earlier = draft.pos === 'unclassed' ? shown : (draft.known?.body.senses ?? []);
-    const senses = mergeSenses(candidates, earlier, pageLead);
+    const senses = mergeSenses(candidates, earlier, pageLead).map((sense) =>
+      yieldToWordPacks(sense, termSenses),
+    );
     shown.push(...senses);
-    const body = bodyOf(draft, senses, hasPage);
+    const body = bodyOf(draft, senses, pages);
+    if (etymologies.has(body.etymology?.text)) delete body.etymology;
+    etymologies.add(body.etymology?.text);
     const isEmpty = JSON.stringify(body) === '{"senses":[]}';
     // A word list's extra class or gender for a core word adds nothing without a meaning.
     if (isEmpty && (known.length > 0 || draft.pos === 'unclassed')) return [];

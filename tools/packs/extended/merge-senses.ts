@@ -29,17 +29,17 @@ function sameDefinition(earlier: string, later: string): boolean {
   );
 }
 
-const equivalentsOf = (gloss: string): string[] =>
+export const equivalentsOf = (gloss: string): string[] =>
   splitGloss(gloss).map(({ text }) => (englishKey(text) === '' ? text : englishKey(text)));
 
-function repeats(earlier: Sense, later: Sense): boolean {
+export function repeats(earlier: Sense, later: Sense): boolean {
   if (later.es !== undefined)
     return earlier.es !== undefined && sameDefinition(earlier.es, later.es);
   const language = later.en === undefined ? 'zh' : 'en';
-  const [first = later[language]] = equivalentsOf(later[language] ?? '');
-  return (
-    first === earlier[language] || equivalentsOf(earlier[language] ?? '').includes(first ?? '')
-  );
+  const given = equivalentsOf(earlier[language] ?? '');
+  const [first = later[language] ?? '', ...rest] = equivalentsOf(later[language] ?? '');
+  const shared = rest.filter((equivalent) => given.includes(equivalent));
+  return first === earlier[language] || given.includes(first) || 2 * shared.length > rest.length;
 }
 
 function withVulgarLabel(sense: Sense, isEverydayWord: boolean): Sense {

@@ -55,7 +55,7 @@ export function placeRow(row: SourceWord, known: KnownWords): SourceWord | null 
 }
 
 const PLACE =
-  /^(?:es )?(?:una? |la |el )?(?:ciudad|país|capital|municipio|provincia|río|isla|estado|departamento|región|comuna|localidad|partido de la|continente|océano|archipiélago|península|república|villa|distrito|cantón|comunidad autónoma)\b/i;
+  /^en España, (?:villa|lugar|aldea|ciudad)|^(?:es )?(?:una? |la |el )?(?:ciudad|país|capital|municipio|provincia|río|isla|estado|departamento|región|comuna|localidad|partido de la|continente|océano|archipiélago|península|república|villa|distrito|cantón|comunidad autónoma)\b/i;
 const SMALL_WORDS = /^(?:de|del|la|las|los|el|y)$/;
 
 /** Gives a name its capitals back: from another source's spelling, or because it is a place. */
