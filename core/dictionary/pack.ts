@@ -61,6 +61,22 @@ CREATE TABLE article_link (topic TEXT, article INTEGER, PRIMARY KEY (topic, arti
 CREATE VIRTUAL TABLE article_index USING fts5 (
   title, keywords, body, content='', tokenize="ascii tokenchars '''-'"
 );
+
+CREATE TABLE term (
+  id INTEGER PRIMARY KEY, name TEXT NOT NULL UNIQUE, topic TEXT NOT NULL,
+  summary TEXT NOT NULL, json TEXT NOT NULL
+);
+CREATE TABLE term_key (key TEXT, term INTEGER, isPart INTEGER NOT NULL, PRIMARY KEY (key, term)) WITHOUT ROWID;
+
+CREATE TABLE paper (
+  position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, title TEXT NOT NULL, year INTEGER NOT NULL,
+  kind TEXT NOT NULL, source TEXT NOT NULL, sections TEXT NOT NULL
+);
+-- Only a word that is worth pointing out in the paper has its forms.
+CREATE TABLE paper_word (
+  headword TEXT, paper INTEGER, times INTEGER NOT NULL, forms TEXT, PRIMARY KEY (headword, paper)
+) WITHOUT ROWID;
+CREATE INDEX paper_word_by_paper ON paper_word (paper) WHERE forms IS NOT NULL;
 `;
 
 const creditSchema = z.object({
@@ -84,6 +100,8 @@ const packInfoSchema = z.object({
     sentences: z.number(),
     recordings: z.number(),
     articles: z.number(),
+    terms: z.number(),
+    papers: z.number(),
   }),
   credits: z.array(creditSchema),
 });

@@ -11,7 +11,7 @@ import { TENSES } from '@/core/spanish/slots';
 import { InputError, stopAt } from '../input-error';
 import { CONTENT_DIR } from '../paths';
 import { parseBlocks } from './markdown';
-import { parseYaml, text, trilingual } from './yaml';
+import { parseFrontMatter, parseYaml, text, trilingual } from './yaml';
 
 const REFERENCE_DIR = path.join(CONTENT_DIR, 'reference');
 
@@ -40,13 +40,12 @@ export function parseArticle(
   file: string,
   report: (error: InputError) => void,
 ): WrittenArticle {
-  const [head = '', yaml = ''] = /^\uFEFF?---\r?\n(.*?)\r?\n---\r?\n/s.exec(source) ?? [];
-  const firstLine = head.split('\n').length;
+  const { head, body, firstLine } = parseFrontMatter(source, frontMatter, file);
   return {
     id: path.basename(file, '.md'),
     file,
-    ...parseYaml(yaml, frontMatter, file),
-    blocks: parseBlocks(source.slice(head.length).normalize('NFC'), (line, problem) => {
+    ...head,
+    blocks: parseBlocks(body, (line, problem) => {
       report(new InputError(file, firstLine + line, problem));
     }),
   };

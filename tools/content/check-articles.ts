@@ -3,11 +3,11 @@ import { plainText } from '@/core/reference/model';
 import type { Block, RichText, Section } from '@/core/reference/model';
 import { TENSES } from '@/core/spanish/slots';
 
-import { traditionalCharacters } from '../chinese';
 import { InputError } from '../input-error';
 import { listedVerbs } from '../verbs/verb-forms';
 import type { WrittenArticle } from './articles';
 import { textsOf } from './markdown';
+import { writingProblems } from './spelling';
 import type { MisspelledIn } from './spelling';
 
 const VERBS = new Set(listedVerbs());
@@ -56,15 +56,11 @@ export function checkArticle(
   const ids = new Set(sections.flatMap(({ articles }) => articles));
   const texts = article.blocks.flatMap(textsOf);
   const links = [article.id, ...article.related, ...texts.flat().flatMap(({ link }) => link ?? [])];
-  const misspelled = new Set(misspelledIn(texts.map(spanishIn).join(' ')));
-  const traditional = traditionalCharacters(
-    [article.title.zh, article.summary.zh, ...texts.map(plainText)].join(''),
-  );
+  const chinese = [article.title.zh, article.summary.zh, ...texts.map(plainText)].join('');
   return [
     ...partProblems(article),
     ...links.filter((id) => !ids.has(id)).map((id) => `"${id}" is not in contents.yaml`),
-    ...(misspelled.size > 0 ? [`unknown spelling: ${[...misspelled].join(', ')}`] : []),
-    ...(traditional.length > 0 ? [`Traditional script: ${traditional.join('')}`] : []),
+    ...writingProblems(misspelledIn(texts.map(spanishIn).join(' ')), chinese),
   ].map((problem) => new InputError(article.file, null, problem));
 }
 

@@ -5,8 +5,11 @@ import { listedVerbs, verbForms } from '../verbs/verb-forms';
 import { readArticles, readSections } from './articles';
 import { checkArticle, checkReference } from './check-articles';
 import { checkEntry, findBrokenReferences, findDuplicates } from './check-entries';
+import { checkPaper, checkTerm } from './check-texts';
 import { readEntries, WORD_PACKS } from './entries';
+import { paperFiles, PRACTICE_DIR, readPapers } from './papers';
 import { loadSpellingCheck } from './spelling';
+import { readTerms } from './terms';
 
 /** Checks the named files, or with none named, all the content. */
 export async function checkContent(files: string[] = []): Promise<string[]> {
@@ -34,6 +37,8 @@ export async function checkContent(files: string[] = []): Promise<string[]> {
     ...findBrokenReferences(allEntries),
     ...checkReference(articles, sections, new Set(allEntries.map(({ headword }) => headword))),
     ...articles.flatMap((article) => checkArticle(article, sections, misspelledIn)),
+    ...readTerms().flatMap((term) => checkTerm(term, misspelledIn)),
+    ...(await readPapers(paperFiles(PRACTICE_DIR))).flatMap((paper) => checkPaper(paper, misspelledIn)),
   );
   return problems.map(({ message }) => message).filter(isChecked);
 }

@@ -5,11 +5,11 @@ import { splitClitics } from '@/core/spanish/clitics';
 import { splitDerivation } from '@/core/spanish/derivation';
 import { fold, hasChinese, wordsOf } from '@/core/spanish/text';
 
-import { traditionalCharacters } from '../chinese';
 import { InputError } from '../input-error';
 import { lemmaForms } from '../packs/lemma-forms';
 import { INFINITIVE } from '../verbs/verb-forms';
 import type { WrittenEntry, WrittenSense } from './entries';
+import { writingProblems } from './spelling';
 import type { MisspelledIn } from './spelling';
 
 const CONTRACTIONS = new Map(Object.entries({ al: ['a', 'el'], del: ['de', 'el'] }));
@@ -28,13 +28,14 @@ function readingsOf(word: string): string[] {
 }
 
 /** Whether the words of one of the forms come in the text in order. Others may stand between. */
-function containsForm(text: string, forms: string[][]): boolean {
+export function containsForm(text: string, forms: string[]): boolean {
   const readings = wordsOf(fold(text)).map(readingsOf);
   // The last word of a phrase may agree with the subject: estar harto, están hartas.
   const matches = (reading: string[], part: string, isHead: boolean): boolean =>
     reading.includes(part) ||
     (!isHead && reading.some((word) => word.replace(/[oa]s?$/, 'o') === part));
-  return forms.some((parts) => {
+  return forms.some((form) => {
+    const parts = wordsOf(fold(form));
     let next = 0;
     for (const reading of readings) {
       if (matches(reading, parts[next] ?? '', next === 0)) next++;
@@ -67,7 +68,7 @@ function* senseProblems(entry: WrittenEntry, sense: WrittenSense, forms: string[
   if (!/[.?!…»”"]$/.test(example.es)) yield 'the example has no final punctuation';
   if (example.es.includes('?') !== example.es.includes('¿')) yield 'the example lacks ¿ or ?';
   if (example.es.includes('!') !== example.es.includes('¡')) yield 'the example lacks ¡ or !';
-  if (!containsForm(example.es, forms.map((form) => wordsOf(fold(form))))) {
+  if (!containsForm(example.es, forms)) {
     yield `the example has no form of the headword: ${example.es}`;
   }
   if (isCircular(entry, sense.es, forms)) yield `the definition uses the headword: ${sense.es}`;
@@ -84,10 +85,7 @@ function* entryProblems(entry: WrittenEntry, misspelledIn: MisspelledIn): Genera
   }
   const pairs = senses.flatMap((sense) => [sense, ...sense.examples, ...(sense.collocations ?? [])]);
   const spanish = [headword, entry.feminine ?? '', ...pairs.map(({ es }) => es)].join(' ');
-  const misspelled = new Set(misspelledIn(spanish));
-  if (misspelled.size > 0) yield `unknown spelling: ${[...misspelled].join(', ')}`;
-  const traditional = traditionalCharacters(pairs.map(({ zh }) => zh).join('') + (entry.note ?? ''));
-  if (traditional.length > 0) yield `Traditional script: ${traditional.join('')}`;
+  yield* writingProblems(misspelledIn(spanish), pairs.map(({ zh }) => zh).join('') + (entry.note ?? ''));
 }
 
 function problemAt(entry: WrittenEntry, problem: string): InputError {

@@ -5,8 +5,11 @@ import { parseArticle, readSections } from './articles';
 import { checkArticle } from './check-articles';
 import { checkContent } from './check-content';
 import { checkEntry, findBrokenReferences, findDuplicates } from './check-entries';
-import { parseEntries } from './entries';
+import { checkPaper, checkTerm } from './check-texts';
+import { parseEntries, readEntries, WORD_PACKS } from './entries';
+import { parsePaper } from './papers';
 import { loadSpellingCheck } from './spelling';
+import { parseTerms } from './terms';
 
 const WORD = '@mesa|f.|1\n';
 const SENSE = '1||桌子|table|Mueble con patas.|La mesa es baja.|桌子很矮。\n';
@@ -18,6 +21,10 @@ function parse(text) {
 
 test('all of the content passes its check', async () => {
   expect(await checkContent()).toEqual([]);
+});
+
+test.each(WORD_PACKS)('the %s pack has at least 400 terms', (pack) => {
+  expect(readEntries(undefined, pack).length).toBeGreaterThanOrEqual(400);
 });
 
 test.each([
@@ -62,6 +69,17 @@ describe('the check', () => {
     const { entries } = parse(`${WORD}${SENSE}syn|tabla\n${WORD}${SENSE}`);
     expect(findDuplicates(entries)).toHaveLength(2);
     expect(String(findBrokenReferences(entries))).toContain('"tabla" is not another entry');
+  });
+
+  test('finds what a term lacks', () => {
+    const term = '- term: chulear\n  gloss: 显摆\n  labels: [coloq.]\n  topic: slang\n  body: 炫耀。\n  example: Siempre presume de kasa.\n  translation: 他总显摆。\n';
+    expect(checkTerm(parseTerms(term, 'a.yaml')[0], misspelledIn).join()).toMatch(/no form of the term.*unknown spelling: kasa/);
+    expect(() => parseTerms(term.replace('coloq.', 'Esp.'), 'a.yaml')).toThrow(/^a.yaml:3: .*needs a register/);
+  });
+
+  test('finds a question without its answer', () => {
+    const paper = '---\ntitle: 甲\nyear: 2030\n---\n## 一\n\n(1) ¿Sí?\nA. Sí.\nB. No.\n\n(2) ¿No?\n\n## 答案\n\n(1) C。\n';
+    expect(checkPaper(parsePaper(paper, 'a.md'), misspelledIn).join()).toMatch(/1 is none of its options.*2 has no answer/);
   });
 
   test('finds what an article lacks', () => {

@@ -7,6 +7,7 @@ import { parse } from 'csv-parse/sync';
 import { isLabel } from '@/core/dictionary/labels';
 import type { Label } from '@/core/dictionary/labels';
 import type { Example, Gender, LemmaName, Sense, WordClass } from '@/core/dictionary/model';
+import type { Sentence } from '@/core/dictionary/sentences';
 
 import { InputError, stopAt } from '../input-error';
 import type { ListedForms } from '../packs/lemma-forms';
@@ -161,15 +162,21 @@ export function parseEntries(
 export const WORD_PACKS = ['business', 'law'] as const;
 export type WordPack = (typeof WORD_PACKS)[number];
 
-/** All of the core dictionary, or of a word pack. By default the first bad row throws. */
+/** All of the core dictionary, or of a word pack, which is then its senses' source. By default the first bad row throws. */
 export function readEntries(
   report: (error: InputError) => void = stopAt,
   pack?: WordPack,
 ): WrittenEntry[] {
   const folder = path.join(CONTENT_DIR, pack === undefined ? 'dictionary' : `word-packs/${pack}`);
-  return readdirSync(folder)
+  const entries = readdirSync(folder)
     .filter((name) => name.endsWith('.psv'))
     .sort()
     .map((name) => path.relative(process.cwd(), path.join(folder, name)))
     .flatMap((file) => parseEntries(readFileSync(file, 'utf8'), file, report));
+  for (const sense of entries.flatMap(({ senses }) => senses)) sense.source = pack ?? CORE_SOURCE;
+  return entries;
+}
+
+export function examplesOf(entries: WrittenEntry[]): Sentence[] {
+  return entries.flatMap(({ senses }) => senses.map(({ examples, source }) => ({ ...examples[0], source })));
 }

@@ -9,9 +9,17 @@ import { splitDerivation } from '@/core/spanish/derivation';
 import type { Form } from '@/core/spanish/slots';
 import { fold, wordsOf } from '@/core/spanish/text';
 
+import { traditionalCharacters } from '../chinese';
 import { CONTENT_DIR, packageFile } from '../paths';
 
 export type MisspelledIn = (text: string) => string[];
+
+/** What is wrong with the letters of a text, in either language. */
+export function* writingProblems(misspelled: string[], chinese: string): Generator<string> {
+  if (misspelled.length > 0) yield `unknown spelling: ${[...new Set(misspelled)].join(', ')}`;
+  const traditional = traditionalCharacters(chinese);
+  if (traditional.length > 0) yield `Traditional script: ${traditional.join('')}`;
+}
 
 function acceptedWords(): string[] {
   const folder = path.join(CONTENT_DIR, 'spelling');

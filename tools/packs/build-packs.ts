@@ -28,6 +28,7 @@ import type { Recipe } from './recipes';
 const BUILDER_FILES = [
   'core/collections.ts',
   'core/dictionary',
+  'core/encyclopedia',
   'core/reference',
   'core/spanish',
   '!core/spanish/checker',
@@ -58,12 +59,12 @@ function readListing(file: string): PackListing | null {
   return existsSync(file) ? packListingSchema.parse(JSON.parse(readFileSync(file, 'utf8'))) : null;
 }
 
-async function ensurePack(folder: string, recipe: Recipe, dependsOn: string[]): Promise<BuiltPack> {
-  const { id, inputs, settings, optional = false } = recipe;
+async function ensurePack(folder: string, recipe: Recipe): Promise<BuiltPack> {
+  const { id, inputs, content = [], settings, optional = false } = recipe;
   const named = (extension: string): string => path.join(folder, `${id}.${extension}`);
   const file = named('sqlite');
   const versions = inputs.map((input) => [input, statSync(input).size, statSync(input).mtimeMs]);
-  const stamp = stampOf([...BUILDER_FILES, ...dependsOn], [settings, versions]);
+  const stamp = stampOf([...BUILDER_FILES, ...content], [settings, versions]);
   const previous = readListing(named('json'));
   if (
     previous !== null &&
@@ -95,7 +96,8 @@ async function ensurePack(folder: string, recipe: Recipe, dependsOn: string[]): 
 export function ensureCorePack(): Promise<BuiltPack> {
   // The builders load large tables, which a command that finds its packs fresh should not pay for.
   const fill: Recipe['fill'] = async (db) => (await import('./core-pack')).fillCorePack(db);
-  return ensurePack(BUILD_DIR, { id: CORE_PACK, inputs: [], fill }, ['content']);
+  const content = ['content', '!content/word-packs'];
+  return ensurePack(BUILD_DIR, { id: CORE_PACK, inputs: [], content, fill });
 }
 
 /** The core pack, then those that the server offers, whose catalogue is written too. */
@@ -107,9 +109,7 @@ export async function ensurePacks(): Promise<BuiltPack[]> {
   const { downloadRecipes } = await import('./recipes');
   const downloads: BuiltPack[] = [];
   for (const recipe of downloadRecipes(atHand ? pinnedFiles : null, readImports(), core.file)) {
-    downloads.push(
-      await ensurePack(packsDir(), recipe, recipe.id === 'extended' ? ['content/dictionary'] : []),
-    );
+    downloads.push(await ensurePack(packsDir(), recipe));
   }
   mkdirSync(packsDir(), { recursive: true });
   writeFileSync(

@@ -1,4 +1,4 @@
-/** The words of the core pack: the written entries, and every other verb of conjugate-esp. */
+/** Turns the entries that the project wrote into a pack's words. */
 import { groupBy, sortBy, unique } from '@/core/collections';
 import { UNCOMMON_RANK } from '@/core/dictionary/lemma-rows';
 import type { Pronominal, Relation } from '@/core/dictionary/model';
@@ -6,7 +6,7 @@ import { splitClitics } from '@/core/spanish/clitics';
 import { wordsOf } from '@/core/spanish/text';
 
 import { CORE_SOURCE } from '../content/entries';
-import type { WrittenEntry } from '../content/entries';
+import type { WordPack, WrittenEntry } from '../content/entries';
 import { listedPronominal, listedVerbs } from '../verbs/verb-forms';
 import { lemmaShares } from './frequency';
 import { lemmaForms } from './lemma-forms';
@@ -24,6 +24,8 @@ const UNLISTED_CLASSES = new Set([
   'determiner',
   'conjunction',
 ]);
+
+const isPhrase = ({ lemma }: Word): boolean => lemma.headword.includes(' ');
 
 function pronominalOf({ pos, headword, senses }: WrittenEntry): Pronominal | null {
   if (pos !== 'verb' || headword.includes(' ')) return null;
@@ -61,7 +63,6 @@ function bareVerb(headword: string): Word {
 
 /** The band decides a word's rank, and the frequency of its forms its place inside the band. */
 function assignRanks(words: Word[]): void {
-  const isPhrase = ({ lemma }: Word): boolean => lemma.headword.includes(' ');
   const firstOfPage = groupBy(words, ({ lemma }) => lemma.headword);
   const shares = lemmaShares(
     words.map((word) => ({
@@ -85,8 +86,8 @@ function assignRanks(words: Word[]): void {
   }
 }
 
-/** Lists each phrase under its words: darse cuenta under dar and cuenta. */
-function linkPhrases(words: Word[]): void {
+/** Lists each phrase of a source under its words: darse cuenta under dar and cuenta. */
+function linkPhrases(words: Word[], source: string): void {
   const written = sortBy(
     words.filter(({ lemma }) => lemma.band !== null),
     ({ lemma }) => lemma.rank,
@@ -105,8 +106,9 @@ function linkPhrases(words: Word[]): void {
       candidates[0]?.word.lemma.pos === 'verb' && (nominal?.word.lemma.band ?? 0) > 2;
     return (isCommonVerb ? candidates[0] : (nominal ?? candidates[0]))?.word;
   };
-  for (const { lemma } of written.filter((word) => word.lemma.headword.includes(' '))) {
-    const relation: Relation = { kind: 'phrase', word: lemma.headword, source: CORE_SOURCE };
+  const own = written.filter(({ body }) => body.senses[0]?.source === source);
+  for (const { lemma } of own.filter(isPhrase)) {
+    const relation: Relation = { kind: 'phrase', word: lemma.headword, source };
     const parts = unique(
       wordsOf(lemma.headword.toLowerCase()).flatMap((part) => ownerOf(part) ?? []),
     );
@@ -117,6 +119,7 @@ function linkPhrases(words: Word[]): void {
   }
 }
 
+/** The written entries, and every other verb of conjugate-esp. */
 export function coreWords(entries: WrittenEntry[]): Word[] {
   const writtenVerbs = new Set(
     entries.flatMap(({ pos, headword }) => (pos === 'verb' ? headword : [])),
@@ -128,6 +131,24 @@ export function coreWords(entries: WrittenEntry[]): Word[] {
       .map(bareVerb),
   ];
   assignRanks(words);
-  linkPhrases(words);
+  linkPhrases(words, CORE_SOURCE);
   return words;
+}
+
+/** A word pack's terms, then each core word that its phrases are listed under, with nothing else. */
+export function wordPackWords(pack: WordPack, terms: WrittenEntry[], core: WrittenEntry[]): Word[] {
+  const own = terms.map(writtenWord);
+  const spelled = new Set(terms.flatMap(({ headword }) => wordsOf(headword)));
+  // Conjugating is slow, and a term holds a verb only as an infinitive.
+  const hosts = core
+    .filter(({ pos, headword }) => pos !== 'verb' || spelled.has(headword))
+    .map(writtenWord);
+  assignRanks([...hosts, ...own]);
+  linkPhrases([...hosts, ...own], pack);
+  const links = hosts.flatMap(({ lemma, body: { relations } }): Word[] =>
+    relations === undefined
+      ? []
+      : [{ lemma: { ...lemma, gloss: '' }, forms: [], body: { senses: [], relations } }],
+  );
+  return [...own, ...links];
 }

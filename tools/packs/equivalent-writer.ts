@@ -10,7 +10,7 @@ import type { EquivalentLanguage } from '@/core/dictionary/tokens';
 import { hasChinese, keyOf } from '@/core/spanish/text';
 
 import { foldHanziWithTable } from '../chinese';
-import { CORE_SOURCE } from '../content/entries';
+import { CORE_SOURCE, WORD_PACKS } from '../content/entries';
 import type { PackDatabase } from './pack-writer';
 
 /** What counts against a word being the everyday translation, on the scale of `rarity`. */
@@ -22,12 +22,18 @@ const COSTS = {
   register: 1.2,
   marginal: 3,
   collocation: 3.5,
+  wordPack: 1,
   imported: 4,
   withoutParticle: 0.3,
 };
 /** Longer English is a definition and not an equivalent. */
 const LONGEST_ENGLISH = 4;
 const LONGEST_CHINESE = 12;
+
+function sourceCost(source: string): number {
+  if (source === CORE_SOURCE) return 0;
+  return WORD_PACKS.some((pack) => pack === source) ? COSTS.wordPack : COSTS.imported;
+}
 
 function senseCost({ labels = [], source }: Sense, place: number): number {
   const kinds = labels.map(labelKind);
@@ -36,7 +42,7 @@ function senseCost({ labels = [], source }: Sense, place: number): number {
     (kinds.includes('region') ? COSTS.region : 0) +
     (kinds.includes('register') ? COSTS.register : 0) +
     (isMarginal(labels) ? COSTS.marginal : 0) +
-    (source === CORE_SOURCE ? 0 : COSTS.imported)
+    sourceCost(source)
   );
 }
 

@@ -6,7 +6,7 @@ import { readVerb } from '@/core/dictionary/verbs';
 import { CORE_FILE, corePacks, openFile, scratchFolder } from '@/testing/helpers';
 
 import { writePack } from './pack-writer';
-import { downloadRecipes } from './recipes';
+import { downloadRecipes, wordPackRecipe } from './recipes';
 
 const { folder, write } = scratchFolder();
 const packs = corePacks();
@@ -37,6 +37,8 @@ const SOURCES = {
               { gloss: 'noughts and crosses' },
             ],
           },
+          { lemma: 'rojo', pos: 'adj', senses: [], etymology: 'From Latin.' },
+          { lemma: 'rojo', pos: 'noun', senses: [], etymology: 'From Latin.' },
           { lemma: 'quedarse', pos: 'verb', senses: [{ gloss: 'to freeze up' }] },
         ],
       },
@@ -44,13 +46,16 @@ const SOURCES = {
   },
   'wiktionary-2015': {
     'es-en-x.txt':
-      '# header\ngato {f} :: [[clamp]]\nbotijo {m} :: water jar\nbotijos {m} :: plural of botijo\nzoclo {m} ::',
-    'en-es-x.txt': 'jar {n} (vessel) :: botijo {m}\ncar {n} (vehicle) :: coche {m}',
-    'en-cmn-x.txt': 'jar {n} (vessel) :: 水壺, 水壶 /shuǐhú/\ncar {n} (vehicle) :: 豬 /zhū/',
+      '# header\ngato {f} :: [[clamp]]\nbotijo {m} :: water jar\nbotijos {m} :: plural of botijo\nzoclo {m} ::\nbúcaro {m} :: water jar',
+    'en-es-x.txt':
+      'jar {n} (vessel) :: botijo {m}\ncar {n} (vehicle) :: coche {m}\nmotor {n} (vehicle) :: coche {m}\nnatural person {n} (human) :: persona física {f}',
+    'en-cmn-x.txt':
+      'jar {n} (vessel) :: 水壺, 水壶 /shuǐhú/\ncar {n} (vehicle) :: 豬 /zhū/\nnatural person {n} (human) :: 肉身 /ròushēn/',
   },
   'wikcionario-first-senses': {
     'shards/0.json': JSON.stringify([
       { word: 'botijo', pos: 'sust.', definition: 'Jarra de barro₁ para el agua.' },
+      { word: 'persona física', definition: 'Alguien de carne y hueso' },
       { word: 'zubiaga', definition: 'Apellido.' },
       { word: 'villa de zeta', definition: 'Ciudad de la costa.' },
       { word: 'cura', pos: 'sust.', definition: 'Tira que tapa un corte.' },
@@ -62,7 +67,10 @@ const SOURCES = {
   'wordnet-spanish': { 'spa.tab': '00000001-n\tlemma\tbotijo' },
   'wordnet-chinese': { 'cmn.tab': '00000001-n\tcmn:lemma\t陶罐' },
   thesaurus: {
-    'th.dat': Buffer.from('ISO8859-1\nbotijo|1\n-|cápsula|gato\ncápsula|1\n-|botijo\n', 'latin1'),
+    'th.dat': Buffer.from(
+      'ISO8859-1\nbotijo|1\n-|cápsula|gato|búcaro\ncápsula|1\n-|botijo\nbúcaro|1\n-|botijo\n',
+      'latin1',
+    ),
   },
   derivations: { 'spa.derivations': 'casa\tbotijo\tN:N\t-ijo\ngato\tbotijo\tN:N\t-ero' },
 };
@@ -72,11 +80,11 @@ function build(name, sources) {
     Object.entries(sources[id] ?? {}).flatMap(([file, content]) =>
       pattern.test(file) ? write(`${name}/${file}`, content) : [],
     );
-  const [recipe] = downloadRecipes(
+  const recipe = downloadRecipes(
     files,
-    { wiktextract: [], sentences: [], recordings: [] },
+    { wiktextract: [], sentences: [], recordings: [], papers: [] },
     CORE_FILE,
-  );
+  ).find(({ id }) => id === 'extended');
   return writePack(path.join(folder, `${name}.sqlite`), recipe.id, (db) => recipe.fill(db));
 }
 
@@ -101,7 +109,67 @@ test('sources add to a core word without repeating it, marginal senses last', as
     (await importedSenses('gato')).map(({ en, es, labels = [] }) =>
       [en ?? es, ...labels].join(' '),
     ),
-  ).toEqual(['noughts and crosses', 'clamp', 'purse ant.', 'Prostituta de lujo. vulg.']);
+  ).toEqual(['noughts and crosses', 'purse ant.', 'Prostituta de lujo. vulg.']);
+});
+
+test('an older edition and a table turned round lead to a described word, and stay off its page', async () => {
+  expect(await importedSenses('coche')).toEqual([]);
+  const leadsTo = async (query) =>
+    (await search(packs, query)).hits.map(({ lemma }) => lemma.headword);
+  expect(await leadsTo('clamp')).toContain('gato');
+  expect(await leadsTo('motor')).toContain('coche');
+});
+
+test('classes that share an etymology show it once', async () => {
+  const { sections } = await readEntry(packs, 'rojo');
+  expect(sections.flatMap(({ etymology }) => etymology?.text ?? [])).toEqual(['From Latin.']);
+});
+
+describe('a word pack', () => {
+  let all;
+  beforeAll(async () => {
+    const file = path.join(folder, 'law.sqlite');
+    await writePack(file, 'law', (db) => wordPackRecipe('law').fill(db));
+    all = [packs[0], await openFile(file), packs[1]];
+  });
+  const sourcesOf = async (some, word) =>
+    (await readEntry(some, word)).sections.map(({ senses }) => senses.map(({ source }) => source));
+
+  test('is offered without the open sources, and waits to be asked for', () => {
+    const none = { wiktextract: [], sentences: [], recordings: [], papers: [] };
+    expect(downloadRecipes(null, none, CORE_FILE)).toMatchObject([
+      { id: 'business', optional: true },
+      { id: 'law', optional: true },
+    ]);
+  });
+
+  test('takes the place of repeats and joined Chinese only while it is installed', async () => {
+    expect(await sourcesOf(packs, 'persona física')).toEqual([
+      ['wikcionario', 'wiktionary', 'matched'],
+    ]);
+    expect(await sourcesOf(all, 'persona física')).toEqual([['law', 'wikcionario']]);
+  });
+
+  test('gives meaning to a verb that the core only conjugates', async () => {
+    expect(await sourcesOf(all, 'tipificar')).toEqual([['law']]);
+    const { hits } = await search(all, 'tipificaron');
+    expect(hits).toMatchObject([{ lemma: { gloss: expect.stringContaining('入罪') } }]);
+  });
+
+  test('lists its phrases under core words, which stay the core’s', async () => {
+    const entry = await readEntry(all, 'código');
+    expect(relationsOf(entry)).toContainEqual({
+      kind: 'phrase',
+      word: 'código penal',
+      source: 'law',
+    });
+    expect(entry.sections).toMatchObject([
+      { lemma: (await readEntry(packs, 'código')).sections[0].lemma },
+    ]);
+    const { hits } = await search(all, 'código', 'law');
+    expect(hits.map(({ lemma }) => lemma.headword)).not.toContain('código');
+    expect((await search(all, '刑法典')).hits[0].lemma.headword).toBe('código penal');
+  });
 });
 
 test('a pronominal headword joins the plain verb', async () => {
@@ -139,10 +207,10 @@ test('listed forms are found, and an unlisted verb conjugates by its ending', as
   ).toBe('tuitifiqué');
 });
 
-test('only mutual synonyms and plausible derivations are linked', async () => {
+test('only mutual synonyms that share a meaning, and plausible derivations, are linked', async () => {
   expect(
     relationsOf(await readEntry(packs, 'botijo')).map(({ kind, word }) => `${kind} ${word}`),
-  ).toEqual(['synonym cápsula', 'base casa']);
+  ).toEqual(['synonym búcaro', 'base casa']);
 });
 
 test('the pack filter searches one pack', async () => {

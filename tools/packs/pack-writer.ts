@@ -5,7 +5,9 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 
 import { PACK_FORMAT, PACK_SCHEMA } from '@/core/dictionary/pack';
-import type { Credit, PackInfo } from '@/core/dictionary/pack';
+import type { Credit, Pack, PackInfo } from '@/core/dictionary/pack';
+
+import { asSqlDatabase } from '../sqlite/node-database';
 
 export type PackDatabase = Database.Database;
 
@@ -18,6 +20,24 @@ export function writeMeta(db: PackDatabase, name: string, value: unknown): void 
 
 function count(db: PackDatabase, rows: string): number {
   return db.prepare<[], number>(`SELECT count(*) FROM ${rows}`).pluck().get() ?? 0;
+}
+
+function describePack(db: PackDatabase, id: string, credits: Credit[]): PackInfo {
+  const counts = {
+    // A lemma with no forms only adds links to another pack's word.
+    words: count(db, '(SELECT DISTINCT headword FROM lemma WHERE id IN (SELECT lemma FROM stem))'),
+    sentences: count(db, 'sentence'),
+    recordings: count(db, 'recording'),
+    articles: count(db, 'article'),
+    terms: count(db, 'term'),
+    papers: count(db, 'paper'),
+  };
+  return { format: PACK_FORMAT, id, counts, credits };
+}
+
+/** A pack that may still be being written, for the builder to look words up in. */
+export function asPack(db: PackDatabase): Pack {
+  return { ...describePack(db, '', []), db: asSqlDatabase(db) };
 }
 
 /**
@@ -38,13 +58,7 @@ export async function writePack(
     for (let length = 0; length <= LONGEST_STEM; length++)
       db.exec(`INSERT INTO cut VALUES (${length})`);
     const credits = await fill(db);
-    const counts = {
-      words: count(db, '(SELECT DISTINCT headword FROM lemma)'),
-      sentences: count(db, 'sentence'),
-      recordings: count(db, 'recording'),
-      articles: count(db, 'article'),
-    };
-    const info: PackInfo = { format: PACK_FORMAT, id, counts, credits };
+    const info = describePack(db, id, credits);
     writeMeta(db, 'info', info);
     db.exec(`INSERT INTO sentence_index (sentence_index) VALUES ('optimize'); COMMIT; VACUUM`);
     db.close();

@@ -1,7 +1,12 @@
 /** Which packs there are beyond the core, and what goes into each. */
+import Database from 'better-sqlite3';
+
 import type { Credit } from '@/core/dictionary/pack';
 import type { Sentence } from '@/core/dictionary/sentences';
 
+import { WORD_PACKS } from '../content/entries';
+import type { WordPack } from '../content/entries';
+import { paperFiles } from '../content/papers';
 import { readMatchedChinese } from '../importers/matched-chinese';
 import { readParallelText } from '../importers/parallel-text';
 import { readPinnedRecordings, readRecordingManifest } from '../importers/recordings';
@@ -19,21 +24,28 @@ import {
 import { CREDITS } from '../sources/credits';
 import type { SourceFiles } from '../sources/pins';
 import { writeExtendedWords } from './extended/extended-words';
+import { EXTENDED_PACK } from './extended/superseded';
 import type { Imports } from './imports';
 import type { PackDatabase } from './pack-writer';
+import { writePapers } from './paper-writer';
 import { writeRecordings } from './recording-writer';
 import { writeSentences } from './sentence-writer';
+import { fillWordPack } from './word-pack';
 
 export interface Recipe {
   id: string;
   /** The operator's files that it reads. Pinned files cannot change, so they are not listed. */
   inputs: string[];
+  /** The project's own files that it reads, as `stampOf` takes them. */
+  content?: string[];
   /** Whatever else the pack depends on. */
   settings?: unknown;
   /** Whether the app waits to be asked before it installs the pack. */
   optional?: boolean;
   fill(db: PackDatabase): Promise<Credit[]>;
 }
+
+const DICTIONARY = 'content/dictionary';
 
 function oneFile(files: SourceFiles): (...query: Parameters<SourceFiles>) => string {
   return (id, pattern) => {
@@ -83,8 +95,9 @@ function extendedRecipe(
   corePack: string,
 ): Recipe {
   return {
-    id: 'extended',
+    id: EXTENDED_PACK,
     inputs: wiktextract.map(({ file }) => file),
+    content: [DICTIONARY, 'content/word-packs'],
     settings: { wiktextract, pinned: files !== null },
     async fill(db) {
       const { lists = [], dictionaries = [] } = files === null ? {} : pinnedWords(files);
@@ -157,7 +170,7 @@ function pinnedRecipes(files: SourceFiles): Recipe[] {
   ];
 }
 
-function operatorRecipes({ sentences, recordings }: Imports): Recipe[] {
+function operatorRecipes({ sentences, recordings, papers }: Imports, corePack: string): Recipe[] {
   return [
     ...sentences.map(({ spanish, chinese, ...credit }): Recipe => ({
       id: credit.id,
@@ -177,20 +190,43 @@ function operatorRecipes({ sentences, recordings }: Imports): Recipe[] {
         return [{ ...credit, origin: 'people' }];
       },
     })),
+    ...papers.map(({ folder, kind, ...credit }): Recipe => ({
+      id: credit.id,
+      inputs: paperFiles(folder),
+      content: [DICTIONARY],
+      settings: { kind, ...credit },
+      async fill(db) {
+        const core = new Database(corePack, { readonly: true });
+        const listed = { source: credit.id, kind, files: paperFiles(folder) };
+        await writePapers(db, core, listed).finally(() => core.close());
+        return [{ ...credit, origin: 'people' }];
+      },
+    })),
   ];
 }
 
-/** `files` is null when the pinned sources are not at hand. */
+export function wordPackRecipe(pack: WordPack): Recipe {
+  return {
+    id: pack,
+    inputs: [],
+    content: [DICTIONARY, `content/word-packs/${pack}`],
+    optional: true,
+    fill: (db) => fillWordPack(db, pack),
+  };
+}
+
+/** In the order that their senses are shown. `files` is null when the pinned sources are not at hand. */
 export function downloadRecipes(
   files: SourceFiles | null,
   imports: Imports,
   corePack: string,
 ): Recipe[] {
   return [
+    ...WORD_PACKS.map(wordPackRecipe),
     ...(files !== null || imports.wiktextract.length > 0
       ? [extendedRecipe(files, imports, corePack)]
       : []),
     ...(files === null ? [] : pinnedRecipes(files)),
-    ...operatorRecipes(imports),
+    ...operatorRecipes(imports, corePack),
   ];
 }

@@ -1,0 +1,1 @@
+export { EncyclopediaScreen as default } from '@/lib/encyclopedia/encyclopedia-screen';

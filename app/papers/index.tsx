@@ -1,0 +1,1 @@
+export { PapersScreen as default } from '@/lib/papers/papers-screen';

@@ -1,0 +1,75 @@
+/** How often the installed papers use a word, in any of its forms. */
+import { groupBy, sortBy } from '../collections';
+import { queryPacks } from '../dictionary/pack';
+import type { Pack } from '../dictionary/pack';
+import { PAPER_KINDS } from './papers';
+import type { PaperKind } from './papers';
+
+export interface ExamCount {
+  kind: PaperKind;
+  times: number;
+  papers: number;
+}
+
+export interface FrequentWord {
+  headword: string;
+  /** How the paper spells it, in lower case. */
+  forms: string[];
+  counts: ExamCount[];
+}
+
+const FREQUENT_WORDS = 40;
+const FEWEST_TIMES = 3;
+
+const COUNTS_SQL = `
+SELECT headword, kind, sum(times) AS times, count(*) AS papers
+FROM paper_word CROSS JOIN paper ON position = paper
+WHERE headword IN (SELECT value FROM json_each(:headwords)) GROUP BY headword, kind`;
+
+const sum = (counts: ExamCount[], field: 'times' | 'papers'): number =>
+  counts.reduce((total, count) => total + count[field], 0);
+
+/** Past and practice papers are never added together. */
+function byKind(counts: ExamCount[]): ExamCount[] {
+  return PAPER_KINDS.flatMap((kind) => {
+    const own = counts.filter((count) => count.kind === kind);
+    return own.length === 0 ? [] : [{ kind, times: sum(own, 'times'), papers: sum(own, 'papers') }];
+  });
+}
+
+function readCounts(
+  packs: readonly Pack[],
+  headwords: string[],
+): Promise<(ExamCount & { headword: string })[]> {
+  return queryPacks(packs, 'papers', COUNTS_SQL, { headwords: JSON.stringify(headwords) });
+}
+
+export async function readExamFrequency(
+  packs: readonly Pack[],
+  headword: string,
+): Promise<ExamCount[]> {
+  return byKind(await readCounts(packs, [headword]));
+}
+
+/** The words of one paper that the most papers use, past the basic ones. */
+export async function readFrequentWords(
+  packs: readonly Pack[],
+  paper: string,
+): Promise<FrequentWord[]> {
+  const sql = `SELECT headword, forms FROM paper_word
+    WHERE paper = (SELECT position FROM paper WHERE id = :paper) AND forms IS NOT NULL`;
+  const rows = await queryPacks<{ headword: string; forms: string }>(packs, 'papers', sql, {
+    paper,
+  });
+  const headwords = rows.map(({ headword }) => headword);
+  const counted = groupBy(await readCounts(packs, headwords), ({ headword }) => headword);
+  const words = rows
+    .map(({ headword, forms }) => ({
+      headword,
+      forms: JSON.parse(forms) as string[],
+      counts: byKind(counted.get(headword) ?? []),
+    }))
+    .filter(({ counts }) => sum(counts, 'times') >= FEWEST_TIMES);
+  const byTimes = sortBy(words, ({ counts }) => -sum(counts, 'times'));
+  return sortBy(byTimes, ({ counts }) => -sum(counts, 'papers')).slice(0, FREQUENT_WORDS);
+}

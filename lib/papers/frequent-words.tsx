@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { readSections } from '@/core/dictionary/entry';
+import type { Lemma } from '@/core/dictionary/model';
+import type { Pack } from '@/core/dictionary/pack';
+import type { FrequentWord } from '@/core/papers/frequency';
+
+import { Notice, ReadError } from '../components/notice';
+import { Touchable } from '../components/touchable';
+import { usePackQuery } from '../hooks/use-query';
+import { View } from '../platform/primitives';
+import { openEntry } from '../shell/links';
+import { Gloss, WordTitle } from '../words/word-row';
+import { ExamFrequency } from './exam-frequency';
+
+async function withLemmas(
+  packs: Pack[],
+  words: FrequentWord[],
+): Promise<(FrequentWord & { lemma: Lemma })[]> {
+  const sections = await readSections(
+    packs,
+    words.map(({ headword }) => headword),
+  );
+  return words.flatMap((word) => {
+    const lemma = sections.find((section) => section.lemma.headword === word.headword)?.lemma;
+    return lemma === undefined ? [] : [{ ...word, lemma }];
+  });
+}
+
+export function FrequentWords({ words }: { words: FrequentWord[] }): ReactElement {
+  const { t } = useTranslation();
+  const { value: rows = [], error } = usePackQuery(withLemmas, words);
+  if (words.length === 0) return <Notice icon="text-search" title={t('papers.noWords')} />;
+  return (
+    <View>
+      <ReadError error={error} />
+      {rows.map(({ headword, lemma, counts }) => (
+        <Touchable
+          key={headword}
+          role="link"
+          className="flex-row items-center gap-2 border-t border-rule py-2"
+          onPress={() => {
+            openEntry(headword);
+          }}
+        >
+          <View className="flex-1">
+            <WordTitle lemma={lemma} />
+            <Gloss lemma={lemma} lines={1} />
+          </View>
+          <View className="items-end gap-1">
+            <ExamFrequency counts={counts} />
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { Fragment } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { groupBy } from '@/core/collections';
+import { listPapers } from '@/core/papers/papers';
+
+import { ReadError } from '../components/notice';
+import { Screen, Scroller } from '../components/screen';
+import { Badge, Card, Heading, Row } from '../components/surfaces';
+import { usePackQuery } from '../hooks/use-query';
+import { Text } from '../platform/primitives';
+
+export function PapersScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { value: papers = [], error } = usePackQuery(listPapers);
+  return (
+    <Screen title={t('papers.title')}>
+      <Scroller>
+        <Text className="px-1 text-sm text-muted">{t('papers.about')}</Text>
+        <ReadError error={error} />
+        {Array.from(
+          groupBy(papers, ({ year }) => year),
+          ([year, group]) => (
+            <Fragment key={year}>
+              <Heading>{t('papers.year', { year })}</Heading>
+              <Card>
+                {group.map(({ id, title, kind }) => (
+                  <Row
+                    key={id}
+                    title={title}
+                    end={<Badge>{t(`papers.kinds.${kind}`)}</Badge>}
+                    onPress={() => {
+                      router.push({ pathname: '/papers/[id]', params: { id } });
+                    }}
+                  />
+                ))}
+              </Card>
+            </Fragment>
+          ),
+        )}
+      </Scroller>
+    </Screen>
+  );
+}
