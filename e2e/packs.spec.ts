@@ -1,14 +1,14 @@
-import { createHash } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { gzipSync } from 'node:zlib';
 
-import { writePack } from '../tools/packs/pack-writer';
+import type { Page } from '@playwright/test';
+
+import { publishPack, stallNextDownload, withWord } from '../testing/packs';
 import { writeRecordings } from '../tools/packs/recording-writer';
 import { expect, searchFor, shown, test } from './app';
+import { importList } from './study';
 
-/** Offers a pack with one recording, and returns its download's path and bytes. */
-async function publishRecording(folder: string) {
+function publishRecording(folder: string) {
   const file = path.join(folder, 'luz.wav');
   writeFileSync(file, 'sound');
   const recording = {
@@ -18,25 +18,67 @@ async function publishRecording(folder: string) {
     licence: 'CC0',
     file,
   };
-  await writePack(
-    path.join(folder, 'voices.sqlite'),
-    'voices',
-    async (db) => (await writeRecordings(db, [recording], 'voices'), []),
-  );
-  const bytes = gzipSync(readFileSync(path.join(folder, 'voices.sqlite')));
-  const sha256 = createHash('sha256').update(bytes).digest('hex');
-  const listing = {
-    id: 'voices',
-    name: 'Voces',
-    format: 1,
-    version: 1,
-    sha256,
-    downloadSize: bytes.length,
-    size: 1e5,
-  };
-  writeFileSync(path.join(folder, 'catalogue.json'), JSON.stringify([listing]));
-  return { download: path.join(folder, 'voices.pack'), bytes };
+  return publishPack(folder, 'voices', (db) => writeRecordings(db, [recording], 'voices'));
 }
+
+const publishLaw = (folder: string, changes = {}) =>
+  publishPack(folder, 'law', withWord('zumbel', '陀螺绳'), changes);
+const lawCard = (page: Page) => page.getByRole('group', { name: '法律词库' });
+
+test('acceptance 12: a download resumes after the app is killed', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const { bytes } = await publishLaw(backend.packsDir, { optional: true });
+  const { ranges } = stallNextDownload(backend.api.server, bytes);
+  await page.goto('/word-packs');
+  await lawCard(page).getByRole('button', { name: '安装' }).click();
+  await expect(lawCard(page).getByRole('progressbar')).toHaveAttribute('aria-valuenow', /\d\d/);
+  await page.close();
+
+  const reopened = await context.newPage();
+  await reopened.goto('/word-packs');
+  await expect(lawCard(reopened)).toContainText('已安装');
+  expect(ranges).toEqual(['bytes=0-', expect.stringMatching(/^bytes=[1-9]\d+-$/)]);
+});
+
+test('a removed pack stays out of search, and its words stay in the word book', async ({
+  page,
+  backend,
+}) => {
+  await publishLaw(backend.packsDir);
+  await page.goto('/word-packs');
+  await expect(lawCard(page)).toContainText('已安装');
+  await importList(page, 'a.txt', 'zumbel');
+  await page.goto('/word-packs');
+  await lawCard(page).getByRole('button', { name: '移除' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: '移除' }).click();
+  await expect(lawCard(page)).toContainText('未安装');
+  await page.goto('/');
+  await searchFor(page, '陀螺');
+  await expect(page.getByRole('link', { name: /peonza/ })).toBeVisible();
+  await expect(page.getByText('zumbel')).toHaveCount(0);
+  await page.goto('/word-book');
+  await expect(shown(page, '陀螺绳')).toBeVisible();
+});
+
+test('a full disk is named, and the pack installs once there is room', async ({
+  page,
+  context,
+  backend,
+}) => {
+  await publishLaw(backend.packsDir, { optional: true });
+  await page.goto('/word-packs');
+  await lawCard(page).waitFor();
+  const browser = await context.newCDPSession(page);
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: backend.address, quotaSize: 1 });
+  await lawCard(page).getByRole('button', { name: '安装' }).click();
+  await expect(lawCard(page)).toContainText('存储空间不足');
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: backend.address });
+  await lawCard(page).getByRole('button', { name: '重试' }).click();
+  await expect(lawCard(page)).toContainText('已安装');
+});
 
 test('a half-downloaded pack fails with a retry, and its recording is then credited', async ({
   page,

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { signInAsMember } from './account';
 import { expect, shown, test } from './app';
 import { addWord, importList } from './study';
 
@@ -44,4 +45,13 @@ test('a list is imported, sorted, moved, deleted, restored and exported', async 
   const download = page.waitForEvent('download');
   await button('导出为 CSV').click();
   expect(readFileSync(await (await download).path(), 'utf8')).toMatch(/"hablar","v\. .+","'=动词"/);
+});
+
+test('selected words go to a short text', async ({ page, backend }) => {
+  await signInAsMember(page, backend);
+  await importList(page, 'a.txt', 'quejarse');
+  await page.getByRole('button', { name: '完成' }).click();
+  await page.getByRole('checkbox').click();
+  await page.getByRole('link', { name: '短文' }).click();
+  await expect(page.getByRole('textbox')).toHaveValue('quejarse');
 });

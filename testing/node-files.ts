@@ -1,7 +1,7 @@
 import { copyFileSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { bodyOf, unpack } from '@/lib/packs/unpack';
+import { unpack } from '@/lib/packs/unpack';
 import type { DatabaseFiles } from '@/lib/platform/database-files';
 import { openNodeDatabase } from '@/tools/sqlite/node-database';
 
@@ -14,8 +14,8 @@ export function nodeFiles(folder: string): DatabaseFiles {
     open: async (name) => openNodeDatabase(path.join(folder, name)),
     remove: async (name) => rmSync(path.join(folder, name), { force: true }),
     installBundled: async (name) => copyFileSync(CORE_FILE, path.join(folder, name)),
-    async installDownload(name, url, listing, onProgress) {
-      const next = unpack(bodyOf(await fetch(url)), listing, onProgress);
+    async install(name, download, expected, onProgress) {
+      const next = unpack(download, expected, onProgress);
       const pieces = [];
       for (let piece = await next(); piece !== undefined; piece = await next()) pieces.push(piece);
       writeFileSync(path.join(folder, name), Buffer.concat(pieces));

@@ -2,119 +2,217 @@
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { sortBy } from '@/core/collections';
-import { CORE_PACK, DamagedPackError, openPack, PACK_FORMAT } from '@/core/dictionary/pack';
+import { CORE_PACK, DamagedPackError, PACK_FORMAT } from '@/core/dictionary/pack';
 import type { Pack } from '@/core/dictionary/pack';
 import type { PackListing } from '@/core/protocol/packs';
-import type { SqlDatabase } from '@/core/sql';
 
 import type { DatabaseFiles } from '../platform/database-files';
+import type { PickedFile } from '../platform/picked-file';
+import type { Downloads } from './downloads';
+import { reasonOf } from './failure';
+import type { FailureReason } from './failure';
+import { checkForeignPack } from './foreign-pack';
+import { fileOf, idOfFile, Shelf } from './shelf';
+import { checksumOf } from './unpack';
+import type { OnProgress } from './unpack';
 
 export type Transfer =
-  { state: 'downloading'; progress: number } | { state: 'failed'; reason: string };
+  { state: 'downloading'; progress: number } | { state: 'failed'; reason: FailureReason };
 
 export interface PackState {
   /** The open packs, the core first. */
   packs: Pack[];
   catalogue: PackListing[];
+  /** Whether the last request for the catalogue went unanswered. */
+  isOffline: boolean;
   transfers: Partial<Record<string, Transfer>>;
 }
 
+/** What the user last asked of a pack. A request lasts until it is met. */
+export type Choice = 'requested' | 'removed' | 'none';
+
 export interface PackEnvironment {
   files: DatabaseFiles;
+  downloads: Downloads;
   core: PackListing;
   fetchCatalogue(): Promise<PackListing[]>;
   downloadUrl(id: string): string;
+  readChoice(id: string): Promise<string | null>;
+  saveChoice(id: string, choice: Choice): Promise<void>;
   onDamage(id: string): void;
 }
 
-/** Larger packs wait until the user asks for them. */
+/** Larger packs, and their updates, wait until the user asks for them. */
 const LARGEST_AUTOMATIC_DOWNLOAD = 80_000_000;
-const PACK_FILE = /^pack-(.+)-[\da-f]{16}\.sqlite$/;
-const DAMAGE = /malformed|not a database|corrupt|no such table/i;
-
-/** A file is named by its checksum, so that a new version never overwrites the one in use. */
-const fileOf = ({ id, sha256 }: PackListing): string => `pack-${id}-${sha256.slice(0, 16)}.sqlite`;
-const idOf = (file: string): string | undefined => PACK_FILE.exec(file)?.[1];
+/** The part of the progress bar that is left for unpacking. */
+const UNPACKING_SHARE = 0.3;
 
 export class PackManager {
-  readonly store: StoreApi<PackState> = createStore(() => ({
+  readonly store: StoreApi<PackState> = createStore<PackState>(() => ({
     packs: [],
     catalogue: [],
+    isOffline: false,
     transfers: {},
   }));
-  /** The file of each open pack. */
-  private readonly openFiles = new Map<string, string>();
+  private readonly shelf: Shelf;
+  private readonly running = new Map<string, { request: AbortController; done: Promise<void> }>();
 
-  constructor(private readonly env: PackEnvironment) {}
+  constructor(private readonly env: PackEnvironment) {
+    this.shelf = new Shelf(env.files, {
+      onChange: (packs) => this.store.setState({ packs }),
+      onDamage: (id) => void this.repair(id),
+    });
+  }
 
   /** Opens what is installed. It throws if there can be no core pack. */
   async start(): Promise<void> {
-    const present = (await this.env.files.list()).filter((file) => idOf(file) !== undefined);
-    const others = present.filter((file) => idOf(file) !== CORE_PACK);
-    const coreFile = fileOf(this.env.core);
-    await Promise.all(
-      [...others, ...present.filter((file) => file === coreFile)].map((file) => this.tryOpen(file)),
+    const present = (await this.env.files.list()).filter((file) => idOfFile(file) !== undefined);
+    const olderCores = present.filter(
+      (file) => idOfFile(file) === CORE_PACK && file !== fileOf(this.env.core),
     );
-    if (!this.openFiles.has(CORE_PACK)) {
-      try {
-        await this.installNow(this.env.core);
-      } catch (error) {
-        // An app update that cannot fetch its pack yet goes on with the one before.
-        const older = present.find((file) => idOf(file) === CORE_PACK && file !== coreFile);
-        if (older === undefined || !(await this.tryOpen(older))) throw error;
-      }
+    await Promise.all(
+      present.filter((file) => !olderCores.includes(file)).map((file) => this.tryOpen(file)),
+    );
+    try {
+      if (!this.shelf.has(CORE_PACK)) await this.installCore();
+    } catch (error) {
+      // An app update that cannot fetch its pack yet goes on with the one before.
+      if (olderCores[0] === undefined || !(await this.tryOpen(olderCores[0]))) throw error;
     }
+    if (this.isCurrent(this.env.core))
+      await Promise.all(olderCores.map((file) => this.env.files.remove(file)));
   }
 
   /** Offline, the catalogue stays as it was. */
   async readCatalogue(): Promise<void> {
     const listed = await this.env.fetchCatalogue().catch(() => null);
-    if (listed === null) return;
-    this.store.setState({
-      catalogue: listed.filter(({ format, id }) => format === PACK_FORMAT && id !== CORE_PACK),
-    });
+    this.store.setState(({ catalogue }) => ({
+      isOffline: listed === null,
+      catalogue:
+        listed?.filter(({ format, id }) => format === PACK_FORMAT && id !== CORE_PACK) ?? catalogue,
+    }));
   }
 
-  /** Installs what is new in the catalogue, one pack at a time. */
+  /** Resumes what was interrupted and installs what is new, one pack at a time. */
   async update(): Promise<void> {
     await this.readCatalogue();
-    for (const listing of this.store.getState().catalogue) {
-      if (listing.downloadSize <= LARGEST_AUTOMATIC_DOWNLOAD) await this.install(listing);
+    const { catalogue, isOffline } = this.store.getState();
+    if (isOffline) return;
+    await this.env.downloads.keepOnly(catalogue);
+    for (const listing of catalogue) {
+      if (await this.isWanted(listing)) await this.transfer(listing);
     }
   }
 
   isCurrent(listing: PackListing): boolean {
-    return this.openFiles.get(listing.id) === fileOf(listing);
+    return this.shelf.withChecksum(listing.sha256) !== undefined;
   }
 
-  /** A failure is left in `transfers`, for the user to retry. */
-  async install(listing: PackListing): Promise<void> {
-    if (
-      this.isCurrent(listing) ||
-      this.store.getState().transfers[listing.id]?.state === 'downloading'
-    )
-      return;
-    await this.installNow(listing).catch(() => undefined);
+  /** Installs or updates. A failure is left in `transfers`, for the user to retry. */
+  async install(id: string): Promise<void> {
+    // A checksum also fails when the server has moved on to a newer version.
+    if (this.store.getState().transfers[id]?.state === 'failed') await this.readCatalogue();
+    const listing = this.store.getState().catalogue.find((each) => each.id === id);
+    if (listing === undefined) return;
+    await this.env.saveChoice(id, 'requested');
+    await this.transfer(listing);
   }
 
-  private async installNow(listing: PackListing): Promise<void> {
-    const { files } = this.env;
+  /** Installs a pack's download that the user brought. It throws if the file is no usable pack. */
+  async installFile(source: PickedFile): Promise<Pack> {
+    const sha256 = await checksumOf(source.stream());
+    const installed = this.shelf.withChecksum(sha256);
+    if (installed !== undefined) return installed;
+    // The pack's own id is not known until it is unpacked.
+    const file = fileOf({ id: 'imported', sha256 });
+    await this.env.files.install(file, source.stream(), { sha256, downloadSize: source.size });
+    const pack = await this.shelf.open(file, (opened) =>
+      checkForeignPack(opened, this.store.getState().packs[0]),
+    );
+    await this.cancel(pack.id);
+    return pack;
+  }
+
+  /** Stops a download for good. An installed version stays. */
+  async cancel(id: string): Promise<void> {
+    await (this.shelf.has(id) ? this.stop(id, 'none') : this.remove(id));
+  }
+
+  async remove(id: string): Promise<void> {
+    // The file goes even if the choice cannot be saved: a full disk is a reason to remove packs.
+    await this.stop(id, 'removed').finally(() => this.shelf.remove(id));
+  }
+
+  private async stop(id: string, choice: Choice): Promise<void> {
+    const running = this.running.get(id);
+    running?.request.abort();
+    await this.env.saveChoice(id, choice);
+    await running?.done;
+    await this.env.downloads.discard(id);
+    this.setTransfer(id, undefined);
+  }
+
+  private async isWanted({ id, optional, downloadSize }: PackListing): Promise<boolean> {
+    const choice = await this.env.readChoice(id);
+    if (choice === 'requested' || choice === 'removed') return choice === 'requested';
+    return downloadSize <= LARGEST_AUTOMATIC_DOWNLOAD && (!optional || this.shelf.has(id));
+  }
+
+  private async transfer(listing: PackListing): Promise<void> {
     const { id } = listing;
-    const file = fileOf(listing);
-    const report = (progress: number): void => {
+    if (!this.isCurrent(listing) && !this.running.has(id)) {
+      const request = new AbortController();
+      const done = this.tracked(id, (report) => this.download(listing, request, report))
+        .catch(() => undefined)
+        .finally(() => this.running.delete(id));
+      this.running.set(id, { request, done });
+    }
+    await this.running.get(id)?.done;
+  }
+
+  private async download(
+    listing: PackListing,
+    request: AbortController,
+    report: OnProgress,
+  ): Promise<void> {
+    const { files, downloads } = this.env;
+    const { id } = listing;
+    try {
+      await downloads.complete(this.env.downloadUrl(id), listing, request, (fraction) =>
+        report(fraction * (1 - UNPACKING_SHARE)),
+      );
+      await files.install(fileOf(listing), downloads.read(listing), listing, (fraction) =>
+        report(1 - (1 - fraction) * UNPACKING_SHARE),
+      );
+      await this.shelf.open(fileOf(listing));
+    } catch (error) {
+      request.abort();
+      // Bad pieces would fail again, and on a full disk the user's own records need the room.
+      if (reasonOf(error) !== 'network') await downloads.discard(id);
+      throw error;
+    }
+    await downloads.discard(id);
+    if (!request.signal.aborted) await this.env.saveChoice(id, 'none');
+  }
+
+  private installCore(): Promise<void> {
+    const { files, core } = this.env;
+    return this.tracked(CORE_PACK, async (report) => {
+      await files.installBundled(fileOf(core), core, report);
+      await this.shelf.open(fileOf(core));
+    });
+  }
+
+  /** Shows the work's progress and failure in `transfers`. */
+  private async tracked(id: string, work: (report: OnProgress) => Promise<void>): Promise<void> {
+    const report: OnProgress = (progress) =>
       this.setTransfer(id, { state: 'downloading', progress });
-    };
     try {
       report(0);
-      if (id === CORE_PACK) await files.installBundled(file, listing, report);
-      else await files.installDownload(file, this.env.downloadUrl(id), listing, report);
-      await this.open(file);
-      const outdated = (await files.list()).filter((other) => idOf(other) === id && other !== file);
-      await Promise.all(outdated.map((other) => files.remove(other)));
+      await work(report);
       this.setTransfer(id, undefined);
     } catch (error) {
-      this.setTransfer(id, { state: 'failed', reason: (error as Error).message });
+      this.setTransfer(id, { state: 'failed', reason: reasonOf(error) });
       throw error;
     }
   }
@@ -123,58 +221,26 @@ export class PackManager {
     this.store.setState(({ transfers }) => ({ transfers: { ...transfers, [id]: transfer } }));
   }
 
-  private async open(file: string): Promise<void> {
-    const db = await this.env.files.open(file);
-    const pack = await openPack(db).catch(async (error: unknown) => {
-      await this.env.files.remove(file);
-      throw error;
-    });
-    await this.replace(pack.id, { pack: { ...pack, db: this.watched(db, pack.id, file) }, file });
-  }
-
   private async tryOpen(file: string): Promise<boolean> {
     try {
-      await this.open(file);
+      await this.shelf.open(file);
       return true;
     } catch (error) {
       if (!(error instanceof DamagedPackError)) throw error;
-      this.env.onDamage(idOf(file) ?? file);
+      await this.noteDamage(idOfFile(file) ?? file);
       return false;
     }
   }
 
-  private async replace(id: string, next: { pack: Pack; file: string } | null): Promise<void> {
-    const { packs } = this.store.getState();
-    const [previous, previousFile] = [packs.find((pack) => pack.id === id), this.openFiles.get(id)];
-    if (next === null) this.openFiles.delete(id);
-    else this.openFiles.set(id, next.file);
-    const all = [
-      ...packs.filter((pack) => pack !== previous),
-      ...(next === null ? [] : [next.pack]),
-    ];
-    this.store.setState({
-      packs: sortBy(all, (pack) => (pack.id === CORE_PACK ? 0 : pack.counts.words > 0 ? 1 : 2)),
-    });
-    if (previousFile !== next?.file) await previous?.db.close();
-  }
-
-  /** Damage inside a file shows only when a query reads that page. */
-  private watched(db: SqlDatabase, id: string, file: string): SqlDatabase {
-    return {
-      ...db,
-      all: <Row>(...query: Parameters<SqlDatabase['all']>) =>
-        db.all<Row>(...query).catch((error: unknown) => {
-          if (DAMAGE.test(String(error)) && this.openFiles.get(id) === file)
-            void this.repair(id, file);
-          throw error;
-        }),
-    };
-  }
-
-  private async repair(id: string, file: string): Promise<void> {
+  private async noteDamage(id: string): Promise<void> {
+    // In a browser, a pack that another tab has removed looks damaged to this one.
+    if ((await this.env.readChoice(id)) === 'removed') return;
     this.env.onDamage(id);
-    await this.replace(id, null);
-    await this.env.files.remove(file);
-    await (id === CORE_PACK ? this.install(this.env.core) : this.update());
+    await this.env.saveChoice(id, 'requested');
+  }
+
+  private async repair(id: string): Promise<void> {
+    await this.noteDamage(id);
+    await (id === CORE_PACK ? this.installCore().catch(() => undefined) : this.update());
   }
 }

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-const STANDARD_PACKS = ['core', 'extended', 'sentences', 'recordings'] as const;
+const STANDARD_PACKS = ['core', 'extended', 'sentences', 'recordings', 'business', 'law'] as const;
 
 /** An operator's pack keeps the name that it was given. */
 export function packName(id: string, given = id): string {

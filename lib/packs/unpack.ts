@@ -5,10 +5,13 @@ import { Gunzip } from 'fflate';
 import type { PackListing } from '@/core/protocol/packs';
 
 export type OnProgress = (fraction: number) => void;
+export type Expected = Pick<PackListing, 'sha256' | 'downloadSize'>;
 
 /** Inflating more than this at once would hold up a phone's screen, or the web's queries. */
 const SLICE_BYTES = 64 * 1024;
-const SLICES_BETWEEN_PAUSES = 4;
+const BYTES_BETWEEN_PAUSES = 4 * SLICE_BYTES;
+/** A small file can be made to inflate without end. */
+const LARGEST_PACK_BYTES = 2_000_000_000;
 
 const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
@@ -18,24 +21,29 @@ const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve))
  */
 export function unpack(
   download: ReadableStream<Uint8Array>,
-  listing: PackListing,
-  onProgress: OnProgress,
+  expected: Expected,
+  onProgress?: OnProgress,
 ): () => Promise<Uint8Array | undefined> {
   const reader = download.getReader();
   const hash = sha256.create();
   const pieces: Uint8Array[] = [];
-  const gunzip = new Gunzip((piece) => piece.length > 0 && pieces.push(piece));
+  let inflated = 0;
+  const gunzip = new Gunzip((piece) => {
+    inflated += piece.length;
+    if (inflated > LARGEST_PACK_BYTES) throw new Error('The pack is too large');
+    if (piece.length > 0) pieces.push(piece);
+  });
   let unread: Uint8Array = new Uint8Array();
   let received = 0;
-  let slices = 0;
+  let pausedAt = 0;
 
   return async () => {
     while (pieces.length === 0) {
       if (unread.length === 0) {
         const { done, value } = await reader.read();
         if (done) {
-          if (bytesToHex(hash.digest()) === listing.sha256) return undefined;
-          throw new Error(`The download of ${listing.id} fails its checksum`);
+          if (bytesToHex(hash.digest()) === expected.sha256) return undefined;
+          throw new Error('The download fails its checksum');
         }
         unread = value;
       }
@@ -44,13 +52,28 @@ export function unpack(
       received += slice.length;
       hash.update(slice);
       gunzip.push(slice);
-      if (++slices % SLICES_BETWEEN_PAUSES === 0) {
-        onProgress(received / listing.downloadSize);
+      if (received - pausedAt >= BYTES_BETWEEN_PAUSES) {
+        pausedAt = received;
+        onProgress?.(received / expected.downloadSize);
         await pause();
       }
     }
     return pieces.shift();
   };
+}
+
+export async function checksumOf(download: ReadableStream<Uint8Array>): Promise<string> {
+  const reader = download.getReader();
+  const hash = sha256.create();
+  let sincePause = 0;
+  for (let read = await reader.read(); !read.done; read = await reader.read()) {
+    hash.update(read.value);
+    sincePause += read.value.length;
+    if (sincePause < BYTES_BETWEEN_PAUSES) continue;
+    sincePause = 0;
+    await pause();
+  }
+  return bytesToHex(hash.digest());
 }
 
 export function bodyOf(

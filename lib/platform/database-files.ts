@@ -1,7 +1,7 @@
 import type { PackListing } from '@/core/protocol/packs';
 import type { SqlDatabase } from '@/core/sql';
 
-import type { OnProgress } from '../packs/unpack';
+import type { Expected, OnProgress } from '../packs/unpack';
 
 /** The device's SQLite files. An interrupted install leaves no file that opens as a pack. */
 export interface DatabaseFiles {
@@ -9,10 +9,11 @@ export interface DatabaseFiles {
   open(name: string): Promise<SqlDatabase>;
   remove(name: string): Promise<void>;
   installBundled(name: string, listing: PackListing, onProgress: OnProgress): Promise<void>;
-  installDownload(
+  /** Unpacks a download that is on the device. */
+  install(
     name: string,
-    url: string,
-    listing: PackListing,
-    onProgress: OnProgress,
+    download: ReadableStream<Uint8Array>,
+    expected: Expected,
+    onProgress?: OnProgress,
   ): Promise<void>;
 }

@@ -1,5 +1,4 @@
 /** SQLite on phones, through expo-sqlite. */
-import { fetch } from 'expo/fetch';
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
@@ -8,7 +7,7 @@ import corePack from '@/build/core.sqlite';
 import { withColons } from '@/core/sql';
 import type { SqlParams } from '@/core/sql';
 
-import { bodyOf, unpack } from '../packs/unpack';
+import { unpack } from '../packs/unpack';
 import type { DatabaseFiles } from './database-files';
 
 function folder(): Directory {
@@ -22,7 +21,8 @@ function removeFile(file: File): void {
 }
 
 async function writeWhole(name: string, write: (partial: File) => Promise<void>): Promise<void> {
-  const partial = new File(folder(), `partial-${name}`);
+  // The system clears what an interrupted install leaves in the cache.
+  const partial = new File(Paths.cache, name);
   removeFile(partial);
   try {
     await write(partial);
@@ -30,7 +30,7 @@ async function writeWhole(name: string, write: (partial: File) => Promise<void>)
     removeFile(partial);
     throw error;
   }
-  partial.rename(name);
+  await partial.move(new File(folder(), name), { overwrite: true });
 }
 
 export const databaseFiles: DatabaseFiles = {
@@ -65,9 +65,9 @@ export const databaseFiles: DatabaseFiles = {
       await new File(asset.localUri ?? asset.uri).copy(partial);
     }),
 
-  installDownload: (name, url, listing, onProgress) =>
+  install: (name, download, expected, onProgress) =>
     writeWhole(name, async (partial) => {
-      const next = unpack(bodyOf(await fetch(url)), listing, onProgress);
+      const next = unpack(download, expected, onProgress);
       partial.create();
       const handle = partial.open();
       try {

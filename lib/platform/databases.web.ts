@@ -56,8 +56,12 @@ export const databaseFiles: DatabaseFiles = {
       close: () => call({ type: 'close', name }),
     }),
   remove: (name) => call({ type: 'remove', name }),
-  installBundled: (name, listing, onProgress) =>
-    call({ type: 'install', name, url: Asset.fromModule(corePack).uri, listing }, onProgress),
-  installDownload: (name, url, listing, onProgress) =>
-    call({ type: 'install', name, url, listing }, onProgress),
+  installBundled: (name, expected, onProgress) =>
+    call({ type: 'install', name, source: Asset.fromModule(corePack).uri, expected }, onProgress),
+  // Safari cannot pass a stream to a worker.
+  install: async (name, download, expected, onProgress) =>
+    call(
+      { type: 'install', name, source: await new Response(download).blob(), expected },
+      onProgress,
+    ),
 };

@@ -2,13 +2,16 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MOST_WORDS } from '@/core/protocol/ai/short-text';
+
 import { Tiles } from '../components/tiles';
 import { showToast } from '../components/toast';
-import { saveRecords } from '../storage/user-database';
+import { linkTo } from '../shell/links';
+import { saveRecords, userDatabase } from '../storage/user-database';
 import { folderName } from './folder-name';
 import { MoveSheet } from './move-sheet';
 import { removeWithUndo } from './remove-with-undo';
-import { moveWords } from './word-book';
+import { moveWords, readWordsOf } from './word-book';
 import type { Folder } from './word-book';
 
 interface SelectionBarProps {
@@ -32,6 +35,16 @@ export function SelectionBar({ lemmaIds, folders, onDone }: SelectionBarProps): 
     removeWithUndo(lemmaIds);
     onDone();
   };
+  const writeText = (): void => {
+    if (lemmaIds.length > MOST_WORDS) {
+      showToast(t('wordBook.tooManyForText', { number: MOST_WORDS }));
+      return;
+    }
+    readWordsOf(userDatabase(), lemmaIds).then(
+      (words) => linkTo('/short-text', { words: words.map(({ word }) => word).join() })(),
+      () => showToast(t('common.readFailed')),
+    );
+  };
   return (
     <>
       <Tiles
@@ -41,6 +54,7 @@ export function SelectionBar({ lemmaIds, folders, onDone }: SelectionBarProps): 
             label: t('wordBook.move'),
             onPress: () => setMoving(true),
           },
+          { icon: 'text-box-edit-outline', label: t('ai.names.shortText'), onPress: writeText },
           { icon: 'delete-outline', label: t('wordBook.delete'), onPress: remove },
         ]}
       />

@@ -1,5 +1,6 @@
-import type { PackListing } from '@/core/protocol/packs';
 import type { SqlParams } from '@/core/sql';
+
+import type { Expected } from '../../packs/unpack';
 
 export type Operation =
   | { type: 'list' }
@@ -7,7 +8,8 @@ export type Operation =
   | { type: 'transact'; name: string; script: string }
   | { type: 'close'; name: string }
   | { type: 'remove'; name: string }
-  | { type: 'install'; name: string; url: string; listing: PackListing };
+  /** The source is a download, or its address. */
+  | { type: 'install'; name: string; source: Blob | string; expected: Expected };
 
 export type Request = Operation & { id: number };
 

@@ -62,12 +62,14 @@ function reply(message: Reply): void {
 
 async function install(
   pool: SAHPoolUtil,
-  { id, name, url, listing }: Extract<Request, { type: 'install' }>,
+  { id, name, source, expected }: Extract<Request, { type: 'install' }>,
 ): Promise<void> {
   // Another tab may have installed it while this one waited for the pool.
   if (pool.getFileNames().includes(`/${name}`)) return;
   await pool.reserveMinimumCapacity(pool.getFileCount() + SPARE_FILES);
-  const next = unpack(bodyOf(await fetch(url, { cache: 'no-store' })), listing, (progress) => {
+  const download =
+    source instanceof Blob ? source.stream() : bodyOf(await fetch(source, { cache: 'no-store' }));
+  const next = unpack(download, expected, (progress) => {
     reply({ id, progress });
   });
   // An import does not claim its slot until it ends, so a journal made meanwhile would share it.

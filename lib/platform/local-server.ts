@@ -1,0 +1,36 @@
+/** What a phone needs to take uploads from the local network. */
+import { useNetInfo } from '@react-native-community/netinfo';
+import { File, Paths } from 'expo-file-system';
+import TcpSocket from 'react-native-tcp-socket';
+import uuid from 'react-native-uuid';
+
+import type { LocalServer } from '../transfer/use-transfer-server';
+
+export const localServer: LocalServer | null = {
+  // Never the mobile network, on which strangers could reach the port.
+  useHost() {
+    const { details } = useNetInfo();
+    const address = details !== null && 'ipAddress' in details ? details.ipAddress : null;
+    return typeof address === 'string' && address !== '0.0.0.0' ? address : null;
+  },
+
+  createServer: (onConnection) => TcpSocket.createServer(onConnection),
+
+  createSpool() {
+    const file = new File(Paths.cache, uuid.v4());
+    file.create();
+    const handle = file.open();
+    return {
+      write: (bytes) => handle.writeBytes(bytes),
+      finish: () => ({
+        size: file.size,
+        arrayBuffer: () => file.arrayBuffer(),
+        stream: () => file.stream(),
+      }),
+      remove() {
+        handle.close();
+        file.delete();
+      },
+    };
+  },
+};

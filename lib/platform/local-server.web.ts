@@ -1,0 +1,2 @@
+/** A web page cannot listen on a port. */
+export const localServer = null;

@@ -1,0 +1,60 @@
+import { randomBytes } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import { PACK_FORMAT } from '../core/dictionary/pack';
+import { writeMeta, writePack } from '../tools/packs/pack-writer';
+import { WordWriter } from '../tools/packs/word-writer';
+import { sha256Of } from '../tools/sources/pins';
+
+/** Fills a pack with one made-up noun, and enough noise to take many pieces to download. */
+export const withWord = (headword: string, gloss: string) => (db) => {
+  const names = { headword, pos: 'noun', gender: 'm', feminine: null, pronominal: null } as const;
+  const writer = new WordWriter(db);
+  writer.add({
+    lemma: { ...names, pluralOnly: false, rank: 9000, band: null, gloss, glossMatched: false },
+    forms: [{ text: headword, slot: 'base' }],
+    body: { senses: [{ source: 'test', zh: gloss }] },
+  });
+  writer.finish();
+  writeMeta(db, 'noise', randomBytes(200_000).toString('base64'));
+};
+
+/** Builds a pack, and makes it the only one in the folder's catalogue. */
+export async function publishPack(folder: string, id: string, fill, changes = {}) {
+  const file = path.join(folder, `${id}.sqlite`);
+  await writePack(file, id, async (db) => (await fill(db), []));
+  const content = readFileSync(file);
+  const bytes = gzipSync(content);
+  const download = path.join(folder, `${id}.pack`);
+  const sizes = { downloadSize: bytes.length, size: content.length };
+  const listing = {
+    id,
+    name: id,
+    format: PACK_FORMAT,
+    version: 1,
+    sha256: sha256Of(bytes),
+    ...sizes,
+  };
+  writeFileSync(download, bytes);
+  writeFileSync(path.join(folder, 'catalogue.json'), JSON.stringify([{ ...listing, ...changes }]));
+  return { download, bytes };
+}
+
+/**
+ * Makes the server's next download stop half-way, with its connection left open. `ranges` gets the
+ * Range header of that download and of each later one.
+ */
+export function stallNextDownload(server, bytes: Uint8Array) {
+  const [handle] = server.listeners('request');
+  const stalled = { ranges: [], cut: () => undefined };
+  server.removeAllListeners('request').on('request', (request, response) => {
+    if (!request.url.startsWith('/packs/') || stalled.ranges.push(request.headers.range) > 1)
+      return handle(request, response);
+    response.writeHead(200, { 'content-length': bytes.length });
+    response.write(bytes.subarray(0, bytes.length / 2));
+    stalled.cut = () => response.destroy();
+  });
+  return stalled;
+}
