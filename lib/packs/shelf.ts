@@ -89,14 +89,19 @@ export class Shelf {
 
   /** Damage inside a file shows only when a query reads that page. */
   private watched(db: SqlDatabase, id: string, file: string): SqlDatabase {
+    const isHeld = (): boolean => this.held.get(id)?.file === file;
     return {
       ...db,
-      all: <Row>(...query: Parameters<SqlDatabase['all']>) =>
-        db.all<Row>(...query).catch((error: unknown) => {
-          if (DAMAGE.test(String(error)) && this.held.get(id)?.file === file)
+      all: async <Row>(...query: Parameters<SqlDatabase['all']>) => {
+        try {
+          // A search may be between two queries when its pack is replaced or removed.
+          return isHeld() ? await db.all<Row>(...query) : [];
+        } catch (error) {
+          if (DAMAGE.test(String(error)) && isHeld())
             void this.remove(id).then(() => this.events.onDamage(id));
           throw error;
-        }),
+        }
+      },
     };
   }
 }

@@ -1,12 +1,11 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../components/buttons';
+import { copyText } from '../components/copy';
 import { Sheet } from '../components/sheet';
 import { Heading } from '../components/surfaces';
-import { showToast } from '../components/toast';
 import { pickFile } from '../platform/pick-file';
 import { Text, View } from '../platform/primitives';
 import { folderName } from './folder-name';
@@ -18,15 +17,12 @@ const MISSING_SHOWN = 200;
 
 function Report({ folder, added, present, missing }: ImportReport): ReactElement {
   const { t } = useTranslation();
-  const copy = async (): Promise<void> => {
-    if (await setStringAsync(missing.join('\n'))) showToast(t('wordBook.import.copied'));
-  };
   const copyButton = (
     <IconButton
       icon="content-copy"
       size={20}
       label={t('wordBook.import.copy')}
-      onPress={() => void copy()}
+      onPress={() => copyText(missing.join('\n'))}
     />
   );
   return (
