@@ -14,7 +14,7 @@ import { reportFailedSave } from '../storage/user-database';
 import { packName } from './pack-name';
 import { packManager, usePacks, usePackState } from './packs';
 
-const COUNTED = ['words', 'sentences', 'recordings', 'articles'] as const;
+const COUNTED = ['words', 'sentences', 'recordings', 'articles', 'terms', 'papers'] as const;
 
 const megabytes = (bytes: number): string => `${Math.max(0.1, bytes / 1e6).toFixed(1)} MB`;
 
