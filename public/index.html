@@ -39,6 +39,9 @@
         overflow-wrap: break-word;
         min-width: 0;
       }
+      :where(button) {
+        text-align: start;
+      }
       .full-run {
         font-family: inherit;
       }

@@ -48,10 +48,11 @@ export async function readSections(
   const rows = await queryPacks<LemmaRow & { json: string | null }>(packs, 'words', SECTIONS_SQL, {
     headwords: JSON.stringify(headwords),
   });
-  const sections = rows.map((row) => ({
-    lemma: toLemma(row),
-    ...(row.json === null ? { senses: [] } : (JSON.parse(row.json) as LemmaBody)),
-  }));
+  const sections = rows.map((row) => {
+    const body = row.json === null ? { senses: [] } : (JSON.parse(row.json) as LemmaBody);
+    const senses = body.senses.filter(({ hiddenBy }) => packs.every(({ id }) => id !== hiddenBy));
+    return { lemma: toLemma(row), ...body, senses };
+  });
   const merged = Array.from(
     groupBy(sections, ({ lemma }) => lemmaId(lemma)).values(),
     mergeSections,

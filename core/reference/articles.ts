@@ -60,33 +60,12 @@ export function keywordList(keywords: string[]): string {
 }
 
 // An article that lists the whole query as a keyword leads, and the earlier it lists it the more.
-const SEARCH_SQL = `
+export const ARTICLES_SQL = `
 SELECT summary FROM article_index JOIN article ON position = article_index.rowid
 WHERE article_index MATCH :match
 ORDER BY instr(article.keywords, :keyword) <> 1,
   bm25(article_index, 12, 6, 1) * CASE WHEN instr(article.keywords, :keyword) > 0 THEN 3 ELSE 1 END
 LIMIT :limit`;
-
-function findArticles(
-  packs: readonly Pack[],
-  text: string,
-  match: string,
-  limit: number,
-): Promise<ArticleSummary[]> {
-  return summaries(packs, SEARCH_SQL, { match, keyword: keywordList([text]), limit });
-}
-
-/** Articles whose title or keywords hold all of the text, which must be folded to Simplified. */
-export async function articlesNamed(
-  packs: readonly Pack[],
-  text: string,
-  limit: number,
-): Promise<ArticleSummary[]> {
-  const tokens = queryTokens(fold(text));
-  return tokens.length === 0
-    ? []
-    : findArticles(packs, text, `{title keywords}: (${tokens.join(' ')})`, limit);
-}
 
 /** Full-text search. Any word may match, so that a whole question finds its article too. */
 export async function searchArticles(
@@ -98,5 +77,6 @@ export async function searchArticles(
   const tokens = queryTokens(fold(text));
   if (tokens.length === 0) return [];
   const stillTyping = /[a-z]{3}$/.test(fold(text)) ? ` OR ${tokens.at(-1) ?? ''}*` : '';
-  return findArticles(packs, text, tokens.join(' OR ') + stillTyping, limit);
+  const match = tokens.join(' OR ') + stillTyping;
+  return summaries(packs, ARTICLES_SQL, { match, keyword: keywordList([text]), limit });
 }

@@ -1,10 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Cell, Variant } from '@/core/spanish/conjugation/table';
 
-import { showToast } from '../components/toast';
+import { copyText } from '../components/copy';
 import { Touchable } from '../components/touchable';
 import { Text } from '../platform/primitives';
 import { speak, startPlaying } from '../speech/player';
@@ -35,12 +34,6 @@ interface FormCellProps {
 export function FormCell({ label, cell, layout, isCurrent = false }: FormCellProps): ReactElement {
   const { t } = useTranslation();
   const texts = cell.map(({ text }) => text);
-  const copy = async (): Promise<void> => {
-    const isCopied = await setStringAsync(texts.join(' / '));
-    showToast(
-      isCopied ? t('conjugation.copied', { text: texts.join(' / ') }) : t('conjugation.copyFailed'),
-    );
-  };
   const shape =
     layout === 'row' ? 'flex-row items-center gap-2 px-4' : 'flex-1 justify-center px-2';
   return (
@@ -52,7 +45,7 @@ export function FormCell({ label, cell, layout, isCurrent = false }: FormCellPro
       onPress={() => {
         startPlaying(speak(texts.join(', ')));
       }}
-      onLongPress={() => void copy()}
+      onLongPress={() => copyText(texts.join(' / '))}
     >
       {layout !== 'bare' && (
         <Text className={`text-muted ${layout === 'row' ? 'w-[42%] text-sm' : 'text-xs'}`}>

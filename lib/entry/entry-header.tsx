@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { Entry } from '@/core/dictionary/entry';
 import type { Hit } from '@/core/dictionary/search/ranking';
+import type { ExamCount } from '@/core/papers/frequency';
 import { pronounce } from '@/core/spanish/pronunciation';
 
 import { Chip } from '../components/buttons';
 import { Badge } from '../components/surfaces';
 import { MarkedWord, NoteCards, useEntryHighlights } from '../notes/entry-notes';
+import { ExamFrequency } from '../papers/exam-frequency';
 import { Text, View } from '../platform/primitives';
 import { IpaLine } from '../pronunciation/word-sound';
 import { openConjugation } from '../shell/links';
@@ -23,11 +25,13 @@ export interface EntryHeaderProps {
   entry: Entry;
   /** The reading of the form that led here. */
   typed: Hit | undefined;
+  examCounts: ExamCount[];
 }
 
 export function EntryHeader({
   entry: { headword, sections },
   typed,
+  examCounts,
 }: EntryHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setSheetOpen] = useState(false);
@@ -55,6 +59,7 @@ export function EntryHeader({
         {bandSize !== undefined && !headword.includes(' ') && (
           <Badge>{t('entry.band', { size: bandSize })}</Badge>
         )}
+        <ExamFrequency counts={examCounts} />
       </View>
       {typed !== undefined && via !== null && (
         <View className="mt-2 rounded-card bg-tint px-3 py-2">

@@ -8,6 +8,8 @@ import type { Entry } from '@/core/dictionary/entry';
 import type { Pack } from '@/core/dictionary/pack';
 import type { Hit } from '@/core/dictionary/search/ranking';
 import { lookUp } from '@/core/dictionary/search/search';
+import { readExamFrequency } from '@/core/papers/frequency';
+import type { ExamCount } from '@/core/papers/frequency';
 
 import { ReadError } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
@@ -30,17 +32,25 @@ interface Page {
   entry: Entry;
   forms: string[];
   typed: Hit | undefined;
+  examCounts: ExamCount[];
 }
 
 async function readPage(packs: Pack[], word: string, typed = word): Promise<Page | null> {
-  const [entry, hits, spellings] = await Promise.all([
+  const ofHeadword = (headword: string): Promise<[string[], ExamCount[]]> =>
+    Promise.all([readSpellings(packs, headword), readExamFrequency(packs, headword)]);
+  const [entry, hits, ofWord] = await Promise.all([
     readEntry(packs, word),
     lookUp(packs, typed),
-    readSpellings(packs, word),
+    ofHeadword(word),
   ]);
   if (entry === null) return null;
-  const forms = entry.headword === word ? spellings : await readSpellings(packs, entry.headword);
-  return { entry, forms, typed: hits.find(({ lemma }) => lemma.headword === entry.headword) };
+  const [forms, examCounts] = entry.headword === word ? ofWord : await ofHeadword(entry.headword);
+  return {
+    entry,
+    forms,
+    examCounts,
+    typed: hits.find(({ lemma }) => lemma.headword === entry.headword),
+  };
 }
 
 function TabContent({
@@ -66,7 +76,7 @@ function EntryPage({ page }: { page: Page }): ReactElement {
   };
   return (
     <Scroller padded={false} stickyHeaderIndices={[1]}>
-      <EntryHeader entry={page.entry} typed={page.typed} />
+      <EntryHeader entry={page.entry} typed={page.typed} examCounts={page.examCounts} />
       <View>
         <TabStrip
           tabs={CHOICES.entryTab.map((value) => ({ value, label: t(`entry.tabs.${value}`) }))}
@@ -85,7 +95,7 @@ export function EntryScreen(): ReactElement {
   const { word, typed } = useLocalSearchParams<{ word: string; typed?: string }>();
   const { value: page, error } = usePackQuery(readPage, word, typed);
   return (
-    <Screen ground="card" actions={page && <EntryActions entry={page.entry} typed={page.typed} />}>
+    <Screen ground="card" actions={page && <EntryActions {...page} />}>
       <ReadError error={error} />
       {page === null ? (
         <MissingWord word={word} />

@@ -7,6 +7,7 @@ import { articlesAbout } from '@/core/reference/articles';
 
 import { Notice } from '../components/notice';
 import { Heading } from '../components/surfaces';
+import { TermLink } from '../encyclopedia/term-links';
 import { useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
 import { ArticleLinks } from '../reference/article-links';
@@ -31,6 +32,7 @@ function ChineseExtras({ entry, forms }: Omit<SensesTabProps, 'language'>): Reac
   const { value: sentences = [] } = usePackQuery(readBankExamples, entry, BANK_EXAMPLES);
   return (
     <>
+      <TermLink word={entry.headword} />
       <ArticleLinks outlined title={t('entry.grammar')} articles={articles} />
       {sentences.length > 0 && <Heading>{t('entry.moreExamples')}</Heading>}
       <SentenceList sentences={sentences} matched={forms} />

@@ -72,6 +72,17 @@ export function Home({ onPick }: { onPick: (query: string) => void }): ReactElem
             },
           ]}
         />
+        <Tiles
+          tiles={[
+            { label: t('wordBook.title'), icon: 'star-outline', onPress: linkTo('/word-book') },
+            { label: t('encyclopedia.title'), icon: 'fire', onPress: linkTo('/encyclopedia') },
+            {
+              label: t('papers.title'),
+              icon: 'file-document-edit-outline',
+              onPress: linkTo('/papers'),
+            },
+          ]}
+        />
       </View>
       <HistoryList onPick={onPick} />
     </>

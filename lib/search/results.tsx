@@ -9,6 +9,7 @@ import type { ForeignHeadword, SearchResult } from '@/core/dictionary/search/sea
 import { Chip } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Card, Heading, Row } from '../components/surfaces';
+import { TermLinks } from '../encyclopedia/term-links';
 import { useGradualCount } from '../hooks/use-gradual';
 import { Text } from '../platform/primitives';
 import { ArticleLinks } from '../reference/article-links';
@@ -87,8 +88,17 @@ function HeadwordRow({
 
 export const Results = memo(function Results({ result, onPick }: ResultsProps): ReactElement {
   const { t } = useTranslation();
-  const { hits, headword, suggestions, gloss, sentences, sentenceText, articles, truncated } =
-    result;
+  const {
+    hits,
+    headword,
+    suggestions,
+    gloss,
+    sentences,
+    sentenceText,
+    articles,
+    terms,
+    truncated,
+  } = result;
   const shown = useGradualCount(result, FIRST_ROWS);
   const best = hits[0];
   const isAnswered = best?.match === 'accentBlind' || best?.match === 'equivalent';
@@ -96,7 +106,11 @@ export const Results = memo(function Results({ result, onPick }: ResultsProps): 
   const isForeignFirst = best?.match === 'equivalent';
   // A grammar term is seldom a word too, so its article leads unless a word matched.
   const articlesLead = best?.match !== 'exact' && best?.match !== 'prefix' && !isAnswered;
-  const isEmpty = hits.length + gloss.length + sentences.length + articles.length === 0;
+  // Slang that the dictionary does not explain is answered by the encyclopedia.
+  const termsLead =
+    best === undefined || best.lemma.band === null || best.match === 'equivalentPrefix';
+  const isEmpty =
+    hits.length + gloss.length + sentences.length + articles.length + terms.length === 0;
   return (
     <>
       {truncated && (
@@ -113,6 +127,7 @@ export const Results = memo(function Results({ result, onPick }: ResultsProps): 
         />
       )}
       {articlesLead && <ArticleLinks title={t('reference.title')} articles={articles} />}
+      {termsLead && <TermLinks terms={terms} />}
       {gloss.length > 0 && <WordByWord segments={gloss.slice(0, shown)} />}
       {(hits.length === 0 || gloss.length > 0) && shown === Infinity && <TranslateThis />}
       {isForeignFirst && headwordRow}
@@ -126,6 +141,7 @@ export const Results = memo(function Results({ result, onPick }: ResultsProps): 
         <>
           {!isForeignFirst && headwordRow}
           {!articlesLead && <ArticleLinks title={t('reference.title')} articles={articles} />}
+          {!termsLead && <TermLinks terms={terms} />}
           {sentences.length > 0 && (
             <>
               <Heading>{t('search.sentences')}</Heading>

@@ -1,6 +1,4 @@
 /** Answers one keystroke, in at most four queries a pack. */
-import { articlesNamed } from '../../reference/articles';
-import type { ArticleSummary } from '../../reference/model';
 import { cleanText, fold, hasChinese, wordsOf } from '../../spanish/text';
 import { foldHanzi } from '../hanzi';
 import type { Pack } from '../pack';
@@ -13,6 +11,8 @@ import { findForms } from './forms';
 import { hypothesesFor } from './hypotheses';
 import { completionHit, equivalentHit, participleHits, rankHits, readingHit } from './ranking';
 import type { Hit } from './ranking';
+import { findReadingMatter } from './reading-matter';
+import type { ReadingMatter } from './reading-matter';
 import { readingsOf } from './readings';
 import type { Reading } from './readings';
 import { suggest, withCognate } from './suggestions';
@@ -22,7 +22,6 @@ import type { GlossedSegment } from './word-by-word';
 /** Longer text is glossed up to here. */
 export const LONGEST_QUERY = 500;
 const SENTENCES = 4;
-const ARTICLES = 2;
 const GLOSS_ROWS = 3000;
 /** When the typed word exists but is rare, only a close, likely slip is suggested. */
 const CLOSE_SLIP = 0.8;
@@ -34,7 +33,7 @@ export interface ForeignHeadword {
   pinyin: string | null;
 }
 
-export interface SearchResult {
+export interface SearchResult extends ReadingMatter {
   hits: Hit[];
   headword: ForeignHeadword | null;
   suggestions: string[];
@@ -42,7 +41,6 @@ export interface SearchResult {
   sentences: Sentence[];
   /** The text that the sentences were found by. */
   sentenceText: string;
-  articles: ArticleSummary[];
   truncated: boolean;
 }
 
@@ -111,9 +109,9 @@ async function searchLatin(packs: readonly Pack[], text: string): Promise<Findin
   const [best] = readings;
   const sentenceText = best === undefined ? typed : spellingOf(best);
 
-  const [foreign, articles, suggestions, sentences] = await Promise.all([
+  const [foreign, matter, suggestions, sentences] = await Promise.all([
     findForeign(packs, text, key, isCommon),
-    key.length < 2 ? [] : articlesNamed(packs, text, ARTICLES),
+    key.length < 2 ? {} : findReadingMatter(packs, text, best?.lemma.headword),
     offersSuggestions ? suggest(packs, typed, isExact ? CLOSE_SLIP : undefined) : [],
     // The core has articles too, so it has a query to spare for sentences or for suggestions.
     best === undefined && words.length === 1
@@ -154,20 +152,20 @@ async function searchLatin(packs: readonly Pack[], text: string): Promise<Findin
     gloss: gloss.some((segment) => segment.readings.length > 0) ? gloss : [],
     sentences,
     sentenceText,
-    articles,
+    ...matter,
   };
 }
 
 async function searchChinese(packs: readonly Pack[], text: string): Promise<Findings> {
   const key = chineseKey(text);
   const candidates = key.length > 1 ? chineseCandidates(text) : [];
-  const [[exact = [], longer = [], parts = []], articles, sentences] = await Promise.all([
+  const [[exact = [], longer = [], parts = []], matter, sentences] = await Promise.all([
     findEquivalents(packs, [
       { language: 'zh', key, limit: 25 },
       { language: 'zh', key, prefix: true, limit: 15 },
       { language: 'zh', key: candidates, limit: GLOSS_ROWS },
     ]),
-    articlesNamed(packs, text, ARTICLES),
+    findReadingMatter(packs, text),
     sentencesWithChinese(packs, text, SENTENCES),
   ]);
   const gloss = exact.length === 0 ? glossChinese(text, parts) : [];
@@ -177,7 +175,7 @@ async function searchChinese(packs: readonly Pack[], text: string): Promise<Find
     gloss: gloss.some((segment) => segment.readings.length > 0) ? gloss : [],
     sentences,
     sentenceText: text,
-    articles,
+    ...matter,
   };
 }
 
@@ -200,6 +198,7 @@ export async function search(
     sentences: [],
     sentenceText: '',
     articles: [],
+    terms: [],
     truncated: query.trimEnd().length > LONGEST_QUERY,
     ...findings,
   };
