@@ -1,8 +1,8 @@
 /** Spanish words that the core has no entry for, so that the checker does not call them slips. */
 import { readFileSync } from 'node:fs';
 
+import { groupBy, unique } from '@/core/collections';
 import type { Credit } from '@/core/dictionary/pack';
-import { removeAcute } from '@/core/spanish/syllables';
 
 import { loadSpellingCheck } from '../content/spelling';
 import { packageFile } from '../paths';
@@ -17,13 +17,29 @@ export const WORD_LIST_CREDIT: Credit = {
   origin: 'people',
 };
 
-/** Hunspell's stems, with a guess at the feminine of those that it flags G. */
-function hunspellStems(): string[] {
-  const lines = readFileSync(packageFile('dictionary-es', 'index.dic'), 'utf8').split('\n');
-  return lines.flatMap((line) => {
+const linesOf = (name: string): string[] =>
+  readFileSync(packageFile('dictionary-es', name), 'utf8').split(/\r?\n/);
+
+/** The flags for feminines and derived nouns. Others conjugate, or make plurals and diminutives. */
+const SUFFIX_RULE = /^SFX ([ABCFGHJKLMPQT]) (\S+) ([^\s/]+)\S* (\S+)/;
+
+/** Hunspell's stems, and the words that its suffixes make of them. */
+function hunspellWords(): string[] {
+  const suffixes = groupBy(
+    linesOf('index.aff').flatMap((line) => {
+      const [, flag, strip = '', add = '', condition = ''] = SUFFIX_RULE.exec(line) ?? [];
+      if (flag === undefined) return [];
+      return { flag, cut: strip.replace('0', '').length, add, fits: new RegExp(`${condition}$`) };
+    }),
+    ({ flag }) => flag,
+  );
+  return linesOf('index.dic').flatMap((line) => {
     const [stem = '', flags = ''] = line.trim().split('/');
-    const feminine = /[oe]$/.test(stem) ? `${stem.slice(0, -1)}a` : `${removeAcute(stem)}a`;
-    return flags.includes('G') ? [stem, feminine] : [stem];
+    const derived = Array.from(flags)
+      .flatMap((flag) => suffixes.get(flag) ?? [])
+      .filter(({ fits }) => fits.test(stem))
+      .map(({ cut, add }) => stem.slice(0, stem.length - cut) + add);
+    return [stem, ...derived];
   });
 }
 
@@ -35,12 +51,12 @@ export async function wordList(core: Word[]): Promise<string> {
   const described = spellings(core);
   const nonVerbs = spellings(core.filter(({ lemma }) => lemma.pos !== 'verb'));
   // A stem that is spelled like a conjugated verb (el despegue) is a word of its own.
-  const stems = hunspellStems().filter(
-    (stem) => !(/[aeií]r$/.test(stem) ? described : nonVerbs).has(stem),
+  const listed = hunspellWords().filter(
+    (word) => !(/[aeií]r$/.test(word) ? described : nonVerbs).has(word),
   );
   const attested = [...spellingShares().keys()].filter((word) => !described.has(word));
-  return [...new Set([...stems, ...attested])]
-    .filter((word) => /^\p{L}\p{Ll}+$/u.test(word) && misspelledIn(word).length === 0)
+  return unique([...listed, ...attested.filter((word) => misspelledIn(word).length === 0)])
+    .filter((word) => /^\p{L}\p{Ll}+$/u.test(word))
     .sort()
     .join(' ');
 }

@@ -9,7 +9,7 @@ import type { Lexicon } from './lexicon/lexicon';
 import { HELPER_VERBS } from './rule';
 import type { Conjugate } from './rule';
 import { RULES } from './rules/all';
-import { mayBeMisspelled } from './rules/spelling';
+import { fitsPlace, mayBeMisspelled } from './rules/spelling';
 import { selector } from './syntax/selector';
 import { tag, tagSentences } from './syntax/tagger';
 import { span } from './syntax/token';
@@ -49,7 +49,9 @@ async function checkSentence(
   if (!isSpanish(tokens)) return [];
   const suspects = tokens.filter(mayBeMisspelled);
   for (const token of suspects) {
-    const respellings = await lexicon.respell(token.word);
+    const respellings = (await lexicon.respell(token.word)).filter((each) =>
+      fitsPlace(token, each),
+    );
     if (respellings.length === 0) continue;
     token.options = [...token.options.filter(({ source }) => source !== 'guess'), ...respellings];
   }

@@ -27,8 +27,11 @@ export const HELPER_VERBS = [
   'conocer',
   'pedir',
   'tocar',
-  'pasar',
-  'encantar',
+  'tomar',
+  'cometer',
+  'encender',
+  'apagar',
+  'asistir',
 ];
 export type Conjugate = (verb: string, slot: Slot | undefined) => string | undefined;
 

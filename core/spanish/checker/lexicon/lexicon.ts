@@ -38,7 +38,10 @@ function withClitics(key: string, stored: Stored): Reading[] {
 function derive(word: string, base: Reading, derivation: Derivation): Reading[] {
   const rest = { lemma: base.lemma, cost: base.cost + DERIVATION_COST, source: base.source };
   if (derivation === 'adverb') {
-    const fits = ['ADJ', 'PART'].includes(base.tag) && base.gender !== 'm' && base.number !== 'pl';
+    const fits =
+      (base.tag === 'ADJ' || word === `${base.form}mente`) &&
+      base.gender !== 'm' &&
+      base.number !== 'pl';
     return fits
       ? [plainReading(`${base.form}mente`, 'ADV', { ...rest, lemma: `${base.form}mente` })]
       : [];
@@ -86,7 +89,8 @@ function entryOf(word: string, stored: Stored, wordList: WordList): Entry {
     : splitDerivation(key).flatMap(({ base, derivation }) =>
         stored(base).flatMap((reading) => derive(word, reading, derivation)),
       );
-  const listed = wordList(key)
+  const spellings = wordList(key);
+  const listed = spellings
     .filter(
       (form) =>
         !described.some(
@@ -94,7 +98,20 @@ function entryOf(word: string, stored: Stored, wordList: WordList): Entry {
         ),
     )
     .flatMap((form) => guessReadings(form, 'rare'));
-  const all = preferCore([...own, ...described, ...derived, ...listed]);
+  // Beside a common word, an obscure one that differs only in its accent is a slip: pais, union.
+  const isObscure = ({ form, source, tag }: Reading): boolean =>
+    source !== 'core' &&
+    tag !== 'VERB' &&
+    !spellings.includes(form) &&
+    described.some(
+      (other) => other.source === 'core' && other.form !== form && other.tag !== 'VERB',
+    );
+  const all = preferCore([
+    ...own,
+    ...described.filter((reading) => !isObscure(reading)),
+    ...derived,
+    ...listed,
+  ]);
   return {
     readings: all.filter(({ form }) => form === word),
     variants: all.filter(({ form }) => form !== word),

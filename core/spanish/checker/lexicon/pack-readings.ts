@@ -12,7 +12,7 @@ import type { Features, Reading, Tag } from './reading';
 // CROSS JOIN fixes the order: each cut of a word is tried as a stem, then the rest as an ending.
 const STEMS_SQL = `
 SELECT w.value AS key, s.text AS stem, s.paradigm, e.text AS ending, e.slot, l.id,
-  l.headword, l.pos, l.gender, l.feminine, l.pluralOnly, l.pronominal, l.rank, l.band
+  l.headword, l.pos, l.gender, l.feminine, l.pluralOnly, l.rank, l.band
 FROM json_each(:keys) w
 CROSS JOIN cut ON cut.length <= length(w.value)
 CROSS JOIN stem s ON s.key = substr(w.value, 1, cut.length) AND s.tailKey = ''
@@ -22,7 +22,7 @@ const PARADIGMS_SQL = `
 SELECT paradigm, slot, text FROM ending
 WHERE paradigm IN (SELECT value FROM json_each(:ids)) ORDER BY position DESC`;
 
-interface Row extends Omit<LemmaRow, 'gloss' | 'glossMatched'> {
+interface Row extends Omit<LemmaRow, 'gloss' | 'glossMatched' | 'pronominal'> {
   key: string;
   stem: string;
   paradigm: number;
@@ -146,7 +146,6 @@ export class PackReader {
         rarity(row.rank) + Math.min(...slots.map(slotCost)) + (row.band === null ? RARE_COST : 0),
       source: row.band === null ? 'rare' : 'core',
       hasSex: row.gender === 'mf',
-      pronominal: row.pronominal,
       formAt: (slot) => {
         const ending = endings?.get(slot);
         return ending === undefined ? undefined : stem + ending;

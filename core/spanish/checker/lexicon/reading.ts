@@ -1,5 +1,4 @@
 /** One way to read a word: its lemma, class and features. */
-import type { Pronominal } from '../../../dictionary/model';
 import type { Slot } from '../../slots';
 
 /** Finer than the dictionary's classes where syntax needs it. `edge` lies round a sentence. */
@@ -31,9 +30,8 @@ export interface Reading extends Features {
   source: 'core' | 'rare' | 'guess';
   /** A noun for either sex, as those for people and animals are. */
   hasSex: boolean;
-  pronominal: Pronominal | null;
   /** Another form of the same lemma. */
-  formAt(slot: Slot): string | undefined;
+  formAt: (slot: Slot) => string | undefined;
 }
 
 /** What the lexicon knows of one spelling. */
@@ -55,7 +53,6 @@ export function plainReading(form: string, tag: Tag, rest: Partial<Reading> = {}
     cost: 0,
     source: 'guess',
     hasSex: false,
-    pronominal: null,
     formAt: () => undefined,
     ...rest,
   };

@@ -4,6 +4,7 @@ import { CORE_PACK, queryPacks } from '../../../dictionary/pack';
 import { suggest } from '../../../dictionary/search/suggestions';
 import { slipDistance, soundKey } from '../../misspelling';
 import { fold } from '../../text';
+import { pairs } from '../words/list';
 import type { Lexicon } from './lexicon';
 import type { Reading } from './reading';
 
@@ -18,13 +19,15 @@ const SLIP_COST = 7;
 const MISCONJUGATION_DISTANCE = 0.3;
 const SAME_SOUND_DISTANCE = 0.35;
 const OMISSION_SHARE = 0.6;
-/** Beyond this, a word that the lexicon lacks is likelier than so large a slip for so rare a word. */
-const DEAREST = 16;
+const MISSING_SPACE_COST = 6;
+const NEVER_OFFERED = /^(?:put[oa]s?|mierdas?|coños?|culos?|penes?|pollas?|joder|follar)$/;
 
-/** The longer a word, the less likely that a near one is near by chance. */
-function farthestFor(key: string): number {
-  if (key.length <= 4) return 0.75;
-  return key.length <= 7 ? 1.15 : 1.5;
+/**
+ * Beyond this cost, a word that the lexicon lacks is likelier than so large a slip for so rare a
+ * word. The longer a word, the less likely that another is near it by chance.
+ */
+function dearestFor({ length }: string): number {
+  return Math.min(17, 7 + 1.15 * length);
 }
 
 function distanceBetween(typed: string, meant: string): number {
@@ -33,11 +36,12 @@ function distanceBetween(typed: string, meant: string): number {
     slipDistance(typed, meant),
     slipDistance(soundKey(typed), soundKey(meant)),
   );
-  // There is one way to leave a letter out, and many to put a wrong one in.
+  // There is one way to leave a letter out or swap two, and many to put a wrong one in.
   const isOmission =
     Array.from(meant).reduce((found, letter) => found + Number(letter === typed[found]), 0) ===
     typed.length;
-  return isOmission ? distance * OMISSION_SHARE : distance;
+  const isSwap = Array.from(typed).sort().join() === Array.from(meant).sort().join();
+  return isOmission || isSwap ? distance * OMISSION_SHARE : distance;
 }
 
 /** The key with a stem change undone that does not belong in the form: quieremos, vuelví. */
@@ -49,39 +53,74 @@ function withoutDiphthong(key: string): string[] {
   ].filter((each) => each !== key);
 }
 
+/** Endings of one conjugation that are put on a verb of another: vivemos, aprendé, corrando. */
+const OTHER_ENDINGS = pairs(
+  'emos:imos é:í ó:ió aste:iste aron:ieron aba:ía aban:ían ando:iendo ió:ó ieron:aron',
+);
+
+function inOtherClass(word: string, isWord: boolean): string[] {
+  // Of real words, only a rare verb's subjunctive is unlikely enough to be doubted.
+  return [...OTHER_ENDINGS]
+    .filter(([ending]) => word.endsWith(ending) && (!isWord || ending === 'emos'))
+    .map(([ending, other]) => word.slice(0, -ending.length) + other);
+}
+
+/** Two words with the space left out: lagente, provinciade. */
+async function splitInTwo(lexicon: Lexicon, word: string): Promise<Respelling[]> {
+  const splits = [/^(el|la|los|las|en|de|que|para|mi|muy|una?)(.{2,})$/, /^(.{4,})(de|que|con)$/]
+    .map((pattern) => pattern.exec(word)?.slice(1))
+    .filter((parts) => parts !== undefined);
+  const entries = await lexicon.lookUp(splits.flat());
+  return splits.flatMap((parts) => {
+    const [first, second] = parts.map((part) => entries.get(part)?.readings[0]);
+    if (first?.source !== 'core' || second?.source !== 'core' || second.tag === 'VERB') return [];
+    const cost = Math.max(first.cost, second.cost) + MISSING_SPACE_COST;
+    return { ...second, form: parts.join(' '), cost, misconjugated: false };
+  });
+}
+
+const endsStressed = (word: string): boolean => /[áéíó]s?$/.test(word);
+
+/** A rare word that does exist is only tried as a common verb, wrongly conjugated: rompido. */
 export async function findRespellings(lexicon: Lexicon, word: string): Promise<Respelling[]> {
   const core = lexicon.packs.filter(({ id }) => id === CORE_PACK);
   const key = fold(word);
-  const undone = withoutDiphthong(key);
+  const isWord = ((await lexicon.lookUp([word])).get(word)?.readings.length ?? 0) > 0;
+  const undone = isWord ? [] : withoutDiphthong(key);
   const mistakes = await queryPacks<{ text: string }>(core, 'words', MISTAKES_SQL, {
     keys: JSON.stringify([key, ...undone]),
   });
-  const unchanged = [...(await lexicon.lookUp(undone)).values()]
-    .flatMap(({ readings, variants }) => [...readings, ...variants])
-    .filter(
-      (verb) => verb.source === 'core' && /ie|ue/.test(verb.formAt('indicative.present/3') ?? ''),
-    );
+  const commonVerbs = async (keys: string[]): Promise<Reading[]> =>
+    [...(await lexicon.lookUp(keys)).values()]
+      .flatMap(({ readings, variants }) => [...readings, ...variants])
+      .filter(({ source, formAt }) => source === 'core' && formAt('gerund') !== undefined);
+  const mended = [
+    ...(await commonVerbs(undone)).filter(({ formAt }) =>
+      /ie|ue/.test(formAt('indicative.present/3') ?? ''),
+    ),
+    ...(await commonVerbs(inOtherClass(word, isWord))),
+  ].filter(({ form }) => endsStressed(form) === endsStressed(word));
   const conjugated = new Set([
     ...mistakes.map(({ text }) => text),
-    ...unchanged.map(({ form }) => form),
+    ...mended.map(({ form }) => form),
   ]);
-  const forms = unique(
-    [...conjugated, ...(await suggest(core, word))].map((form) => form.toLowerCase()),
-  );
+  const near = isWord ? [] : await suggest(core, word);
+  const forms = unique([...conjugated, ...near].map((form) => form.toLowerCase()));
   const entries = await lexicon.lookUp(forms);
   const respellings = forms.flatMap((form) => {
     const misconjugated = conjugated.has(form);
     const distance = misconjugated ? MISCONJUGATION_DISTANCE : distanceBetween(key, fold(form));
-    if (distance > farthestFor(key) || fold(form) === key) return [];
+    if (fold(form) === key || NEVER_OFFERED.test(form)) return [];
     // One who stresses the last letter is seldom wrong about that.
-    const movesStress = /[áéíó]$/.test(word) !== /[áéíó]$/.test(form) && !misconjugated;
-    const cost = SLIP_COST * distance + (movesStress ? 2 : 0);
+    const movesStress = endsStressed(word) && !endsStressed(form) && !misconjugated;
+    const cost = SLIP_COST * distance + (movesStress ? 3 : 0);
     return (entries.get(form)?.readings ?? [])
       .filter(({ source }) => source === 'core')
       .map((reading) => ({ ...reading, cost: reading.cost + cost, misconjugated }));
   });
+  if (!isWord) respellings.push(...(await splitInTwo(lexicon, word)));
   return uniqueBy(
-    respellings.filter(({ cost }) => cost <= DEAREST),
+    respellings.filter(({ cost, misconjugated }) => cost <= dearestFor(key) || misconjugated),
     ({ form, lemma, tag }) => [form, lemma, tag].join(),
   );
 }

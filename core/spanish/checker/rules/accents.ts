@@ -48,7 +48,10 @@ export const ACCENT_RULES: Rule[] = [
     },
     `[anos] → años
     !el|del|al [ano] → año
-    [ano] NUM|ADJ|PART|que|de → año`,
+    [ano] NUM|ADJ|PART|que|de → año
+    NUM NOUN al [ano] → año
+    todo el [ano] → año
+    DET|~tener|de [sueno] → sueño`,
   ),
   {
     id: 'accent',
@@ -78,6 +81,21 @@ export const ACCENT_RULES: Rule[] = [
     fix: (token) => (token.reading.form === token.word ? undefined : { text: reaccented(token) }),
   },
   {
+    id: 'preterite-accent',
+    kind: 'accent',
+    article: 'preterite',
+    reason: {
+      zh: '{from} 是现在时“我”的变位；这里说的是第三人称的过去，要加重音符号：{to}。',
+      en: '{from} is the present, for “yo”. The past for someone else takes an accent: {to}.',
+      es: '{from} es presente de «yo»; el pasado de tercera persona lleva tilde: {to}.',
+    },
+    on: '@first&@present',
+    fix: (verb) =>
+      verb.before('me|te|le|nos|les').is('se')
+        ? { text: verb.entry.variants.find(({ lemma }) => lemma === verb.lemma)?.form }
+        : undefined,
+  },
+  {
     id: 'name-accent',
     kind: 'accent',
     reason: {
@@ -101,6 +119,11 @@ export const ACCENT_RULES: Rule[] = [
     el|un|al|del|mi|su|este [bebe] !NOUN|DET → bebé
     los|unos|mis|sus|NUM [bebes] → bebés
     !las|sus [ingles] → inglés
+    DET|al|del [rio] → río
+    DET|PREP|NOUN|@degree|~hacer|~tener|@copula [frio] !DET → frío
+    [ojala] → ojalá
+    [aún] así → aun
+    EDGE|@subject|no|eso|esto|que [seria] @degree|ADJ|DET|INF → sería
     los [angeles] !NAME → Ángeles`,
   ),
   patternRule(
@@ -110,10 +133,12 @@ export const ACCENT_RULES: Rule[] = [
       '“Él” is the pronoun, and “el” the article.',
       '«Él» es el pronombre, y «el», el artículo.',
     ),
-    `[el] @aside&ADV* CLITIC&-la&-los&-las|=VERB&@core → él
+    `[el] @aside&ADV* CLITIC&-la&-los&-las|=VERB&@core&@third&-?NOUN → él
+    EDGE|SUB|CONJ|, [el] @aside&ADV* =VERB&@core&@third&@indicative !de|del|ADJ|VERB → él
     [el] @aside&ADV* es|era|fue|está → él
+    EDGE [el] y → él
     PREP [el] @pause|y|porque|cuando|pero|en|para|por|con → él
-    [él] =NOUN&@m&@sg&@core&-@time VERB|de|del|que|ADJ → el`,
+    [él] ?NOUN&-PRON&-@third&-?ADJ&-?ADV&-@time&-@pl&-PREP&-SUB&@core VERB|de|del|que|ADJ → el`,
   ),
   patternRule(
     pair(
@@ -155,7 +180,8 @@ export const ACCENT_RULES: Rule[] = [
       '“Té” is tea, and “te” a pronoun.',
       '«Té» es la bebida, y «te», un pronombre.',
     ),
-    `el|un|del|de|~beber|~tomar|y|o [te] @pause|CONJ|PREP|=ADJ|verde|negro → té`,
+    `el|un|del [te] es|está → té
+    el|un|del|de|~beber|~tomar|y|o [te] @pause|CONJ|PREP|=ADJ|verde|negro → té`,
   ),
   patternRule(
     pair(
@@ -188,9 +214,12 @@ export const ACCENT_RULES: Rule[] = [
     ),
     `!PREP [esta] GER|en|bien|mal|aquí|allí|cerca|lejos → está
     @subject|NAME|NOUN|no|CLITIC|dónde|cómo|siempre [esta] @degree|PREP|ADJ&-@preposed|PART|@stop → está
+    @subject|NAME|@person|no [esta] ?ADJ&-@preposed|?PART !NOUN|VERB → está
+    EDGE [esta] =ADJ|?PART&@m|@withEstar @pause|CONJ|PREP → está
+    EDGE [esta] muy ADJ|PART @pause|CONJ|PREP → está
     tú|cómo|dónde|no|te [estas] !NOUN|NUM|ADJ → estás
     !PREP [estas] GER → estás
-    EDGE|PREP [está] =NOUN&@f&@sg → esta`,
+    EDGE|PREP [está] NOUN&@f&@sg&-?ADJ&-?PART&-@kin → esta`,
   ),
   patternRule(
     {
@@ -205,10 +234,12 @@ export const ACCENT_RULES: Rule[] = [
     },
     `¿ [porque|porqué] → por qué
     ¿ y* [por que] → por qué
+    EDGE [por que] !@pause* ? → por qué
     no ~saber|~entender [porque|porqué] → por qué
     ~saber|~entender|~preguntar|~explicar [por que] → por qué
     !DET|del|~razón|~motivo|~causa|~luchar|~optar|~votar|~preocupar|~velar|~rezar|~apostar|~abogar|~esforzar|preocupación|interés|eso|es [por que] !VERB* @indicative → porque
-    !DET|del [porqué] → porque`,
+    !DET|del [porqué] → porque
+    EDGE no|CLITIC* @gustar !@pause|@gustar|VERB|~saber|~entender|~preguntar|CONJ* [por qué] !INF → porque`,
   ),
   patternRule(
     pair(
@@ -217,7 +248,7 @@ export const ACCENT_RULES: Rule[] = [
       'A word that asks or exclaims takes an accent, in indirect questions too.',
       'Los interrogativos y exclamativos llevan tilde, también en preguntas indirectas.',
     ),
-    `¿ PREP* [que] !no|si|@question|@subject → qué
+    `¿ PREP* [que] !no|si|sí|@question|@subject → qué
     ¿ PREP* [donde] → dónde
     ¿ [como] CLITIC* VERB → cómo
     ¿ PREP* [cuando] !@pause* ? → cuándo
@@ -230,6 +261,11 @@ export const ACCENT_RULES: Rule[] = [
     ¿ PREP* [cuantos] → cuántos
     ¿ PREP* [cuantas] → cuántas
     ¡ [que] ADJ|NOUN|bien|mal → qué
+    EDGE [que] ADJ !VERB|@pause* ! → qué
+    EDGE|, [donde] CLITIC* VERB !VERB|@pause* ? → dónde
+    EDGE|, [como] CLITIC* VERB !VERB|@pause* ? → cómo
+    EDGE [cual] VERB → cuál
+    no sé [que] ~querer|~hacer|~decir|~pasar → qué
     ${ASKING} [que] INF !@pause|VERB* @pause → qué
     ${ASKING}|sobre [como] INF → cómo
     ~saber|~preguntar|~imaginar|~explicar [como] CLITIC* VERB → cómo

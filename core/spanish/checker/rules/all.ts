@@ -1,14 +1,18 @@
 import type { Rule } from '../rule';
 import { ACCENT_RULES } from './accents';
+import { ADJECTIVE_AGREEMENT_RULES } from './adjective-agreement';
 import { ARTICLE_RULES } from './articles';
 import { CALQUE_RULES } from './calques';
 import { CAPITAL_RULES, OPENING_CAPITAL } from './capitals';
+import { NEGATIVE_COMMAND } from './commands';
 import { CONJUNCTION_RULES } from './conjunctions';
 import { DEGREE_RULES } from './degree';
 import { GUSTAR_RULES } from './gustar';
+import { MISSING_WORD_RULES } from './missing-words';
 import { NOUN_AGREEMENT_RULES } from './noun-agreement';
+import { NUMBER_RULES } from './numbers';
 import { PERSONAL_A_RULES } from './personal-a';
-import { PREDICATE_RULES } from './predicate-agreement';
+import { PREDICATE_NOUN, PREDICATE_RULES } from './predicate-agreement';
 import { PREPOSITION_RULES } from './prepositions';
 import { PRONOUN_RULES } from './pronouns';
 import { CHINESE_MARKS, PUNCTUATION_RULES } from './punctuation';
@@ -32,7 +36,9 @@ export const RULES: readonly Rule[] = [
   ...ACCENT_RULES,
   ...CAPITAL_RULES,
   ...WORD_ORDER_RULES,
+  ...MISSING_WORD_RULES,
   ...CALQUE_RULES,
+  ...NUMBER_RULES,
   ...DEGREE_RULES,
   ...SHORT_FORM_RULES,
   ...CONJUNCTION_RULES,
@@ -40,7 +46,9 @@ export const RULES: readonly Rule[] = [
   ...PREPOSITION_RULES,
   ...SER_ESTAR_RULES,
   ...ARTICLE_RULES,
+  PREDICATE_NOUN,
   ...NOUN_AGREEMENT_RULES,
+  ...ADJECTIVE_AGREEMENT_RULES,
   ...GUSTAR_RULES,
   ...PRONOUN_RULES,
   ...SUBJECT_VERB_RULES,
@@ -48,6 +56,7 @@ export const RULES: readonly Rule[] = [
   ...PERSONAL_A_RULES,
   ...TENSE_RULES,
   ...SUBJUNCTIVE_RULES,
+  NEGATIVE_COMMAND,
   OPENING_CAPITAL,
   ...PUNCTUATION_RULES,
   ...STYLE_RULES,

@@ -38,8 +38,26 @@ export const ARTICLE_RULES: Rule[] = [
       },
     },
     `[un|una] otro|otra → ∅
-    !y|NUM [un] mil|cien !por → ∅`,
+    !y|NUM [un] cien !por → ∅
+    ¡ qué [un|una] NOUN → ∅`,
   ),
+  {
+    id: 'bare-count-noun',
+    kind: 'article',
+    article: 'indefinite-article',
+    reason: {
+      zh: '单数可数名词 {from} 带有形容词时，前面要加不定冠词：{to}。',
+      en: 'A singular noun that can be counted, such as {from}, needs an article here: {to}.',
+      es: 'Un sustantivo contable en singular, como {from}, lleva aquí artículo: {to}.',
+    },
+    on: 'NOUN&@countable&@sg',
+    fix: (noun) =>
+      noun.prev.is('~ser|~ver|~leer|~comprar|~visitar') &&
+      noun.next.is('muy') &&
+      noun.next.next.is('ADJ')
+        ? { text: `${noun.gender === 'f' ? 'una' : 'un'} ${noun.word}` }
+        : undefined,
+  },
   missingArticle(
     {
       id: 'todos-los',
@@ -62,7 +80,7 @@ export const ARTICLE_RULES: Rule[] = [
         es: 'Como sujeto, {noun} lleva artículo aunque sea genérico: {to}.',
       },
     },
-    '=NOUN&@core&-@time&-@kin&-@course&-dios|@language&@m&@sg',
+    '=NOUN&@common&-@time&-@kin&-@course&-dios|@language&@m&@sg',
     (noun) =>
       noun.prev.is('EDGE') &&
       noun.next.is('!NAME') &&
@@ -98,6 +116,7 @@ export const ARTICLE_RULES: Rule[] = [
     !DET|PREP|NUM|ADJ [semana] pasada → la $1
     !DET|PREP|NUM|ADJ [próximo] año|mes|verano|trimestre → el $1
     EDGE|CONJ|SUB|, [mayoría] de → la $1
+    después|antes de [escuela] → la $1
     cumpleaños es [NUM] de @month → el $1
     ~nacer [NUM] de @month → el $1
     VERB&-~ser&-~llamar&-~decir|con|para|por [señor&-@capitalised] NAME → el $1

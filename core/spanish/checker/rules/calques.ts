@@ -43,13 +43,14 @@ export const CALQUE_RULES: Rule[] = [
       '{cue} is a noun, which one has',
       '{cue} es un sustantivo y va con «tener»',
     ],
-    `[~estar&@verbal|soy|eres|somos] muy|~mucho* @sensation&@sg → ~tener`,
+    `[~estar&@verbal|soy|eres|somos] muy|~mucho* @sensation&@sg&-calor → ~tener
+    [estoy|estás|estamos|soy] muy|~mucho* calor → ~tener`,
   ),
   calque(
     'weather',
     'defective-verbs',
     ['说天气用 hacer', 'Weather is told with “hacer”', 'El tiempo se dice con «hacer»'],
-    `EDGE|hoy|aquí|porque|cuando|y [es|era] muy|mucho* calor|viento|sol @pause|CONJ|en → ~hacer`,
+    `EDGE|hoy|aquí|porque|cuando|y [es|era|está|estaba] muy|mucho* calor|viento|sol @pause|CONJ|en → ~hacer`,
   ),
   calque(
     'name',
@@ -90,6 +91,22 @@ export const CALQUE_RULES: Rule[] = [
     `[~jugar&@verbal] el|la|un|una* @instrument → ~tocar`,
   ),
   calque(
+    'collocation',
+    'verb-prepositions',
+    [
+      '与 {cue} 搭配的动词不能照字面翻译',
+      'The verb that goes with {cue} is not the literal one',
+      'El verbo que va con {cue} no es el literal',
+    ],
+    `[~comer&@verbal] DET* ~medicina|~medicamento|~pastilla → ~tomar
+    [~hacer&@verbal] DET ADJ* ~decisión → ~tomar
+    [~hacer&@verbal] un|muchos|algunos ~error → ~cometer
+    [~abrir&@verbal] el|la televisión|tele|televisor @pause|CONJ → ~encender
+    [~cerrar&@verbal] el|la tele|televisor @pause|CONJ → ~apagar
+    [~atender&@verbal] a|al la* escuela|universidad|colegio|concierto → ~asistir
+    yo [hay] que → tengo`,
+  ),
+  calque(
     'occasions',
     'time-expressions',
     [
@@ -104,7 +121,7 @@ export const CALQUE_RULES: Rule[] = [
     'holiday',
     'plural',
     ['“假期”总是用复数', 'A holiday is always plural', 'Se usa siempre en plural'],
-    `de [vacación] → vacaciones`,
+    'de [vacación] → vacaciones',
   ),
   calque(
     'stacked-verbs',
@@ -114,6 +131,7 @@ export const CALQUE_RULES: Rule[] = [
       'A verb needs no “ser” or “estar” before it',
       'El verbo conjugado no lleva «ser» ni «estar» delante',
     ],
-    `EDGE yo* [soy|estoy =VERB&@first&@present] → $2`,
+    `EDGE yo* [soy|estoy =VERB&@first&@present] → $2
+    EDGE yo* [soy estudio|trabajo] en|@language → $2`,
   ),
 ];

@@ -41,6 +41,17 @@ export const CAPITAL_RULES: Rule[] = [
     fix: (name) => (isCommonWord(name) ? { text: name.word } : undefined),
   },
   {
+    id: 'stray-capital',
+    kind: 'capitals',
+    reason: {
+      zh: '逗号后面句子还没有结束，{from} 不用大写。',
+      en: 'The sentence goes on after a comma, so {from} takes no capital.',
+      es: 'La oración sigue tras la coma, así que {from} va en minúscula.',
+    },
+    on: 'CLITIC&@capitalised&-@opening&-@shouted',
+    fix: ({ word }) => ({ text: word }),
+  },
+  {
     id: 'name-capital',
     kind: 'capitals',
     reason: {

@@ -39,7 +39,8 @@ export const CONJUNCTION_RULES: Rule[] = [
       },
     },
     `no VERB DET* NOUN ,* [pero] DET* NOUN @stop → sino
-    no solo|sólo|solamente !pero|sino* [pero] también → sino`,
+    no solo|sólo|solamente !pero|sino|solo|sólo|solamente* [pero] también CLITIC* VERB → sino que
+    no solo|sólo|solamente !pero|sino|solo|sólo|solamente* [pero] también → sino`,
   ),
   patternRule(
     {
@@ -51,8 +52,8 @@ export const CONJUNCTION_RULES: Rule[] = [
         es: 'El chino usa las conjunciones por pares; en español basta una y sobra {from}.',
       },
     },
-    `EDGE aunque !,|pero* ,* [pero] !,* @stop → ∅
-    EDGE como|porque !,* , [por eso] → ∅`,
+    `EDGE aunque !,|pero|aunque* ,* [pero] !@pause* @stop → ∅
+    EDGE como|porque !,|como|porque* , [por eso] → ∅`,
   ),
   patternRule(
     {

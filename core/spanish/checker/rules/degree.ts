@@ -13,7 +13,7 @@ export const DEGREE_RULES: Rule[] = [
         es: 'Ante un adjetivo o adverbio como {next} va «muy», no {from}.',
       },
     },
-    `@copula|~sentir|NOUN @aside* [~mucho] ?ADJ&-~mejor&-~peor&-~mayor&-~menor&-@person&-@mass&-~superior&-~inferior @pause|CONJ|PREP|SUB → muy
+    `@copula|~sentir|NOUN @aside* [~mucho] ?ADJ&-antes&-~mejor&-~peor&-~mayor&-~menor&-@person&-@mass&-~superior&-~inferior @pause|CONJ|PREP|SUB → muy
     @copula [mucho] bien|lejos|cerca|tarde → muy`,
   ),
   patternRule(
@@ -34,6 +34,23 @@ export const DEGREE_RULES: Rule[] = [
   ),
   patternRule(
     {
+      id: 'invariable-adverb',
+      kind: 'muyMucho',
+      article: 'adverbs',
+      reason: {
+        zh: '这里的 {to} 是副词，没有性数变化，不能写成 {from}。',
+        en: 'Here {to} is an adverb, so it does not change to {from}.',
+        es: 'Aquí {to} es adverbio y no varía: no se dice {from}.',
+      },
+    },
+    `@gustar [mucha|muchos|muchas] @definite|INF → mucho
+    gusta [mucha|muchos|muchas] @pause|porque → mucho
+    ~estar [demasiada|demasiados|demasiadas] ADJ|PART @pause|CONJ|PREP → demasiado
+    @copula [un|una poca] ADJ !NOUN → un poco
+    @copula [una poco] ADJ !NOUN → un poco`,
+  ),
+  patternRule(
+    {
       id: 'bien-bueno',
       kind: 'calque',
       article: 'adverbs',
@@ -44,7 +61,8 @@ export const DEGREE_RULES: Rule[] = [
       },
     },
     `~ser|~tener un|una NOUN muy* [bien] @stop|CONJ|porque|para → bueno
-    un|una muy* [bien] =NOUN&@core&@f → buena
+    un|una|mucha|~tener muy* [bien] =NOUN&@core&-@time&-@kin → buen
+    @thing|comida|relación|~clase|~nota ~ser muy* [bien] @pause|CONJ → bueno
     ~cocinar|~cantar|~bailar|~hablar|~jugar|~dormir|~escribir muy* [bueno] @stop|CONJ → bien`,
   ),
   patternRule(

@@ -2,8 +2,9 @@
 import type { Person } from '../../slots';
 import { patternRule } from '../patterns';
 import type { Fix, Rule } from '../rule';
-import { subjectOf, subjectText, verbStart } from '../syntax/clause';
-import type { Subject } from '../syntax/clause';
+import { verbStart } from '../syntax/clause';
+import { antecedentOf, subjectOf, subjectText } from '../syntax/subject';
+import type { Subject } from '../syntax/subject';
 import { conjugated, definiteArticle } from '../syntax/inflect';
 import { headFrom, isHuman, nounFeatures, phraseEnd, phraseStart } from '../syntax/noun-phrase';
 import { span } from '../syntax/token';
@@ -42,6 +43,12 @@ function likerBefore(verb: Token): Subject | undefined {
 }
 
 function agreeWithLiked(verb: Token): Fix | undefined {
+  const antecedent =
+    verb.is('@gustar&@third') && verb.after('ADV').is('@stop|VERB')
+      ? antecedentOf(verb)
+      : undefined;
+  if (antecedent?.is('@pl') === true)
+    return { text: conjugated(verb, { person: 6 }), names: { liked: antecedent.word } };
   const liked = likedAfter(verb);
   if (liked === undefined || verb.prev.is(`!${DATIVE}`) || liked.is('que')) return undefined;
   if (liked.is('NAME'))
@@ -84,6 +91,7 @@ export const GUSTAR_RULES: Rule[] = [
     `!PREP [mi|mí] gusta|gustan|encanta|encantan|gustaría|gustaba|gustó|encantaría → me
     [se] @gustar&VERB ADV|mucho* INF|DET|NOUN → le
     [lo|la] @gustar&VERB&@third ADV|mucho* INF|DET|NOUN → le
+    !PREP [mi|mí] me @gustar&VERB → a mí
     [los|las] gusta|encanta ADV|mucho* INF|DET|NOUN → les
     !y [yo] @gustar&@verbal&-@enclitic ADV|mucho* INF|DET|NOUN|NAME → me
     !y [yo no] @gustar&VERB ADV|mucho* INF|DET|NOUN → no me
@@ -120,8 +128,8 @@ export const GUSTAR_RULES: Rule[] = [
       const liker = verb.prev.is('le|les|nos') ? likerBefore(verb) : undefined;
       if (
         liker === undefined ||
-        liker.head.is('yo|tú') ||
-        verb.prev.is('nos') !== liker.head.is('~nosotros')
+        liker.first.is('yo|tú') ||
+        verb.prev.is('nos') !== (liker.persons[0] === 4)
       )
         return undefined;
       const { first } = liker;
@@ -133,6 +141,18 @@ export const GUSTAR_RULES: Rule[] = [
       };
     },
   },
+  patternRule(
+    {
+      id: 'second-liker',
+      kind: 'gustar',
+      reason: {
+        zh: '“我”也是 {cue} 的间接宾语：{from} 应改为 {to}。',
+        en: 'The speaker is an indirect object of {cue} too: {to}, not {from}.',
+        es: 'Quien habla también es objeto indirecto de {cue}: {to}, no {from}.',
+      },
+    },
+    'y [yo] @aside* nos @gustar&@third|@gustar&@they → a mí',
+  ),
   {
     id: 'dative-number',
     kind: 'gustar',

@@ -1,8 +1,7 @@
-/** Gender and number inside the noun phrase. */
-import { agree, differ } from '../lexicon/reading';
+/** Gender and number in a noun and the words before it. */
+import { agree } from '../lexicon/reading';
 import { patternRule } from '../patterns';
 import type { Rule } from '../rule';
-import { verbsAround } from '../syntax/clause';
 import { declined } from '../syntax/inflect';
 import { headFrom, nounFeatures, phraseEnd, phraseStart } from '../syntax/noun-phrase';
 import { span } from '../syntax/token';
@@ -12,7 +11,12 @@ import type { Mismatch } from './terms';
 
 /** Nouns whose features can be relied on: other words are often tagged so for want of better. */
 function isSureNoun(noun: Token): boolean {
-  return noun.is('NOUN&@core') && !(noun.is('?ADJ') && noun.next.is('NOUN|NAME'));
+  return (
+    noun.is('NOUN&@core') &&
+    !(noun.is('@invariable') && noun.prev.is('?NOUN')) &&
+    !(noun.is('?ADJ') && noun.next.is('NOUN|NAME')) &&
+    noun.prev.is('!@invariable&ADJ')
+  );
 }
 
 /** Whether the phrase's other words show that its noun was meant to be plural. */
@@ -27,7 +31,7 @@ function lacksPlural(noun: Token): boolean {
   const modifiers = span(first, noun).slice(0, -1);
   const count = modifiers.find((token) => token.is('NUM&@pl'));
   if (count !== undefined)
-    return count.prev.is('!NOUN|NAME|@sg&DET|al|del|las|por') && count.is('!ciento');
+    return count.prev.is('!NOUN|NAME|@sg&DET|al|del|las') && count.is('!ciento|cien');
   if (modifiers.length === 0 || !modifiers.every((token) => token.is('@pl'))) return false;
   return (
     noun.next.is('!y|e|,') &&
@@ -38,126 +42,66 @@ function lacksPlural(noun: Token): boolean {
   );
 }
 
-/** Whether a quantifier before a noun may instead stand alone: le gusta mucho, es todo mentira. */
-function standsAlone(determiner: Token, noun: Token): boolean {
-  if (determiner.is('poco')) return determiner.prev.is('un|a') || noun.is('?ADJ');
-  if (determiner.is('tanto|cuanto|tal')) return true;
-  if (determiner.is('demasiado|bastante')) return determiner.next.is('?ADJ');
-  if (determiner.is('mucho')) return determiner.next.is('@degree|~mejor|~peor|~mayor|~menor');
-  if (determiner.is('~todo'))
+/** Whether a word before a noun may instead stand alone: le gusta mucho, es todo mentira. */
+function standsAlone(word: Token, noun: Token): boolean {
+  const { prev, next } = word;
+  if (word.is('tanto|cuanto|tal')) return true;
+  if (word.is('poco')) return prev.is('un|a') || noun.is('?ADJ');
+  if (word.is('un')) return next.is('poco') || (prev.is('y') && prev.prev.is('NUM'));
+  if (word.is('la|los|las')) return noun.is('?VERB') && prev.is('no');
+  if (word.is('demasiado|bastante')) return next.is('?ADJ');
+  if (word.is('mucho|cuánto'))
     return (
-      determiner.next.is('!DET') ||
-      (determiner.is('@pl') && noun.is('@sg') && determiner.prev.is('a|de|para|VERB'))
+      next.is('@degree|~mejor|~peor|~mayor|~menor') || (noun.is('?VERB') && prev.is('¿|y|SUB'))
     );
-  return false;
+  if (word.is('~todo')) {
+    const isEveryone = word.is('@pl') && noun.is('@sg') && prev.is('a|de|para|VERB');
+    return isEveryone || next.is('!@definite') || (word.is('todo') && prev.is('sobre|ante|del'));
+  }
+  if (word.is('ADJ&@manner|ADJ&@linking')) return prev.is('!DET') && word.is('!diferente');
+  return word.is('ADJ&-@preposed') && word.before('@degree|ADJ').is('!DET|EDGE');
 }
 
 function beforeNoun(modifier: Token): Mismatch | undefined {
   const noun = headFrom(modifier);
-  if (noun === undefined || noun === modifier || !isSureNoun(noun)) return undefined;
+  if (noun === undefined || noun === modifier || agree(modifier, noun) || !isSureNoun(noun))
+    return undefined;
   const wanted = nounFeatures(noun);
-  if (agree(modifier, wanted) || standsAlone(modifier, noun)) return undefined;
-  // Un poco, treinta y un años, la número uno.
+  if (standsAlone(modifier, noun) || (noun.is('número') && noun.next.is('NUM|uno')))
+    return undefined;
+  // The article may be a date's or an hour's: a las dos horas.
+  const isCounted = span(modifier.next, noun).some((token) => token.is('NUM'));
+  if (isCounted && (modifier.is('@sg') || noun.is('@sg') || modifier.prev.is('a')))
+    return undefined;
+  const takesMasculine =
+    modifier.is('~el|~un|~algún|~ningún') && noun.is('@stressedA&@sg') && modifier.next === noun;
+  const text = declined(modifier, takesMasculine ? { ...wanted, gender: 'm' } : wanted);
+  return { wanted, text, names: { noun: noun.word } };
+}
+
+/** Una de las ciudades, muchos de mis amigos. */
+function oneOf(pronoun: Token): Mismatch | undefined {
+  const noun =
+    pronoun.next.is('de') && pronoun.next.next.is('@definite')
+      ? headFrom(pronoun.next.next)
+      : undefined;
   if (
-    modifier.is('un') &&
-    (modifier.next.is('poco') || (modifier.prev.is('y') && modifier.prev.prev.is('NUM')))
+    noun === undefined ||
+    !isSureNoun(noun) ||
+    noun.is('!@pl') ||
+    pronoun.prev.is('!EDGE|~ser|en')
   )
     return undefined;
-  if (noun.is('número') && noun.next.is('NUM|uno')) return undefined;
-  const between = span(modifier.next, noun.prev).filter((token) => token.start < noun.start);
-  if (
-    between.some((token) => token.is('NUM')) &&
-    (modifier.is('@sg') || noun.is('@sg') || modifier.prev.is('a'))
-  )
-    return undefined;
-  if (
-    modifier.is('ADJ') &&
-    modifier.before('@degree|ADJ').is('!DET|EDGE') &&
-    modifier.is('!@preposed&-@adverbial')
-  )
-    return undefined;
-  if (modifier.is('ADJ&@adverbial') && modifier.prev.is('!DET')) return undefined;
-  if (modifier.is('el|un|algún|ningún') && noun.is('@stressedA&@sg') && modifier.next === noun)
-    return undefined;
-  if (modifier.is('@pl') && noun.is('@sg') && noun.next.is('y|e') && modifier.is('ADJ'))
-    return undefined;
-  const keepsMasculine =
-    modifier.is('~el|~un') && noun.is('@stressedA&@sg') && modifier.next === noun;
+  // A woman may be one of los mejores, and a man one of las personas.
+  const gender = noun.is('@sexed&@m|~persona|~estrella|~víctima|~figura')
+    ? null
+    : nounFeatures(noun).gender;
+  const wanted = { gender, number: pronoun.is('mucho') ? noun.number : null };
   return {
     wanted,
-    text: declined(modifier, keepsMasculine ? { ...wanted, gender: 'm' } : wanted),
+    text: pronoun.is('mucho') ? `much${gender === 'f' ? 'as' : 'os'}` : declined(pronoun, wanted),
     names: { noun: noun.word },
   };
-}
-
-/** Whether an earlier noun may be the one described: una casa de campo bonita, pan y leche frescos. */
-function hasOtherHead(noun: Token, adjective: Token): boolean {
-  const link = phraseStart(noun).prev;
-  if (link.is('y|e|o|ni') && adjective.is('@pl') && link.prev.is('NOUN|ADJ|NAME')) return true;
-  if (link.is('!PREP')) return false;
-  const earlier = link.before('ADJ|PART|ADV|@quote|)');
-  if (earlier.is('NAME|PRON|NUM|FOREIGN|%') || link.prev.is('ADJ&?NOUN')) return true;
-  return (
-    earlier.is('NOUN') &&
-    (agree(nounFeatures(earlier), adjective) || hasOtherHead(earlier, adjective))
-  );
-}
-
-/** Whether the adjective may describe someone from outside the phrase: volvió a casa cansado. */
-function mayBePredicate(noun: Token, adjective: Token): boolean {
-  const first = phraseStart(noun);
-  const before = first.prev;
-  // A measure is not what is described: dos años mayor, en su mayoría blancas.
-  if (
-    noun.is('@time|@measure') &&
-    (first.is('!DET') || noun.is('@partitive') || noun.prev.is('NUM'))
-  )
-    return true;
-  if (adjective.is('@adverbial&-@f&-@pl&-diferente'))
-    return before.is('!~ser') || adjective.next.is('!@pause|CONJ');
-  if (before.is('~ser|EDGE')) return adjective.is('@state') && noun.is('@time');
-  return (
-    adjective.is('@state|?PART') && (before.is('!~tener|~haber') || adjective.is('~junto|~solo'))
-  );
-}
-
-/** The noun that an adjective follows, perhaps after others: el pelo largo y rizado. */
-function nounBefore(adjective: Token): Token | undefined {
-  const before = adjective.before('@degree');
-  if (before.is('NOUN')) return before;
-  const other = before.is('y|e') ? before.prev : before;
-  if (other.is('!ADJ') || (other.is('@colour') === (other === before) && other === before))
-    return undefined;
-  return adjective.next.is('@pause|CONJ') && adjective.is('=ADJ|?PART|@colour')
-    ? nounBefore(other)
-    : undefined;
-}
-
-function afterNoun(adjective: Token): Mismatch | undefined {
-  const noun = nounBefore(adjective);
-  if (noun === undefined || noun.is('!@core') || adjective.is('@invariable')) return undefined;
-  const wanted = nounFeatures(noun);
-  const article = phraseStart(noun);
-  if (wanted.gender === null && noun.is('@sexed') && article.is('DET'))
-    wanted.gender = article.gender;
-  if (agree(adjective, wanted) || noun.is('~color|vez|poco|@colour') || adjective.next.is('=NOUN'))
-    return undefined;
-  if (
-    adjective.is('?VERB') &&
-    (adjective.next.is('NUM|DET') || verbsAround(adjective).length === 0)
-  )
-    return undefined;
-  if (noun.prev.is('a|por|sin|en') || adjective.is('?NOUN&PART')) return undefined;
-  if (hasOtherHead(noun, adjective) || mayBePredicate(noun, adjective)) return undefined;
-  // Each adjective may take one of the things: las lenguas china y española.
-  const isShared =
-    noun.is('@pl') &&
-    adjective.is('@sg') &&
-    (adjective.prev.is('y|e')
-      ? adjective.prev.prev.is('@sg')
-      : adjective.next.is('y|e|,|o') && adjective.next.next.is('?ADJ&-@pl'));
-  if (isShared && !differ(adjective.gender, wanted.gender)) return undefined;
-  return { wanted, text: declined(adjective, wanted), names: { noun: noun.word } };
 }
 
 export const NOUN_AGREEMENT_RULES: Rule[] = [
@@ -192,16 +136,16 @@ export const NOUN_AGREEMENT_RULES: Rule[] = [
   ),
   ...agreementRules(
     {
-      id: 'after-noun',
-      article: 'adjective-agreement',
+      id: 'one-of',
+      article: 'indefinites',
       reason: {
-        zh: '形容词要与名词性数一致：{noun} 是{features}，{from} 应改为 {to}。',
-        en: 'An adjective agrees with its noun. {noun} is {features}, so {from} becomes {to}.',
-        es: 'El adjetivo concuerda con el sustantivo: {noun} es {features}, así que va {to}, no {from}.',
+        zh: '{from} 指的是 {noun} 当中的一部分，要用{features}形式 {to}。',
+        en: '{from} picks from {noun}, so it is {features}: {to}.',
+        es: '{from} se refiere a {noun} y va en {features}: {to}.',
       },
-      on: 'ADJ|PART',
+      on: 'uno|una|alguno|algunos|algunas|mucho|muchos|muchas',
     },
-    afterNoun,
+    oneOf,
   ),
   patternRule(
     {

@@ -1,7 +1,8 @@
 /** The a before a direct object that is a person, and only there. */
 import { patternRule } from '../patterns';
 import type { Fix, Rule } from '../rule';
-import { subjectOf, verbStart } from '../syntax/clause';
+import { verbStart } from '../syntax/clause';
+import { subjectOf } from '../syntax/subject';
 import { personsOf } from '../syntax/inflect';
 import { headFrom, isHuman } from '../syntax/noun-phrase';
 import type { Token } from '../syntax/token';
@@ -25,7 +26,8 @@ function hasOtherSubject(verb: Token, object: Token): boolean {
 }
 
 function missingA(verb: Token): Fix | undefined {
-  const first = verb.after('mucho&-DET|también|siempre');
+  const first = verb.after(verb.is('~echar') ? 'de|menos|mucho' : 'mucho&-DET|también|siempre');
+  if (verb.is('~echar') && first.prev.is('!menos')) return undefined;
   const object = first.is('NAME|PRON') ? first : headFrom(first);
   if (object === undefined || !hasOtherSubject(verb, object)) return undefined;
   const isKnown = first.is('@definite') || (first.is('~todo') && first.next.is('@definite'));
@@ -35,7 +37,8 @@ function missingA(verb: Token): Fix | undefined {
         ? verb.is('@personObject') || first.is('@possessive')
         : verb.is('@onlyPersonObject') && first.is('DET'))
     : object.is('NAME')
-      ? verb.is('@onlyPersonObject')
+      ? verb.is('@onlyPersonObject') ||
+        (object.is('@givenName') && verb.is('@personObject&-~llamar'))
       : object.is('alguien|nadie');
   if (!needsA || (verb.is('~esperar') && object.is('~hijo|~bebé'))) return undefined;
   return {
@@ -68,8 +71,8 @@ export const PERSONAL_A_RULES: Rule[] = [
         es: 'Solo lleva «a» el objeto que es una persona determinada; aquí {cue} va sin ella.',
       },
     },
-    `@thingObject&@verbal&-@enclitic&-ven&-ve [a] DET* @thing|@place&-@institution → ∅
-    @thingObject&@verbal&-@enclitic&-ven&-ve [al] @thing|@place&-@institution → el
+    `!CLITIC @thingObject&@verbal&-@enclitic&-ven&-ve [a] DET* @thing|@place&-@institution → ∅
+    !CLITIC @thingObject&@verbal&-@enclitic&-ven&-ve [al] @thing|@place&-@institution → el
     ~visitar|~explorar [a] NAME&@core&-santiago → ∅
     hay [a] muchos|muchas|NUM @person → ∅`,
   ),

@@ -1,17 +1,25 @@
 /** An adjective after ser, estar and their like agrees with the subject. */
 import { agree } from '../lexicon/reading';
 import type { Features } from '../lexicon/reading';
-import { isReflexive, subjectOf, subjectText } from '../syntax/clause';
+import type { Rule } from '../rule';
+import { isReflexive, verbStart } from '../syntax/clause';
+import { antecedentOf, subjectOf, subjectText } from '../syntax/subject';
+import type { Subject } from '../syntax/subject';
 import { declined, personsOf } from '../syntax/inflect';
+import { nounFeatures, phraseStart } from '../syntax/noun-phrase';
+import { span } from '../syntax/token';
 import type { Token } from '../syntax/token';
 import { agreementRules } from './terms';
 import type { Mismatch } from './terms';
 
 /** The linking verb that an adjective follows, alone or in a list of adjectives. */
-export function copulaBefore(adjective: Token): Token | undefined {
+function copulaBefore(adjective: Token): Token | undefined {
   let before = adjective.before('@degree|@aside&ADV');
   if (before.is('un') && before.next.is('poco')) before = before.prev;
-  if (before.is('@copula&@verbal') || (before.is('~sentir|~poner|~quedar') && isReflexive(before)))
+  if (
+    before.is('@copula&@verbal') ||
+    (before.is('~sentir|~poner|~quedar|~volver') && isReflexive(before))
+  )
     return before;
   if (before.is('!,|y|e|pero|ni|o') || adjective.next.is('!@pause|CONJ|también|porque|con'))
     return undefined;
@@ -49,11 +57,18 @@ function predicate(adjective: Token): Mismatch | undefined {
       (adjective.is('@colour') && subjectOf(verb)?.head.is('~color') === true))
   )
     return undefined;
+  // Son hermosas y elegantes aves: both go with the noun that follows.
+  if (
+    adjective.next.is('y|e') &&
+    adjective.next.next.is('ADJ') &&
+    adjective.next.next.next.is('NOUN')
+  )
+    return undefined;
   const persons = personsOf(verb);
   const subject = subjectOf(verb);
   if (
     subject !== undefined &&
-    subject.head.is('!NAME') &&
+    subject.head.is('!NAME&-@givenName') &&
     subject.persons.some((person) => persons.includes(person))
   ) {
     const isImpersonal = adjective.next.is('INF|que') || subject.head.is('@partitive');
@@ -67,7 +82,13 @@ function predicate(adjective: Token): Mismatch | undefined {
     };
     return { wanted, text: declined(adjective, wanted), names: { subject: subjectText(subject) } };
   }
+  const antecedent = antecedentOf(verb);
+  if (antecedent?.is('@pl') === true && persons.includes(6)) {
+    const wanted = nounFeatures(antecedent);
+    return { wanted, text: declined(adjective, wanted), names: { subject: antecedent.word } };
+  }
   if (
+    persons.length === 0 ||
     subject?.head.is('!NAME') === true ||
     !persons.every((person) => person === 4 || person === 6)
   )
@@ -76,7 +97,67 @@ function predicate(adjective: Token): Mismatch | undefined {
   return { wanted, text: declined(adjective, wanted), names: { subject: verb.word } };
 }
 
-export const PREDICATE_RULES = agreementRules(
+/** Whether the subject of ser is known to be a man or a woman. */
+function sexBefore(first: Token): Subject | undefined {
+  const copula = first.before('@aside&ADV');
+  const verb = copula.is('~ser&@verbal') ? finiteOf(copula) : undefined;
+  const subject = verb && subjectOf(verb);
+  return subject?.head.is('él|ella|@kin|@givenName|~amigo') === true && subject.number === 'sg'
+    ? subject
+    : undefined;
+}
+
+/** Mi madre es profesora, ella es una cantante: the noun shows the sex, or else its article. */
+export const PREDICATE_NOUN: Rule = {
+  id: 'predicate-noun',
+  kind: 'gender',
+  reason: {
+    zh: '指人的名词及其冠词要与此人的性别一致：说的是 {subject}，{from} 应改为 {to}。',
+    en: 'A word for a person follows that person’s sex. For {subject}, {from} becomes {to}.',
+    es: 'El nombre de persona sigue el sexo de esta: para {subject}, va {to}, no {from}.',
+  },
+  on: 'NOUN&@sexed&@sg&-@eitherGender',
+  fix(noun) {
+    const first = phraseStart(noun);
+    const subject = noun.is('@person') ? sexBefore(first) : undefined;
+    const marked = noun.gender === null ? first : noun;
+    if (subject === undefined || agree(marked, subject)) return undefined;
+    return {
+      first: marked,
+      last: marked,
+      text: declined(marked, subject),
+      names: { subject: subjectText(subject) },
+    };
+  },
+};
+
+/** Soy alta y delgado: with no subject to go by, the feminine is the one that was meant. */
+const MIXED_ADJECTIVES: Rule = {
+  id: 'mixed-adjectives',
+  kind: 'gender',
+  article: 'adjective-agreement',
+  reason: {
+    zh: '{other} 和 {from} 形容的是同一个人，性要一致：{from} 应改为 {to}。',
+    en: '{other} and {from} describe the same person, so they share a gender: {to}.',
+    es: '{other} y {from} describen a la misma persona y comparten género: {to}.',
+  },
+  on: 'ADJ&@m&@sg&-@linking',
+  fix(adjective) {
+    const copula = copulaBefore(adjective);
+    if (
+      copula?.is('soy|estoy|eres|estás|es') !== true ||
+      (copula.is('es') && verbStart(copula).prev.is('!EDGE')) ||
+      adjective.next.is('NOUN')
+    )
+      return undefined;
+    const other = span(copula).find(
+      (token) => token.is('ADJ&@f&@sg') && token.next.is('!NOUN') && copulaBefore(token) === copula,
+    );
+    return other && { text: declined(adjective, other), names: { other: other.word } };
+  },
+};
+
+const ADJECTIVE_RULES = agreementRules(
   {
     id: 'predicate',
     article: 'adjective-agreement',
@@ -89,3 +170,5 @@ export const PREDICATE_RULES = agreementRules(
   },
   predicate,
 );
+
+export const PREDICATE_RULES = [...ADJECTIVE_RULES, MIXED_ADJECTIVES];

@@ -3,7 +3,7 @@ import { patternRule } from '../patterns';
 import type { Rule } from '../rule';
 
 /** Fue and fui are forms of ser too. */
-const IR = '~ir&@verbal&-fue&-fuera&-fueron&-vaya';
+const IR = '~ir&@verbal&-fue&-fuera&-fueron&-@presentSubjunctive';
 const AMOUNT = 'NUM&-@year|unos|unas|muchos|muchas|mucho|varios|varias|algunos|algunas';
 
 export const PREPOSITION_RULES: Rule[] = [
@@ -23,8 +23,10 @@ export const PREPOSITION_RULES: Rule[] = [
     ~empezar|~comenzar|~enseñar [INF] → a $1
     !se|le|me|te|nos|les ~tratar&@verbal|~acabar&@verbal [INF] → de $1
     !que ~tener&@verbal [=INF] → que $1
-    ~tener DET* oportunidad|ganas|posibilidad|intención|capacidad [=INF] → de $1
-    ~soñar [INF&-ser] → con $1`,
+    ~tener|por DET* oportunidad|ganas|posibilidad|intención|capacidad|habilidad [=INF] → de $1
+    ~soñar [INF&-ser] → con $1
+    una|mejor manera|forma [=INF] → de $1
+    ~estar @degree* ~contento|~feliz|~orgulloso|~harto|~emocionado [=INF] → de $1`,
   ),
   patternRule(
     {
@@ -37,12 +39,12 @@ export const PREPOSITION_RULES: Rule[] = [
         es: '{cue} va seguido del infinitivo {next} sin {from}.',
       },
     },
-    `@modal&VERB&-~decidir|@gustar&VERB [a] INF → ∅
+    `@modal&@verbal&-~decidir&-PART|@gustar&VERB mucho* [a] INF → ∅
     ~querer&VERB|~poder&VERB|~necesitar&VERB|~intentar&VERB|~preferir&VERB [de|que] INF → ∅
     me|te|le|nos|les @gustar&VERB [de] INF → ∅
     !CLITIC ~decidir&VERB [a|de] INF → ∅
     es|era|fue|sería|será @degree* @evaluating [a] INF → ∅
-    EDGE es|era|fue @degree* @evaluating [de] INF NOUN|DET → ∅`,
+    EDGE es|era|fue @degree* @evaluating [de] INF ?NOUN → ∅`,
   ),
   patternRule(
     {
@@ -59,16 +61,18 @@ export const PREPOSITION_RULES: Rule[] = [
     ~depender [en] !gran|parte|buena|exceso|absoluto|cierta → de
     ~casar&@verbal&@enclitic [a] NAME|@subject → con
     se ~casar&VERB [a] NAME|@subject → con
-    ~consistir [de] → en
     ~confiar [de|a] ti|mí → en
     !que|qué ~pensar [de] INF|ti|mí @pause → en
     ~preocupar|~preocupado [sobre] → por
     ~convertir [a] un|una → en
+    ~agradecido|~agradecer&PART|~conocido|~famoso [para] @possessive|INF|todo → por
     gracias [para] INF|@possessive|todo|~el → por
-    oportunidad|ganas|capacidad|habilidad [a] INF → de
-    cerca [con] → de
+    !con oportunidad|ganas|capacidad|habilidad [a] INF → de
+    cerca [con] @possessive|@subject → de
+    ~ser @degree* ~importante|~especial [a] mí|ti|@subject → para
+    ~emocionado|~emocionar&PART [a] INF → de
     diferente|diferentes [desde] → de
-    ~interesado [sobre|de] → en
+    ~estar @degree* ~interesado [sobre|de] → en
     ~llegar&@verbal|${IR} [en] NAME&@core|casa → a
     ~llegar&@verbal|${IR} [en] la|una|mi|su @place → a`,
   ),
@@ -84,6 +88,7 @@ export const PREPOSITION_RULES: Rule[] = [
     },
     `~buscar&@verbal [por|para] @possessive|un|una NOUN&-@time&-@place&-@person&-casa&-cuenta&-lado&-~nombre → ∅
     ~pensar|~creer|~opinar [de] que → ∅
+    VERB|INF sobre&PREP [de] → ∅
     ~solicitar&@verbal [para|por] un|una ~trabajo|~beca|~puesto → ∅`,
   ),
   patternRule(
@@ -116,6 +121,12 @@ export const PREPOSITION_RULES: Rule[] = [
     ~estar|~vivir|NOUN @degree* cerca|lejos [el] → del
     EDGE después|antes [la|las|mi|su|unos|unas|NUM] NOUN , → de $1
     EDGE después [eso|esto] , → de $1
+    después|antes [la|las|mi|mis|su] escuela|~clase|cena|trabajo @pause → de $1
+    después|antes [el] colegio|desayuno|almuerzo|trabajo|examen|partido @pause → del
+    después|antes [escuela] → de la $1
+    @verbal debajo|dentro|delante|detrás|encima|alrededor [la|mi|su] @place|casa|mesa|cama|puerta → de $1
+    ~salir&@first|~salir&INF [mi|su] casa|cuarto|trabajo|habitación → de $1
+    un poco [@mass&=NOUN|@language&NOUN] → de $1
     millón|millones [=NOUN&@pl] → de $1
     ~dar cuenta [que] → de que`,
   ),
@@ -133,6 +144,35 @@ export const PREPOSITION_RULES: Rule[] = [
     `voy|vas|vamos|fui|fuimos|ir|iré|iría|iremos|viajar|viajé|viajamos|viajaría|llegué|llegamos [NAME&@core|casa] → a $1
     voy|vas|vamos|fui|fuimos|ir|iré|iremos|viajar|llegué|llegamos|~asistir [la|una] @place|clase|fiesta → a $1
     voy|vas|vamos|fui|fuimos|ir|iré|iremos|llegué|llegamos|~asistir [el] @place|concierto → al`,
+  ),
+  patternRule(
+    {
+      id: 'missing-preposition',
+      kind: 'preposition',
+      reason: {
+        zh: '{cue} 和 {from} 之间少了前置词：应为 {to}。',
+        en: 'A preposition is missing between {cue} and {from}: {to}.',
+        es: 'Falta una preposición entre {cue} y {from}: {to}.',
+      },
+    },
+    `vivo|vives|vivimos|nací|nacimos|vivir [NAME&@core] → en $1
+    ~viajar [el] mundo → por el
+    ~viajar [todo] el mundo → por todo
+    se|me ~convertir&VERB [=NOUN] → en $1
+    @subject|EDGE se|me ~convertir&VERB [un|una] → en $1`,
+  ),
+  patternRule(
+    {
+      id: 'since',
+      kind: 'preposition',
+      article: 'time-expressions',
+      reason: {
+        zh: '{from} 后面接起点；说“已经有多久”要用 {to}。',
+        en: '{from} takes a starting point. For how long it has been, use {to}.',
+        es: '{from} señala el inicio; para el tiempo transcurrido se usa {to}.',
+      },
+    },
+    '~vivir|~estudiar|~trabajar|~aprender|~conocer|~estar !@verbal|@pause* [desde] NUM|un|una|mucho|muchos @duration @stop → desde hace',
   ),
   patternRule(
     {
@@ -198,6 +238,7 @@ export const PREPOSITION_RULES: Rule[] = [
     },
     `!~pensar|~caer|~convertir|~fijar [en el|los] @weekday → $2
     !~pensar|~fijar [en el] NUM de @month → el
+    ~nacer|es [en] NUM de @month → el
     !~pensar [en los] fines de semana → los
     ~clase|~examen|~reunión|~cita [en] @weekday&-@pl !NUM → el`,
   ),

@@ -51,8 +51,8 @@ export const PRONOUN_RULES: Rule[] = [
         es: '«Mi» va ante un sustantivo, y «me», ante un verbo. Ante {next} es {to}.',
       },
     },
-    `!PREP [mi] =VERB&@core → me
-    [me] =NOUN&@core → mi`,
+    `!PREP [mi] =VERB&@common !ADJ|NOUN → me
+    [me] =NOUN&@core&-?VERB → mi`,
   ),
   patternRule(
     {
@@ -80,6 +80,48 @@ export const PRONOUN_RULES: Rule[] = [
     `[he|has|ha|hemos|han lo|la|le|me|te|se|nos] ?PART → $2 $1
     [VERB&@indicative&@first lo|le|te|les] @stop|todos → $2 $1
     [me|te|le|nos|les no] VERB → no $1`,
+  ),
+  patternRule(
+    {
+      id: 'object-pronoun',
+      kind: 'pronoun',
+      article: 'direct-object-pronouns',
+      reason: {
+        zh: '{2} 是主格代词，不能作宾语；要用宾格代词，并放在动词前：{to}。',
+        en: '{2} is a subject pronoun. The object has its own, before the verb: {to}.',
+        es: '{2} es pronombre de sujeto; el objeto tiene el suyo, delante del verbo: {to}.',
+      },
+    },
+    `!CLITIC [@personObject&@first&-@third|quiero ella] @pause|mucho|en → la $1
+    !CLITIC [@personObject&@first&-@third|quiero él] @pause|mucho|en → lo $1
+    !CLITIC [@personObject&@first&-@third|quiero tú] @pause|mucho|en → te $1`,
+  ),
+  patternRule(
+    {
+      id: 'indirect-pronoun',
+      kind: 'pronoun',
+      article: 'indirect-object-pronouns',
+      reason: {
+        zh: '听话的人是 {cue} 的间接宾语，不论男女都用 {to}，不用 {from}。',
+        en: 'The listener is the indirect object of {cue}: {to} for either sex, not {from}.',
+        es: 'Quien escucha es objeto indirecto de {cue}: {to} para ambos sexos, no {from}.',
+      },
+    },
+    '!CLITIC [la] ~decir&VERB|~preguntar&VERB que|si → le',
+  ),
+  patternRule(
+    {
+      id: 'which-one',
+      kind: 'pronoun',
+      article: 'questions',
+      reason: {
+        zh: '问“是哪一个、是多少”用 {to}；{from} es 问的是定义。',
+        en: 'To ask which one it is, use {to}. {from} asks for a definition.',
+        es: 'Para pedir un dato se usa {to}; {from} pide una definición.',
+      },
+    },
+    `¿|EDGE [qué] es tu|su nombre|número|dirección|apellido|nacionalidad|teléfono → cuál
+    ¿|EDGE [qué] es tu|su NOUN ~favorito|~preferido → cuál`,
   ),
   {
     id: 'pronoun-on-infinitive',

@@ -45,7 +45,7 @@ function openingMark(closing: Token): Fix | undefined {
   if (
     first === undefined ||
     first === closing ||
-    (first.is('NAME') && first.after('NAME') === closing && closing.next.is('!EDGE'))
+    (closing.prev.is('NAME') && closing.next.is('!EDGE|PUNCT'))
   )
     return undefined;
   return {
@@ -80,6 +80,41 @@ export const PUNCTUATION_RULES: Rule[] = [
     on: '?|!',
     fix: openingMark,
   },
+  {
+    id: 'comma-before-pero',
+    kind: 'punctuation',
+    reason: {
+      zh: 'pero 连接两个分句时，前面要加逗号：{from} 后面少了逗号。',
+      en: 'A comma goes before “pero” when it joins two clauses: add one after {from}.',
+      es: 'Se escribe coma ante «pero» cuando une dos oraciones: falta tras {from}.',
+    },
+    on: 'pero&CONJ',
+    fix(pero) {
+      const { prev } = pero;
+      const joinsClauses =
+        pero.before('!VERB|@pause').is('VERB') &&
+        pero.after('!VERB|@pause|SUB|CONJ').is('VERB|cuando|si');
+      const isContrast = prev.is('ADJ|PART|ADV') && pero.after('ADV').is('ADJ|PART');
+      return joinsClauses && !isContrast && prev.is('!PUNCT|muy')
+        ? { first: prev, last: prev, text: `${prev.text},` }
+        : undefined;
+    },
+  },
+  patternRule(
+    {
+      id: 'comma-in-list',
+      kind: 'punctuation',
+      reason: {
+        zh: '列举时，最后一项前面的 {next} 之前不加逗号。',
+        en: 'No comma goes before the {next} that closes a list.',
+        es: 'No se escribe coma ante la {next} que cierra una enumeración.',
+      },
+    },
+    `ADJ , @degree* ADJ [,] y|e|o @degree* ADJ @stop → ∅
+    NOUN , DET* NOUN [,] y|e|o DET* NOUN @stop → ∅
+    NAME , NAME [,] y|e|o NAME @stop → ∅
+    INF , INF [,] y|e|o INF @stop → ∅`,
+  ),
   patternRule(
     {
       id: 'connector-comma',

@@ -19,7 +19,9 @@ export const SER_ESTAR_RULES: Rule[] = [
       },
     },
     `[${SER}] ${GRADED} @withEstar&-NOUN !NOUN|por → ~estar
-    [${SER}] muy* bien|mal @pause|CONJ → ~estar
+    !CLITIC [fue|fui|fueron|fuimos] muy @withEstar&-NOUN @pause|CONJ|porque|cuando → ~estar
+    !@subject|DET|NOUN|NAME [${SER}] muy* bien|mal @pause|CONJ → ~estar
+    yo|tú|nosotros [${SER}] muy* bien|mal @pause|CONJ → ~estar
     [${SER}] de acuerdo|vacaciones|pie → ~estar
     [${SER}] casado|casada con → ~estar`,
   ),
@@ -34,7 +36,7 @@ export const SER_ESTAR_RULES: Rule[] = [
         es: 'La acción en curso va con «estar»: {to} ante {next}, no {from}.',
       },
     },
-    `EDGE|@subject @aside* [${SER}] =GER !como|que|cuando → ~estar`,
+    `EDGE|@subject|@person @aside* [${SER}] =GER !como|que|cuando → ~estar`,
   ),
   patternRule(
     {
@@ -47,9 +49,10 @@ export const SER_ESTAR_RULES: Rule[] = [
       },
     },
     `@subject|@person|@place|NAME&@core|casa|cuando @aside* [${SER}] en DET* @place|NAME|casa|clase|norte|sur|centro @pause|CONJ|PREP|ADJ → ~estar
+    @subject|cuando|mientras @aside* [${SER}] en DET NOUN&-@time&-fondo&-opinión&-sentido&-caso&-actualidad&-práctica&-modo → ~estar
     [soy|eres|somos|éramos] en DET* @place|NAME|casa|clase → ~estar
     @subject|@person|@place|NAME|casa|que @aside* [${SER}] ${GRADED} cerca|lejos → ~estar
-    [soy|eres|somos] aquí|allí @pause → ~estar`,
+    [soy|eres|somos|ser] aquí|allí|afuera @pause → ~estar`,
   ),
   patternRule(
     {
@@ -63,9 +66,23 @@ export const SER_ESTAR_RULES: Rule[] = [
     },
     `[${ESTAR}] ${GRADED} @withSer&ADJ → ~ser
     [${ESTAR}] @profession&NOUN|amigos|amigas → ~ser
-    [estoy|estás|estamos|estar] un|una ADJ* NOUN&-@time&-@partitive&-@measure → ~ser
+    [estoy|estás|estamos|estar&-@opening] un|una ADJ* NOUN&-@time&-@partitive&-@measure → ~ser
     @subject|NAME @aside* [${ESTAR}] un|una ADJ* NOUN&-@time&-@partitive&-@measure → ~ser
     [estoy|estás|estar] @possessive ADJ* @person → ~ser`,
+  ),
+  patternRule(
+    {
+      id: 'hay-estar',
+      kind: 'serEstar',
+      article: 'hay-estar',
+      reason: {
+        zh: 'hay 说“有”不确定的人或物，estar 说确定的人或物“在”哪里：{from} 应改为 {to}。',
+        en: '“Hay” says that something exists, and “estar” where a known thing is: {to}, not {from}.',
+        es: '«Hay» presenta algo nuevo, y «estar» sitúa algo conocido: {to}, no {from}.',
+      },
+    },
+    `EDGE|aquí|allí|dónde [hay] el|la|mi|tu|su @place&@sg|@person&@sg|@thing&@sg en|?|. → está
+    EDGE en DET* NOUN|NAME [están|son] muchos|muchas NOUN&-@time ADJ* @stop → hay`,
   ),
   patternRule(
     {

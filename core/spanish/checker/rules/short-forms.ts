@@ -15,7 +15,8 @@ export const SHORT_FORM_RULES: Rule[] = [
         es: 'Ante el sustantivo singular {cue}, {from} se acorta en {to}.',
       },
     },
-    `!cada|número|el|a [uno] @preposed&ADJ* ${NOUN} → un
+    `!cada|número|el|a|y|o [uno] @preposed&ADJ* ${NOUN} → un
+    y|o|a|EDGE [uno] =NOUN&@sg|@kin → un
     y [uno] años|días → un
     !lo [bueno] NOUN&@sg&@m → buen
     !lo [malo] NOUN&@sg&@m → mal

@@ -1,5 +1,6 @@
 /** Words that are no words. */
 import { sortBy } from '../../../collections';
+import { fold } from '../../text';
 import type { Reading } from '../lexicon/reading';
 import type { Respelling } from '../lexicon/respellings';
 import { patternRule } from '../patterns';
@@ -10,8 +11,9 @@ import { transitionCost } from '../syntax/transitions';
 import { TOLERATED, PLACE_NAMES } from '../words/english';
 
 /** How much likelier than the next a respelling must be, on the tagger's scale. */
-const MARGIN = 1;
+const MARGIN = 0.7;
 const SHORTEST = 3;
+const SHORTEST_OPENING = 6;
 const LONGEST_TITLE = 4;
 
 /** In a short quotation, a word is mentioned or foreign more often than it is misspelled. */
@@ -25,17 +27,30 @@ function isQuoted(token: Token): boolean {
 }
 
 export function mayBeMisspelled(token: Token): boolean {
-  if (token.is('!@unlisted') || token.is('FOREIGN|NAME|@english') || token.word.length < SHORTEST)
-    return false;
-  // A noun that only lacks its accent is plain to see, but a verb form that near may be chance.
+  const { word, entry, prev, next } = token;
   if (
-    TOLERATED.has(token.word) ||
-    token.entry.variants.some(({ tag, source }) => tag !== 'VERB' && source === 'core')
+    token.is('PUNCT|NUM|FOREIGN|@english|@capitalised&-@opening|@givenName') ||
+    word.length < SHORTEST ||
+    TOLERATED.has(word)
   )
     return false;
+  if (entry.readings.some(({ source }) => source === 'core')) return false;
+  // A noun that only lacks its accent is plain to see, but a verb form that near may be chance.
+  if (entry.variants.some(({ tag, source }) => tag !== 'VERB' && source === 'core')) return false;
   const isForeign = (other: Token): boolean =>
     other.is('@english&-my&-and|@unknown&-NAME&@foreign');
-  return !isForeign(token.prev) && !isForeign(token.next) && !isQuoted(token);
+  return !isForeign(prev) && !isForeign(next) && !isQuoted(token);
+}
+
+/** An unknown word that opens a sentence is most often a name, unless no name could stand there. */
+export function fitsPlace(token: Token, { misconjugated, tag }: Respelling): boolean {
+  if (token.is('!@capitalised')) return true;
+  if (token.next.is('NAME') || token.entry.variants.some((variant) => variant.tag === 'NAME'))
+    return false;
+  const isLong = token.word.length >= SHORTEST_OPENING;
+  return tag === 'VERB'
+    ? (misconjugated || isLong) && token.next.is('DET|NUM|INF|PART|NOUN|PREP&-de&-del|que')
+    : isLong && (tag === 'ADV' || tag === 'PRON') && token.next.is('!@third');
 }
 
 const isRespelling = (reading: Reading): reading is Respelling => 'misconjugated' in reading;
@@ -46,7 +61,9 @@ function respelled(token: Token, misconjugated: boolean): Fix | undefined {
   const costHere = (option: Reading): number =>
     transitionCost(prev.reading, option) + option.cost + transitionCost(option, next.reading);
   const [rival] = sortBy(
-    token.options.filter(({ lemma, form }) => lemma !== reading.lemma && form !== reading.form),
+    token.options.filter(
+      ({ lemma, form }) => lemma !== reading.lemma && fold(form) !== fold(reading.form),
+    ),
     costHere,
   );
   return rival === undefined || costHere(rival) - costHere(reading) >= MARGIN
@@ -94,9 +111,21 @@ export const SPELLING_RULES: Rule[] = [
     `@core&-NAME|, [and] @core&-NAME&-@english → y
     @core&-NAME|, [or] @core&-NAME&-@english → o
     !@english [my] NOUN&@core|ADJ&@core → mi
-    @core&-@english [is] @core&-NAME&-@english&-a → es
+    @core&-@english|NAME [is] @core&-NAME&-@english&-a → es
     @core&-NAME&-@english [in] DET|NUM|NAME&@core → en`,
   ),
+  {
+    id: 'repeated-word',
+    kind: 'spelling',
+    reason: {
+      zh: '{to} 写了两遍，去掉一个。',
+      en: '{to} is written twice.',
+      es: '{to} está escrito dos veces.',
+    },
+    on: 'de|con|en|a|el|los|las|un|una|y|mi|su',
+    fix: ({ word, next }) =>
+      next.text === word && next.next.is('!PUNCT') ? { last: next, text: word } : undefined,
+  },
   {
     id: 'place-name',
     kind: 'spelling',
@@ -150,6 +179,7 @@ export const SPELLING_RULES: Rule[] = [
     ~ir [ha] INF → a
     ~haber [echo] → hecho
     [hecho] de menos → echo
+    se [calló] al|del suelo|agua|árbol → cayó
     @subject|no|CLITIC&-lo [tubo] que|DET → tuvo`,
   ),
 ];

@@ -15,7 +15,9 @@ function isNeedless(pronoun: Token): boolean {
   if (tokens.some((token) => token.is('yo') && token.start < pronoun.start)) return true;
   // With other verbs, an opening yo is often an offer: yo invito, yo lavo los platos.
   const describesSelf =
-    verb.is('@stative|~estudiar|~trabajar|~llamar|~hablar') && verb.next.is('!@pause');
+    verb.is('@stative|~estudiar|~trabajar|~llamar|~hablar') &&
+    verb.next.is('!@pause') &&
+    !(verb.is('soy') && verb.next.is('NAME'));
   return pronoun.prev.is('EDGE') && describesSelf && !tokens.some((token) => token.is(','));
 }
 
@@ -47,6 +49,6 @@ export const STYLE_RULES: Rule[] = [
         es: 'Para decir solo la profesión, {next} suele ir sin {from}.',
       },
     },
-    '~ser&@verbal [un|una] @profession&-~artista&-~maestro .|EDGE|y → ∅',
+    '~ser&@verbal [un|una] @profession&-~artista&-~maestro&-~jugador .|EDGE|y → ∅',
   ),
 ];

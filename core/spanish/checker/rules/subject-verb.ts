@@ -1,7 +1,8 @@
 /** A verb takes its subject's person and number. */
 import type { Fix, Rule } from '../rule';
-import { isMainVerb, subjectOf, subjectText, verbsAround, verbStart } from '../syntax/clause';
-import type { Subject } from '../syntax/clause';
+import { isMainVerb, verbsAround, verbStart } from '../syntax/clause';
+import { subjectOf, subjectText } from '../syntax/subject';
+import type { Subject } from '../syntax/subject';
 import { conjugated, personsOf } from '../syntax/inflect';
 import { headFrom } from '../syntax/noun-phrase';
 import { isSetInPast } from '../syntax/time';
@@ -11,7 +12,12 @@ import type { Token } from '../syntax/token';
 /** Whether a noun before the verb may be its object, a time, or what the subject is said to be. */
 function mayBeOther({ head, first, number }: Subject, verb: Token): boolean {
   if (head.is('PRON'))
-    return head.is('tú|vos') && verb.is('@command') && verb.prev.is('!CLITIC|no');
+    return (
+      (head.is('vos') && personsOf(verb).includes(5)) ||
+      (head.is('tú|vos') && verb.is('@command') && verb.prev.is('!CLITIC|no'))
+    );
+  // A name may be a call: Ana ven aquí.
+  if (head.is('NAME') && verb.is('!@first|@they&@indicative&-@command')) return true;
   if (verb.next.is('que') && verb.is('puede|parece|es')) return true;
   if (verb.is('es') && verb.next.is('@evaluating') && verb.next.next.is('INF')) return true;
   if (verb.is('@impersonal&@third') || verb.is('@enclitic')) return true;
@@ -52,7 +58,10 @@ function agreeing(verb: Token): Fix | undefined {
     return undefined;
   const isPresent =
     verbsAround(verb).some((other) => other !== verb && other.is('@present')) && !isSetInPast(verb);
-  const accented = isPresent || verb.is('@stative|~llamar') ? undefined : withAccent(verb, subject);
+  const accented =
+    isPresent || (verb.is('@stative|~llamar|~estudiar|~trabajar|~hablar') && !isSetInPast(verb))
+      ? undefined
+      : withAccent(verb, subject);
   return {
     text: accented ?? conjugated(verb, { person: subject.persons[0] }),
     names: { subject: subjectText(subject) },
@@ -68,8 +77,59 @@ export const SUBJECT_VERB_RULES: Rule[] = [
       en: 'The verb agrees with its subject, {subject}: {from} becomes {to}.',
       es: 'El verbo concuerda con el sujeto, {subject}: va {to}, no {from}.',
     },
-    on: 'VERB&@core&-@liking&-hay&-acerca',
+    on: 'VERB&@core&-@liking&-hay&-acerca&-respecto',
     fix: agreeing,
+  },
+  {
+    id: 'se-agreement',
+    kind: 'subjectVerb',
+    article: 'accidental-se',
+    reason: {
+      zh: '在这种带 se 的句子里，主语是 {subject}，动词要与它一致：{from} 应改为 {to}。',
+      en: 'With this “se”, the subject is {subject}, so the verb is {to}, not {from}.',
+      es: 'Con este «se», el sujeto es {subject}, así que el verbo es {to}, no {from}.',
+    },
+    on: '~olvidar&VERB|~caer&VERB|~romper&VERB|~perder&VERB',
+    fix(verb) {
+      const noun =
+        verb.prev.is('me|te|le|nos|les') && verb.prev.prev.is('se') && verb.next.is('@definite')
+          ? headFrom(verb.next)
+          : undefined;
+      if (
+        noun === undefined ||
+        noun.is('@time') ||
+        noun.number === null ||
+        (noun.is('@sg') && verb.is('@they'))
+      )
+        return undefined;
+      return {
+        text: conjugated(verb, { person: noun.is('@pl') ? 6 : 3 }),
+        names: { subject: noun.word },
+      };
+    },
+  },
+  {
+    id: 'second-verb',
+    kind: 'subjectVerb',
+    reason: {
+      zh: '{from} 与 {verb} 并列作谓语，也要同样变位：{to}。',
+      en: '{from} is joined to {verb}, and is conjugated like it: {to}.',
+      es: '{from} va coordinado con {verb} y se conjuga igual: {to}.',
+    },
+    on: '=INF&@core&-@enclitic&-@liking',
+    fix(infinitive) {
+      const verb = infinitive.before('!@verbal|SUB|@pause|CONJ&-y');
+      const isLast = !span(infinitive).some((token) => token.is('VERB'));
+      if (
+        infinitive.before('@aside').is('!y') ||
+        !isLast ||
+        verb.is('!VERB&@activity') ||
+        verb.prev.is('CLITIC')
+      )
+        return undefined;
+      const [slot] = verb.reading.slots;
+      return slot && { text: infinitive.reading.formAt(slot), names: { verb: verb.word } };
+    },
   },
   {
     id: 'unconjugated',
@@ -84,7 +144,7 @@ export const SUBJECT_VERB_RULES: Rule[] = [
       const subject = subjectOf(verb);
       if (
         subject === undefined ||
-        subject.head.is('!PRON|@person|@group') ||
+        subject.head.is('!PRON|@person|@group|@givenName') ||
         subject.first.prev.is('¿|¡')
       )
         return undefined;

@@ -1,14 +1,8 @@
 /** Words that settle the mood of the clause that they open. */
 import type { Tense } from '../../slots';
 import type { Explanation, Rule } from '../rule';
-import {
-  isMainVerb,
-  isNegated,
-  isQuestion,
-  subjectOf,
-  verbAfter,
-  verbsAround,
-} from '../syntax/clause';
+import { isMainVerb, isNegated, isQuestion, verbAfter, verbsAround } from '../syntax/clause';
+import { subjectOf } from '../syntax/subject';
 import { conjugated, personsOf } from '../syntax/inflect';
 import { isSetInPast } from '../syntax/time';
 import { span, textOf } from '../syntax/token';
@@ -31,7 +25,11 @@ function clauseRule(
       const verb = verbAfter(opener);
       const [cue, tense] = (verb?.is('@core') === true ? demand(opener, verb) : undefined) ?? [];
       if (verb === undefined || cue === undefined) return undefined;
-      const person = subjectOf(verb)?.persons.find((each) => personsOf(verb).includes(each));
+      // Tenga is yo or él: its subject says which, or failing that the other verb's.
+      const main = mainVerbBeside(verb);
+      const likely =
+        subjectOf(verb)?.persons ?? (main !== undefined && opener.is('si') ? personsOf(main) : []);
+      const person = likely.find((each) => personsOf(verb).includes(each));
       return {
         first: verb,
         last: verb,
@@ -43,7 +41,7 @@ function clauseRule(
 }
 
 function subjunctiveAfter(main: Token | undefined, verb: Token): Tense {
-  return verb.is('@past|@conditional') || main?.is('@past|@conditional') === true
+  return verb.is('@past|@conditional') || main?.is('@past|@conditional|@pastSubjunctive') === true
     ? 'subjunctive.imperfect'
     : 'subjunctive.present';
 }
@@ -76,7 +74,7 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
       const cue = opener.is('ojalá') ? opener : opener.prev;
       if (
         verb.is('!@indicative') ||
-        cue.is('!ojalá|@wishing&VERB|~esperar&VERB') ||
+        cue.is('!ojalá|@wishing&VERB&-quiera|~esperar&VERB') ||
         cue.before('CLITIC').is('que')
       )
         return undefined;
@@ -99,7 +97,7 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
       const main = prev.is('@judging') ? prev.before('@degree') : prev.next.before('mucho');
       const judges = prev.is('@judging')
         ? main.is('es|era|fue|sería|será') && prev.prev.is('!tan|más|menos')
-        : main.is('@gustar&VERB|alegra|molesta');
+        : main.is('@gustar&VERB|alegra|molesta') && main.prev.is('CLITIC');
       return judges && verb.is('@indicative') && !(main.is('@present') && verb.is('@past'))
         ? [main, subjunctiveAfter(main, verb)]
         : undefined;
@@ -226,6 +224,24 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
         ? [main, 'indicative.present']
         : undefined;
     },
+  ),
+  clauseRule(
+    {
+      id: 'no-antecedent',
+      article: 'subjunctive-relative',
+      reason: needsSubjunctive(
+        '说的是并不存在的人或物',
+        'speaks of what does not exist',
+        'habla de lo que no existe',
+      ),
+    },
+    'que',
+    ({ prev }, verb) =>
+      prev.is('nadie|nada') &&
+      prev.before('a').is('hay|conozco|tengo|encuentro') &&
+      verb.is('@present')
+        ? [prev, 'subjunctive.present']
+        : undefined,
   ),
   {
     id: 'needless-subjunctive',

@@ -1,12 +1,33 @@
 /** Tenses that clash with the sentence's own words for time. */
 import type { Rule } from '../rule';
-import { verbAfter, verbsAround } from '../syntax/clause';
-import { conjugated } from '../syntax/inflect';
-import { pastTimeAt } from '../syntax/time';
+import { sentenceStart, verbAfter, verbsAround } from '../syntax/clause';
+import { conjugated, personsOf } from '../syntax/inflect';
+import { comingTimeAt, pastTimeAt } from '../syntax/time';
 import { span, textOf } from '../syntax/token';
 import type { Token } from '../syntax/token';
 
 const WITHIN_CLAUSE = '!VERB|SUB|CONJ|PUNCT|INF|PART|GER';
+
+/** The time that a verb's own clause names: at the sentence's start, or after the verb. */
+function timeOf(verb: Token, timeAt: (token: Token) => Token[] | undefined): Token[] | undefined {
+  const rest = span(verb.next, verb.after(WITHIN_CLAUSE));
+  if (rest.some((token) => token.is('hoy|ahora|todavía|aún|mañana|desde'))) return undefined;
+  const opening = timeAt(sentenceStart(verb));
+  const last = opening?.at(-1);
+  if (last === undefined)
+    return rest.at(-1)?.is('@verbal') === true
+      ? undefined
+      : rest.map(timeAt).find((time) => time !== undefined);
+  const first = verbAfter(last.next.is(',') ? last.next : last);
+  // The same person's next action shares the time: ayer fui al cine y vi una película.
+  const goesOn =
+    first?.is('@preterite') === true &&
+    verb.before('CLITIC|luego|después').is('y') &&
+    verb.is('!@stative|@modal|@believing|~seguir|~sentir|~esperar|~ir') &&
+    verb.before('!VERB|SUB') === first &&
+    personsOf(verb).some((person) => personsOf(first).includes(person));
+  return verb === first || goesOn ? opening : undefined;
+}
 
 /** Whether a verb gives someone's age or time of life: tenía diez años, era niño. */
 function tellsAge(verb: Token): boolean {
@@ -26,26 +47,37 @@ export const TENSE_RULES: Rule[] = [
       en: '{time} is in the past, so the verb must be too: {to}, not {from}.',
       es: '{time} sitúa la acción en el pasado: va {to}, no {from}.',
     },
-    on: 'ayer|anoche|anteayer|el|la',
-    fix(token) {
-      const time = pastTimeAt(token);
-      const last = time?.at(-1);
-      if (time === undefined || last === undefined) return undefined;
-      const verb = token.prev.is('EDGE')
-        ? verbAfter(last.next.is(',') ? last.next : last)
-        : token.before(WITHIN_CLAUSE);
+    on: '@present&@core&-~haber&-~parecer&-~recordar|@future&-~haber|hay',
+    fix(verb) {
+      const time = timeOf(verb, pastTimeAt);
+      // Casi me caigo tells of the past in the present.
       if (
-        verb === undefined ||
-        verb.is('!@present&@core') ||
-        verb.is('~haber&-hay|~ser|~parecer|~recordar')
+        time === undefined ||
+        verb.before('CLITIC').is('casi|poco') ||
+        (verb.is('~ser') && verb.next.is('NOUN&-@weekday'))
       )
         return undefined;
       return {
-        first: verb,
-        last: verb,
         text: conjugated(verb, { tense: 'indicative.preterite' }),
         names: { time: textOf(time) },
       };
+    },
+  },
+  {
+    id: 'coming-time',
+    kind: 'tense',
+    article: 'future',
+    reason: {
+      zh: '{time} 指将来，不能用过去时：{from} 应改为 {to}。',
+      en: '{time} is still to come, so the verb cannot be past: {to}, not {from}.',
+      es: '{time} señala el futuro y no admite un pasado: {to}, no {from}.',
+    },
+    on: '@past&@preterite&@core',
+    fix(verb) {
+      const time = timeOf(verb, comingTimeAt);
+      return time?.[0]?.prev.is('EDGE') === true
+        ? { text: conjugated(verb, { tense: 'indicative.future' }), names: { time: textOf(time) } }
+        : undefined;
     },
   },
   {
@@ -62,7 +94,11 @@ export const TENSE_RULES: Rule[] = [
       const verb = verbAfter(opener);
       if (verb === undefined || verb.is('!@present|@preterite') || !tellsAge(verb))
         return undefined;
-      if (!verbsAround(verb).some((other) => other !== verb && other.is('@past'))) return undefined;
+      if (
+        verb.is('@present') &&
+        !verbsAround(verb).some((other) => other !== verb && other.is('@past'))
+      )
+        return undefined;
       return {
         first: verb,
         last: verb,

@@ -33,7 +33,15 @@ export function agreementRules(
     kind,
     fix(token) {
       const found = find(token);
-      if (found === undefined || !differ(token[kind], found.wanted[kind])) return undefined;
+      if (
+        found === undefined ||
+        !token.options.some(
+          (option) =>
+            differ(option[kind], found.wanted[kind]) &&
+            (token[kind] ?? option[kind]) === option[kind],
+        )
+      )
+        return undefined;
       return { ...found, names: { features: featureTerm(found.wanted), ...found.names } };
     },
   }));

@@ -29,7 +29,7 @@ export const VERB_FORM_RULES: Rule[] = [
       en: 'After the preposition {cue}, a verb is an infinitive: {to}, not {from}.',
       es: 'Tras la preposición {cue}, el verbo va en infinitivo: {to}, no {from}.',
     },
-    on: '=VERB&@core&-?NOUN&-@enclitic&-hace&-hacía&-hará&-@copula&-~haber|=GER&@core',
+    on: '=VERB&@core&-?NOUN&-@enclitic&-veremos&-hace&-hacía&-hará&-@copula&-~haber|=GER&@core',
     fix(verb) {
       const cue = verb.before('no');
       return cue.is('a|de|para|por|sin|en|con') && cue.is('!@capitalised&-@opening')
@@ -64,6 +64,24 @@ export const VERB_FORM_RULES: Rule[] = [
     },
   },
   {
+    id: 'same-subject',
+    kind: 'verbForm',
+    article: 'subjunctive-wishes',
+    reason: {
+      zh: '两个动词的主语相同时，{cue} 后面直接用原形：{from} 应改为 {to}。',
+      en: 'When both verbs have one subject, {cue} takes an infinitive: {to}, not {from}.',
+      es: 'Con un mismo sujeto, {cue} lleva infinitivo: {to}, no {from}.',
+    },
+    on: 'que',
+    fix({ prev, next }) {
+      const verb = next.is('yo') ? next.next : next;
+      const isOwnWish =
+        prev.is('quiero|necesito|deseo|espero') &&
+        verb.is(next.is('yo') && prev.is('!espero') ? '@first' : '@first&@present');
+      return isOwnWish ? { last: verb, text: verb.lemma, names: { cue: prev.word } } : undefined;
+    },
+  },
+  {
     id: 'gerund-subject',
     kind: 'verbForm',
     reason: {
@@ -74,7 +92,9 @@ export const VERB_FORM_RULES: Rule[] = [
     on: 'GER&@opening',
     fix(gerund) {
       const verb = gerund.after('NOUN|DET|PREP|NAME|ADJ');
-      return verb.is('es|era|fue') && verb.after('ADV|ADJ').is('!INF|que|como')
+      return verb.is('es|era') &&
+        verb.after('@degree').is('ADJ|mi') &&
+        verb.after('ADV|ADJ').is('!INF|que|como')
         ? inSlot(gerund, 'base', verb)
         : undefined;
     },

@@ -14,7 +14,23 @@ export const WORD_ORDER_RULES: Rule[] = [
         es: 'Un adjetivo que clasifica, como {1}, va tras el sustantivo: {to}.',
       },
     },
-    'DET [@postposed =NOUN&@core] → $2 $1',
+    'DET [@postposed =NOUN&@core&-@language&-clase] → $2 $1',
+  ),
+  patternRule(
+    {
+      id: 'fixed-order',
+      kind: 'wordOrder',
+      reason: {
+        zh: '这里的词序与汉语、英语不同：要说 {to}，不说 {from}。',
+        en: 'Spanish puts these words in another order: {to}, not {from}.',
+        es: 'Estas palabras van en otro orden: {to}, no {from}.',
+      },
+    },
+    `@possessive [~amigo ~mejor] !que|PART → $2 $1
+    ~tener [NUM más NOUN&@pl] @pause → $1 $3 $2
+    ¿ [dónde ~ser|~venir de] ? → de $1 $2
+    DET [@language&@m&@sg clase|examen] → $2 de $1
+    [gracias muy mucho] → muchas gracias`,
   ),
   patternRule(
     {

@@ -3,6 +3,7 @@ import { stressedVowel } from '../../syllables';
 import { ADJECTIVE_CLASSES } from '../words/adjectives';
 import { ENGLISH_WORDS } from '../words/english';
 import { GRAMMAR_CLASSES, SUBJECT_PERSONS } from '../words/grammar';
+import { GIVEN_NAMES } from '../words/names';
 import { NOUN_CLASSES } from '../words/nouns';
 import { VERB_CLASSES } from '../words/verbs';
 import type { Test } from './selector';
@@ -49,6 +50,9 @@ const { weekday, month, season, duration, occasion, kin, role, profession } = NO
 const { possessive, demonstrative } = GRAMMAR_CLASSES;
 const isPointing = ofLemma(possessive, demonstrative);
 
+/** The rarity of a word among the commonest two thousand or so. */
+const COMMON_COST = 8;
+
 const TESTS: Record<string, Test> = {
   capitalised: ({ text, word }) => text !== word && /^\p{Lu}/u.test(text),
   shouted: (token) => isUpper(token) && (isUpper(token.prev) || isUpper(token.next)),
@@ -60,16 +64,19 @@ const TESTS: Record<string, Test> = {
   digits: ({ word }) => /^\d/.test(word),
   year: ({ word }) => /^(?:1\d|20)\d\d$/.test(word),
   core: ({ reading }) => reading.source === 'core',
+  common: ({ reading }) => reading.source === 'core' && reading.cost <= COMMON_COST,
   unknown: ({ entry, tag }) =>
     tag !== 'PUNCT' &&
     tag !== 'NUM' &&
     tag !== 'EDGE' &&
     entry.readings.length + entry.variants.length === 0,
-  unlisted: ({ entry, tag }) => entry.readings.length === 0 && tag !== 'PUNCT' && tag !== 'NUM',
+  unlisted: ({ entry }) => entry.readings.length === 0,
   /** Has letters that no Spanish word would, however misspelled. */
   foreign: ({ word }) => /[kw]|[bgs]h|[^aeiou]y$|ing$/.test(word),
   /** A subject of study, whose name may stand with no article: Anatomía es difícil. */
   course: ({ word }) => /(?:ía|icas?|ura|ina|historia|derecho|ciencias)$/.test(word),
+  givenName: ({ tag, word, prev }) =>
+    tag === 'NAME' && GIVEN_NAMES.has(word) && prev.tag !== 'NAME',
   english: ({ word }) => ENGLISH_WORDS.has(word),
   sg: ({ number }) => number === 'sg',
   pl: ({ number }) => number === 'pl',

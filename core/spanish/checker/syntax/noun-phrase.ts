@@ -41,14 +41,17 @@ export function phraseEnd(head: Token): Token {
 
 /** A noun's gender and number, as far as every noun of that spelling shares them: el/la capital. */
 export function nounFeatures(noun: Token): Features {
+  // El parte, a report, is never said in these ways.
+  if (
+    noun.is('parte') &&
+    (noun.prev.is('gran|mayor|mejor') || noun.after('@degree').is('~importante|~favorito'))
+  )
+    return { gender: 'f', number: 'sg' };
   const nouns = noun.options.filter(
     ({ tag, form, source }) =>
       tag === 'NOUN' && form === noun.word && source === noun.reading.source,
   );
-  const isSure =
-    nouns.every(({ gender }) => gender === noun.gender) &&
-    noun.is('!@eitherGender&@sg|~modelo|~miembro|~arte|~lente') &&
-    !(noun.is('@sexed') && /ntes?$/.test(noun.word));
+  const isSure = nouns.every(({ gender }) => gender === noun.gender) && noun.is('!@eitherGender');
   return {
     gender: isSure ? noun.gender : null,
     number: nouns.every(({ number }) => number === noun.number) ? noun.number : null,

@@ -4,7 +4,7 @@ import type { Lexicon } from '../lexicon/lexicon';
 import { plainReading } from '../lexicon/reading';
 import type { Reading } from '../lexicon/reading';
 import { guessReadings } from '../lexicon/word-list';
-import { GIVEN_NAMES } from '../words/nouns';
+import { GIVEN_NAMES } from '../words/names';
 import { splitSentences } from './sentences';
 import { span } from './token';
 import type { Token } from './token';
@@ -15,8 +15,8 @@ const SPANISH_WORD = /^[a-záéíóúüñàèìòù]{1,30}$/;
 const ACCENT_SLIP_COST = { core: 6.5, rare: 3, guess: 0 };
 /** Accents are left out far more often than they are added. */
 const TYPED_ACCENT_COST = 5;
-/** A capital at the start of a sentence may still be a name's: Rosa, Marco. */
-const OPENING_NAME_COST = 11.5;
+/** A capital at the start of a sentence may still be a name's, even a common word's. */
+const NAME_COST = { ofWord: 15, other: 11.5 };
 
 function symbolReading({ text, word }: Token): Reading {
   if (/^\d[\d.,]*$/.test(word)) return plainReading(word, 'NUM', { source: 'core' });
@@ -29,7 +29,8 @@ function accentSlips({ word, entry: { readings, variants } }: Token): Reading[] 
   const [typed] = readings;
   const isNominal = (tag: string): boolean => tag === 'NOUN' || tag === 'ADJ';
   const cost =
-    ACCENT_SLIP_COST[typed?.source ?? 'guess'] + (word === fold(word) ? 0 : TYPED_ACCENT_COST);
+    ACCENT_SLIP_COST[typed?.source ?? 'guess'] +
+    (typed === undefined || word === fold(word) ? 0 : TYPED_ACCENT_COST);
   return variants
     .filter(
       ({ form }) => form === form.toLowerCase() && (form.includes('ñ') || !word.includes('ñ')),
@@ -43,27 +44,37 @@ function accentSlips({ word, entry: { readings, variants } }: Token): Reading[] 
     .map((variant) => ({ ...variant, cost: variant.cost + cost }));
 }
 
+function nameReading(token: Token): Reading {
+  const { word, entry, next, prev } = token;
+  const known = entry.variants.find(
+    ({ tag, form }) => tag === 'NAME' && form.toLowerCase() === word,
+  );
+  const isWordToo =
+    (entry.readings[0]?.source === 'core' || word.endsWith('mente')) && next.is('!@capitalised');
+  // A longer name may be of the other sex, or a place's: José María, San Juan.
+  const isAlone = next.is('!@capitalised') && prev.is('!@capitalised&-@opening|san|santa');
+  return plainReading(word, 'NAME', {
+    lemma: token.text,
+    gender: isAlone ? (GIVEN_NAMES.get(word) ?? null) : null,
+    source: known?.source ?? 'guess',
+    cost: Math.min(isWordToo ? NAME_COST.ofWord : NAME_COST.other, known?.cost ?? Infinity),
+  });
+}
+
 function optionsOf(token: Token): Reading[] {
   const { word, entry } = token;
   if (!SPANISH_WORD.test(word)) return [symbolReading(token)];
   const options =
     entry.variants.length === 0 ? entry.readings : [...entry.readings, ...accentSlips(token)];
   if (!token.is('@capitalised')) return options.length > 0 ? options : guessReadings(word, 'guess');
-  const known = entry.variants.find(
-    ({ tag, form }) => tag === 'NAME' && form.toLowerCase() === word,
-  );
-  const name = plainReading(word, 'NAME', {
-    lemma: token.text,
-    source: known?.source ?? 'guess',
-    cost: Math.min(OPENING_NAME_COST, known?.cost ?? Infinity),
-  });
   const isStray =
     token.prev.is(',') &&
     token.next.is('!@capitalised|PUNCT') &&
     entry.readings[0]?.tag === 'CLITIC';
-  return (token.is('@opening|@shouted') && !GIVEN_NAMES.has(word)) || isStray
-    ? [...options, name]
-    : [name];
+  const isAcronym = word.length > 1 && token.text === word.toUpperCase() && token.is('!@shouted');
+  const mayBeWord =
+    (token.is('@opening|@shouted') && !GIVEN_NAMES.has(word) && !isAcronym) || isStray;
+  return mayBeWord ? [...options, nameReading(token)] : [nameReading(token)];
 }
 
 /** Looks up tokens that are already linked into their sentence. */

@@ -15,6 +15,17 @@ export function pastTimeAt(token: Token): Token[] | undefined {
     : undefined;
 }
 
+/** The words from a token on that name a time to come: mañana, el próximo año. */
+export function comingTimeAt(token: Token): Token[] | undefined {
+  if (token.is('mañana')) return [token];
+  const words = [token, token.next, token.next.next];
+  return token.is('el|la') &&
+    words.some((word) => word.is('~próximo')) &&
+    words.some((word) => word.is('año|mes|semana|@weekday|@season'))
+    ? words
+    : undefined;
+}
+
 /** Whether anything in the sentence besides this token points to the past. */
 export function isSetInPast(token: Token): boolean {
   return span(sentenceStart(token)).some(

@@ -46,7 +46,8 @@ const AFTER_WORDS: [string, Row][] = [
   ['tener hacer dar', { NOUN: -1 }],
   ['muy tan', { ADJ: -1.5, PART: -0.5, ADV: -1, NOUN: 2, VERB: 5, CLITIC: 4, PREP: 3, PUNCT: 3 }],
   ['más menos bastante demasiado', { ADJ: -0.7, NOUN: -1, VERB: 2 }],
-  ['mucho poco tanto', { VERB: 1.5 }],
+  ['poco', { VERB: 1.5 }],
+  ['mucho tanto', { VERB: 1.5, PART: 3, ADJ: 1 }],
   ['no', { VERB: -1.2, CLITIC: -1.2, NOUN: 1.5, ADJ: 1.5, DET: 1 }],
   ['al del', { NOUN: -1.2, ADJ: -1, DET: 2.5, VERB: 2 }],
   ['lo', { NOUN: 3, ADJ: -0.7, SUB: -3, ADV: -1.5 }],
@@ -54,6 +55,7 @@ const AFTER_WORDS: [string, Row][] = [
   // These are so often written for él, tú and me that a verb may well follow.
   ['el tu mi', { VERB: -2 }],
   ['esta estas', { ADJ: -0.5, GER: -1 }],
+  ['ojalá', { SUB: -4, VERB: -4, CLITIC: -4, ADV: -3 }],
   ['como', { NOUN: -1.2, VERB: 0.8, CLITIC: 0.8 }],
 ];
 const EXTRA = new Map(
@@ -65,7 +67,7 @@ const VERBAL = new Set<Tag>(['VERB', 'INF', 'GER', 'PART']);
 /** Small, since learners do break agreement, and the tagger must see through that. */
 const DISAGREEMENT_COST = 2.2;
 const WRONG_PERSON_COST = 2;
-/** Mal with no noun after it is the adverb. */
+/** Mucho before a noun is not the adverb, and mal with no noun after it is. */
 const STRANDED_COST = 5;
 
 function agreementCost(first: Reading, second: Reading): number {
@@ -86,7 +88,10 @@ function agreementCost(first: Reading, second: Reading): number {
 
 export function transitionCost(first: Reading, second: Reading): number {
   const extra = EXTRA.get(VERBAL.has(first.tag) ? first.lemma : first.form)?.[second.tag] ?? 0;
-  const isStranded = first.slots[0] === 'short' && second.tag !== 'NOUN';
+  const isStranded =
+    second.tag === 'NOUN'
+      ? first.tag !== 'DET' && first.form === 'mucho'
+      : first.slots[0] === 'short';
   return (
     (COSTS.get(first.tag)?.get(second.tag) ?? 0) +
     extra +

@@ -2,31 +2,31 @@
 import { list } from './list';
 
 export const ADJECTIVE_CLASSES = {
-  /** Used unchanged as adverbs or in linking phrases: hablan rápido, junto a. */
-  adverbial: list(`rápido solo claro junto mismo primero medio alto bajo duro fuerte lento justo
-    debido dado respecto incluido seguro igual mejor peor pronto temprano derecho directo fácil
-    barato caro gratis puesto visto cierto tarde fijo seguido distinto diferente previo conforme
-    diario completo`),
+  /** Used unchanged to say how: hablan rápido. */
+  manner: list(`rápido claro alto bajo duro fuerte lento temprano derecho directo fácil barato caro
+    fijo seguido distinto diferente mejor peor seguro`),
+  /** Used unchanged in linking phrases and as adverbs of other kinds: junto a, solo hoy. */
+  linking: list(`solo junto mismo primero medio justo debido dado respecto incluido igual pronto
+    gratis puesto visto cierto previo conforme diario completo`),
   /** Nouns at heart, which need not agree: ojos café, palabras clave. */
-  invariable:
-    list(`café rosa naranja violeta lila turquesa clave estándar extra modelo límite piloto
-    beige granate macho hembra récord relámpago estrella súper porno pop sexy tabú norte sur este
-    oeste online punta pirata fantasma base tipo ex mini light`),
-  colour: list(
-    'rojo azul verde amarillo negro blanco gris marrón morado castaño rubio rosado anaranjado',
-  ),
+  invariable: list(`café rosa naranja violeta lila turquesa clave estándar extra modelo límite
+    piloto beige granate macho hembra récord relámpago estrella súper porno pop sexy tabú norte
+    sur este oeste online punta pirata fantasma base tipo ex mini light beis ultravioleta
+    transgénero estado gay sinónimo alerta carmesí`),
+  colour: list(`rojo azul verde amarillo negro blanco gris marrón morado castaño rubio rosado
+    anaranjado moreno`),
   /** States, which may describe the subject from after the object: llegó a casa contento. */
   state: list(`contento feliz triste solo junto enfermo borracho tranquilo nervioso vivo muerto
     sano listo desnudo descalzo libre furioso orgulloso lleno vacío despierto quieto alegre ansioso
     satisfecho dispuesto joven entero limpio intacto ileso atento molesto inmóvil impaciente`),
   /** Said with estar, never ser. */
   withEstar: list(`contento enfermo enojado enfadado emocionado preocupado enamorado lleno vacío
-    embarazado harto sentado dormido asustado estresado deprimido ubicado situado muerto
-    entusiasmado agotado despierto acostumbrado disponible`),
+    embarazado sentado dormido asustado estresado deprimido ubicado situado muerto entusiasmado
+    agotado despierto acostumbrado disponible frustrado roto furioso mojado hinchado decepcionado`),
   /** Said with ser, never estar. */
   withSer: list(`inteligente importante famoso necesario posible imposible favorito popular
     responsable honesto extrovertido introvertido talentoso trabajador atlético generoso obvio
-    estudioso ambicioso creativo común único`),
+    estudioso ambicioso creativo común único afortunado alérgico`),
   /** Classify, and so follow the noun. */
   postposed: list(`favorito chino español inglés francés alemán italiano japonés mexicano americano
     coreano europeo asiático nacional internacional primario secundario político social familiar

@@ -9,13 +9,15 @@ export const ENGLISH_WORDS =
   get our just because very i love life good new show`);
 
 /** Borrowings that dictionaries lack or respell, and accents that were right until 2010. */
-export const TOLERATED =
-  list(`hobby hobbies podcast podcasts softball ballet sushi ramen anime manga
-  rock pop rap jazz blues country hip hop reggae reggaeton online email emails blog blogs vlog fan fans
-  show shows club clubs camping marketing ranking parking casting software hardware smartphone laptop
-  tablet selfie selfies jeans shorts snack snacks souvenir souvenirs spa resort tour tours surf rugby
-  hockey frisbee snowboard skate streaming influencer influencers youtuber youtubers app apps chat chats
-  link links test tests pizza pizzas wifi whisky baseball basketball football volleyball sandwich`);
+export const TOLERATED = list(`hobby hobbies podcast podcasts softball ballet sushi ramen anime
+  manga rock pop rap jazz blues country hip hop reggae reggaeton online email emails blog blogs
+  vlog fan fans show shows club clubs camping marketing ranking parking casting software hardware
+  smartphone laptop tablet selfie selfies jeans shorts snack snacks souvenir souvenirs spa resort
+  tour tours surf rugby hockey frisbee snowboard skate streaming influencer influencers youtuber
+  youtubers app apps chat chats link links test tests pizza pizzas wifi whisky baseball basketball
+  football volleyball sandwich super corner guión guió guié crió crié rió fió lió truhán paddle
+  ping pong click zombie zombies manager comic comics rover vitae restaurant call team policiaca
+  policiacas policiaco policiacos`);
 
 /** Place names whose English spelling is no Spanish word. */
 export const PLACE_NAMES = pairs(`Spain:España France:Francia Germany:Alemania Italy:Italia

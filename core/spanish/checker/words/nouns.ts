@@ -28,7 +28,10 @@ export const NOUN_CLASSES = {
   /** The verb may agree with these or with what they count. */
   partitive: list(`mayoría mitad parte resto montón par docena grupo serie tercio cantidad número
     millón porcentaje ciento multitud infinidad total conjunto tipo clase decena centenar minoría
-    totalidad`),
+    totalidad puñado`),
+  countable: list(
+    'ciudad país lugar película libro historia casa restaurante universidad idioma canción',
+  ),
   /** Not counted, so a plural determiner is the mistake. */
   mass: list(`gente ropa dinero agua tiempo música tarea comida información trabajo amor suerte
     paciencia energía leche arroz tráfico salud hambre sed miedo frío calor éxito diversión`),
@@ -43,7 +46,7 @@ export const NOUN_CLASSES = {
   thing: list(
     'música canción película televisión tele radio lugar edificio libro video vídeo programa serie monumento atracción',
   ),
-  measure: list('paso metro kilómetro kilo grado punto nivel piso tanto pelín'),
+  measure: list('paso metro kilómetro kilo grado punto nivel piso tanto pelín centímetro talla'),
   language: list(`español inglés chino francés alemán italiano japonés coreano portugués ruso árabe
     mandarín cantonés vietnamita`),
   instrument: list(
@@ -52,14 +55,10 @@ export const NOUN_CLASSES = {
   /** What one has in Spanish and is in English or Chinese. */
   sensation: list('hambre sed miedo prisa razón suerte calor vergüenza éxito'),
   /** Listed for either sex, or with one gender, but in good use with both. */
-  eitherGender: list(`modelo miembro arte sartén lente armazón interrogante tilde pijama mar azúcar
-    internet maratón radio sauna bikini tanga web personaje covid piloto testigo bebé dote guía
-    juez médico jefe concejal ministro fiscal presidente`),
+  eitherGender: list(`modelo miembro arte sartén lente armazón interrogante tilde pijama mar
+    azúcar internet maratón radio sauna bikini tanga web personaje covid piloto testigo bebé dote
+    guía juez médico jefe concejal ministro fiscal presidente canguro champaña profeta cliente
+    asistente dependiente`),
   /** Feminines in a stressed a- that keep la all the same. */
   keepsLa: list('a hache alfa árabe ácrata'),
 };
-
-/** Nouns that, with a capital at the start of a sentence, are more likely someone's name. */
-export const GIVEN_NAMES = list(`rosa marco marcos sol luz paz luna victoria esperanza gloria león
-  pilar dolores ángel mar cruz alba aurora paloma margarita violeta soledad consuelo mercedes nieves
-  rocío estrella salvador julio amparo kit mercurio ping`);

@@ -12,6 +12,12 @@ export const VERB_CLASSES = {
   aInfinitive: list(
     'empezar comenzar aprender ayudar enseñar atrever invitar obligar animar acostumbrar motivar inspirar',
   ),
+  /** Take no infinitive, so one that is joined to them by y is a second verb. */
+  activity:
+    list(`estudiar trabajar bailar cantar comer beber caminar correr nadar jugar leer escuchar
+    hablar cocinar visitar usar vivir dormir escribir viajar comprar tomar`),
+  /** Never used without their pronoun. */
+  reflexive: list('quejar arrepentir atrever suicidar abstener jactar'),
   /** Que after these takes the subjunctive. */
   wishing: list(
     'querer desear pedir recomendar aconsejar preferir necesitar permitir prohibir exigir rogar impedir dudar',
@@ -19,9 +25,10 @@ export const VERB_CLASSES = {
   /** Que after these takes the indicative, unless they are negated. */
   believing: list('creer pensar saber opinar'),
   /** Their object is often a person, who then needs a. */
-  personObject: list(`visitar conocer ayudar amar ver llamar invitar admirar respetar abrazar besar
-    extrañar apoyar cuidar escuchar mirar matar salvar acompañar odiar proteger saludar adorar
-    inspirar convencer engañar rescatar educar criar entrevistar perdonar`),
+  personObject: list(`visitar conocer ayudar amar ver llamar invitar admirar respetar abrazar
+    besar extrañar apoyar cuidar escuchar mirar matar salvar acompañar odiar proteger saludar
+    adorar inspirar convencer engañar rescatar educar criar entrevistar perdonar echar consolar
+    telefonear`),
   /** Take a before a known person, but have other uses too. */
   definiteObject: list(
     'buscar encontrar esperar llevar querer recordar describir entender despertar recoger oír',
@@ -31,7 +38,7 @@ export const VERB_CLASSES = {
     'ayudar invitar abrazar besar matar saludar convencer engañar entrevistar',
   ),
   /** Their object takes no preposition when it is a thing. */
-  thingObject: list('visitar escuchar ver explorar buscar conocer comprar leer beber'),
+  thingObject: list('visitar escuchar ver explorar conocer'),
   /** Go on for a time, which para cannot give. */
   lasting:
     list(`vivir estudiar trabajar jugar dormir esperar hablar caminar correr estar ser conocer

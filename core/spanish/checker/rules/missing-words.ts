@@ -1,0 +1,112 @@
+/** Words that Chinese or English does without: the verb "to be", a relative, a reflexive pronoun. */
+import { REFLEXIVE_PRONOUN } from '../../clitics';
+import { finiteSlot } from '../../slots';
+import { patternRule } from '../patterns';
+import type { Rule } from '../rule';
+import { sentenceStart } from '../syntax/clause';
+import { subjectOf, subjectText } from '../syntax/subject';
+import { personsOf } from '../syntax/inflect';
+import { span } from '../syntax/token';
+import type { Token } from '../syntax/token';
+
+/** Whether the words after a verb allow only its pronominal use. */
+function mustBeReflexive(verb: Token): boolean {
+  const { next } = verb;
+  if (verb.is('@reflexive')) return true;
+  if (verb.is('~levantar|~acostar|~duchar')) {
+    return next.is('temprano|tarde')
+      ? next.next.is('@stop|CONJ')
+      : next.is('a') &&
+          next.next.is('las') &&
+          next.next.next.is('NUM') &&
+          next.next.next.next.is('!NOUN');
+  }
+  if (verb.is('llamo')) return next.is('NAME') && verb.prev.is('EDGE|yo|,');
+  const feeling = verb.after('@degree');
+  return (
+    verb.is('~sentir&@first&-@third') &&
+    feeling.is('ADJ&@state|@withEstar|~cansado') &&
+    feeling.next.is('@pause|CONJ|SUB')
+  );
+}
+
+export const MISSING_WORD_RULES: Rule[] = [
+  {
+    id: 'missing-copula',
+    kind: 'serEstar',
+    reason: {
+      zh: '汉语的形容词可以直接作谓语，西班牙语不行：{subject} 和 {adjective} 之间要有系动词 {verb}。',
+      en: 'Unlike Chinese, Spanish needs a verb between {subject} and {adjective}: {verb}.',
+      es: 'A diferencia del chino, entre {subject} y {adjective} hace falta un verbo: {verb}.',
+    },
+    on: 'muy',
+    fix(muy, conjugate) {
+      const adjective = muy.next;
+      const subject = adjective.is('ADJ|PART') ? subjectOf(muy) : undefined;
+      const tokens = span(sentenceStart(muy));
+      if (subject === undefined || subject.first.is('~un') || tokens.at(-1)?.is('.') !== true)
+        return undefined;
+      if (tokens.some((token) => token.is('VERB|INF'))) return undefined;
+      const isState = adjective.is(
+        '@withEstar|~cansado|~ocupado|~nervioso|~triste|~sucio|~limpio|PART',
+      );
+      const verb =
+        conjugate(
+          isState ? 'estar' : 'ser',
+          finiteSlot('indicative.present', subject.persons[0] ?? 3),
+        ) ?? '';
+      return {
+        text: `${verb} muy`,
+        names: { subject: subjectText(subject), adjective: adjective.word, verb },
+      };
+    },
+  },
+  {
+    id: 'missing-reflexive',
+    kind: 'pronoun',
+    article: 'pronominal-verbs',
+    reason: {
+      zh: '这里用的是代词式动词 {verb}，自复代词不能省：{to}。',
+      en: 'The verb here is {verb}, and its pronoun cannot be left out: {to}.',
+      es: 'El verbo aquí es {verb}, y su pronombre no se omite: {to}.',
+    },
+    on: 'VERB&@core&-@enclitic',
+    fix(verb) {
+      if (verb.prev.is('?CLITIC') || !mustBeReflexive(verb)) return undefined;
+      const [person] = personsOf(verb).filter(
+        (each) => subjectOf(verb)?.persons.includes(each) ?? true,
+      );
+      return person === undefined
+        ? undefined
+        : { text: `${REFLEXIVE_PRONOUN[person]} ${verb.word}`, names: { verb: `${verb.lemma}se` } };
+    },
+  },
+  patternRule(
+    {
+      id: 'missing-relative',
+      kind: 'pronoun',
+      article: 'relatives',
+      reason: {
+        zh: '这里少了引出从句的词：{from} 应改为 {to}。',
+        en: 'The clause lacks the word that links it: {to}, not {from}.',
+        es: 'Falta la palabra que introduce la oración: {to}, no {from}.',
+      },
+    },
+    `EDGE !VERB|SUB* ~tener|hay|~conocer|~leer|~visitar a* un|una|NUM NOUN ADJ* [se] ~llamar NAME|@quote → que se
+    ~hacer|~tener|~dar|~comprar|~comer|por [todo que] @subject|CLITIC* ~querer|~poder|~necesitar|~hacer → todo lo que
+    EDGE [que] CLITIC|más* quiero|necesito|gusta es → lo que`,
+  ),
+  patternRule(
+    {
+      id: 'place-before-hay',
+      kind: 'preposition',
+      article: 'hay-estar',
+      reason: {
+        zh: '“某处有……”里的地点不是 hay 的主语，{cue} 前面要加 en：{to}。',
+        en: 'The place is not the subject of “hay”, so {cue} needs “en”: {to}.',
+        es: 'El lugar no es el sujeto de «hay», así que {cue} necesita «en»: {to}.',
+      },
+    },
+    'EDGE [@definite] @place|casa|clase|mesa|calle|familia no* hay !que → en $1',
+  ),
+];
