@@ -4,7 +4,7 @@ import { makeEpub } from '@/testing/books';
 import { corePacks } from '@/testing/helpers';
 
 import { chapterAt, progressAt } from './book';
-import { inspectFile } from './formats';
+import { inspectFile } from './inspect';
 import { glossPassage } from './gloss';
 import { paragraphAt, quote, sentenceAt, wordAt } from './passages';
 import { pageParagraphs } from './pdf-text';

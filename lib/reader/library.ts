@@ -31,7 +31,7 @@ export async function addFileToLibrary(file: PickedFile): Promise<string> {
   const type = documentTypeOf(file);
   const [content, { inspectFile }] = await Promise.all([
     file.arrayBuffer(),
-    import('@/core/reader/formats'),
+    import('./on-demand'),
   ]).catch(() => {
     throw new CannotOpen('unreadable');
   });
@@ -45,11 +45,7 @@ export async function addFileToLibrary(file: PickedFile): Promise<string> {
 }
 
 export async function addTextToLibrary(text: OwnText): Promise<string> {
-  return addBytesToLibrary(
-    text.title,
-    'epub',
-    (await import('@/core/reader/formats')).writeEpub(text),
-  );
+  return addBytesToLibrary(text.title, 'epub', (await import('./on-demand')).writeEpub(text));
 }
 
 export function describeCause(cause: Cause): string {

@@ -1,4 +1,4 @@
-/** Writes what the app's bundler needs beside the source: the core pack, credits and the web worker. */
+/** Writes what the app's bundler needs beside the source: the core pack, credits, the web worker and pdf.js. */
 import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -9,6 +9,7 @@ import type { LibraryCredit } from '@/core/protocol/libraries';
 import { ensurePacks } from '../packs/build-packs';
 import type { BuiltPack } from '../packs/build-packs';
 import { BUILD_DIR, packageFile, ROOT } from '../paths';
+import { bundlePdfReader } from './pdf-bundle';
 
 interface Manifest {
   version: string;
@@ -51,5 +52,6 @@ export async function prepareApp(): Promise<BuiltPack[]> {
   );
   writeFileSync(path.join(BUILD_DIR, 'libraries.json'), JSON.stringify(libraries));
   bundleWorker();
+  bundlePdfReader();
   return packs;
 }

@@ -1,9 +1,12 @@
 /** An EPUB's ZIP file, unpacked one member at a time. */
 import { unzipSync } from 'fflate';
 
+import { groupBy } from '../../collections';
 import { CannotOpen, LIMITS, MEGABYTE } from '../limits';
 
 export interface Archive {
+  /** Real books name wrong folders, or are zipped inside one. A file's name is enough if no other has it. */
+  mend: (link: Link) => Link;
   /** Undefined for a path that the archive lacks. */
   sizeOf: (path: string) => number | undefined;
   read: (path: string) => Uint8Array;
@@ -11,6 +14,8 @@ export interface Archive {
 
 /** A target inside the book, as `path` or `path#id`. */
 export type Link = string;
+
+const fileName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
 
 function unescaped(text: string): string {
   try {
@@ -62,8 +67,14 @@ export function openArchive(bytes: Uint8Array): Archive {
       throw new CannotOpen('unpacksTooLarge');
     return size;
   };
+  const byName = groupBy(members.keys(), fileName);
   return {
     sizeOf,
+    mend: (link) =>
+      link.replace(/^[^#]+/, (path) => {
+        const namesakes = members.has(path) ? undefined : byName.get(fileName(path));
+        return namesakes?.length === 1 ? namesakes[0] : path;
+      }),
     read(path) {
       const member = sizeOf(path) === undefined ? undefined : members.get(path);
       let place = 0;

@@ -1,13 +1,15 @@
 import fc from 'fast-check';
+import { unzipSync, zipSync } from 'fflate';
 import { DomUtils, parseDocument } from 'htmlparser2';
 
 import { makeEpub } from '@/testing/books';
 
-import { inspectFile, writeEpub } from '../formats';
+import { inspectFile } from '../inspect';
 import { CannotOpen, documentTypeOf, MEGABYTE } from '../limits';
 import { resolveLink } from './archive';
 import { splitChapter } from './chapter';
 import { openEpub } from './epub';
+import { writeEpub } from './write-epub';
 
 const CHAPTERS = [
   { title: 'Uno', body: '<p>Había una vez un faro.</p>' },
@@ -46,6 +48,12 @@ test.each([
 ])('a chapter named %s opens through %s', async (name, href) => {
   const epub = await openEpub(makeEpub([CHAPTERS[0], { ...CHAPTERS[1], name, href }]));
   expect(await epub.markup(await epub.sectionOf(epub.contents[1].link))).toContain('Nadie vivía');
+});
+
+test('a book that was zipped inside a folder, and whose contents name a wrong one, opens', async () => {
+  const files = { 'OEBPS/toc.xml': '<nav><ol><li><a href="c1.xhtml">Dos</a></li></ol></nav>' };
+  const epub = await openEpub(zipSync({ libro: unzipSync(makeEpub(CHAPTERS, { files })) }));
+  expect(await epub.sectionOf(epub.contents[0].link)).toBe(1);
 });
 
 test('nested contents keep their depth, and lead into the middle of a long chapter', async () => {

@@ -48,7 +48,7 @@ export async function openEpub(bytes: Uint8Array): Promise<Epub> {
       return section === undefined ? '' : ((await chapterOf(section)).parts[section.part] ?? '');
     },
     async sectionOf(link) {
-      const [path, id] = link.split('#');
+      const [path, id] = archive.mend(link).split('#');
       const first = sections.findIndex((each) => each.path === path);
       const section = sections[first];
       if (section === undefined) return null;

@@ -69,15 +69,16 @@ async function readNcx(archive: Archive, path: string): Promise<ContentsEntry[]>
 
 /** Many books without DRM list their fonts here, so only the chapters count. */
 async function isEncrypted(archive: Archive, spine: string[]): Promise<boolean> {
-  if (archive.sizeOf(ENCRYPTION) === undefined) return false;
-  return tagsIn(await parse(archive, ENCRYPTION), 'CipherReference').some(({ attribs }) =>
-    spine.includes(resolveLink('', attribs.URI ?? '') ?? ''),
+  const path = archive.mend(ENCRYPTION);
+  if (archive.sizeOf(path) === undefined) return false;
+  return tagsIn(await parse(archive, path), 'CipherReference').some(({ attribs }) =>
+    spine.includes(archive.mend(pathKey(attribs.URI ?? ''))),
   );
 }
 
 export async function readPackage(archive: Archive): Promise<EpubPackage> {
-  const [rootFile] = tagsIn(await parse(archive, CONTAINER), 'rootfile');
-  const base = pathKey(rootFile?.attribs['full-path'] ?? '');
+  const [rootFile] = tagsIn(await parse(archive, archive.mend(CONTAINER)), 'rootfile');
+  const base = archive.mend(pathKey(rootFile?.attribs['full-path'] ?? ''));
   const root = await parse(archive, base);
   const items = tagsIn(root, 'item').flatMap(({ attribs }) => {
     const path = resolveLink(base, attribs.href ?? '')?.split('#')[0];
@@ -101,6 +102,6 @@ export async function readPackage(archive: Archive): Promise<EpubPackage> {
   return {
     title: textOf(tagsIn(root, 'title')[0]),
     spine,
-    contents: contents.filter(({ link }) => paths.has(link.split('#')[0] ?? '')),
+    contents: contents.filter(({ link }) => paths.has(archive.mend(link).split('#')[0] ?? '')),
   };
 }

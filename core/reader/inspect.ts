@@ -1,11 +1,8 @@
-/** The parsers, behind one module that the app loads only when it has a file to read. */
 import { decodeText } from '../files/decode-text';
 import { openEpub } from './epub/epub';
 import { CannotOpen, causeOf } from './limits';
 import type { DocumentType } from './limits';
 import { checkText } from './text-book';
-
-export { writeEpub } from './epub/write-epub';
 
 const TEXT_SAMPLE_BYTES = 64 * 1024;
 const PDF_HEADER_BYTES = 1024;

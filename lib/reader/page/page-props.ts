@@ -1,0 +1,76 @@
+/** What passes between the app and the page. On phones it crosses into a web view, as JSON. */
+import type { DOMProps } from 'expo/dom';
+
+import type { ContentsEntry } from '@/core/reader/book';
+import type { GlossedWord } from '@/core/reader/gloss';
+import type { Cause, DocumentType } from '@/core/reader/limits';
+import type { BookRange, Passage } from '@/core/reader/place';
+
+import type { Palette } from '../../theme/palette';
+
+/** From the page's top left corner. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Mark extends BookRange {
+  id: string;
+  color: string;
+  hasNote: boolean;
+}
+
+export interface Translation extends BookRange {
+  /** The engine's answer. */
+  text?: string;
+  language?: string;
+  inPlace?: boolean;
+  /** The dictionary's, where there is no other. */
+  gloss?: GlossedWord[];
+  remark?: string;
+  /** The label of what the user can do about the remark. */
+  remedy?: string;
+}
+
+export interface Position {
+  place: string;
+  progress: number;
+  /** An index into the contents, or -1. */
+  chapter: number;
+}
+
+export type Destination = { link: string } | { place: string };
+
+/** The page moves whenever `count` changes. */
+export type Jump = Destination & { count: number };
+
+export interface ReadingProps {
+  /** Where to start, also when the system has restarted the web view. */
+  place: string;
+  jump: Jump | null;
+  palette: Palette;
+  textSize: number;
+  labels: Record<'title' | 'damaged' | 'noText', string>;
+  marks: Mark[];
+  selection: BookRange | null;
+  translations: Translation[];
+  onMove: (position: Position) => void;
+  onLink: (link: string) => void;
+  onWord: (word: string, point: Point) => void;
+  onSelect: (passage: Passage | null) => void;
+  onTranslate: (passage: Passage) => void;
+  onDismiss: (range: BookRange) => void;
+  onRemedy: (range: BookRange) => void;
+  onMark: (id: string) => void;
+}
+
+export interface FileProps {
+  type: DocumentType;
+  size: number;
+  /** Bytes, or on phones their base 64. */
+  readPiece: (start: number, length: number) => Promise<Uint8Array | string>;
+  onOpen: (contents: ContentsEntry[]) => void;
+  onFail: (cause: Cause) => void;
+}
+
+export type PageProps = FileProps & ReadingProps & { dom?: DOMProps };

@@ -1,0 +1,72 @@
+/** A PDF's pages as they are printed. A page is a section, so the text view shares its places. */
+import { lazy, Suspense, useEffect, useRef, useState } from 'react';
+import type { ComponentType, ReactElement } from 'react';
+import type { PdfRef, TableContent } from 'react-native-pdf';
+
+import type { ContentsEntry } from '@/core/reader/book';
+import { readPlace, writePlace } from '@/core/reader/place';
+
+import { userFiles } from '../../platform/files';
+import { usePalette } from '../../theme/theme';
+import { documentPath } from '../documents';
+import type { LibraryDocument } from '../documents';
+import type { FileProps, ReadingProps } from '../page/page-props';
+
+const Pdf = lazy(() => import('react-native-pdf'));
+
+type PagesProps = Pick<ReadingProps, 'place' | 'jump' | 'onMove'> &
+  Pick<FileProps, 'onOpen' | 'onFail'> & { document: LibraryDocument };
+
+function entriesOf(bookmarks: TableContent[] = [], depth = 0): ContentsEntry[] {
+  return bookmarks.flatMap(({ title, pageIdx, children }) => [
+    { title, depth, link: writePlace({ section: pageIdx, offset: 0 }) },
+    ...entriesOf(children, depth + 1),
+  ]);
+}
+
+function Pages({ document, place, jump, onMove, onOpen, onFail }: PagesProps): ReactElement {
+  const backgroundColor = usePalette().page;
+  const viewer = useRef<PdfRef>(null);
+  const contents = useRef<ContentsEntry[]>([]);
+  const [start] = useState({ jump, page: readPlace(place).section + 1 });
+  const [uri, setUri] = useState<string>();
+  const path = documentPath(document);
+  useEffect(() => void userFiles.uri(path).then(setUri), [path]);
+  useEffect(() => {
+    if (jump !== null && jump !== start.jump)
+      viewer.current?.setPage(readPlace('link' in jump ? jump.link : jump.place).section + 1);
+  }, [jump, start]);
+
+  return (
+    <Suspense>
+      {uri !== undefined && (
+        <Pdf
+          ref={viewer}
+          source={{ uri }}
+          page={start.page}
+          fitPolicy={0}
+          style={{ flex: 1, backgroundColor }}
+          onLoadComplete={(_count, _path, _size, bookmarks) => {
+            contents.current = entriesOf(bookmarks);
+            onOpen(contents.current);
+          }}
+          onPageChanged={(page, count) =>
+            onMove({
+              // The text view's place within this page is kept.
+              place:
+                readPlace(place).section === page - 1
+                  ? place
+                  : writePlace({ section: page - 1, offset: 0 }),
+              progress: page / count,
+              chapter:
+                contents.current.filter(({ link }) => readPlace(link).section < page).length - 1,
+            })
+          }
+          onError={({ message }) => onFail(/password/i.test(message) ? 'encrypted' : 'corrupt')}
+        />
+      )}
+    </Suspense>
+  );
+}
+
+export const PdfPages: ComponentType<PagesProps> | null = Pages;

@@ -1,0 +1,2 @@
+/** react-native-pdf has no web version, so a browser shows a PDF's text alone. */
+export const PdfPages = null;

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '../components/buttons';
+import { Sheet } from '../components/sheet';
+import { Text, View } from '../platform/primitives';
+import { useSetting } from '../settings/setting-controls';
+import { CHOICES, useSettings } from '../settings/settings';
+import type { SettingName, Settings } from '../settings/settings';
+
+interface ChoiceProps<Name extends SettingName> {
+  name: Name;
+  title: string;
+  choices: readonly Settings[Name][];
+  labelOf: (value: Settings[Name]) => string;
+}
+
+function Choice<Name extends SettingName>({
+  name,
+  title,
+  choices,
+  labelOf,
+}: ChoiceProps<Name>): ReactElement {
+  const [value, setValue] = useSetting(name);
+  return (
+    <View role="group" aria-label={title}>
+      <Text className="text-sm text-muted">{title}</Text>
+      <View className="flex-row flex-wrap gap-x-2">
+        {choices.map((choice) => (
+          <Chip
+            key={choice}
+            label={labelOf(choice)}
+            checked={choice === value}
+            onPress={() => setValue(choice)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function ReaderSettings({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const hasStyles = useSettings(({ translationEngine }) => translationEngine === 'ai');
+  return (
+    <Sheet title={t('reader.settings')} onClose={onClose}>
+      <View className="gap-2 px-4">
+        <Choice
+          name="readerTextSize"
+          title={t('reader.textSize')}
+          choices={[...CHOICES.readerTextSize].sort()}
+          labelOf={(size) => t(`reader.textSizes.${size}`)}
+        />
+        <Choice
+          name="readerLanguage"
+          title={t('translate.to')}
+          choices={CHOICES.readerLanguage}
+          labelOf={(code) => t(`textLanguages.${code}`)}
+        />
+        <Choice
+          name="readerDisplay"
+          title={t('reader.display')}
+          choices={CHOICES.readerDisplay}
+          labelOf={(display) => t(`reader.displays.${display}`)}
+        />
+        <Choice
+          name="translationEngine"
+          title={t('translate.engine')}
+          choices={CHOICES.translationEngine}
+          labelOf={(engine) => t(`translate.engines.${engine}`)}
+        />
+        {hasStyles && (
+          <Choice
+            name="readerStyle"
+            title={t('translate.style')}
+            choices={CHOICES.readerStyle}
+            labelOf={(style) => t(`translate.styles.${style}`)}
+          />
+        )}
+        <Text className="text-sm text-muted">{t('reader.gestures')}</Text>
+      </View>
+    </Sheet>
+  );
+}

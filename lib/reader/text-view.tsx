@@ -1,0 +1,74 @@
+/** The app's side of the page: it supplies the file, the look and the bubble. */
+import { lazy, Suspense, useMemo, useRef } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { readRange } from '@/core/reader/place';
+
+import { openBubble } from '../bubble/bubble-store';
+import { markerGround } from '../notes/colors';
+import { hasNote } from '../notes/highlights';
+import type { Highlight } from '../notes/highlights';
+import { readFilePiece } from '../platform/file-piece';
+import { userFiles } from '../platform/files';
+import { useSettings } from '../settings/settings';
+import { usePalette } from '../theme/theme';
+import { documentPath } from './documents';
+import type { LibraryDocument } from './documents';
+import type { FileProps, ReadingProps } from './page/page-props';
+
+const BookPage = lazy(() => import('./on-demand'));
+
+/** The page scrolls itself. It is given no bridge to native modules, only the functions below. */
+const WEB_VIEW = {
+  scrollEnabled: false,
+  contentInsetAdjustmentBehavior: 'never',
+  unstable_useExpoModulesBridge: false,
+} as const;
+
+type TextViewProps = Omit<ReadingProps, 'palette' | 'textSize' | 'labels' | 'marks' | 'onWord'> &
+  Pick<FileProps, 'onOpen' | 'onFail'> & { document: LibraryDocument; highlights: Highlight[] };
+
+export function TextView({ document, highlights, ...props }: TextViewProps): ReactElement {
+  const { t } = useTranslation();
+  const frame = useRef<View>(null);
+  const marks = useMemo(
+    () =>
+      highlights.map((highlight) => ({
+        ...readRange(highlight.range),
+        id: highlight.id,
+        color: markerGround(highlight.color),
+        hasNote: hasNote(highlight),
+      })),
+    [highlights],
+  );
+  return (
+    <View ref={frame} collapsable={false} className="flex-1">
+      <Suspense>
+        <BookPage
+          {...props}
+          dom={WEB_VIEW}
+          type={document.type}
+          size={document.size}
+          marks={marks}
+          palette={usePalette()}
+          textSize={Number(useSettings(({ readerTextSize }) => readerTextSize))}
+          labels={{
+            title: document.title,
+            damaged: t('reader.damaged'),
+            noText: t('reader.noText'),
+          }}
+          readPiece={async (start, length) =>
+            readFilePiece(await userFiles.uri(documentPath(document)), start, length)
+          }
+          onWord={(word, { x, y }) =>
+            frame.current?.measureInWindow((left, top) =>
+              openBubble({ word, x: left + x, y: top + y }),
+            )
+          }
+        />
+      </Suspense>
+    </View>
+  );
+}
