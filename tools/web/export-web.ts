@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { BuiltPack } from '../packs/build-packs';
 import { BUILD_DIR } from '../paths';
 import { isFresh, stampOf } from '../stamp';
 import { runExpo } from './expo';
@@ -33,13 +34,14 @@ async function writeServiceWorker(): Promise<void> {
 }
 
 /** Builds the packs and exports the web app, where they are stale. */
-export async function ensureWebApp(): Promise<void> {
-  await prepareApp();
+export async function ensureWebApp(): Promise<BuiltPack[]> {
+  const packs = await prepareApp();
   const stampFile = path.join(WEB_DIR, '.stamp');
   const stamp = stampOf(APP_FILES, process.env.EXPO_PUBLIC_API_URL);
-  if (isFresh(stampFile, stamp)) return;
+  if (isFresh(stampFile, stamp)) return packs;
   console.error('Building the web app…');
   await runExpo(['export', '--platform', 'web', '--output-dir', WEB_DIR], { EXPO_OFFLINE: '1' });
   await writeServiceWorker();
   writeFileSync(stampFile, stamp);
+  return packs;
 }
