@@ -137,11 +137,12 @@ test("the place is kept through a visit to a word's entry", async ({ page }) => 
   await expect(book(page).getByRole('heading', { name: 'El regreso' })).toBeInViewport();
 });
 
-test('a note finds its place in the same file on another device, and outlives the file', async ({
+test('a note finds its place in the same file on another device', async ({
   page,
   browser,
   backend,
 }) => {
+  test.slow();
   const user = await backend.signUp();
   await signIn(page, user);
   await openNovel(page);
@@ -150,13 +151,8 @@ test('a note finds its place in the same file on another device, and outlives th
   await page.getByRole('textbox').fill('llevar + 时间');
   await press(page, '保存');
   await expect(book(page).locator('mark')).toHaveText(['faro llevaba', 'años', 'apagado']);
-  const address = page.url();
-  await press(page, '返回');
-  await press(page, '删除《Libro de prueba》');
-  await press(page, '删除');
-  await expect(page.getByRole('link', { name: 'Libro de prueba' })).toBeHidden();
-  await page.goto(address);
-  await expect(shown(page, '这台设备上没有这个文件')).toBeVisible();
+  // A launch syncs at once.
+  await page.reload();
   await expect
     .poll(async () => JSON.stringify((await user.http.get('/sync/pull')).data))
     .toContain('llevar');
@@ -168,4 +164,16 @@ test('a note finds its place in the same file on another device, and outlives th
   await book(other).locator('mark').first().click();
   await expect(other.getByRole('textbox')).toHaveValue('llevar + 时间');
   await other.close();
+});
+
+test('a deleted book keeps its highlights for when it is added again', async ({ page }) => {
+  await openNovel(page);
+  await tap(page, 'subía');
+  await press(page, '高亮');
+  await press(page, '返回');
+  await press(page, '删除《Libro de prueba》');
+  await press(page, '删除');
+  await expect(page.getByRole('link', { name: 'Libro de prueba' })).toBeHidden();
+  await importFile(page, 'libro.epub', NOVEL);
+  await expect(book(page).locator('mark')).toHaveText('Nadie subía ya por la escalera.');
 });

@@ -2,13 +2,14 @@ import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../components/buttons';
+import { Button, IconButton } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Dock, Screen, Scroller } from '../components/screen';
 import { Sheet } from '../components/sheet';
 import { Card } from '../components/surfaces';
 import { pickFile } from '../platform/pick-file';
 import { Text, View } from '../platform/primitives';
+import { linkTo } from '../shell/links';
 import { reportFailedSave, useRecords } from '../storage/user-database';
 import { DocumentRow } from './document-row';
 import { readDocuments } from './documents';
@@ -35,7 +36,18 @@ export function LibraryScreen(): ReactElement {
   };
 
   return (
-    <Screen isTab title={t('tabBar.names.reader')}>
+    <Screen
+      isTab
+      title={t('tabBar.names.reader')}
+      actions={
+        <IconButton
+          icon="wifi"
+          color="ink"
+          label={t('transfer.title')}
+          onPress={linkTo('/transfer')}
+        />
+      }
+    >
       <Scroller>
         <Card>
           {documents?.map((document) => (
