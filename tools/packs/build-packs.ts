@@ -18,7 +18,7 @@ import { CORE_PACK, PACK_FORMAT } from '@/core/dictionary/pack';
 import { CATALOGUE_FILE, packListingSchema } from '@/core/protocol/packs';
 import type { PackListing } from '@/core/protocol/packs';
 
-import { BUILD_DIR, packsDir } from '../paths';
+import { BUILD_DIR, packsDir, ROOT } from '../paths';
 import { areSourcesAtHand, pinnedFiles } from '../sources/pins';
 import { isFresh, stampOf } from '../stamp';
 import { readImports } from './imports';
@@ -39,6 +39,8 @@ const BUILDER_FILES = [
   'tools/sources',
   'tools/verbs',
   'package-lock.json',
+  // An installed copy has no source: its builder is the one bundled file.
+  path.relative(ROOT, __filename),
 ];
 
 export interface BuiltPack {
@@ -101,8 +103,8 @@ export function ensureCorePack(): Promise<BuiltPack> {
 }
 
 /** The core pack, then those that the server offers, whose catalogue is written too. */
-export async function ensurePacks(): Promise<BuiltPack[]> {
-  const core = await ensureCorePack();
+export async function ensurePacks(prebuiltCore?: BuiltPack): Promise<BuiltPack[]> {
+  const core = prebuiltCore ?? (await ensureCorePack());
   const atHand = areSourcesAtHand();
   if (!atHand)
     console.error('The extended packs need the open sources: get them with `npm run sources`.');
