@@ -51,7 +51,7 @@ export async function readExamFrequency(
   return byKind(await readCounts(packs, [headword]));
 }
 
-/** The words of one paper that the most papers use, past the basic ones. */
+/** The words of one paper that the most papers use, past the basic ones, the most used first. */
 export async function readFrequentWords(
   packs: readonly Pack[],
   paper: string,
@@ -71,5 +71,6 @@ export async function readFrequentWords(
     }))
     .filter(({ counts }) => sum(counts, 'times') >= FEWEST_TIMES);
   const byTimes = sortBy(words, ({ counts }) => -sum(counts, 'times'));
-  return sortBy(byTimes, ({ counts }) => -sum(counts, 'papers')).slice(0, FREQUENT_WORDS);
+  const widest = sortBy(byTimes, ({ counts }) => -sum(counts, 'papers')).slice(0, FREQUENT_WORDS);
+  return byTimes.filter((word) => widest.includes(word));
 }

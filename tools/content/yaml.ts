@@ -31,7 +31,7 @@ export function parseFrontMatter<Value>(
   schema: z.ZodType<Value>,
   file: string,
 ): { head: Value; body: string; firstLine: number } {
-  const [whole, yaml = ''] = /^\uFEFF?(---\r?\n.*?)\r?\n---\r?\n/s.exec(source) ?? [];
+  const [whole, yaml = ''] = /^\uFEFF?(---[ \t]*\r?\n.*?)\r?\n---[ \t]*\r?\n/s.exec(source) ?? [];
   if (whole === undefined) throw new InputError(file, 1, 'expected front matter between two --- lines');
   return {
     head: parseYaml(yaml, schema, file),

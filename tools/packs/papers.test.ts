@@ -95,8 +95,8 @@ test('a paper’s frequent words come with its forms of them, and without basic 
   ]);
 });
 
-test('a paper saved on Windows or with loose accents reads the same', async () => {
-  const other = await build('windows', `\uFEFF${PAPER.replaceAll('\n', '\r\n').normalize('NFD')}`);
+test('a paper saved on Windows, with loose spaces and accents, reads the same', async () => {
+  const other = await build('windows', `\uFEFF${PAPER.replaceAll('\n', ' \r\n').normalize('NFD')}`);
   expect(await readPaper([other], 'ours_junio 2031')).toEqual(
     await readPaper([own], 'ours_junio 2031'),
   );
