@@ -3,7 +3,8 @@ const UNCOMPILED = '(?:jest-)?react-native|@react-native|expo|@expo|nativewind|s
 
 module.exports = {
   globalSetup: './testing/build-core.js',
-  testTimeout: 60_000,
+  // The first test of a screen also pays for compiling React Native.
+  testTimeout: 240_000,
   projects: [
     {
       displayName: 'node',

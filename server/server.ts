@@ -1,13 +1,8 @@
 import type { Writable } from 'node:stream';
 
 import cors from '@fastify/cors';
-import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { Pack } from '@/core/dictionary/pack';
 
@@ -27,6 +22,7 @@ import { connectStores } from './membership/connect-stores';
 import { addMembershipRoutes, addStoreRoutes } from './membership/membership-routes';
 import { Memberships } from './membership/memberships';
 import type { Stores } from './membership/store';
+import { addOpenApi } from './open-api';
 import { addPackRoutes } from './packs/pack-routes';
 import { removeOldAttempts } from './rate-limit';
 import type { Settings } from './settings';
@@ -63,7 +59,7 @@ export async function createServer(options: ServerOptions): Promise<Api> {
   api.setErrorHandler(sendFailure);
   api.addHook('onClose', () => db.destroy());
   await api.register(cors, { origin: settings.APP_ORIGINS });
-  await api.register(swagger, { openapi: {}, transform: jsonSchemaTransform });
+  await addOpenApi(api);
   await addWebApp(api, options.webDir);
 
   const memberships = new Memberships(db, stores, (message) => api.log.error(message));

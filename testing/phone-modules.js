@@ -6,8 +6,8 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'zh' }] }));
+jest.mock('expo-audio', () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
 for (const name of [
-  'expo-audio',
   'expo-speech-recognition',
   'expo-translate-text',
   'react-native-pdf',

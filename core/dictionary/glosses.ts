@@ -1,6 +1,6 @@
 /** The separate equivalents inside a sense's Chinese or English. */
 
-const BRACKETS = /（[^（）]*）|\([^()]*\)|\[[^\]]*\]/g;
+const BRACKETS = /（[^（）]*）|\([^()]*\)|\[[^[\]]*\]/g;
 
 export interface GlossPart {
   text: string;

@@ -64,6 +64,7 @@ export function MeScreen(): ReactElement {
           <Row icon="star-outline" title={t('wordBook.title')} onPress={linkTo('/word-book')} />
           <Row icon="marker" title={t('notes.title')} onPress={linkTo('/notes')} />
           <Row icon="bookshelf" title={t('packs.title')} onPress={linkTo('/word-packs')} />
+          <Row icon="wifi" title={t('transfer.title')} onPress={linkTo('/transfer')} />
           <NewCardCapRow />
         </Card>
         <Heading>{t('settings.general')}</Heading>
