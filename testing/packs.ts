@@ -4,20 +4,13 @@ import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { PACK_FORMAT } from '../core/dictionary/pack';
+import { writeMadeUpWords } from '../tools/bench/made-up-words';
 import { writeMeta, writePack } from '../tools/packs/pack-writer';
-import { WordWriter } from '../tools/packs/word-writer';
 import { sha256Of } from '../tools/sources/pins';
 
 /** Fills a pack with one made-up noun, and enough noise to take many pieces to download. */
 export const withWord = (headword: string, gloss: string) => (db) => {
-  const names = { headword, pos: 'noun', gender: 'm', feminine: null, pronominal: null } as const;
-  const writer = new WordWriter(db);
-  writer.add({
-    lemma: { ...names, pluralOnly: false, rank: 9000, band: null, gloss, glossMatched: false },
-    forms: [{ text: headword, slot: 'base' }],
-    body: { senses: [{ source: 'test', zh: gloss }] },
-  });
-  writer.finish();
+  writeMadeUpWords(db, [headword], gloss);
   writeMeta(db, 'noise', randomBytes(200_000).toString('base64'));
 };
 

@@ -113,10 +113,10 @@ export class Downloads {
     return this.removeWhere((name) => name.startsWith(`${id}.`));
   }
 
-  /** Drops what is left of versions that are no longer offered. */
-  keepOnly(catalogue: PackListing[]): Promise<void> {
-    const offered = new Set(catalogue.flatMap(pieceNames));
-    return this.removeWhere((name) => !offered.has(name));
+  /** Drops what is left of any other download. */
+  keepOnly(listings: PackListing[]): Promise<void> {
+    const kept = new Set(listings.flatMap(pieceNames));
+    return this.removeWhere((name) => !kept.has(name));
   }
 
   private async removeWhere(isUnwanted: (name: string) => boolean): Promise<void> {

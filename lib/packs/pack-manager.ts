@@ -98,7 +98,7 @@ export class PackManager {
     await this.readCatalogue();
     const { catalogue, isOffline } = this.store.getState();
     if (isOffline) return;
-    await this.env.downloads.keepOnly(catalogue);
+    await this.env.downloads.keepOnly(catalogue.filter((listing) => !this.isCurrent(listing)));
     for (const listing of catalogue) {
       if (await this.isWanted(listing)) await this.transfer(listing);
     }

@@ -6,8 +6,10 @@ import { unique } from '@/core/collections';
 import { CORE_PACK } from '@/core/dictionary/pack';
 
 import { Banner } from '../components/banner';
+import { IconButton } from '../components/buttons';
 import { Screen, Scroller } from '../components/screen';
 import { Text } from '../platform/primitives';
+import { linkTo } from '../shell/links';
 import { PackCard } from './pack-card';
 import { packManager, usePacks, usePackState } from './packs';
 
@@ -20,7 +22,10 @@ export function PacksScreen(): ReactElement {
   // In the catalogue's order, so that a card stays where it is when its pack is installed.
   const ids = unique([CORE_PACK, ...[...catalogue, ...packs].map(({ id }) => id)]);
   return (
-    <Screen title={t('packs.title')}>
+    <Screen
+      title={t('packs.title')}
+      actions={<IconButton icon="wifi" label={t('transfer.title')} onPress={linkTo('/transfer')} />}
+    >
       <Scroller>
         {ids.map((id) => (
           <PackCard key={id} id={id} />
