@@ -5,13 +5,10 @@ import type { Correction } from '@/core/protocol/ai/corrections';
 
 import { Icon } from '../components/icon';
 import { Badge } from '../components/surfaces';
-import { Touchable } from '../components/touchable';
 import { Text, View } from '../platform/primitives';
-import { openArticle } from '../shell/links';
+import { ArticleLink } from './article-link';
 import { ChangeText } from './inline-corrections';
 import { useKindName } from './kind-name';
-
-const ROW = '-mt-px gap-1 border-t border-rule px-4 py-3';
 
 function CorrectionRow({
   text,
@@ -23,8 +20,8 @@ function CorrectionRow({
   const { t } = useTranslation();
   const kindName = useKindName();
   const { severity, kind, reason, article, source } = correction;
-  const content = (
-    <>
+  return (
+    <ArticleLink article={article} className="gap-1">
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
           <Badge>{kindName(kind)}</Badge>
@@ -48,14 +45,7 @@ function CorrectionRow({
       <Text className="text-sm text-muted">
         {reason === '' ? t('corrections.noReason') : reason}
       </Text>
-    </>
-  );
-  return article === null ? (
-    <View className={ROW}>{content}</View>
-  ) : (
-    <Touchable role="link" className={ROW} onPress={() => openArticle(article)}>
-      {content}
-    </Touchable>
+    </ArticleLink>
   );
 }
 

@@ -2,6 +2,7 @@ import type { AskOutput } from '@/core/protocol/ai/ask';
 import type { ChatInput, ChatOutput } from '@/core/protocol/ai/chat';
 import type { ExplainOutput } from '@/core/protocol/ai/explain';
 import type { AiKindName } from '@/core/protocol/ai/kind';
+import type { SentenceOutput } from '@/core/protocol/ai/sentence';
 import type { ShortTextOutput } from '@/core/protocol/ai/short-text';
 import type { TextLanguage } from '@/core/protocol/ai/text';
 import type { TranslateOutput } from '@/core/protocol/ai/translate';
@@ -36,7 +37,7 @@ const CHAT_STEPS: Record<ChatInput['step'], ChatOutput> = {
 };
 
 /** The stand-in's fixed outputs. The input only chooses among them, by target language or step. */
-export const SAMPLE_REPLIES: Partial<Record<AiKindName, (input: never) => unknown>> = {
+export const SAMPLE_REPLIES: Record<AiKindName, (input: never) => unknown> = {
   translate: translation,
   interpret: translation,
   chat: ({ step }: ChatInput) => CHAT_STEPS[step],
@@ -61,6 +62,18 @@ export const SAMPLE_REPLIES: Partial<Record<AiKindName, (input: never) => unknow
     text: 'Aprender un idioma lleva tiempo; sin embargo, cada palabra nueva abre una puerta.',
     corrections: [],
     notes: ['sin embargo 表示转折，比 pero 更书面。'],
+  }),
+  sentence: (): SentenceOutput => ({
+    sentence: 'Esta es una frase de muestra.',
+    score: 100,
+    parts: [{ name: 'grammar', points: 100, outOf: 100 }],
+    faults: [],
+    corrections: [],
+    usedAs: null,
+    unknownWords: [],
+    challengeMet: null,
+    review: null,
+    modelFailed: false,
   }),
   shortText: (): ShortTextOutput => ({
     title: 'Texto de muestra',

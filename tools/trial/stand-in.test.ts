@@ -15,6 +15,7 @@ const CALLS = [
   ['chat', 'rules', { ...cast, step: 'report' }],
   ['write', 'standIn', { mode: 'essay', text: 'Mi ciudad' }],
   ['write', 'rules', { mode: 'correct', text: 'Hola.' }],
+  ['sentence', 'rules', { word: 'sol', sentence: 'Hace sol.' }],
   ['explain', 'rules', { word: 'sol' }],
 ];
 const rig = aiBackend('standIn');

@@ -7,7 +7,7 @@ import { SAMPLE_REPLIES } from './sample-replies';
 
 /** Gives a sample where no engine is set up, and what an `X-Stand-In` header demands. */
 export const standIn: StandIn = async ({ kind, input, request, signal, answer }) => {
-  const sample = { engine: 'standIn', output: SAMPLE_REPLIES[kind]?.(input as never) } as const;
+  const sample = { engine: 'standIn', output: SAMPLE_REPLIES[kind](input as never) } as const;
   switch (request.headers['x-stand-in']) {
     case undefined:
       return (await answer()) ?? sample;

@@ -92,7 +92,8 @@ export function fitWordOrder(sentences: ViewedWord[][], random: () => number): n
 const weightsByPack = new WeakMap<Pack, Promise<unknown>>();
 
 /** The log odds that a text is in Spanish order and not shuffled. */
-export async function wordOrderOdds(core: Pack, text: string): Promise<number> {
+export async function wordOrderOdds([core]: readonly Pack[], text: string): Promise<number> {
+  if (core === undefined) throw new Error('The core pack is not open');
   const loading = weightsByPack.get(core) ?? readMeta(core.db, WORD_ORDER_META);
   weightsByPack.set(core, loading);
   const [weights, [words = []]] = await Promise.all([loading, viewTexts(core, [text])]);

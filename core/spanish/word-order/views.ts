@@ -1,10 +1,9 @@
 /** What the word-order model sees of a sentence: each word and mark, from exact to general. */
-import { groupBy, unique } from '../../collections';
+import { unique } from '../../collections';
 import type { WordClass } from '../../dictionary/model';
 import type { Pack } from '../../dictionary/pack';
-import { findForms } from '../../dictionary/search/forms';
-import { hypothesesFor } from '../../dictionary/search/hypotheses';
-import { exactFirstCost, readingsOf } from '../../dictionary/search/readings';
+import { readEachWord } from '../../dictionary/search/each-word';
+import { exactFirstCost } from '../../dictionary/search/readings';
 import type { Reading } from '../../dictionary/search/readings';
 import { hash } from '../misspelling';
 import { isFiniteSlot, parseFiniteSlot } from '../slots';
@@ -86,18 +85,8 @@ function viewsOfToken(token: string, readings: Reading[]): [ViewedWord, ViewedWo
 export async function viewTexts(core: Pack, texts: string[]): Promise<ViewedWord[][]> {
   const tokenized = texts.map((text) => text.replace(/[^\p{L}\d]+$/u, '').match(TOKEN) ?? []);
   const tokens = unique(tokenized.flat());
-  const words = unique(tokens.map((token) => token.toLowerCase()));
-  const { found } = await findForms(
-    [core],
-    words.flatMap((word) => hypothesesFor([word], 0, 1)),
-  );
-  const rows = groupBy(found, ({ hypothesis }) => hypothesis.typed);
-  const views = new Map(
-    tokens.map((token) => [
-      token,
-      viewsOfToken(token, readingsOf(rows.get(token.toLowerCase()) ?? [])),
-    ]),
-  );
+  const readingsOf = await readEachWord([core], tokens);
+  const views = new Map(tokens.map((token) => [token, viewsOfToken(token, readingsOf(token))]));
   return tokenized.map((text) => [
     EDGE,
     ...text.map((token, i) => {

@@ -1,0 +1,1 @@
+export { AttemptScreen as default } from '@/lib/practice/attempt-screen';

@@ -1,0 +1,68 @@
+/** Neighbours that no Spanish sentence has. The word-order model only knows them to be rare. */
+import { list } from '../spanish/checker/words/list';
+import { CLITICS } from '../spanish/clitics';
+import { isFiniteSlot } from '../spanish/slots';
+import { canFill, isSurelyConjugated } from './words';
+import type { Word } from './words';
+
+type Test = (word: Word) => boolean;
+
+function oneOf(...spellings: string[]): Test {
+  const words = list(spellings.join(' '));
+  // A capital inside a sentence belongs to a name: en La Habana.
+  return ({ text }) => words.has(text);
+}
+
+const either =
+  (...tests: Test[]): Test =>
+  (word) =>
+    tests.some((test) => test(word));
+
+const ARTICLES = 'el la los las un al del mi mis tu tus su sus';
+const WEAK_PRONOUNS = 'me te se le les nos os';
+const PREPOSITIONS = 'en con por para desde hacia';
+const CONJUNCTIONS = 'y pero porque cuando aunque';
+
+/** Each of the first words cannot be followed by what the test accepts. */
+const CLASHES: [Set<string>, Test][] = [
+  [list('el un al del mi mis tu tus su sus muy cada'), isSurelyConjugated],
+  [list(ARTICLES), oneOf(ARTICLES, WEAK_PRONOUNS, PREPOSITIONS, CONJUNCTIONS)],
+  [list('un mi mis tu tus su sus'), oneOf('a de que una')],
+  [list('muy tan'), oneOf('el la los las un una que', WEAK_PRONOUNS, CONJUNCTIONS)],
+  [
+    list('a de en con por sin desde hacia ante'),
+    either(isSurelyConjugated, oneOf(WEAK_PRONOUNS, 'y pero porque en con conmigo')),
+  ],
+  [list('en con sin'), oneOf('a al de del por para')],
+  [list('y pero'), oneOf('y pero')],
+  [
+    list(WEAK_PRONOUNS),
+    (next) =>
+      next.readings.length > 0 && !CLITICS.has(next.spelling) && !canFill(next, isFiniteSlot),
+  ],
+  [
+    list('he has ha hemos habéis han'),
+    (next) =>
+      next.readings.length > 0 &&
+      !['de', 'aquí', 'ahí'].includes(next.spelling) &&
+      !canFill(next, (slot) => slot === 'participle'),
+  ],
+];
+
+/** What lets one sentence hold one more conjugated verb. */
+const LINKS = list(`y e o u ni pero sino que porque aunque pues si como cuando mientras donde adonde
+  según conforme apenas quien quienes cual cuales cuyo cuya cuyos cuyas cuanto cuanta cuantos cuantas
+  qué quién quiénes cuál cuáles cómo cuándo dónde adónde cuánto cuánta cuántos cuántas hace hacía hará`);
+
+export function countClashes(words: Word[]): number {
+  const pairs = words.filter(({ spelling, marks, pos }, place) => {
+    const next = words[place + 1];
+    if (next === undefined || marks !== '' || pos === 'noun' || pos === 'properNoun') return false;
+    return CLASHES.some(([firsts, clashes]) => firsts.has(spelling) && clashes(next));
+  });
+  const links = words
+    .slice(0, -1)
+    .filter(({ spelling, marks }) => LINKS.has(spelling) || marks !== '');
+  const unlinkedVerbs = words.filter(isSurelyConjugated).length - 1 - links.length;
+  return pairs.length + Math.max(0, unlinkedVerbs);
+}

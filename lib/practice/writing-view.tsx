@@ -1,0 +1,87 @@
+import { useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import uuid from 'react-native-uuid';
+
+import type { Entry } from '@/core/dictionary/entry';
+import { challengesFor } from '@/core/practice/exercise';
+import { sentence } from '@/core/protocol/ai/sentence';
+import type { SentenceInput } from '@/core/protocol/ai/sentence';
+
+import { AiStatus } from '../ai/ai-status';
+import { callAi } from '../ai/call-ai';
+import { saveOutput } from '../ai/saved-outputs';
+import { RoundButton } from '../components/buttons';
+import { showToast } from '../components/toast';
+import { useTask } from '../hooks/use-task';
+import { Text, View } from '../platform/primitives';
+import { useSettings } from '../settings/settings';
+import { saveRecords } from '../storage/user-database';
+import { recordAnswer, setDraft, skipWord, useRound } from './round';
+import { SentenceField } from './sentence-field';
+import { WordCard } from './word-card';
+
+async function check(input: SentenceInput): Promise<void> {
+  const answer = { id: uuid.v4(), input, ...(await callAi(sentence, input)) };
+  saveRecords((db) => saveOutput(db, sentence.kind, answer));
+  recordAnswer(answer);
+}
+
+export function WritingView({ word, entry }: { word: string; entry: Entry }): ReactElement {
+  const { t } = useTranslation();
+  const ai = useTask();
+  const { draft, roll } = useRound();
+  const type = useSettings(({ practiceChallenge }) => practiceChallenge);
+  const challenges = useMemo(() => challengesFor(entry, type), [entry, type]);
+  const challenge = challenges[Math.floor(roll * challenges.length)];
+  const { data: input } = sentence.input.safeParse({ word, sentence: draft, challenge });
+
+  const submit = (): void => {
+    if (input !== undefined) ai.run(() => check(input));
+  };
+  const offerUndo = (message: string, onPress: () => void): void => {
+    if (draft.trim() !== '') showToast(message, { label: t('practice.undo'), onPress });
+  };
+  const clear = (): void => {
+    setDraft('');
+    offerUndo(t('practice.cleared'), () => setDraft(draft));
+  };
+
+  return (
+    <View className="gap-2">
+      <WordCard entry={entry} challenge={challenge} />
+      {type !== 'none' && challenge === undefined && (
+        <Text className="text-center text-sm text-muted">{t('practice.noChallenge')}</Text>
+      )}
+      <SentenceField
+        text={draft}
+        placeholder={t('practice.placeholder')}
+        onChange={setDraft}
+        onSubmit={submit}
+      />
+      <AiStatus task={ai} onRetry={submit} />
+      <View className="flex-row justify-evenly pt-2">
+        <RoundButton
+          quiet
+          icon="close"
+          label={t('common.clear')}
+          disabled={draft === '' || ai.isBusy}
+          onPress={clear}
+        />
+        <RoundButton
+          icon="check"
+          label={t('practice.submit')}
+          disabled={input === undefined || ai.isBusy}
+          onPress={submit}
+        />
+        <RoundButton
+          quiet
+          icon="skip-next"
+          label={t('practice.skip')}
+          disabled={ai.isBusy}
+          onPress={() => offerUndo(t('practice.skipped', { word }), skipWord())}
+        />
+      </View>
+    </View>
+  );
+}
