@@ -3,8 +3,11 @@ import { readFileSync } from 'node:fs';
 
 import { groupBy, unique } from '@/core/collections';
 import type { Credit } from '@/core/dictionary/pack';
+import { wordsOf } from '@/core/spanish/text';
 
+import { readEntries, WORD_PACKS } from '../content/entries';
 import { loadSpellingCheck } from '../content/spelling';
+import { stopAt } from '../input-error';
 import { packageFile } from '../paths';
 import { spellingShares } from './frequency';
 import type { Word } from './word-writer';
@@ -55,7 +58,15 @@ export async function wordList(core: Word[]): Promise<string> {
     (word) => !(/[aeií]r$/.test(word) ? described : nonVerbs).has(word),
   );
   const attested = [...spellingShares().keys()].filter((word) => !described.has(word));
-  return unique([...listed, ...attested.filter((word) => misspelledIn(word).length === 0)])
+  const terms = WORD_PACKS.flatMap((pack) => readEntries(stopAt, pack))
+    .filter(({ pos }) => pos !== 'verb')
+    .flatMap(({ headword, feminine }) => wordsOf(`${headword} ${feminine ?? ''}`))
+    .filter((word) => !described.has(word));
+  return unique([
+    ...listed,
+    ...terms,
+    ...attested.filter((word) => misspelledIn(word).length === 0),
+  ])
     .filter((word) => /^\p{L}\p{Ll}+$/u.test(word))
     .sort()
     .join(' ');

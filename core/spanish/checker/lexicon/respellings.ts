@@ -115,7 +115,7 @@ export async function findRespellings(lexicon: Lexicon, word: string): Promise<R
     const movesStress = endsStressed(word) && !endsStressed(form) && !misconjugated;
     const cost = SLIP_COST * distance + (movesStress ? 3 : 0);
     return (entries.get(form)?.readings ?? [])
-      .filter(({ source }) => source === 'core')
+      .filter(({ source, tag }) => source === 'core' && !(misconjugated && tag === 'NOUN'))
       .map((reading) => ({ ...reading, cost: reading.cost + cost, misconjugated }));
   });
   if (!isWord) respellings.push(...(await splitInTwo(lexicon, word)));

@@ -17,7 +17,7 @@ const pair = (id: string, zh: string, en: string, es: string): Explanation => ({
 
 /** The spelling that the tagger chose, if it differs from the typed one only in its marks. */
 function reaccented({ reading, word, entry }: Token): string | undefined {
-  if (reading.form === word || TOLERATED.has(word)) return undefined;
+  if (TOLERATED.has(word)) return undefined;
   return entry.variants.some(({ form }) => form === reading.form) && reading.cost <= DEAREST
     ? reading.form
     : undefined;
@@ -28,7 +28,7 @@ function accentedName(name: Token): string | undefined {
   const names = name.entry.variants.filter(({ tag }) => tag === 'NAME');
   const known = names.find(({ source }) => source === 'core')?.form;
   const isAlone = name.prev.is('!NAME|@english') && name.next.is('!NAME|@english');
-  return isAlone && known?.toLowerCase() !== name.word ? known : undefined;
+  return isAlone && name.is('!rumania') && known?.toLowerCase() !== name.word ? known : undefined;
 }
 
 const ASKING =
@@ -61,7 +61,7 @@ export const ACCENT_RULES: Rule[] = [
       en: 'The accent on {from} is missing or misplaced: write {to}.',
       es: 'En {from} falta o sobra una tilde: se escribe {to}.',
     },
-    on: '!PUNCT',
+    on: '@doubted',
     fix(token) {
       const text = reaccented(token);
       return text !== undefined && removeAcute(text) === removeAcute(token.word)
@@ -77,8 +77,8 @@ export const ACCENT_RULES: Rule[] = [
       en: 'Mind the marks over the letters: {from} is written {to}.',
       es: 'Atención a los signos sobre las letras: {from} se escribe {to}.',
     },
-    on: '!PUNCT',
-    fix: (token) => (token.reading.form === token.word ? undefined : { text: reaccented(token) }),
+    on: '@doubted',
+    fix: (token) => ({ text: reaccented(token) }),
   },
   {
     id: 'preterite-accent',
@@ -91,7 +91,7 @@ export const ACCENT_RULES: Rule[] = [
     },
     on: '@first&@present',
     fix: (verb) =>
-      verb.before('me|te|le|nos|les').is('se')
+      verb.before('me|te|le|nos|les').is('se') && verb.before('CLITIC|@aside').is('!yo')
         ? { text: verb.entry.variants.find(({ lemma }) => lemma === verb.lemma)?.form }
         : undefined,
   },
@@ -133,10 +133,11 @@ export const ACCENT_RULES: Rule[] = [
       '“Él” is the pronoun, and “el” the article.',
       '«Él» es el pronombre, y «el», el artículo.',
     ),
-    `[el] @aside&ADV* CLITIC&-la&-los&-las|=VERB&@core&@third&-?NOUN → él
+    `[el] @aside&ADV* CLITIC&-la&-los&-las|=VERB&@core&@third&@indicative&-?NOUN → él
     EDGE|SUB|CONJ|, [el] @aside&ADV* =VERB&@core&@third&@indicative !de|del|ADJ|VERB → él
     [el] @aside&ADV* es|era|fue|está → él
     EDGE [el] y → él
+    EDGE [el] habla @language|muy|con|bien → él
     PREP [el] @pause|y|porque|cuando|pero|en|para|por|con → él
     [él] ?NOUN&-PRON&-@third&-?ADJ&-?ADV&-@time&-@pl&-PREP&-SUB&@core VERB|de|del|que|ADJ → el`,
   ),
@@ -149,7 +150,7 @@ export const ACCENT_RULES: Rule[] = [
     ),
     `PREP&-con&-en [mi] @pause|CLITIC|CONJ|SUB|PREP|=VERB&@core|no|también|es|el|la|un|una|mi → mí
     PREP [mi] mismo|misma !NOUN → mí
-    !PREP [mí] NOUN → mi
+    !PREP|CONJ [mí] ?NOUN&-@gustar → mi
     [mí] =NOUN&@sg&-@time → mi`,
   ),
   patternRule(
@@ -160,7 +161,8 @@ export const ACCENT_RULES: Rule[] = [
       '«Tú» es el pronombre, y «tu», el posesivo.',
     ),
     `[tu] @pause|CLITIC|y|=VERB&@core|no|también → tú
-    PREP&-entre&-según&-hasta&-excepto&-salvo [tú] =NOUN&@sg → tu`,
+    PREP&-entre&-según&-hasta&-excepto&-salvo [tú] =NOUN&@sg → tu
+    [tú] ?NOUN&-?ADV&-?ADJ es|está → tu`,
   ),
   patternRule(
     pair(
@@ -216,6 +218,9 @@ export const ACCENT_RULES: Rule[] = [
     @subject|NAME|NOUN|no|CLITIC|dónde|cómo|siempre [esta] @degree|PREP|ADJ&-@preposed|PART|@stop → está
     @subject|NAME|@person|no [esta] ?ADJ&-@preposed|?PART !NOUN|VERB → está
     EDGE [esta] =ADJ|?PART&@m|@withEstar @pause|CONJ|PREP → está
+    NOUN [esta] ?ADJ @stop → está
+    dónde|cómo [esta] DET|NAME|@subject → está
+    @subject [esta] DET&-~otro → está
     EDGE [esta] muy ADJ|PART @pause|CONJ|PREP → está
     tú|cómo|dónde|no|te [estas] !NOUN|NUM|ADJ → estás
     !PREP [estas] GER → estás

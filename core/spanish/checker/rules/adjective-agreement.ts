@@ -24,7 +24,12 @@ function nounBefore(adjective: Token): Token | undefined {
 /** Whether the word may not be an agreeing adjective at all: el viaje dura, azul marino. */
 function isDoubtful(adjective: Token): boolean {
   const { next } = adjective;
-  if (adjective.is('@invariable|?NOUN&PART|buen') || next.is('=NOUN')) return true;
+  if (
+    adjective.is('@invariable|?NOUN&PART|buen') ||
+    next.is('=NOUN') ||
+    next.next.word === adjective.word
+  )
+    return true;
   if (adjective.is('@colour')) return next.is('?ADJ&-PREP|NOUN');
   return adjective.is('?VERB') && (next.is('NUM|DET') || verbsAround(adjective).length === 0);
 }
@@ -35,7 +40,11 @@ function hasOtherHead(noun: Token, adjective: Token): boolean {
   if (link.is('y|e|o|ni')) return adjective.is('@pl') && link.prev.is('NOUN|ADJ|NAME');
   if (link.is('!PREP')) return false;
   const earlier = link.before('ADJ|PART|ADV|@quote|)');
-  if (earlier.is('NAME|PRON|NUM|FOREIGN|%|VERB&?NOUN&-@copula')) return true;
+  if (
+    earlier.is('NAME|PRON|NUM|FOREIGN|%|PREP|DET') ||
+    (earlier.is('?NOUN&VERB') && link.is('de|del'))
+  )
+    return true;
   return (
     earlier.is('NOUN') &&
     (agree(nounFeatures(earlier), adjective) || hasOtherHead(earlier, adjective))
@@ -64,7 +73,12 @@ function mayBePredicate(noun: Token, adjective: Token): boolean {
   if (adjective.is('@linking')) return before.is('!~ser') || adjective.next.is('!@pause|CONJ');
   if (before.is('~ser|EDGE'))
     return noun.is('@time') ? adjective.is('@state') : first === noun && noun.is('?VERB');
-  if (adjective.is('~divertido|~variado|~complicado') || before.is('~tener|~haber')) return false;
+  if (adjective.is('rápido|seguro|urgente|temprano') || noun.is('fondo|general|parte')) return true;
+  if (
+    adjective.is('~divertido|~variado|~complicado') ||
+    before.is('~tener|~haber|~necesitar|~querer|~buscar')
+  )
+    return false;
   return adjective.is('@state|?PART|@manner&-@f&-@pl');
 }
 

@@ -82,7 +82,7 @@ export const ARTICLE_RULES: Rule[] = [
     },
     '=NOUN&@common&-@time&-@kin&-@course&-dios|@language&@m&@sg',
     (noun) =>
-      noun.prev.is('EDGE') &&
+      (noun.prev.is('EDGE|porque') || (noun.prev.is('que') && noun.prev.prev.is('@believing'))) &&
       noun.next.is('!NAME') &&
       phraseEnd(noun).after('@aside').is('es|son|era|eran|está|están|tiene|tienen'),
   ),
@@ -117,6 +117,18 @@ export const ARTICLE_RULES: Rule[] = [
     !DET|PREP|NUM|ADJ [próximo] año|mes|verano|trimestre → el $1
     EDGE|CONJ|SUB|, [mayoría] de → la $1
     después|antes de [escuela] → la $1
+    EDGE por|en [tarde|noche] !de|ADJ|NUM → la $1
+    VERB&@activity por|en [tarde|noche] !de|ADJ → la $1
+    VERB&-~dejar|NOUN|, por [mañana] @pause|CONJ → la $1
+    en [futuro|mundo|pasado] , → el $1
+    en [mundo] → el $1
+    todo [día|tiempo|año] @pause|CONJ|en|con → el $1
+    toda [noche|mañana|tarde|semana|familia] @pause|CONJ|en|con → la $1
+    es|fue|era [primera|última] vez → la $1
+    ~tener|en|a [misma] =NOUN → la $1
+    ~tener|en [mismo] =NOUN → el $1
+    ~favorito es|son [=NOUN&@m&@sg&@core&-@month&-@language|@colour&@sg|@weekday] → el $1
+    ~favorito es [=NOUN&@f&@sg&@core&-@stressedA&-@course] → la $1
     cumpleaños es [NUM] de @month → el $1
     ~nacer [NUM] de @month → el $1
     VERB&-~ser&-~llamar&-~decir|con|para|por [señor&-@capitalised] NAME → el $1

@@ -93,10 +93,13 @@ export const OPENING_CAPITAL: Rule = {
   },
   on: '@opening&-@capitalised&-PUNCT&-FOREIGN&-@digits',
   fix(first) {
-    const isSentence =
-      first.before('¿|¡').is('EDGE') &&
-      first.text === first.word &&
-      span(first).some((token) => token.is('VERB'));
-    return isSentence && first.next.is('!)') ? { text: capitalise(first.text) } : undefined;
+    if (first.before('¿|¡').is('!EDGE') || first.text !== first.word || first.next.is(')'))
+      return undefined;
+    const tokens = span(first);
+    // A few words with no stop may be a list or a phrase: pan y vino.
+    const isWhole = tokens.some((token) => token.is('@stop|CLITIC|@subject|DET'));
+    return isWhole && tokens.some((token) => token.is('VERB'))
+      ? { text: capitalise(first.text) }
+      : undefined;
   },
 };

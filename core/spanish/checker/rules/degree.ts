@@ -13,8 +13,8 @@ export const DEGREE_RULES: Rule[] = [
         es: 'Ante un adjetivo o adverbio como {next} va «muy», no {from}.',
       },
     },
-    `@copula|~sentir|NOUN @aside* [~mucho] ?ADJ&-antes&-~mejor&-~peor&-~mayor&-~menor&-@person&-@mass&-~superior&-~inferior @pause|CONJ|PREP|SUB → muy
-    @copula [mucho] bien|lejos|cerca|tarde → muy`,
+    `@copula|~sentir|NOUN @aside* [~mucho] ?ADJ&-@language&-antes&-~mejor&-~peor&-~mayor&-~menor&-@person&-@mass&-~superior&-~inferior @pause|CONJ|PREP|SUB → muy
+    @copula|~hablar|~cantar|~cocinar|~bailar [mucho] bien|lejos|cerca|tarde !de|del → muy`,
   ),
   patternRule(
     {
@@ -30,6 +30,8 @@ export const DEGREE_RULES: Rule[] = [
     [muy] más|menos|mejor|peor → mucho
     ~tener|~hacer|~haber [muy] =NOUN|frío|sueño !NOUN|ADJ → mucho
     @gustar [muy] @stop|el|la|los|las|INF → mucho
+    ?VERB&-@copula [muy] @stop → mucho
+    ~tener [muy] amigos @stop → mucho
     [muy me|te|le|nos|les @liking] → $2 $3 mucho`,
   ),
   patternRule(
@@ -61,6 +63,7 @@ export const DEGREE_RULES: Rule[] = [
       },
     },
     `~ser|~tener un|una NOUN muy* [bien] @stop|CONJ|porque|para → bueno
+    ~ser un|una NOUN muy* [mal] @stop|CONJ|, → malo
     un|una|mucha|~tener muy* [bien] =NOUN&@core&-@time&-@kin → buen
     @thing|comida|relación|~clase|~nota ~ser muy* [bien] @pause|CONJ → bueno
     ~cocinar|~cantar|~bailar|~hablar|~jugar|~dormir|~escribir muy* [bueno] @stop|CONJ → bien`,

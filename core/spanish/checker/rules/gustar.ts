@@ -24,11 +24,12 @@ const DATIVE_OF: Record<Person, string> = {
 /** The first word of what is liked, when that follows the verb. */
 function likedAfter(verb: Token): Token | undefined {
   const first = verb.after('ADV|mucho');
-  const isThing =
-    first.is('INF|que|NAME') ||
-    headFrom(first)?.is('!@time') === true ||
-    (first.is('~el') && verb.is('@gustar'));
-  return isThing ? first : undefined;
+  const noun = headFrom(first);
+  if (noun === undefined)
+    return first.is('INF|que|NAME') || (first.is('~el') && verb.is('@gustar')) ? first : undefined;
+  // These say when or how much, not what: los domingos, un pepino, horrores.
+  const isHowMuch = verb.is('!@gustar') && first.is('!@definite');
+  return isHowMuch || noun.is('@time|horrores') ? undefined : first;
 }
 
 /** The person who likes, wrongly put as the subject. */
@@ -40,6 +41,15 @@ function likerBefore(verb: Token): Subject | undefined {
     (subject.head.is('!@time') && likedAfter(verb)?.is('INF') === true)
     ? subject
     : undefined;
+}
+
+/** The person of whoever an opening a names: a mí, a mi padre. */
+function markedLiker(verb: Token): Person | undefined {
+  const liker = verbStart(verb).prev;
+  if (phraseStart(liker).prev.is('!a&@opening') || likedAfter(verb) === undefined) return undefined;
+  if (liker.is('mí|ti')) return liker.is('mí') ? 1 : 2;
+  if (liker.is('!@kin|~él')) return undefined;
+  return liker.is('@pl') ? 6 : 3;
 }
 
 function agreeWithLiked(verb: Token): Fix | undefined {
@@ -62,9 +72,8 @@ function agreeWithLiked(verb: Token): Fix | undefined {
     return { text: conjugated(verb, { tense, person: 3 }), names: { liked: liked.word } };
   const noun = headFrom(liked);
   const number = noun && nounFeatures(noun).number;
-  // Me importan un pepino says how little, not what.
-  if (noun === undefined || number === null || (verb.is('~importar') && liked.is('un')))
-    return undefined;
+
+  if (noun === undefined || number === null) return undefined;
   if (
     number === 'sg' &&
     verb.is('@they') &&
@@ -109,7 +118,9 @@ export const GUSTAR_RULES: Rule[] = [
     },
     on: 'VERB&@gustar',
     fix(verb) {
-      const person = verb.prev.is('CLITIC') ? undefined : likerBefore(verb)?.persons[0];
+      const person = verb.prev.is('CLITIC')
+        ? undefined
+        : (likerBefore(verb)?.persons[0] ?? markedLiker(verb));
       return person === undefined
         ? undefined
         : { text: `${DATIVE_OF[person]} ${verb.word}`, names: { verb: verb.lemma } };
@@ -197,16 +208,11 @@ export const GUSTAR_RULES: Rule[] = [
       en: '{noun} is the subject of {verb}, and needs its article even in a general sense: {to}.',
       es: '{noun} es el sujeto de {verb} y lleva artículo aunque sea genérico: {to}.',
     },
-    on: 'NOUN&@core&-?INF&-?ADV',
+    on: 'NOUN&@core&-?INF&-?ADV&-@kin&-horrores',
     fix(noun) {
       const verb = noun.before('mucho|más|también');
       const article = definiteArticle(noun);
-      if (
-        verb.is('!VERB&@gustar') ||
-        verb.prev.is(`!${DATIVE}`) ||
-        article === undefined ||
-        noun.prev.is('DET')
-      )
+      if (verb.is('!VERB&@gustar') || verb.prev.is(`!${DATIVE}`) || article === undefined)
         return undefined;
       return { text: `${article} ${noun.word}`, names: { noun: noun.word, verb: verb.lemma } };
     },

@@ -14,18 +14,26 @@ function mustBeReflexive(verb: Token): boolean {
   const { next } = verb;
   if (verb.is('@reflexive')) return true;
   if (verb.is('~levantar|~acostar|~duchar')) {
-    return next.is('temprano|tarde')
-      ? next.next.is('@stop|CONJ')
-      : next.is('a') &&
-          next.next.is('las') &&
-          next.next.next.is('NUM') &&
-          next.next.next.next.is('!NOUN');
+    const isHour = next.is('a') && next.next.is('las') && next.next.after('NUM').is('!NOUN|ADJ');
+    return isHour || (next.is('temprano|tarde') && next.next.is('@stop|CONJ'));
   }
-  if (verb.is('llamo')) return next.is('NAME') && verb.prev.is('EDGE|yo|,');
+  if (verb.is('~llamar'))
+    return (
+      next.is('NAME') &&
+      (verb.is('llamo') ? verb.prev.is('EDGE|yo|,') : verb.prev.is('él|ella') && verb.is('llama'))
+    );
+  if (verb.is('~dar')) return next.is('cuenta') && next.after('de').is('que');
+  if (verb.is('~parecer'))
+    return next.is('a') && next.next.is('@possessive') && next.next.next.is('@kin');
+  if (verb.is('~mudar')) return next.is('a') && next.next.is('NAME');
+  if (verb.is('~enamorar|~graduar'))
+    return next.is('de') && next.next.is('NAME|@subject|@definite');
+  if (verb.is('~divertir'))
+    return verb.is('!@third|@they') && verb.after('mucho').is('@pause|CONJ|en|con');
+  if (verb.is('!~sentir')) return false;
   const feeling = verb.after('@degree');
   return (
-    verb.is('~sentir&@first&-@third') &&
-    feeling.is('ADJ&@state|@withEstar|~cansado') &&
+    feeling.is('ADJ&@state&-?NOUN|triste|feliz|@withEstar&-~vacío|~cansado') &&
     feeling.next.is('@pause|CONJ|SUB')
   );
 }
@@ -70,9 +78,10 @@ export const MISSING_WORD_RULES: Rule[] = [
       en: 'The verb here is {verb}, and its pronoun cannot be left out: {to}.',
       es: 'El verbo aquí es {verb}, y su pronombre no se omite: {to}.',
     },
-    on: 'VERB&@core&-@enclitic',
+    on: '@reflexive|~levantar|~acostar|~duchar|~llamar|~dar|~parecer|~mudar|~enamorar|~graduar|~divertir|~sentir',
     fix(verb) {
-      if (verb.prev.is('?CLITIC') || !mustBeReflexive(verb)) return undefined;
+      if (verb.is('!VERB&-@enclitic') || verb.prev.is('?CLITIC') || !mustBeReflexive(verb))
+        return undefined;
       const [person] = personsOf(verb).filter(
         (each) => subjectOf(verb)?.persons.includes(each) ?? true,
       );

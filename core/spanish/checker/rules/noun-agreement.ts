@@ -52,7 +52,9 @@ function standsAlone(word: Token, noun: Token): boolean {
   if (word.is('demasiado|bastante')) return next.is('?ADJ');
   if (word.is('mucho|cuánto'))
     return (
-      next.is('@degree|~mejor|~peor|~mayor|~menor') || (noun.is('?VERB') && prev.is('¿|y|SUB'))
+      next.is('@degree|~mejor|~peor|~mayor|~menor') ||
+      prev.is('@gustar') ||
+      (noun.is('?VERB') && (word.is('cuánto') || prev.is('y|SUB')))
     );
   if (word.is('~todo')) {
     const isEveryone = word.is('@pl') && noun.is('@sg') && prev.is('a|de|para|VERB');
@@ -189,6 +191,7 @@ export const NOUN_AGREEMENT_RULES: Rule[] = [
     },
     `!~ser|~llamar|por|a [esto] NOUN&-?VERB&-?ADV&-?ADJ → este
     !~ser|~llamar|por|a [eso] NOUN&-?VERB&-?ADV&-?ADJ → ese
+    EDGE [esto] NOUN&-?ADV&-?ADJ es|está → este
     [estes] ?NOUN&@pl → estos
     [lo] =NOUN&@core&@m&@sg&-@sexed → el`,
   ),

@@ -35,7 +35,7 @@ function missingA(verb: Token): Fix | undefined {
     ? isHuman(object) &&
       (isKnown
         ? verb.is('@personObject') || first.is('@possessive')
-        : verb.is('@onlyPersonObject') && first.is('DET'))
+        : verb.is('@onlyPersonObject|~visitar|~amar|~apoyar') && first.is('DET'))
     : object.is('NAME')
       ? verb.is('@onlyPersonObject') ||
         (object.is('@givenName') && verb.is('@personObject&-~llamar'))
@@ -73,7 +73,7 @@ export const PERSONAL_A_RULES: Rule[] = [
     },
     `!CLITIC @thingObject&@verbal&-@enclitic&-ven&-ve [a] DET* @thing|@place&-@institution → ∅
     !CLITIC @thingObject&@verbal&-@enclitic&-ven&-ve [al] @thing|@place&-@institution → el
-    ~visitar|~explorar [a] NAME&@core&-santiago → ∅
+    ~visitar|~explorar [a] @placeName → ∅
     hay [a] muchos|muchas|NUM @person → ∅`,
   ),
 ];

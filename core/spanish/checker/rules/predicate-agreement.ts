@@ -6,7 +6,7 @@ import { isReflexive, verbStart } from '../syntax/clause';
 import { antecedentOf, subjectOf, subjectText } from '../syntax/subject';
 import type { Subject } from '../syntax/subject';
 import { declined, personsOf } from '../syntax/inflect';
-import { nounFeatures, phraseStart } from '../syntax/noun-phrase';
+import { headFrom, nounFeatures, phraseStart } from '../syntax/noun-phrase';
 import { span } from '../syntax/token';
 import type { Token } from '../syntax/token';
 import { agreementRules } from './terms';
@@ -75,9 +75,9 @@ function predicate(adjective: Token): Mismatch | undefined {
     const isWhen =
       subject.head.is('@time') && (copula?.is('!~ser') === true || persons.includes(1));
     if (isImpersonal || isWhen || agree(adjective, subject)) return undefined;
-    // A woman's nosotros is the slip as often as her adjective is.
+    // A woman's nosotros may be the slip, and the adjective may follow a partner's own sex.
     const wanted: Features = {
-      gender: subject.head.is('nosotros|ellos') ? null : subject.gender,
+      gender: subject.head.is('nosotros|ellos|pareja|víctima|majestad') ? null : subject.gender,
       number: subject.number,
     };
     return { wanted, text: declined(adjective, wanted), names: { subject: subjectText(subject) } };
@@ -131,6 +131,28 @@ export const PREDICATE_NOUN: Rule = {
   },
 };
 
+/** Esta es mi madre: a demonstrative takes its features from what it presents. */
+const PRESENTING_RULES = agreementRules(
+  {
+    id: 'presenting',
+    article: 'demonstratives',
+    reason: {
+      zh: '指示代词要与它所指的名词一致：{noun} 是{features}，{from} 应改为 {to}。',
+      en: 'The pronoun points to {noun}, which is {features}: {to}, not {from}.',
+      es: 'El demostrativo señala a {noun}, que es {features}: {to}, no {from}.',
+    },
+    on: 'PRON&@demonstrative&@opening',
+  },
+  (pronoun) => {
+    const { next: verb } = pronoun;
+    const noun =
+      verb.is('~ser&VERB') && verb.next.is('@possessive|~el') ? headFrom(verb.next) : undefined;
+    if (noun === undefined || noun.is('!@core') || noun.is('?ADJ&-@person')) return undefined;
+    const wanted = nounFeatures(noun);
+    return { wanted, text: declined(pronoun, wanted), names: { noun: noun.word } };
+  },
+);
+
 /** Soy alta y delgado: with no subject to go by, the feminine is the one that was meant. */
 const MIXED_ADJECTIVES: Rule = {
   id: 'mixed-adjectives',
@@ -171,4 +193,4 @@ const ADJECTIVE_RULES = agreementRules(
   predicate,
 );
 
-export const PREDICATE_RULES = [...ADJECTIVE_RULES, MIXED_ADJECTIVES];
+export const PREDICATE_RULES = [...ADJECTIVE_RULES, ...PRESENTING_RULES, MIXED_ADJECTIVES];

@@ -39,11 +39,11 @@ export const PREPOSITION_RULES: Rule[] = [
         es: '{cue} va seguido del infinitivo {next} sin {from}.',
       },
     },
-    `@modal&@verbal&-~decidir&-PART|@gustar&VERB mucho* [a] INF → ∅
+    `@modal&@verbal&-~decidir&-~preferir&-PART|@gustar&VERB mucho* [a] INF&-pesar&-partir&-juzgar → ∅
     ~querer&VERB|~poder&VERB|~necesitar&VERB|~intentar&VERB|~preferir&VERB [de|que] INF → ∅
     me|te|le|nos|les @gustar&VERB [de] INF → ∅
-    !CLITIC ~decidir&VERB [a|de] INF → ∅
-    es|era|fue|sería|será @degree* @evaluating [a] INF → ∅
+    !CLITIC ~decidir&VERB [a|de] INF&-pesar&-partir → ∅
+    es|era|fue|sería|será @degree* @evaluating [a] INF&-pesar&-partir&-juzgar → ∅
     EDGE es|era|fue @degree* @evaluating [de] INF ?NOUN → ∅`,
   ),
   patternRule(
@@ -61,19 +61,22 @@ export const PREPOSITION_RULES: Rule[] = [
     ~depender [en] !gran|parte|buena|exceso|absoluto|cierta → de
     ~casar&@verbal&@enclitic [a] NAME|@subject → con
     se ~casar&VERB [a] NAME|@subject → con
+    ${IR}|~viajar [a] autobús|tren|coche|avión|metro|taxi|bicicleta → en
+    voy|vamos|ir [en] pie → a
+    EDGE|yo sueño [de] INF → con
     ~confiar [de|a] ti|mí → en
     !que|qué ~pensar [de] INF|ti|mí @pause → en
     ~preocupar|~preocupado [sobre] → por
     ~convertir [a] un|una → en
-    ~agradecido|~agradecer&PART|~conocido|~famoso [para] @possessive|INF|todo → por
-    gracias [para] INF|@possessive|todo|~el → por
+    ~agradecido|~agradecer&PART|~conocido|~famoso [para] @possessive|INF|todo !edad → por
+    !las gracias [para] INF|@possessive|todo|~el → por
     !con oportunidad|ganas|capacidad|habilidad [a] INF → de
     cerca [con] @possessive|@subject → de
     ~ser @degree* ~importante|~especial [a] mí|ti|@subject → para
     ~emocionado|~emocionar&PART [a] INF → de
     diferente|diferentes [desde] → de
     ~estar @degree* ~interesado [sobre|de] → en
-    ~llegar&@verbal|${IR} [en] NAME&@core|casa → a
+    ~llegar&@verbal|${IR} [en] @placeName|casa → a
     ~llegar&@verbal|${IR} [en] la|una|mi|su @place → a`,
   ),
   patternRule(
@@ -141,8 +144,8 @@ export const PREPOSITION_RULES: Rule[] = [
         es: 'El destino de {cue} lleva «a»: {to}.',
       },
     },
-    `voy|vas|vamos|fui|fuimos|ir|iré|iría|iremos|viajar|viajé|viajamos|viajaría|llegué|llegamos [NAME&@core|casa] → a $1
-    voy|vas|vamos|fui|fuimos|ir|iré|iremos|viajar|llegué|llegamos|~asistir [la|una] @place|clase|fiesta → a $1
+    `voy|vas|vamos|fui|fuimos|ir|iré|iría|iremos|viajar|viajé|viajamos|viajaría|llegué|llegamos [@placeName|casa] → a $1
+    voy|vas|vamos|fui|fuimos|ir|iré|iremos|viajar|llego|llegué|llegamos|~asistir [la|una] @place|clase|fiesta → a $1
     voy|vas|vamos|fui|fuimos|ir|iré|iremos|llegué|llegamos|~asistir [el] @place|concierto → al`,
   ),
   patternRule(
@@ -155,7 +158,8 @@ export const PREPOSITION_RULES: Rule[] = [
         es: 'Falta una preposición entre {cue} y {from}: {to}.',
       },
     },
-    `vivo|vives|vivimos|nací|nacimos|vivir [NAME&@core] → en $1
+    `vivo|vives|vivimos|nací|nacimos|vivir [@placeName] → en $1
+    me acuerdo [eso|@possessive] → de $1
     ~viajar [el] mundo → por el
     ~viajar [todo] el mundo → por todo
     se|me ~convertir&VERB [=NOUN] → en $1
@@ -185,7 +189,7 @@ export const PREPOSITION_RULES: Rule[] = [
         es: '«A» indica destino; con {cue}, el lugar lleva {to}.',
       },
     },
-    `!a @staying&@verbal&-~quedar [a] NAME&@core|casa → en
+    `!a @staying&@verbal&-~quedar [a] @placeName|casa → en
     !a @staying&@verbal&-~quedar [a] la|una|un|mi|su @place|casa → en
     !a @staying&@verbal&-~quedar [al] @place → en el`,
   ),

@@ -38,7 +38,8 @@ export const PRONOUN_RULES: Rule[] = [
     a|de|para|por|sin|en|sobre [me] @pause|CONJ|PREP|SUB|me → mí
     para|por|sin|en|sobre [tú|te] @pause|PREP|SUB → ti
     según [ti] → tú
-    según [mí] → yo`,
+    según|como [mí] → yo
+    como [mi|me] @pause → yo`,
   ),
   patternRule(
     {
@@ -98,6 +99,19 @@ export const PRONOUN_RULES: Rule[] = [
   ),
   patternRule(
     {
+      id: 'needless-pronoun',
+      kind: 'pronoun',
+      article: 'gustar',
+      reason: {
+        zh: '{cue} 的用法与 gustar 不同：人就是主语，不需要 {from}。',
+        en: '{cue} does not work like “gustar”: the person is its subject, so leave out {from}.',
+        es: '{cue} no funciona como «gustar»: la persona es el sujeto y sobra {from}.',
+      },
+    },
+    '[me] amo|odio|adoro|prefiero|disfruto INF|@possessive|=NOUN|~el → ∅',
+  ),
+  patternRule(
+    {
       id: 'indirect-pronoun',
       kind: 'pronoun',
       article: 'indirect-object-pronouns',
@@ -137,6 +151,21 @@ export const PRONOUN_RULES: Rule[] = [
         ? { last: next, text: attachClitics(next.word, [word]) }
         : undefined,
   },
+  patternRule(
+    {
+      id: 'reflexive-subject',
+      kind: 'pronoun',
+      article: 'pronominal-verbs',
+      reason: {
+        zh: '自复代词要随主语变化：主语是 {prev}，{from} 应改为 {to}。',
+        en: 'The reflexive pronoun changes with the subject. With {prev} it is {to}, not {from}.',
+        es: 'El pronombre reflexivo cambia con el sujeto: con {prev} va {to}, no {from}.',
+      },
+    },
+    `yo [se] @first → me
+    !PREP nosotros|nosotras [se] VERB&-@third&-@they → nos
+    tú [se] VERB&-@third&-@they → te`,
+  ),
   {
     id: 'reflexive-person',
     kind: 'pronoun',
@@ -164,7 +193,7 @@ export const PRONOUN_RULES: Rule[] = [
       },
     },
     `EDGE ~el @person [quien|quienes] → que
-    un|una|unos|unas|muchas|muchos @person ADJ* [quien|quienes] → que
+    !PREP un|una|unos|unas|muchas|muchos|NUM @person @degree|ADJ* [quien|quienes] → que
     alguien|personas|gente [quien|quienes] → que`,
   ),
   patternRule(

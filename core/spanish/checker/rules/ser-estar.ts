@@ -23,7 +23,8 @@ export const SER_ESTAR_RULES: Rule[] = [
     !@subject|DET|NOUN|NAME [${SER}] muy* bien|mal @pause|CONJ → ~estar
     yo|tú|nosotros [${SER}] muy* bien|mal @pause|CONJ → ~estar
     [${SER}] de acuerdo|vacaciones|pie → ~estar
-    [${SER}] casado|casada con → ~estar`,
+    [soy|somos|eres] ${GRADED} ~cansado|~ocupado @pause|CONJ|ADV → ~estar
+    puerta|ventana|tienda|banco|museo [es] ~abierto|~cerrado @stop → ~estar`,
   ),
   patternRule(
     {
@@ -48,10 +49,12 @@ export const SER_ESTAR_RULES: Rule[] = [
         es: 'Para situar a alguien o algo se usa «estar»: {to}, no {from}.',
       },
     },
-    `@subject|@person|@place|NAME&@core|casa|cuando @aside* [${SER}] en DET* @place|NAME|casa|clase|norte|sur|centro @pause|CONJ|PREP|ADJ → ~estar
+    `@subject|@person|@place|@placeName|casa|cuando @aside* [${SER}] en DET* @place|NAME|casa|clase|norte|sur|centro @pause|CONJ|PREP|ADJ → ~estar
     @subject|cuando|mientras @aside* [${SER}] en DET NOUN&-@time&-fondo&-opinión&-sentido&-caso&-actualidad&-práctica&-modo → ~estar
     [soy|eres|somos|éramos] en DET* @place|NAME|casa|clase → ~estar
     @subject|@person|@place|NAME|casa|que @aside* [${SER}] ${GRADED} cerca|lejos → ~estar
+    @thing|~gato|~perro|~llave|móvil [es|son] en DET mesa|cama|bolso|mochila|silla|caja → ~estar
+    @person|~libro|~gato|~perro|@subject [es|son] debajo|encima|detrás|delante|dentro de|del → ~estar
     [soy|eres|somos|ser] aquí|allí|afuera @pause → ~estar`,
   ),
   patternRule(
@@ -68,7 +71,12 @@ export const SER_ESTAR_RULES: Rule[] = [
     [${ESTAR}] @profession&NOUN|amigos|amigas → ~ser
     [estoy|estás|estamos|estar&-@opening] un|una ADJ* NOUN&-@time&-@partitive&-@measure → ~ser
     @subject|NAME @aside* [${ESTAR}] un|una ADJ* NOUN&-@time&-@partitive&-@measure → ~ser
-    [estoy|estás|estar] @possessive ADJ* @person → ~ser`,
+    [estoy|estás|estar] @possessive ADJ* @person → ~ser
+    EDGE @subject [${ESTAR}] @possessive|~el ADJ* NOUN&-@time → ~ser
+    EDGE NAME [está] la capital → ~ser
+    [estoy|estás|estamos] de @placeName @stop → ~ser
+    [estoy|estás] @language @stop → ~ser
+    [${ESTAR}] médico|médica|@weekday @stop → ~ser`,
   ),
   patternRule(
     {
@@ -82,6 +90,7 @@ export const SER_ESTAR_RULES: Rule[] = [
       },
     },
     `EDGE|aquí|allí|dónde [hay] el|la|mi|tu|su @place&@sg|@person&@sg|@thing&@sg en|?|. → está
+    EDGE en mi|~nuestro ciudad|país|universidad|escuela|pueblo|familia [tiene] NUM|~mucho → hay
     EDGE en DET* NOUN|NAME [están|son] muchos|muchas NOUN&-@time ADJ* @stop → hay`,
   ),
   patternRule(

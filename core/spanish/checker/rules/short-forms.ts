@@ -15,7 +15,7 @@ export const SHORT_FORM_RULES: Rule[] = [
         es: 'Ante el sustantivo singular {cue}, {from} se acorta en {to}.',
       },
     },
-    `!cada|número|el|a|y|o [uno] @preposed&ADJ* ${NOUN} → un
+    `!cada|número|el|a|y|o [uno] @preposed&ADJ* ?NOUN&-?ADJ&-?VERB&-?ADV&-?INF&-@pl|NOUN&@sg&-?ADJ&-?ADV|@person → un
     y|o|a|EDGE [uno] =NOUN&@sg|@kin → un
     y [uno] años|días → un
     !lo [bueno] NOUN&@sg&@m → buen
@@ -41,6 +41,7 @@ export const SHORT_FORM_RULES: Rule[] = [
     `[buen] @stop|,|PREP|pero|porque → bueno
     [gran] @stop|,|PREP|pero|porque → grande
     [primer] @stop|PREP → primero
-    [un] de DET|PRON → uno`,
+    [un] de DET|PRON → uno
+    [un] es|era → uno`,
   ),
 ];

@@ -15,6 +15,9 @@ const MARGIN = 0.7;
 const SHORTEST = 3;
 const SHORTEST_OPENING = 6;
 const LONGEST_TITLE = 4;
+/** These make new words of any word, so no list has them all. */
+const FREE_PREFIX =
+  /^(?:super|hiper|ultra|micro|macro|mini|mega|multi|anti|auto|semi|ciber|eco|bio|neo|pseudo|pos|vice)(?:.{5})/;
 
 /** In a short quotation, a word is mentioned or foreign more often than it is misspelled. */
 function isQuoted(token: Token): boolean {
@@ -34,7 +37,8 @@ export function mayBeMisspelled(token: Token): boolean {
     TOLERATED.has(word)
   )
     return false;
-  if (entry.readings.some(({ source }) => source === 'core')) return false;
+  if (entry.readings.some(({ source }) => source === 'core') || FREE_PREFIX.test(word))
+    return false;
   // A noun that only lacks its accent is plain to see, but a verb form that near may be chance.
   if (entry.variants.some(({ tag, source }) => tag !== 'VERB' && source === 'core')) return false;
   const isForeign = (other: Token): boolean =>
@@ -44,12 +48,13 @@ export function mayBeMisspelled(token: Token): boolean {
 
 /** An unknown word that opens a sentence is most often a name, unless no name could stand there. */
 export function fitsPlace(token: Token, { misconjugated, tag }: Respelling): boolean {
-  if (token.is('!@capitalised')) return true;
+  if (token.is('!@capitalised'))
+    return tag !== 'VERB' || token.prev.is('!PREP|el|un|una|@possessive');
   if (token.next.is('NAME') || token.entry.variants.some((variant) => variant.tag === 'NAME'))
     return false;
   const isLong = token.word.length >= SHORTEST_OPENING;
   return tag === 'VERB'
-    ? (misconjugated || isLong) && token.next.is('DET|NUM|INF|PART|NOUN|PREP&-de&-del|que')
+    ? (misconjugated || isLong) && token.next.is('DET|NUM|INF|PART|NOUN|PREP&-de&-del|que|mucho')
     : isLong && (tag === 'ADV' || tag === 'PRON') && token.next.is('!@third');
 }
 
@@ -148,7 +153,7 @@ export const SPELLING_RULES: Rule[] = [
       en: '{verb} is not fully regular: the form is {to}, not {from}.',
       es: '{verb} no es del todo regular: la forma es {to}, no {from}.',
     },
-    on: '@unlisted',
+    on: '@doubted',
     fix: (token) => respelled(token, true),
   },
   {
@@ -159,18 +164,17 @@ export const SPELLING_RULES: Rule[] = [
       en: '{from} is misspelled. You probably mean {to}.',
       es: '{from} está mal escrito; seguramente querías escribir {to}.',
     },
-    on: '@unlisted',
+    on: '@doubted',
     fix: (token) => respelled(token, false),
   },
   patternRule(
     {
       id: 'sound-alike',
       kind: 'spelling',
-      article: 'f-h',
       reason: {
-        zh: '{from} 和 {to} 读音相近，却是两个不同的词，这里要用 {to}。',
-        en: '{from} and {to} sound alike but are different words. Here it is {to}.',
-        es: '{from} y {to} suenan parecido, pero son palabras distintas; aquí va {to}.',
+        zh: '{from} 和 {to} 拼写或读音相近，却是两个不同的词，这里要用 {to}。',
+        en: '{from} and {to} look or sound alike, but are different words. Here it is {to}.',
+        es: '{from} y {to} se parecen, pero son palabras distintas; aquí va {to}.',
       },
     },
     `EDGE|ya|no|yo|CLITIC|nunca [e] ?PART&@m&@sg → he
@@ -179,6 +183,13 @@ export const SPELLING_RULES: Rule[] = [
     ~ir [ha] INF → a
     ~haber [echo] → hecho
     [hecho] de menos → echo
+    un|mi|tu|su [pero] @pause|VERB|CLITIC|ADJ|y → perro
+    yo [jugo] → juego
+    [viente] NOUN&@pl|y → veinte
+    el|la|mi|tu|su [major] NOUN → mejor
+    la|una|mi|tu|su|esta [cuidad] → ciudad
+    ~tener|hay [cuarto] NOUN&@pl → cuatro
+    en|a mi|tu|su [cuatro] !NOUN|por → cuarto
     se [calló] al|del suelo|agua|árbol → cayó
     @subject|no|CLITIC&-lo [tubo] que|DET → tuvo`,
   ),

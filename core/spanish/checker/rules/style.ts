@@ -15,7 +15,7 @@ function isNeedless(pronoun: Token): boolean {
   if (tokens.some((token) => token.is('yo') && token.start < pronoun.start)) return true;
   // With other verbs, an opening yo is often an offer: yo invito, yo lavo los platos.
   const describesSelf =
-    verb.is('@stative|~estudiar|~trabajar|~llamar|~hablar') &&
+    verb.is('@stative&-~saber|~estudiar|~trabajar|~hablar') &&
     verb.next.is('!@pause') &&
     !(verb.is('soy') && verb.next.is('NAME'));
   return pronoun.prev.is('EDGE') && describesSelf && !tokens.some((token) => token.is(','));
@@ -37,6 +37,23 @@ export const STYLE_RULES: Rule[] = [
         ? { text: '', names: { verb: pronoun.after('CLITIC|no').word } }
         : undefined,
   },
+  patternRule(
+    {
+      id: 'own-body',
+      kind: 'article',
+      article: 'possessives',
+      isStyle: true,
+      reason: {
+        zh: '代词已经说明是谁的 {next}，用定冠词 {to} 比 {from} 更地道。',
+        en: 'The pronoun already says whose {next} it is, so {to} is more natural than {from}.',
+        es: 'El pronombre ya dice de quién es {next}; {to} suena más natural que {from}.',
+      },
+    },
+    `me ~doler|~lavar [mi] NOUN&@f&@body → la
+    me ~doler|~lavar [mi] NOUN&@m&@body → el
+    me ~doler|~lavar [mis] NOUN&@f&@body → las
+    me ~doler|~lavar [mis] NOUN&@m&@body → los`,
+  ),
   patternRule(
     {
       id: 'profession-article',

@@ -1,6 +1,6 @@
 /** A verb takes its subject's person and number. */
 import type { Fix, Rule } from '../rule';
-import { isMainVerb, verbsAround, verbStart } from '../syntax/clause';
+import { verbsAround, verbStart } from '../syntax/clause';
 import { subjectOf, subjectText } from '../syntax/subject';
 import type { Subject } from '../syntax/subject';
 import { conjugated, personsOf } from '../syntax/inflect';
@@ -11,23 +11,36 @@ import type { Token } from '../syntax/token';
 
 /** Whether a noun before the verb may be its object, a time, or what the subject is said to be. */
 function mayBeOther({ head, first, number }: Subject, verb: Token): boolean {
+  const { next } = verb;
+  // It may belong to a later verb: yo es que no sé, yo hace años que no fumo.
+  if (
+    verb.is('puede|parece|es') &&
+    (next.is('que') || (next.is('@evaluating') && next.next.is('INF')))
+  )
+    return true;
+  if (verb.is('hace|hacía') && verb.after('NUM|DET|ADV').is('@duration|que')) return true;
+  if (head.is('vos') && personsOf(verb).includes(5)) return true;
   if (head.is('PRON'))
-    return (
-      (head.is('vos') && personsOf(verb).includes(5)) ||
-      (head.is('tú|vos') && verb.is('@command') && verb.prev.is('!CLITIC|no'))
-    );
+    return head.is('tú|vos') && verb.is('@command&-@stative') && verb.prev.is('!CLITIC|no');
+  if (
+    verb.is('@believing|~decir|~suponer|~imaginar') &&
+    next.is('que|si|@question') &&
+    verb.is('!@third')
+  )
+    return true;
   // A name may be a call: Ana ven aquí.
-  if (head.is('NAME') && verb.is('!@first|@they&@indicative&-@command')) return true;
-  if (verb.next.is('que') && verb.is('puede|parece|es')) return true;
-  if (verb.is('es') && verb.next.is('@evaluating') && verb.next.next.is('INF')) return true;
-  if (verb.is('@impersonal&@third') || verb.is('@enclitic')) return true;
+  if (head.is('NAME') && verb.is('ven|-@first&-@they')) return true;
+  if (verb.is('@impersonal&@third|@enclitic') || (verb.is('~ser') && next.is('@subject|NUM')))
+    return true;
   if (head.is('@time')) return first.is('!@possessive') || verb.is('!~ser');
   if (span(verbStart(verb), verb).some((token) => token.is('lo|la|los|las'))) return true;
   if (verb.is('~ser&@they') && number === 'sg')
     return verb.after('ADV').is('!ADJ|PART') || headFrom(verb.after('ADV')) !== undefined;
-  const isThird = verb.is('@third|@they');
   // Things joined by y may count as one, and a thing before a verb in another person is its object.
-  return head.is('!@person|@group|NAME') && (!isThird || (number === 'pl' && head.is('@sg')));
+  return (
+    head.is('!@person|@group|NAME') &&
+    (verb.is('!@third|@they') || (number === 'pl' && head.is('@sg')))
+  );
 }
 
 /** Hablo for habló and hable for hablé differ from the right form by an accent alone. */
@@ -40,28 +53,19 @@ function withAccent(verb: Token, { persons }: Subject): string | undefined {
 
 function agreeing(verb: Token): Fix | undefined {
   const subject = subjectOf(verb);
+  if (subject === undefined) return undefined;
   const persons = personsOf(verb);
-  if (
-    subject === undefined ||
-    persons.length === 0 ||
-    subject.persons.some((person) => persons.includes(person))
-  )
+  if (persons.length === 0 || subject.persons.some((person) => persons.includes(person)))
     return undefined;
-  if (
-    mayBeOther(subject, verb) ||
-    (subject.head.is('NAME') &&
-      subject.number === null &&
-      (verb.is('!@first') ||
-        subject.first.prev.is('!EDGE') ||
-        (subject.head.is('@unknown') && subject.first === subject.head)))
-  )
-    return undefined;
-  const isPresent =
-    verbsAround(verb).some((other) => other !== verb && other.is('@present')) && !isSetInPast(verb);
-  const accented =
-    isPresent || (verb.is('@stative|~llamar|~estudiar|~trabajar|~hablar') && !isSetInPast(verb))
-      ? undefined
-      : withAccent(verb, subject);
+  // A lone unknown word may be no name at all, but a misspelled adverb.
+  const isUnsure =
+    subject.head.is('NAME&-@givenName') &&
+    (subject.first === subject.head || subject.first.prev.is('!EDGE'));
+  if (isUnsure || mayBeOther(subject, verb)) return undefined;
+  const isHabit =
+    verb.is('@stative|~llamar|~estudiar|~trabajar|~hablar') ||
+    verbsAround(verb).some((other) => other !== verb && other.is('@present'));
+  const accented = isHabit && !isSetInPast(verb) ? undefined : withAccent(verb, subject);
   return {
     text: accented ?? conjugated(verb, { person: subject.persons[0] }),
     names: { subject: subjectText(subject) },
@@ -148,8 +152,11 @@ export const SUBJECT_VERB_RULES: Rule[] = [
         subject.first.prev.is('¿|¡')
       )
         return undefined;
-      if (!isMainVerb(verb) && subject.first.prev.is('que')) return undefined;
-      const tense = isSetInPast(verb) ? 'indicative.preterite' : 'indicative.present';
+      const isWished =
+        subject.first.prev.is('que') && subject.first.prev.prev.is('@wishing&@present|espero');
+      if (!isWished && subject.first.prev.is('que')) return undefined;
+      const stated = isSetInPast(verb) ? 'indicative.preterite' : 'indicative.present';
+      const tense = isWished ? 'subjunctive.present' : stated;
       return {
         text: conjugated(verb, { tense, person: subject.persons[0] }),
         names: { subject: subjectText(subject) },

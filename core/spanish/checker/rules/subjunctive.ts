@@ -1,7 +1,14 @@
 /** Words that settle the mood of the clause that they open. */
 import type { Tense } from '../../slots';
 import type { Explanation, Rule } from '../rule';
-import { isMainVerb, isNegated, isQuestion, verbAfter, verbsAround } from '../syntax/clause';
+import {
+  isMainVerb,
+  isNegated,
+  isQuestion,
+  mainVerbBeside,
+  verbAfter,
+  verbStart,
+} from '../syntax/clause';
 import { subjectOf } from '../syntax/subject';
 import { conjugated, personsOf } from '../syntax/inflect';
 import { isSetInPast } from '../syntax/time';
@@ -52,12 +59,6 @@ const needsSubjunctive = (zh: string, en: string, es: string): Explanation['reas
   es: `{cue} ${es} y pide subjuntivo: {to}, no {from}.`,
 });
 
-/** The only other conjugated verb of a sentence with two clauses. */
-function mainVerbBeside(verb: Token): Token | undefined {
-  const others = verbsAround(verb).filter((other) => other !== verb);
-  return others.length === 1 ? others[0] : undefined;
-}
-
 export const SUBJUNCTIVE_RULES: Rule[] = [
   clauseRule(
     {
@@ -78,7 +79,11 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
         cue.before('CLITIC').is('que')
       )
         return undefined;
-      if (cue.is('@present') && verb.is('@past')) return undefined;
+      // Hope may be expectation, and what is not doubted is asserted.
+      const isAsserted = cue.is('~dudar')
+        ? isNegated(cue)
+        : cue.is('~esperar') && verb.is('@future|@conditional');
+      if (isAsserted || (cue.is('@present') && verb.is('@past'))) return undefined;
       return [cue, cue.is('@present') ? 'subjunctive.present' : subjunctiveAfter(cue, verb)];
     },
   ),
@@ -101,6 +106,21 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
       return judges && verb.is('@indicative') && !(main.is('@present') && verb.is('@past'))
         ? [main, subjunctiveAfter(main, verb)]
         : undefined;
+    },
+  ),
+  clauseRule(
+    {
+      id: 'feeling',
+      article: 'subjunctive-emotion',
+      reason: needsSubjunctive('表达的是情感', 'is a feeling', 'expresa un sentimiento'),
+    },
+    'que',
+    ({ prev }, verb) => {
+      const cue = prev.is('de') ? prev.prev : prev;
+      const feels = prev.is('de')
+        ? cue.is('~alegrar&VERB')
+        : cue.is('pena|lástima') && cue.prev.is('una');
+      return feels && verb.is('@present') ? [cue, subjunctiveAfter(cue, verb)] : undefined;
     },
   ),
   clauseRule(
@@ -198,6 +218,7 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
     (opener, verb) =>
       opener.prev.is('EDGE') &&
       verb.is('@future|@subjunctive&@presentSubjunctive') &&
+      verb.next.is('!o') &&
       mainVerbBeside(verb) !== undefined
         ? [opener, 'indicative.present']
         : undefined,
@@ -254,8 +275,11 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
     on: '@subjunctive&@presentSubjunctive&@core',
     fix(verb) {
       const subject = subjectOf(verb);
-      if (subject === undefined || subject.head.is('!yo|~él|@kin') || !isMainVerb(verb))
+      if (!isMainVerb(verb) || verb.next.is('lo|o|como|quien') || verb.is('~perdonar|~bendecir'))
         return undefined;
+      if (subject === undefined && verbStart(verb).prev.is('ayer|anoche'))
+        return { text: conjugated(verb, { tense: 'indicative.preterite', person: 1 }) };
+      if (subject?.head.is('yo|~él|@kin') !== true) return undefined;
       const isPast = isSetInPast(verb) || (subject.head.is('yo') && verb.word.endsWith('e'));
       return {
         text: conjugated(verb, {

@@ -1,6 +1,6 @@
 /** Tenses that clash with the sentence's own words for time. */
 import type { Rule } from '../rule';
-import { sentenceStart, verbAfter, verbsAround } from '../syntax/clause';
+import { mainVerbBeside, sentenceStart, verbAfter, verbsAround } from '../syntax/clause';
 import { conjugated, personsOf } from '../syntax/inflect';
 import { comingTimeAt, pastTimeAt } from '../syntax/time';
 import { span, textOf } from '../syntax/token';
@@ -47,7 +47,7 @@ export const TENSE_RULES: Rule[] = [
       en: '{time} is in the past, so the verb must be too: {to}, not {from}.',
       es: '{time} sitúa la acción en el pasado: va {to}, no {from}.',
     },
-    on: '@present&@core&-~haber&-~parecer&-~recordar|@future&-~haber|hay',
+    on: '@present&@core&-~haber&-~parecer&-~recordar&-~decir&-~contar|@future&-~haber|hay',
     fix(verb) {
       const time = timeOf(verb, pastTimeAt);
       // Casi me caigo tells of the past in the present.
@@ -124,7 +124,7 @@ export const TENSE_RULES: Rule[] = [
         verb === undefined ||
         frame.is('!@past') ||
         verb.is('!@present&@core') ||
-        verb.is('~recordar|~acordar|@believing|hace')
+        verb.is('~recordar|~acordar|~decir|~parecer|~suponer|@believing|hace')
       )
         return undefined;
       const tense =
@@ -136,6 +136,58 @@ export const TENSE_RULES: Rule[] = [
         last: verb,
         text: conjugated(verb, { tense }),
         names: { time: textOf(span(opener, frame)) },
+      };
+    },
+  },
+  {
+    id: 'past-when',
+    kind: 'tense',
+    reason: {
+      zh: '主句的 {main} 是过去时，{opener} 引出的同时发生的事也要用过去时：{from} 应改为 {to}。',
+      en: '{main} is past, so what {opener} sets at the same time is too: {to}, not {from}.',
+      es: '{main} está en pasado, y lo que {opener} sitúa a la vez, también: {to}, no {from}.',
+    },
+    on: 'cuando|mientras',
+    fix(opener) {
+      const verb = verbAfter(opener);
+      const main = verb && mainVerbBeside(verb);
+      if (
+        verb?.is('@present&@core&-~haber') !== true ||
+        main?.is('@past') !== true ||
+        opener.prev.is(',')
+      )
+        return undefined;
+      const tense =
+        verb.is('@stative') || main.is('@imperfect') || opener.is('mientras')
+          ? 'indicative.imperfect'
+          : 'indicative.preterite';
+      return {
+        first: verb,
+        last: verb,
+        text: conjugated(verb, { tense }),
+        names: { main: main.word, opener: opener.word },
+      };
+    },
+  },
+  {
+    id: 'past-belief',
+    kind: 'tense',
+    article: 'sequence-of-tenses',
+    reason: {
+      zh: '{main} 说的是过去的想法，从句的时态要与它呼应：{from} 应改为 {to}。',
+      en: '{main} tells what someone used to think, so the next verb is past too: {to}, not {from}.',
+      es: '{main} cuenta lo que se pensaba entonces, y el otro verbo lo sigue: {to}, no {from}.',
+    },
+    on: 'que',
+    fix(que) {
+      const verb = que.prev.is('~pensar&@imperfect|~creer&@past') ? verbAfter(que) : undefined;
+      if (verb?.is('@present|@future') !== true) return undefined;
+      const tense = verb.is('@future') ? 'indicative.conditional' : 'indicative.imperfect';
+      return {
+        first: verb,
+        last: verb,
+        text: conjugated(verb, { tense }),
+        names: { main: que.prev.word },
       };
     },
   },

@@ -5,8 +5,13 @@ import type { Fix, Rule } from '../rule';
 import { isMainVerb, sentenceStart, verbStart } from '../syntax/clause';
 import type { Token } from '../syntax/token';
 
+const COMMON_VERB_COST = 10;
+
 function inSlot(verb: Token, slot: Slot, cue: Token): Fix {
-  const form = verb.reading.formAt(slot);
+  const reading = verb.is('@verbal')
+    ? verb.reading
+    : verb.options.find(({ tag }) => tag === 'VERB');
+  const form = reading?.formAt(slot);
   return {
     text: form === undefined ? undefined : attachClitics(form, verb.reading.clitics),
     names: { cue: cue.word },
@@ -32,6 +37,13 @@ export const VERB_FORM_RULES: Rule[] = [
     on: '=VERB&@core&-?NOUN&-@enclitic&-veremos&-hace&-hacía&-hará&-@copula&-~haber|=GER&@core',
     fix(verb) {
       const cue = verb.before('no');
+      // Any verb may have a noun that is spelled like it: a nado, de acampe.
+      if (
+        /[oae]$/.test(verb.word) &&
+        verb.is('VERB&-@past') &&
+        (verb.reading.cost > COMMON_VERB_COST || verb.is('nado'))
+      )
+        return undefined;
       return cue.is('a|de|para|por|sin|en|con') && cue.is('!@capitalised&-@opening')
         ? inSlot(verb, 'base', cue)
         : undefined;
@@ -46,9 +58,14 @@ export const VERB_FORM_RULES: Rule[] = [
       en: '{cue} is already conjugated, so the next verb is an infinitive: {to}, not {from}.',
       es: '{cue} ya está conjugado, así que el verbo siguiente va en infinitivo: {to}, no {from}.',
     },
-    on: '=VERB&@core|=GER&@core',
+    on: '?VERB&@core|=GER&@core',
     fix(verb) {
       const { prev } = verb;
+      // Estudio may be a noun, but not after tengo que or puedo.
+      const isVerb =
+        verb.is('=VERB|=GER') ||
+        (verb.is('estudio|trabajo|cocino|juego|camino') && prev.is('que|~poder|~deber'));
+      if (!isVerb) return undefined;
       if (prev.is('que') && prev.prev.is('~tener') && !closesClause(prev.prev))
         return inSlot(verb, 'base', prev.prev);
       if (

@@ -14,7 +14,8 @@ export const WORD_ORDER_RULES: Rule[] = [
         es: 'Un adjetivo que clasifica, como {1}, va tras el sustantivo: {to}.',
       },
     },
-    'DET [@postposed =NOUN&@core&-@language&-clase] → $2 $1',
+    `DET [@postposed =NOUN&@core&-@language&-clase] → $2 $1
+    ~ser DET [@postposed NOUN&-?ADJ] @pause → $2 $1`,
   ),
   patternRule(
     {

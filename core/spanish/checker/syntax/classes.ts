@@ -1,9 +1,9 @@
 /** The classes that a token description can name with @: word lists, and tests of form. */
 import { stressedVowel } from '../../syllables';
 import { ADJECTIVE_CLASSES } from '../words/adjectives';
-import { ENGLISH_WORDS } from '../words/english';
+import { ENGLISH_WORDS, PLACE_NAMES } from '../words/english';
 import { GRAMMAR_CLASSES, SUBJECT_PERSONS } from '../words/grammar';
-import { GIVEN_NAMES } from '../words/names';
+import { GIVEN_NAMES, NOT_PLACES } from '../words/names';
 import { NOUN_CLASSES } from '../words/nouns';
 import { VERB_CLASSES } from '../words/verbs';
 import type { Test } from './selector';
@@ -48,6 +48,7 @@ function isOpening({ prev }: Token): boolean {
 
 const { weekday, month, season, duration, occasion, kin, role, profession } = NOUN_CLASSES;
 const { possessive, demonstrative } = GRAMMAR_CLASSES;
+const PLACES = new Set(PLACE_NAMES.values());
 const isPointing = ofLemma(possessive, demonstrative);
 
 /** The rarity of a word among the commonest two thousand or so. */
@@ -70,13 +71,17 @@ const TESTS: Record<string, Test> = {
     tag !== 'NUM' &&
     tag !== 'EDGE' &&
     entry.readings.length + entry.variants.length === 0,
-  unlisted: ({ entry }) => entry.readings.length === 0,
+  /** The tagger takes it for another spelling. */
+  doubted: ({ reading, word }) => reading.form !== word,
   /** Has letters that no Spanish word would, however misspelled. */
   foreign: ({ word }) => /[kw]|[bgs]h|[^aeiou]y$|ing$/.test(word),
   /** A subject of study, whose name may stand with no article: Anatomía es difícil. */
   course: ({ word }) => /(?:ía|icas?|ura|ina|historia|derecho|ciencias)$/.test(word),
   givenName: ({ tag, word, prev }) =>
     tag === 'NAME' && GIVEN_NAMES.has(word) && prev.tag !== 'NAME',
+  placeName: ({ tag, word, reading }) =>
+    tag === 'NAME' &&
+    (reading.source === 'core' ? !NOT_PLACES.has(word) : PLACES.has(reading.lemma)),
   english: ({ word }) => ENGLISH_WORDS.has(word),
   sg: ({ number }) => number === 'sg',
   pl: ({ number }) => number === 'pl',

@@ -53,3 +53,9 @@ export function isMainVerb(verb: Token): boolean {
 export function isReflexive(verb: Token): boolean {
   return personsOf(verb).some((person) => verb.prev.word === REFLEXIVE_PRONOUN[person]);
 }
+
+/** The only other conjugated verb of a sentence with two clauses. */
+export function mainVerbBeside(verb: Token): Token | undefined {
+  const others = verbsAround(verb).filter((other) => other !== verb);
+  return others.length === 1 ? others[0] : undefined;
+}

@@ -25,7 +25,7 @@ export function phraseStart(head: Token): Token {
     const joins = first.is('DET')
       ? prev.is('DET') && stacks(prev, first)
       : prev.is('DET|NUM') ||
-        (prev.is('ADJ') && prev.before('@degree').is('!NOUN')) ||
+        (prev.is('ADJ&@core') && prev.before('@degree').is('!NOUN')) ||
         (prev.is('@degree') && first.is('ADJ'));
     if (!joins) return first;
     first = prev;

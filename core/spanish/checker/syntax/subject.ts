@@ -24,6 +24,7 @@ const UNKNOWN: Features = { gender: null, number: null };
 function phraseEndingAt(last: Token): Phrase | undefined {
   const head = last.is('ADJ') ? last.before('ADJ|@degree') : last;
   if (head.is('PRON')) return { first: head, head, last };
+  if (head.is('dos') && head.prev.is('los')) return { first: head.prev, head, last };
   if (head.is('!NOUN|NAME')) return undefined;
   const first = phraseStart(head);
   const isApposed = first.is('NAME') && first.prev.is('NOUN&@person');
@@ -44,12 +45,16 @@ function opensClause(first: Token): boolean {
   const before = first.before('ADV&-@relational&-@degree');
   if (before.is(',')) return endsLeadIn(before);
   if (before.is('que'))
-    return !follows(before, 'más|menos|~mejor|~peor|~mayor|~menor|igual|~mismo');
+    return (
+      before.prev.is('!yo') && !follows(before, 'más|menos|~mejor|~peor|~mayor|~menor|igual|~mismo')
+    );
   return before.is('EDGE|¡|¿|;|pero|porque|aunque|cuando|si|mientras');
 }
 
 function simpleSubject(phrase: Phrase): Subject | undefined {
   const { first, head } = phrase;
+  if (head.is('dos|todos|ambos'))
+    return { ...phrase, persons: [6, 4, 5], gender: null, number: 'pl' };
   if (head.is('PRON')) {
     const persons = SUBJECT_PERSONS.get(head.word);
     return persons && { ...phrase, persons, gender: head.gender, number: head.number };
@@ -92,7 +97,8 @@ export function subjectOf(verb: Token): Subject | undefined {
   if (phrase === undefined) return undefined;
   const { first, head } = phrase;
   if (first.prev.is('y|e')) return subjectAfterAnd(phrase, first.prev);
-  const isSubject = opensClause(first) || (head.is('@subject') && first.prev.is(',|donde|ADV'));
+  const isSubject =
+    opensClause(first) || (head.is('@subject') && first.prev.is(',|donde|ADV&-@degree'));
   return isSubject ? simpleSubject(phrase) : undefined;
 }
 

@@ -12,7 +12,7 @@ const OPENING: Row = { NOUN: 1.3, ADJ: 1.8, PART: 1.8, INF: 0.5, CLITIC: -0.2, I
 // prettier-ignore
 const NEXT: Record<Tag, Row> = {
   EDGE: OPENING,
-  PUNCT: { ...OPENING, NOUN: 0.6, ADJ: 0.6, PART: 1 },
+  PUNCT: { ...OPENING, NOUN: 0.8, ADJ: 1.4, PART: 1 },
   DET: { NOUN: -1.6, ADJ: -0.4, NAME: 0, NUM: 0, FOREIGN: 0, DET: 1, PART: 1.5, ADV: 2, SUB: 2, INF: 2.5, PRON: 2, PREP: 3, else: 6 },
   NUM: { NOUN: -1.5, VERB: 1.5, ADJ: 0.3 },
   NOUN: { ADJ: -1, PART: -0.5, PREP: -0.6, CONJ: -0.6, PUNCT: -0.6, NOUN: 3, DET: 1.3, INF: 1.5, CLITIC: 0.4, PRON: 1, INTERJ: 4 },
@@ -56,6 +56,9 @@ const AFTER_WORDS: [string, Row][] = [
   ['el tu mi', { VERB: -2 }],
   ['esta estas', { ADJ: -0.5, GER: -1 }],
   ['ojalá', { SUB: -4, VERB: -4, CLITIC: -4, ADV: -3 }],
+  ['yo', { VERB: -1, SUB: 2 }],
+  ['siempre nunca ayer anoche', { VERB: -1.2 }],
+  ['muchos muchas', { INTERJ: 3 }],
   ['como', { NOUN: -1.2, VERB: 0.8, CLITIC: 0.8 }],
 ];
 const EXTRA = new Map(

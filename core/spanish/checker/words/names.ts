@@ -14,3 +14,6 @@ export const GIVEN_NAMES = new Map([
   ...Array.from(MEN, (name) => [name, 'm'] as const),
   ...Array.from(WOMEN, (name) => [name, 'f'] as const),
 ]);
+
+/** The dictionary's one-word names are places, but for these. */
+export const NOT_PLACES = list('navidad nochebuena nochevieja venus santiago');

@@ -49,6 +49,7 @@ export const NOUN_CLASSES = {
   measure: list('paso metro kilómetro kilo grado punto nivel piso tanto pelín centímetro talla'),
   language: list(`español inglés chino francés alemán italiano japonés coreano portugués ruso árabe
     mandarín cantonés vietnamita`),
+  body: list('cabeza cara pelo ojo oído diente garganta espalda estómago mano brazo pierna pie'),
   instrument: list(
     'piano guitarra violín flauta batería trompeta saxofón clarinete violonchelo instrumento ukelele',
   ),

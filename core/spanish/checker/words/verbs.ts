@@ -30,9 +30,8 @@ export const VERB_CLASSES = {
     adorar inspirar convencer engañar rescatar educar criar entrevistar perdonar echar consolar
     telefonear`),
   /** Take a before a known person, but have other uses too. */
-  definiteObject: list(
-    'buscar encontrar esperar llevar querer recordar describir entender despertar recoger oír',
-  ),
+  definiteObject: list(`buscar encontrar esperar llevar querer recordar describir entender
+    despertar recoger oír decir preguntar`),
   /** Their object is nearly always a person, so a name after them is a person's. */
   onlyPersonObject: list(
     'ayudar invitar abrazar besar matar saludar convencer engañar entrevistar',
