@@ -12,7 +12,8 @@ import { groupBy } from '../../collections';
 export interface Lead {
   /** The words as they should be spelled. */
   words: string[];
-  article?: true;
+  /** The article's gender. */
+  article?: 'm' | 'f';
   persons?: readonly Person[];
   negated?: true;
   clitics?: string[];
@@ -33,7 +34,10 @@ export interface Hypothesis {
   derivation?: Derivation;
 }
 
-const ARTICLES = new Set(['el', 'la', 'los', 'las', 'un', 'una', 'unos', 'unas']);
+const ARTICLES = new Map<string, Lead['article']>([
+  ...['el', 'los', 'un', 'unos'].map((word) => [word, 'm'] as const),
+  ...['la', 'las', 'una', 'unas'].map((word) => [word, 'f'] as const),
+]);
 const SUBJECTS: [string, Person[]][] = [
   ['yo', [1]],
   ['tú', [2]],
@@ -96,7 +100,7 @@ export function hypothesesFor(words: string[], start: number, end: number): Hypo
   const [first = ''] = keys;
   const leads: Lead[] = [
     { words: [] },
-    ...(ARTICLES.has(first) ? [{ words: [first], article: true as const }] : []),
+    ...(ARTICLES.has(first) ? [{ words: [first], article: ARTICLES.get(first) }] : []),
     ...verbLeads(keys),
   ];
   return leads.flatMap((lead) => {

@@ -57,7 +57,14 @@ const WORD_SLOT_COSTS: Record<WordSlot, number> = {
   participleAgreeing: 3.5,
 };
 const UNUSUAL_SLOT = /subjunctive\.future|pastAnterior|\/5|\/vos/;
-const COSTS = { clitic: 0.7, derivation: 3.5, notInCore: 2, noMeaning: 3, droppedReflexive: 2 };
+const COSTS = {
+  clitic: 0.7,
+  derivation: 3.5,
+  notInCore: 2,
+  noMeaning: 3,
+  droppedReflexive: 2,
+  otherGender: 1.5,
+};
 
 function slotCost(slot: Slot): number {
   if (!isFiniteSlot(slot)) return WORD_SLOT_COSTS[slot];
@@ -95,7 +102,7 @@ function slotsFor({ lead, attached, derivation }: Hypothesis, row: FormRow): Slo
   const onlyIf = (fits: boolean): Slot[] => (fits ? [row.slot] : []);
   if (derivation !== undefined) return onlyIf(canDerive(row, derivation));
   if (attached !== undefined) return onlyIf(row.pos === 'verb' && takesAttachedClitics(row.slot));
-  if (lead.article === true) return onlyIf(row.pos === 'noun' || row.pos === 'properNoun');
+  if (lead.article !== undefined) return onlyIf(row.pos === 'noun' || row.pos === 'properNoun');
   if (lead.words.length === 0) return [row.slot];
   return row.pos === 'verb' ? slotsAfterLead(row.slot, lead) : [];
 }
@@ -158,6 +165,12 @@ function withoutSharedVos(slots: Slot[]): Slot[] {
   );
 }
 
+/** La cura is not el cura. A feminine that starts with a may take el: el agua. */
+function disagrees({ lead: { article }, head }: Hypothesis, { gender, feminine }: Lemma): boolean {
+  if (article === 'm') return gender === 'f' && !/^h?a/.test(head);
+  return article === 'f' && gender === 'm' && feminine === null;
+}
+
 function readingOf(matches: [Match, ...Match[]]): Reading {
   const lemma = matches.map((match) => match.lemma).reduce(fullerLemma);
   const ranked = sortBy(matches, exactFirstCost);
@@ -171,13 +184,14 @@ function readingOf(matches: [Match, ...Match[]]): Reading {
   const slots = pronominal ? reflexiveSlots : allSlots;
   const isHeadword =
     wordsOf(lemma.headword).join(' ') === form ||
-    (hypothesis.lead.article === true && best.slot === 'base');
+    (hypothesis.lead.article !== undefined && best.slot === 'base');
   const via = isHeadword
     ? null
     : { form, slots, clitics, pronominal, derivation: hypothesis.derivation ?? null };
   const obscurity =
     (lemma.band === null ? COSTS.notInCore : 0) + (lemma.gloss === '' ? COSTS.noMeaning : 0);
-  const cost = (isHeadword ? 0 : best.cost) + rarity(lemma.rank) + obscurity;
+  const disagreement = disagrees(hypothesis, lemma) ? COSTS.otherGender : 0;
+  const cost = (isHeadword ? 0 : best.cost) + rarity(lemma.rank) + obscurity + disagreement;
   return { lemma, via, exact, cost };
 }
 

@@ -198,3 +198,13 @@ test('every cell of a table, plain or pronominal, leads back to its verb', async
     },
   );
 });
+
+test.each([
+  ['el capital', 'm'],
+  ['la capital', 'f'],
+  ['la cura', 'f'],
+  ['el cura', 'm'],
+  ['el agua', 'f'],
+])('the article of %s chooses the gender', async (query, gender) => {
+  expect((await search(packs, query)).hits[0].lemma.gender).toBe(gender);
+});
