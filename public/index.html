@@ -53,7 +53,8 @@
         max-width: 100%;
         overflow: hidden;
         text-overflow: ellipsis;
-        white-space: nowrap;
+        white-space: pre;
+        max-height: 1lh;
       }
       :where(.clamped) {
         display: -webkit-box;

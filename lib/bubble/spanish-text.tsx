@@ -1,7 +1,10 @@
+import { use } from 'react';
 import type { ReactElement, ReactNode } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 
 import { wordSpans } from '@/core/spanish/text';
 
+import { IsFirstDraft } from '../hooks/use-gradual';
 import { Text } from '../platform/primitives';
 import { openBubble } from './bubble-store';
 
@@ -27,32 +30,33 @@ function boldPlaces(words: string[], forms: readonly string[]): Set<number> {
 
 /** Text in which each Latin-script word opens the bubble. It goes inside a `Text`. */
 export function SpanishText({ text, bold = [], around }: SpanishTextProps): ReactElement {
-  const spans = wordSpans(text);
+  // An element for each word looks the same as plain text, and no one taps that soon.
+  const isDraft = use(IsFirstDraft);
+  const spans = isDraft && bold.length === 0 ? [] : wordSpans(text);
   const boldAt = boldPlaces(
     spans.map((span) => span.text.toLowerCase()),
     bold,
   );
   const pieces: ReactNode[] = [];
+  let drawn = 0;
   spans.forEach(({ text: shown, start, end }, place) => {
-    pieces.push(text.slice(spans[place - 1]?.end ?? 0, start));
-    const before = start === 0 ? (/\p{Script=Latin}+$/u.exec(around?.before ?? '')?.[0] ?? '') : '';
-    const after =
-      end === text.length ? (/^\p{Script=Latin}+/u.exec(around?.after ?? '')?.[0] ?? '') : '';
+    if (isDraft ? !boldAt.has(place) : /^\d+$/.test(shown)) return;
+    const open = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void => {
+      const before = start === 0 ? /\p{Script=Latin}+$/u.exec(around?.before ?? '') : null;
+      const after = end === text.length ? /^\p{Script=Latin}+/u.exec(around?.after ?? '') : null;
+      openBubble({ word: `${before?.[0] ?? ''}${shown}${after?.[0] ?? ''}`, x: pageX, y: pageY });
+    };
     pieces.push(
-      /^\d+$/.test(shown) ? (
-        shown
-      ) : (
-        <Text
-          key={start}
-          className={boldAt.has(place) ? 'font-bold text-link' : undefined}
-          onPress={({ nativeEvent: { pageX, pageY } }) =>
-            openBubble({ word: before + shown + after, x: pageX, y: pageY })
-          }
-        >
-          {shown}
-        </Text>
-      ),
+      text.slice(drawn, start),
+      <Text
+        key={start}
+        className={boldAt.has(place) ? 'font-bold text-link' : undefined}
+        onPress={open}
+      >
+        {shown}
+      </Text>,
     );
+    drawn = end;
   });
-  return <>{[...pieces, text.slice(spans.at(-1)?.end ?? 0)]}</>;
+  return <>{[...pieces, text.slice(drawn)]}</>;
 }

@@ -6,7 +6,6 @@ import { lemmaId } from '@/core/dictionary/model';
 import { lookUp } from '@/core/dictionary/search/search';
 
 import { Overlay } from '../components/overlay';
-import { Icon } from '../components/icon';
 import { Touchable } from '../components/touchable';
 import { usePackQuery } from '../hooks/use-query';
 import { Text, View } from '../platform/primitives';
@@ -62,18 +61,15 @@ function Bubble({ word, x, y }: BubbleTarget): ReactElement | null {
             <View key={lemmaId(lemma)} className="flex-row items-center border-t border-rule">
               <Touchable
                 role="link"
-                className="flex-1 flex-row items-center py-2 pl-3"
+                className="flex-1 py-2 pl-3"
                 onPress={() => {
                   closeBubble();
                   openEntry(lemma.headword, via?.form);
                 }}
               >
-                <View className="flex-1">
-                  <WordTitle lemma={lemma} />
-                  <Gloss lemma={lemma} />
-                  {via !== null && <FormLine lemma={lemma} via={via} />}
-                </View>
-                <Icon name="chevron-right" size={20} />
+                <WordTitle lemma={lemma} />
+                <Gloss lemma={lemma} />
+                {via !== null && <FormLine lemma={lemma} via={via} />}
               </Touchable>
               <WordBookButton lemmas={[lemma]} />
             </View>

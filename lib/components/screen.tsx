@@ -1,11 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import type { ScrollViewProps } from 'react-native';
+import type { ScrollView as NativeScrollView, ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { KeyboardAvoidingView, Text, View } from '../platform/primitives';
+import { useText } from '../i18n/text-context';
+import { KeyboardAvoidingView, ScrollView, Text, View } from '../platform/primitives';
+import { goBack } from '../shell/links';
 import { IconButton } from './buttons';
 
 /** The width that a screen's content stops at. */
@@ -25,11 +24,6 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
-
 /** Every screen's frame: safe areas, room for the keyboard, and the top bar. */
 export function Screen({
   title,
@@ -39,7 +33,7 @@ export function Screen({
   width = 'reading',
   children,
 }: ScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <View
@@ -80,7 +74,11 @@ export function Screen({
   );
 }
 
-type ScrollerProps = ScrollViewProps & { width?: Width; padded?: boolean; ref?: Ref<ScrollView> };
+type ScrollerProps = ScrollViewProps & {
+  width?: Width;
+  padded?: boolean;
+  ref?: Ref<NativeScrollView>;
+};
 
 /** A screen's scrolling column. */
 export function Scroller({

@@ -1,8 +1,8 @@
-import { useRef } from 'react';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useMemo, useRef } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { IconButton } from './buttons';
 import { Icon } from './icon';
@@ -13,19 +13,33 @@ interface SearchFieldProps {
   value: string;
   onChange: (text: string) => void;
   onSubmit?: () => void;
+  /** For a screen that focuses the field itself. */
+  input?: RefObject<TextInput | null>;
 }
 
+const MAGNIFIER = <Icon name="magnify" size={22} />;
+
 /** It has no length limit and never rewrites its text: either would break pinyin being composed. */
-export function SearchField({ label, value, onChange, onSubmit }: SearchFieldProps): ReactElement {
-  const { t } = useTranslation();
-  const input = useRef<TextInput>(null);
-  const clear = (): void => {
-    onChange('');
-    input.current?.focus();
-  };
+export function SearchField({
+  label,
+  value,
+  onChange,
+  onSubmit,
+  input: given,
+}: SearchFieldProps): ReactElement {
+  const t = useText();
+  const own = useRef<TextInput>(null);
+  const input = given ?? own;
+  const clearButton = useMemo(() => {
+    const clear = (): void => {
+      onChange('');
+      input.current?.focus();
+    };
+    return <IconButton icon="close-circle" size={20} label={t('common.clear')} onPress={clear} />;
+  }, [input, onChange, t]);
   return (
     <View className="min-h-12 flex-row items-center gap-2 rounded-full border border-rule bg-card pl-4 pr-1 web:focus-within:border-link">
-      <Icon name="magnify" size={22} />
+      {MAGNIFIER}
       <TextField
         ref={input}
         role="searchbox"
@@ -36,9 +50,7 @@ export function SearchField({ label, value, onChange, onSubmit }: SearchFieldPro
         onSubmitEditing={onSubmit}
         enterKeyHint="search"
       />
-      {value !== '' && (
-        <IconButton icon="close-circle" size={20} label={t('common.clear')} onPress={clear} />
-      )}
+      {value !== '' && clearButton}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Cell, Variant } from '@/core/spanish/conjugation/table';
 
 import { copyText } from '../components/copy';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { speak, startPlaying } from '../speech/player';
 import { CHANGE_COLORS } from './reasons';
@@ -32,7 +32,7 @@ interface FormCellProps {
 
 /** A tap plays the form, and a long press copies it. */
 export function FormCell({ label, cell, layout, isCurrent = false }: FormCellProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const texts = cell.map(({ text }) => text);
   const shape =
     layout === 'row' ? 'flex-row items-center gap-2 px-4' : 'flex-1 justify-center px-2';

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { articlesAbout } from '@/core/reference/articles';
 import type { TenseCells } from '@/core/spanish/conjugation/table';
@@ -12,6 +11,7 @@ import { Card } from '../components/surfaces';
 import { showToast } from '../components/toast';
 import { Touchable } from '../components/touchable';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { packManager } from '../packs/packs';
 import { Text, View } from '../platform/primitives';
 import { openArticle } from '../shell/links';
@@ -40,7 +40,7 @@ export const TenseCard = memo(function TenseCard({
   current,
   isGrid,
 }: TenseCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
   const explain = async (): Promise<void> => {
     const [article] = await articlesAbout(

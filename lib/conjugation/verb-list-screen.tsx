@@ -6,7 +6,7 @@ import { commonVerbs } from '@/core/dictionary/browse';
 import type { Lemma } from '@/core/dictionary/model';
 import type { Pack } from '@/core/dictionary/pack';
 import type { Hit } from '@/core/dictionary/search/ranking';
-import { search } from '@/core/dictionary/search/search';
+import { searchWords } from '@/core/dictionary/search/search';
 
 import { Notice, ReadError } from '../components/notice';
 import { Dock, Screen, Scroller } from '../components/screen';
@@ -22,7 +22,7 @@ import { Gloss, WordRow } from '../words/word-row';
 
 async function searchVerbs(packs: Pack[], query: string): Promise<Hit[] | null> {
   if (query.trim() === '') return null;
-  const { hits } = await search(packs, query);
+  const { hits } = (await searchWords(packs, query)).result;
   return hits.filter(
     ({ lemma, equivalent }) =>
       lemma.pos === 'verb' &&

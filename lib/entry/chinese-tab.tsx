@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Entry } from '@/core/dictionary/entry';
 import { readAlternatives } from '@/core/dictionary/foreign-entry';
@@ -11,13 +10,14 @@ import { Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry, openTranslation } from '../shell/links';
 import { WordRow } from '../words/word-row';
 
 /** The ZH–ES tab: the other Spanish words for each of this word's Chinese glosses. */
 export function ChineseTab({ entry }: { entry: Entry }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { value: groups, error } = usePackQuery(readAlternatives, entry);
   const shown = useGradualCount(groups, 2);
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { sortBy } from '@/core/collections';
 import { lemmaId } from '@/core/dictionary/model';
 
 import { IconButton } from '../components/buttons';
+import { useText } from '../i18n/text-context';
 import { HighlightButton } from '../notes/entry-notes';
 import { linkTo } from '../shell/links';
 import { WordBookButton } from '../word-book/word-book-button';
@@ -12,7 +12,7 @@ import type { EntryHeaderProps } from './entry-header';
 
 /** The top bar's buttons. They act on the lemma whose form was typed, or else on the page's first. */
 export function EntryActions({ entry, typed }: EntryHeaderProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const meant = typed === undefined || typed.via === null ? undefined : lemmaId(typed.lemma);
   const lemmas = sortBy(
     entry.sections.map(({ lemma }) => lemma),

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Entry } from '@/core/dictionary/entry';
 import type { Hit } from '@/core/dictionary/search/ranking';
@@ -9,11 +8,14 @@ import { pronounce } from '@/core/spanish/pronunciation';
 
 import { Chip } from '../components/buttons';
 import { Badge } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
+import { useShortcuts } from '../keyboard/use-shortcuts';
 import { MarkedWord, NoteCards, useEntryHighlights } from '../notes/entry-notes';
 import { ExamFrequency } from '../papers/exam-frequency';
 import { Text, View } from '../platform/primitives';
 import { IpaLine } from '../pronunciation/word-sound';
-import { openConjugation } from '../shell/links';
+import { linkTo, openConjugation } from '../shell/links';
+import { speak, startPlaying } from '../speech/player';
 import { SpeakButton } from '../speech/speak-button';
 import { citationForm, feminineMark } from '../words/notation';
 import { FormLine } from '../words/word-row';
@@ -33,7 +35,7 @@ export function EntryHeader({
   typed,
   examCounts,
 }: EntryHeaderProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const highlights = useEntryHighlights(headword);
   const lemmas = sections.map(({ lemma }) => lemma);
@@ -43,6 +45,8 @@ export function EntryHeader({
   const bandSize = BAND_SIZES[Math.min(...lemmas.map(({ band }) => band ?? Infinity)) - 1];
   const isVerb = lemmas.some(({ pos }) => pos === 'verb') && !headword.includes(' ');
   const via = typed?.via ?? null;
+  const conjugate = (): void => openConjugation(headword, typed?.lemma.pos === 'verb' ? via : null);
+  useShortcuts({ speak: () => startPlaying(speak(word)), ...(isVerb && { conjugate }) });
   return (
     <View className="px-4 pb-1">
       <View className="flex-row items-center">
@@ -67,21 +71,18 @@ export function EntryHeader({
         </View>
       )}
       <View className="mt-1 flex-row flex-wrap gap-x-2">
-        {isVerb && (
-          <Chip
-            icon="table-large"
-            label={t('conjugation.title')}
-            onPress={() => {
-              openConjugation(headword, typed?.lemma.pos === 'verb' ? via : null);
-            }}
-          />
-        )}
+        {isVerb && <Chip icon="table-large" label={t('conjugation.title')} onPress={conjugate} />}
         <Chip
           icon="account-voice"
           label={t('speech.title')}
           onPress={() => {
             setSheetOpen(true);
           }}
+        />
+        <Chip
+          icon="pencil-outline"
+          label={t('ai.names.sentence')}
+          onPress={linkTo('/practice', { word: headword })}
         />
       </View>
       <NoteCards highlights={highlights} />

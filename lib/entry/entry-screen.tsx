@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readEntry, readSpellings } from '@/core/dictionary/entry';
 import type { Entry } from '@/core/dictionary/entry';
@@ -15,6 +14,9 @@ import { ReadError } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
 import { TabStrip } from '../components/tab-strip';
 import { usePackQuery } from '../hooks/use-query';
+import type { Query } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
+import { useShortcuts } from '../keyboard/use-shortcuts';
 import { View } from '../platform/primitives';
 import { useSetting } from '../settings/setting-controls';
 import { CHOICES } from '../settings/settings';
@@ -66,7 +68,7 @@ function TabContent({
 }
 
 function EntryPage({ page }: { page: Page }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   // Each page keeps its own tab, so that going back finds it as it was left.
   const [lastTab, setLastTab] = useSetting('entryTab');
   const [tab, setTab] = useState(lastTab);
@@ -74,12 +76,14 @@ function EntryPage({ page }: { page: Page }): ReactElement {
     setTab(next);
     setLastTab(next);
   };
+  const tabs = CHOICES.entryTab;
+  useShortcuts({ nextDictionary: () => select(tabs[tabs.indexOf(tab) + 1] ?? tabs[0]) });
   return (
     <Scroller padded={false} stickyHeaderIndices={[1]}>
       <EntryHeader entry={page.entry} typed={page.typed} examCounts={page.examCounts} />
       <View>
         <TabStrip
-          tabs={CHOICES.entryTab.map((value) => ({ value, label: t(`entry.tabs.${value}`) }))}
+          tabs={tabs.map((value) => ({ value, label: t(`entry.tabs.${value}`) }))}
           selected={tab}
           onSelect={select}
         />
@@ -91,17 +95,38 @@ function EntryPage({ page }: { page: Page }): ReactElement {
   );
 }
 
+function EntryBody({
+  word,
+  value: page,
+  error,
+}: Query<Page | null> & { word: string }): ReactElement {
+  if (page === undefined) return <ReadError error={error} />;
+  return page === null ? (
+    <MissingWord word={word} />
+  ) : (
+    <EntryPage key={page.entry.headword} page={page} />
+  );
+}
+
 export function EntryScreen(): ReactElement {
   const { word, typed } = useLocalSearchParams<{ word: string; typed?: string }>();
-  const { value: page, error } = usePackQuery(readPage, word, typed);
+  const query = usePackQuery(readPage, word, typed);
   return (
-    <Screen ground="card" actions={page && <EntryActions {...page} />}>
-      <ReadError error={error} />
-      {page === null ? (
-        <MissingWord word={word} />
-      ) : (
-        page !== undefined && <EntryPage page={page} />
-      )}
+    <Screen ground="card" actions={query.value && <EntryActions {...query.value} />}>
+      <EntryBody word={word} {...query} />
     </Screen>
+  );
+}
+
+/** An entry beside a list, on a wide screen. */
+export function EntryPane({ word, typed }: { word: string; typed?: string }): ReactElement {
+  const query = usePackQuery(readPage, word, typed);
+  return (
+    <View className="flex-1">
+      <View className="flex-row justify-end px-1 pt-1">
+        {query.value && <EntryActions {...query.value} />}
+      </View>
+      <EntryBody word={word} {...query} />
+    </View>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Label } from '@/core/dictionary/labels';
 
 import { showToast } from '../components/toast';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { isGrammarLabel, labelMark, labelMeaning } from '../words/notation';
 
 /** A sense's labels, inside a `Text`. Each says what it means when it is tapped. */
 export function LabelMarks({ labels = [] }: { labels?: Label[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <>
       {labels.map((label) => (

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/core/collections';
 import { readSections, relationsOf } from '@/core/dictionary/entry';
@@ -12,6 +11,7 @@ import { Button } from '../components/buttons';
 import { Heading } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import type { SenseLanguage } from './sense-view';
@@ -38,7 +38,7 @@ export function PhraseList({
   entry: Entry;
   language: SenseLanguage;
 }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const [showsAll, setShowsAll] = useState(false);
   const { value: found = [] } = usePackQuery(readPhrases, entry);
   const phrases = found.flatMap(({ phrase, senses }) => {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { STRESS_ARTICLES } from '@/core/reference/links';
 import { pronounce } from '@/core/spanish/pronunciation';
 
 import { Chip } from '../components/buttons';
 import { Sheet } from '../components/sheet';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { IpaLine, Syllables } from '../pronunciation/word-sound';
 import { SlowSwitch } from '../settings/setting-controls';
@@ -19,7 +19,7 @@ export function PronunciationSheet({
   word: string;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const pronunciation = pronounce(word);
   const leaveFor = (open: (target: string) => void, target: string) => (): void => {
     onClose();

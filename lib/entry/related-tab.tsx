@@ -1,6 +1,5 @@
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { groupBy, unique } from '@/core/collections';
 import { readSections, relationsOf } from '@/core/dictionary/entry';
@@ -15,6 +14,7 @@ import { Notice, ReadError } from '../components/notice';
 import { Heading } from '../components/surfaces';
 import { useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SourceLine } from '../words/source-line';
@@ -40,7 +40,7 @@ async function readRelated(
 }
 
 export function RelatedTab({ entry }: { entry: Entry }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { value: relations, error } = usePackQuery(readRelated, entry);
   const shown = useGradualCount(relations, 10);
   const byKind = groupBy(relations ?? [], ({ kind }) => kind);

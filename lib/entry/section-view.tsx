@@ -1,6 +1,5 @@
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/core/collections';
 import type { EntrySection } from '@/core/dictionary/entry';
@@ -8,6 +7,7 @@ import type { EntrySection } from '@/core/dictionary/entry';
 import { SpanishText } from '../bubble/spanish-text';
 import { showToast } from '../components/toast';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { slotName } from '../words/describe-form';
 import { ExampleLine } from '../words/example';
@@ -17,7 +17,7 @@ import { SenseView } from './sense-view';
 import type { SenseLanguage } from './sense-view';
 
 function ClassLine({ section: { lemma, forms = [] } }: { section: EntrySection }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const shownForms = forms.filter(({ slot, text }) => slot !== 'superlative' || text.endsWith('o'));
   const inflections = Array.from(
     groupBy(shownForms, ({ slot }) => slot),
@@ -62,7 +62,7 @@ interface SectionViewProps {
 
 /** One lemma's senses in one language, each run of them above its source. */
 export function SectionView({ section, language, forms, limit }: SectionViewProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { note, etymology, examples = [] } = section;
   const senses = section.senses.filter((sense) => sense[language] !== undefined);
   const isWhole = limit >= senses.length;

@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Sense } from '@/core/dictionary/model';
 
 import { SpanishText } from '../bubble/spanish-text';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { ExampleLine } from '../words/example';
 import { LabelMarks } from './marks';
@@ -22,7 +22,7 @@ interface SenseViewProps {
 
 /** In the Spanish–Spanish tab the Chinese waits behind a tap. */
 function ChineseOnRequest({ sense }: { sense: Sense }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isShown, setShown] = useState(false);
   const chinese = [sense.zh, ...(sense.examples ?? []).map(({ zh }) => zh)].join('\n');
   return (

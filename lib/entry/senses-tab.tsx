@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readBankExamples } from '@/core/dictionary/bank-examples';
 import type { Entry } from '@/core/dictionary/entry';
@@ -8,8 +7,9 @@ import { articlesAbout } from '@/core/reference/articles';
 import { Notice } from '../components/notice';
 import { Heading } from '../components/surfaces';
 import { TermLink } from '../encyclopedia/term-links';
-import { useGradualCount } from '../hooks/use-gradual';
+import { IsFirstDraft, useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { ArticleLinks } from '../reference/article-links';
 import { SentenceList } from '../words/sentence-list';
 import { PhraseList } from './phrase-list';
@@ -27,7 +27,7 @@ interface SensesTabProps {
 }
 
 function ChineseExtras({ entry, forms }: Omit<SensesTabProps, 'language'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { value: articles = [] } = usePackQuery(articlesAbout, `word:${entry.headword}`);
   const { value: sentences = [] } = usePackQuery(readBankExamples, entry, BANK_EXAMPLES);
   return (
@@ -42,7 +42,7 @@ function ChineseExtras({ entry, forms }: Omit<SensesTabProps, 'language'>): Reac
 
 /** The ES–ZH, ES–ES or ES–EN tab. */
 export function SensesTab({ entry, language, forms }: SensesTabProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const limit = useGradualCount(entry.headword, FIRST_SENSES);
   const counts = entry.sections.map(
     ({ senses }) => senses.filter((sense) => sense[language] !== undefined).length,
@@ -52,7 +52,7 @@ export function SensesTab({ entry, language, forms }: SensesTabProps): ReactElem
   const isEmpty = sensesBefore(counts.length) === 0;
   const hasOthers = entry.sections.some(({ senses }) => senses.length > 0);
   return (
-    <>
+    <IsFirstDraft value={limit !== Infinity}>
       {isEmpty && (
         <Notice
           icon="book-remove-outline"
@@ -75,6 +75,6 @@ export function SensesTab({ entry, language, forms }: SensesTabProps): ReactElem
       )}
       {limit === Infinity && <PhraseList entry={entry} language={language} />}
       {limit === Infinity && language === 'zh' && <ChineseExtras entry={entry} forms={forms} />}
-    </>
+    </IsFirstDraft>
   );
 }

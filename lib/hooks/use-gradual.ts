@@ -1,7 +1,10 @@
-import { startTransition, useEffect, useState } from 'react';
+import { createContext, startTransition, useEffect, useState } from 'react';
 
 /** Waits this long before the rest is drawn, so that quick typing never pays for it. */
-const REST_DELAY_MS = 250;
+export const REST_DELAY_MS = 250;
+
+/** True while a page has drawn only its first screenful, which leaves out what cannot be seen. */
+export const IsFirstDraft = createContext(false);
 
 /**
  * How many items of a list to draw: a screenful at once, and all of them a moment later.

@@ -6,7 +6,7 @@ import type { SqlParams } from '@/core/sql';
 
 import type { OnProgress } from '../packs/unpack';
 import type { DatabaseFiles } from './database-files';
-import type { Operation, Reply } from './sqlite-worker/protocol';
+import type { Operation, Reply, Request } from './sqlite-worker/protocol';
 
 interface Waiting {
   resolve: (result: unknown) => void;
@@ -15,21 +15,24 @@ interface Waiting {
 }
 
 const waiting = new Map<number, Waiting>();
+const outbox: Request[] = [];
 let lastId = 0;
 let worker: Worker | undefined;
 
+function receive(reply: Reply): void {
+  const caller = waiting.get(reply.id);
+  if ('progress' in reply) {
+    caller?.onProgress?.(reply.progress);
+    return;
+  }
+  waiting.delete(reply.id);
+  if ('error' in reply) caller?.reject(new Error(reply.error));
+  else caller?.resolve(reply.result);
+}
+
 function startWorker(): Worker {
   const started = new Worker('/sqlite/worker.js', { type: 'module' });
-  started.onmessage = ({ data: reply }: MessageEvent<Reply>) => {
-    const caller = waiting.get(reply.id);
-    if ('progress' in reply) {
-      caller?.onProgress?.(reply.progress);
-      return;
-    }
-    waiting.delete(reply.id);
-    if ('error' in reply) caller?.reject(new Error(reply.error));
-    else caller?.resolve(reply.result);
-  };
+  started.onmessage = ({ data: replies }: MessageEvent<Reply[]>) => replies.forEach(receive);
   started.onerror = () => {
     for (const { reject } of waiting.values()) reject(new Error('The database worker stopped'));
     waiting.clear();
@@ -39,10 +42,15 @@ function startWorker(): Worker {
   return started;
 }
 
+/** A message costs more than most queries, so those asked for together share one. */
+function send(): void {
+  (worker ??= startWorker()).postMessage(outbox.splice(0));
+}
+
 function call<Result = void>(operation: Operation, onProgress?: OnProgress): Promise<Result> {
   return new Promise((resolve, reject) => {
     waiting.set(++lastId, { resolve: resolve as Waiting['resolve'], reject, onProgress });
-    (worker ??= startWorker()).postMessage({ ...operation, id: lastId });
+    if (outbox.push({ ...operation, id: lastId }) === 1) queueMicrotask(send);
   });
 }
 

@@ -3,14 +3,22 @@
  * Props that the DOM does not share with React Native still go to react-native-web.
  * public/index.html gives these elements React Native's defaults.
  */
+import { Children } from 'react';
 import type { HTMLAttributes, KeyboardEvent, MouseEvent, ReactElement } from 'react';
-import { Pressable as FullPressable, Text as FullText, View as FullView } from 'react-native';
-import type { PressableProps, TextProps, ViewProps } from 'react-native';
+import {
+  Pressable as FullPressable,
+  ScrollView as FullScrollView,
+  Text as FullText,
+  View as FullView,
+} from 'react-native';
+import type { PressableProps, ScrollViewProps, TextProps, ViewProps } from 'react-native';
 
 type OnPress = (event: MouseEvent) => void;
 type Props = HTMLAttributes<HTMLElement> & { onPress?: OnPress };
 
 const PLAIN_PROP = /^(?:className|children|role|aria-.*|style|onPress|numberOfLines|disabled)$/;
+const PLAIN_SCROLL_PROP =
+  /^(?:className|children|contentContainerClassName|keyboardShouldPersistTaps|stickyHeaderIndices)$/;
 const PLAIN_STYLE =
   /^(?:backgroundColor|font(?:Family|Size)|flex(?:Basis|Grow)|width|height|(?:padding)?(?:top|bottom|left|right))$/i;
 
@@ -45,6 +53,25 @@ export function View(props: Props): ReactElement {
 /** The browser shrinks the page for its keyboard. */
 export function KeyboardAvoidingView({ className, children }: Props): ReactElement {
   return <View className={className}>{children}</View>;
+}
+
+export function ScrollView(all: ScrollViewProps): ReactElement {
+  const { className = '', contentContainerClassName = '', stickyHeaderIndices = [] } = all;
+  if (!Object.keys(all).every((name) => PLAIN_SCROLL_PROP.test(name)))
+    return <FullScrollView {...all} />;
+  return (
+    <div className={`box overflow-y-auto overflow-x-hidden ${className}`}>
+      <div className={`box ${contentContainerClassName}`}>
+        {Children.map(all.children, (child, place) =>
+          stickyHeaderIndices.includes(place) ? (
+            <div className="sticky top-0 z-10">{child}</div>
+          ) : (
+            child
+          ),
+        )}
+      </div>
+    </div>
+  );
 }
 
 export function Text(all: Props & { numberOfLines?: number }): ReactElement {

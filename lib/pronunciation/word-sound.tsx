@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Pronunciation } from '@/core/spanish/pronunciation';
 
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 
 /** The IPA of a word, twice where Spain and Latin America differ. */
@@ -11,7 +11,7 @@ export function IpaLine({
 }: {
   pronunciation: Pronunciation;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const accents =
     es === latam
       ? [['', es]]

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ArticleSummary } from '@/core/reference/model';
 
 import { Icon } from '../components/icon';
 import { Badge, Card, Heading, Row } from '../components/surfaces';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { openArticle } from '../shell/links';
 
@@ -16,7 +16,7 @@ export function ArticleRow({
   article: ArticleSummary;
   isRead?: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
   const end = (
     <View className="items-center gap-1">

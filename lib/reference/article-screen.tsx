@@ -1,6 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readArticle, readContents } from '@/core/reference/articles';
 import type { Article, ArticleSummary } from '@/core/reference/model';
@@ -10,9 +9,10 @@ import { Notice, ReadError } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
 import { Badge } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
-import { useGradualCount } from '../hooks/use-gradual';
+import { IsFirstDraft, useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { saveRecords, useRecords } from '../storage/user-database';
 import { ArticleLinks } from './article-links';
@@ -46,7 +46,7 @@ function Neighbour({
 }
 
 function Onward({ article }: { article: Article }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { articles = [] } = usePackQuery(readContents).value ?? {};
   const place = articles.findIndex(({ id }) => id === article.id);
   const related = article.related.flatMap((id) => articles.find((each) => each.id === id) ?? []);
@@ -80,9 +80,11 @@ function ArticleBody({ article }: { article: Article }): ReactElement {
         <Text className="overflow-hidden rounded-card bg-tint p-3 text-base text-ink">
           {article.summary[language]}
         </Text>
-        {article.blocks.slice(0, shown).map((block, place) => (
-          <BlockView key={place} block={block} article={article.id} />
-        ))}
+        <IsFirstDraft value={shown !== Infinity}>
+          {article.blocks.slice(0, shown).map((block, place) => (
+            <BlockView key={place} block={block} article={article.id} />
+          ))}
+        </IsFirstDraft>
         {shown === Infinity && <Onward article={article} />}
       </View>
     </Scroller>
@@ -90,7 +92,7 @@ function ArticleBody({ article }: { article: Article }): ReactElement {
 }
 
 function ReadSwitch({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const isRead = useRecords(readArticleMarks)?.has(id) ?? false;
   return (
     <View className="pr-3">
@@ -107,7 +109,7 @@ function ReadSwitch({ id }: { id: string }): ReactElement {
 }
 
 export function ArticleScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { value: article, error } = usePackQuery(readArticle, id);
   return (

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { plainText } from '@/core/reference/model';
 import type { Block, RichText } from '@/core/reference/model';
 
 import { Icon } from '../components/icon';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { saveRecords } from '../storage/user-database';
 import { ExampleLine } from '../words/example';
@@ -32,7 +32,7 @@ function Mistake({
   right,
   why,
 }: Extract<Block, { type: 'mistakes' }>['rows'][number]): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View className="gap-1 rounded-card bg-well p-3">
       <View className="flex-row gap-2">
@@ -63,7 +63,7 @@ export const BlockView = memo(function BlockView({
   block: Block;
   article: string;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   switch (block.type) {
     case 'heading':
       return <SectionTitle text={block.text} />;

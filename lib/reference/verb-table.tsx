@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import type { Pack } from '@/core/dictionary/pack';
@@ -11,6 +10,7 @@ import type { Tense } from '@/core/spanish/slots';
 import { Touchable } from '../components/touchable';
 import { FormCell } from '../conjugation/form-cell';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openConjugation } from '../shell/links';
 import { subjectOf } from '../words/describe-form';
@@ -65,7 +65,7 @@ function Grid({ tables, tense }: { tables: ConjugationTable[]; tense: Tense }): 
 
 /** A few verbs in one tense, from the conjugator. Verbs whose forms would not fit go below. */
 export function VerbTable({ verbs, tense }: { verbs: string[]; tense: Tense }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { width, fontScale } = useWindowDimensions();
   const { value: tables = [] } = usePackQuery(readTables, verbs);
   const words = tables

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../components/buttons';
 import { Sheet } from '../components/sheet';
 import { Card, Heading } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { useGradualCount } from '../hooks/use-gradual';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { saveRecords, useRecords } from '../storage/user-database';
 import { readHistory, removeFromHistory } from './history';
@@ -14,7 +14,7 @@ import { readHistory, removeFromHistory } from './history';
 const EXAMPLES = ['hablaron', '银行', 'xuexi', 'miss'];
 
 function Examples({ onPick }: { onPick: (query: string) => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <>
       <Heading>{t('search.tryThese')}</Heading>
@@ -36,7 +36,7 @@ function Examples({ onPick }: { onPick: (query: string) => void }): ReactElement
 }
 
 export function HistoryList({ onPick }: { onPick: (query: string) => void }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const history = useRecords(readHistory);
   const shown = useGradualCount('history', 6);
   const [isConfirming, setConfirming] = useState(false);

@@ -1,29 +1,45 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isSpelled } from '@/core/dictionary/search/ranking';
 import type { Hit } from '@/core/dictionary/search/ranking';
 
+import { useText } from '../i18n/text-context';
 import { openConjugation, openEntry } from '../shell/links';
 import { saveRecords } from '../storage/user-database';
 import { WordRow } from '../words/word-row';
 import { addToHistory } from './history';
+import { useLiveSearch } from './live-search';
 
+/** In the next task, so that the page being opened does not wait for the disk. */
 export function remember(query: string, gloss: string): void {
-  saveRecords((db) => addToHistory(db, query, gloss));
+  setTimeout(() => saveRecords((db) => addToHistory(db, query, gloss)));
 }
 
 function rememberHit({ lemma, via }: Hit): void {
   remember(via?.form ?? lemma.headword, lemma.gloss);
 }
 
-export function openHit(hit: Hit): void {
-  rememberHit(hit);
-  openEntry(hit.participleOf ?? hit.lemma.headword, hit.via?.form);
+/** The headword of the entry that a hit opens. */
+export function pageOf({ participleOf, lemma }: Hit): string {
+  return participleOf ?? lemma.headword;
 }
 
-export function HitRow({ hit }: { hit: Hit }): ReactElement {
-  const { t } = useTranslation();
+interface PlacedHit {
+  hit: Hit;
+  place: number;
+  hasPane: boolean;
+}
+
+export function openHit({ hit, place, hasPane }: PlacedHit): void {
+  rememberHit(hit);
+  if (hasPane) useLiveSearch.setState({ chosen: place });
+  else openEntry(pageOf(hit), hit.via?.form);
+}
+
+export const HitRow = memo(function HitRow(props: PlacedHit & { isChosen: boolean }): ReactElement {
+  const t = useText();
+  const { hit, isChosen } = props;
   const { lemma, via, equivalent, participleOf } = hit;
   const english = equivalent?.language === 'en' ? equivalent.text : undefined;
   const conjugate = (): void => {
@@ -38,9 +54,8 @@ export function HitRow({ hit }: { hit: Hit }): ReactElement {
       aside={
         participleOf === undefined ? english : t('search.participleOf', { verb: participleOf })
       }
-      onPress={() => {
-        openHit(hit);
-      }}
+      isChosen={isChosen}
+      onPress={() => openHit(props)}
       action={
         isSpelled(hit) && lemma.pos === 'verb' && !lemma.headword.includes(' ')
           ? { label: t('search.conjugate'), onPress: conjugate }
@@ -48,4 +63,4 @@ export function HitRow({ hit }: { hit: Hit }): ReactElement {
       }
     />
   );
-}
+});

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { wordOfDay } from '@/core/dictionary/browse';
 
 import { Tiles } from '../components/tiles';
 import { Touchable } from '../components/touchable';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { linkTo, openEntry } from '../shell/links';
 import { classMark, feminineMark } from '../words/notation';
@@ -20,7 +20,7 @@ function localDay(): number {
 }
 
 function DailyWord(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const { value: daily } = usePackQuery(wordOfDay, localDay());
   if (daily === null) return null;
   if (daily === undefined) return <View className="min-h-44 rounded-card bg-accent" />;
@@ -48,7 +48,7 @@ function DailyWord(): ReactElement | null {
 }
 
 export function Home({ onPick }: { onPick: (query: string) => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <>
       <View className="gap-2">

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../components/buttons';
 import { PickerSheet } from '../components/sheet';
+import { useText } from '../i18n/text-context';
 import { packName } from '../packs/pack-name';
 import { usePacks } from '../packs/packs';
 
@@ -14,7 +14,7 @@ interface PackFilterProps {
 }
 
 export function PackFilter({ selected, onSelect }: PackFilterProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isOpen, setOpen] = useState(false);
   const options = [
     { value: undefined, label: t('search.allPacks') },

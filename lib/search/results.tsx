@@ -1,58 +1,31 @@
-import { memo } from 'react';
+import { useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 
 import { LONGEST_QUERY } from '@/core/dictionary/search/search';
-import type { ForeignHeadword, SearchResult } from '@/core/dictionary/search/search';
+import type { SearchResult } from '@/core/dictionary/search/search';
 
-import { Chip } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Card, Heading, Row } from '../components/surfaces';
 import { TermLinks } from '../encyclopedia/term-links';
-import { useGradualCount } from '../hooks/use-gradual';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { ArticleLinks } from '../reference/article-links';
 import { linkTo, openTranslation } from '../shell/links';
 import { SentenceList } from '../words/sentence-list';
 import { HitRow, remember } from './hit-row';
-import { useLiveSearch } from './live-search';
+import { leadsWithWords, useLiveSearch } from './live-search';
+import { LeadingSuggestions } from './suggestions';
 import { WordByWord } from './word-by-word';
 
 /** The rows that fit above a keyboard, with some to spare. */
 const FIRST_ROWS = 7;
 
-interface ResultsProps {
+interface ResultProps {
   result: SearchResult;
-  onPick: (query: string) => void;
-}
-
-function Suggestions({ result, onPick }: ResultsProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      className="grow-0"
-      contentContainerClassName="items-center gap-2"
-    >
-      <Text className="text-sm text-muted">{t('search.didYouMean')}</Text>
-      {result.suggestions.map((word, place) => (
-        <Chip
-          key={place}
-          label={word}
-          onPress={() => {
-            onPick(word);
-          }}
-        />
-      ))}
-    </ScrollView>
-  );
 }
 
 function TranslateThis(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const translate = (): void => linkTo('/translate', { text: useLiveSearch.getState().query })();
   return (
     <Card className="mb-2">
@@ -61,17 +34,12 @@ function TranslateThis(): ReactElement {
   );
 }
 
-function HeadwordRow({
-  headword,
-  result,
-}: {
-  headword: ForeignHeadword;
-  result: SearchResult;
-}): ReactElement {
-  const { t } = useTranslation();
+function HeadwordRow({ result: { headword, hits } }: ResultProps): ReactElement | null {
+  const t = useText();
+  if (headword === null) return null;
   const { language, text, pinyin } = headword;
   const open = (): void => {
-    remember(text, result.hits.find(({ equivalent }) => equivalent !== null)?.lemma.headword ?? '');
+    remember(text, hits.find(({ equivalent }) => equivalent !== null)?.lemma.headword ?? '');
     openTranslation(text);
   };
   return (
@@ -86,31 +54,44 @@ function HeadwordRow({
   );
 }
 
-export const Results = memo(function Results({ result, onPick }: ResultsProps): ReactElement {
-  const { t } = useTranslation();
-  const {
-    hits,
-    headword,
-    suggestions,
-    gloss,
-    sentences,
-    sentenceText,
-    articles,
-    terms,
-    truncated,
-  } = result;
-  const shown = useGradualCount(result, FIRST_ROWS);
-  const best = hits[0];
-  const isAnswered = best?.match === 'accentBlind' || best?.match === 'equivalent';
-  const headwordRow = headword !== null && <HeadwordRow headword={headword} result={result} />;
-  const isForeignFirst = best?.match === 'equivalent';
-  // A grammar term is seldom a word too, so its article leads unless a word matched.
-  const articlesLead = best?.match !== 'exact' && best?.match !== 'prefix' && !isAnswered;
-  // Slang that the dictionary does not explain is answered by the encyclopedia.
-  const termsLead =
-    best === undefined || best.lemma.band === null || best.match === 'equivalentPrefix';
-  const isEmpty =
-    hits.length + gloss.length + sentences.length + articles.length + terms.length === 0;
+function ReadingLinks({ result: { terms, articles } }: ResultProps): ReactElement {
+  const t = useText();
+  return (
+    <>
+      <TermLinks terms={terms} />
+      <ArticleLinks title={t('reference.title')} articles={articles} />
+    </>
+  );
+}
+
+function Sentences({ result: { sentences, sentenceText } }: ResultProps): ReactElement | null {
+  const t = useText();
+  if (sentences.length === 0) return null;
+  return (
+    <>
+      <Heading>{t('search.sentences')}</Heading>
+      <Card className="px-4 py-2">
+        <SentenceList sentences={sentences} matched={[sentenceText.toLowerCase()]} />
+      </Card>
+    </>
+  );
+}
+
+function isEmpty({ hits, gloss, sentences, articles, terms }: SearchResult): boolean {
+  return [hits, gloss, sentences, articles, terms].every(({ length }) => length === 0);
+}
+
+/** `hasPane`: a tap shows the entry beside the list. */
+export function Results({ result, hasPane }: ResultProps & { hasPane: boolean }): ReactElement {
+  const t = useText();
+  const { hits, gloss, truncated } = result;
+  // The rest is drawn in the background, where the next keystroke can interrupt it.
+  const deferred = useDeferredValue(useLiveSearch((state) => state.settled));
+  const settled = deferred?.hits === hits ? deferred : null;
+  const chosen = useLiveSearch((state) => state.chosen) ?? (hasPane ? 0 : null);
+  const shown = settled === null ? FIRST_ROWS : Infinity;
+  const wordsLead = leadsWithWords(result);
+  const isForeignFirst = hits[0]?.match === 'equivalent';
   return (
     <>
       {truncated && (
@@ -118,40 +99,36 @@ export const Results = memo(function Results({ result, onPick }: ResultsProps): 
           {t('search.truncated', { limit: LONGEST_QUERY })}
         </Text>
       )}
-      {suggestions.length > 0 && !isAnswered && <Suggestions result={result} onPick={onPick} />}
-      {isEmpty && (
+      {!wordsLead && <LeadingSuggestions result={result} />}
+      {isEmpty(result) && (
         <Notice
           icon="text-search"
           title={t('search.noResults')}
           detail={t('search.noResultsHint')}
         />
       )}
-      {articlesLead && <ArticleLinks title={t('reference.title')} articles={articles} />}
-      {termsLead && <TermLinks terms={terms} />}
+      {!wordsLead && <ReadingLinks result={result} />}
       {gloss.length > 0 && <WordByWord segments={gloss.slice(0, shown)} />}
-      {(hits.length === 0 || gloss.length > 0) && shown === Infinity && <TranslateThis />}
-      {isForeignFirst && headwordRow}
+      {isForeignFirst && <HeadwordRow result={result} />}
       <Card className="mb-2">
         {hits.slice(0, shown).map((hit, place) => (
           // Rows are keyed by place so that a keystroke rewrites them, which is faster than replacing them.
-          <HitRow key={place} hit={hit} />
+          <HitRow
+            key={place}
+            hit={hit}
+            place={place}
+            isChosen={place === chosen}
+            hasPane={hasPane}
+          />
         ))}
       </Card>
-      {shown === Infinity && (
+      {settled !== null && (
         <>
-          {!isForeignFirst && headwordRow}
-          {!articlesLead && <ArticleLinks title={t('reference.title')} articles={articles} />}
-          {!termsLead && <TermLinks terms={terms} />}
-          {sentences.length > 0 && (
-            <>
-              <Heading>{t('search.sentences')}</Heading>
-              <Card className="px-4 py-2">
-                <SentenceList sentences={sentences} matched={[sentenceText.toLowerCase()]} />
-              </Card>
-            </>
-          )}
+          {!isForeignFirst && <HeadwordRow result={result} />}
+          {wordsLead ? <ReadingLinks result={settled} /> : <TranslateThis />}
+          <Sentences result={settled} />
         </>
       )}
     </>
   );
-});
+}

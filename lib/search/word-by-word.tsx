@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { lemmaId } from '@/core/dictionary/model';
 import type { GlossedSegment } from '@/core/dictionary/search/word-by-word';
 
 import { Card, Heading } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { describeForm } from '../words/describe-form';
@@ -13,14 +13,16 @@ import { citationForm, classMark } from '../words/notation';
 import { Gloss } from '../words/word-row';
 
 export function WordByWord({ segments }: { segments: GlossedSegment[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <>
       <Heading>{t('search.wordByWord')}</Heading>
       <Card className="mb-2">
         {segments.map(({ text, readings }, place) => (
           <View key={place} className="-mt-px flex-row gap-3 border-t border-rule px-4">
-            <Text className="w-[30%] py-2 text-base font-semibold text-link">{text}</Text>
+            <Text className="min-w-[30%] max-w-[45%] py-2 text-base font-semibold text-link">
+              {text}
+            </Text>
             <View className="flex-1">
               {readings.length === 0 && (
                 <Text className="py-2.5 text-sm text-muted">{t('search.unknownWord')}</Text>

@@ -1,31 +1,59 @@
 /** The address of each screen. Each one also opens from outside the app. */
-import { router } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
+import { useLayoutEffect } from 'react';
 
 import type { Analysis } from '@/core/dictionary/search/readings';
 
+import { TABS } from '../tab-bar/tabs';
+import type { TabName } from '../tab-bar/tabs';
+
 type Params = Record<string, string | undefined>;
+
+let navigation: ReturnType<typeof useNavigationContainerRef> | undefined;
+
+/** The root layout calls this, so that screens can be opened from outside React. */
+export function useLinks(): void {
+  const container = useNavigationContainerRef();
+  useLayoutEffect(() => {
+    navigation = container;
+  }, [container]);
+}
+
+/** By the route's name: given an address, the router first compiles every route's pattern again. */
+function push(route: string, params: Params): void {
+  navigation?.dispatch(StackActions.push(route, params));
+}
+
+/** Closes the pages above the tab bar, too. */
+export function openTab(name: TabName, params?: Params): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate({ pathname: TABS[name].path, params });
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
 
 /** `typed` is the form that led here, which the entry explains. */
 export function openEntry(word: string, typed?: string): void {
-  router.push({
-    pathname: '/entry/[word]',
-    params: { word, ...(typed !== undefined && { typed }) },
-  });
+  push('entry/[word]', { word, ...(typed !== undefined && { typed }) });
 }
 
 export function openTranslation(word: string): void {
-  router.push({ pathname: '/translation/[word]', params: { word } });
+  push('translation/[word]', { word });
 }
 
 /** With an analysis, the table opens at that form. */
 export function openConjugation(infinitive: string, via: Analysis | null = null): void {
   const params: Params = { verb: via?.pronominal === true ? `${infinitive}se` : infinitive };
   if (via !== null) params.slots = via.slots.join(',');
-  router.push({ pathname: '/conjugation/[verb]', params });
+  push('conjugation/[verb]', params);
 }
 
 export function openArticle(id: string): void {
-  router.push({ pathname: '/reference/[id]', params: { id } });
+  push('reference/[id]', { id });
 }
 
 export function openSpeaking(word: string): void {

@@ -10,11 +10,15 @@ import { CORE_PACK } from '@/core/dictionary/pack';
 import { WordBubble } from '../bubble/word-bubble';
 import { ProgressBar } from '../components/surfaces';
 import { Toast } from '../components/toast';
+import { TextContext } from '../i18n/text-context';
+import { HardwareKeyboard } from '../keyboard/hardware-keyboard';
 import { SystemSearch } from '../outside-lookup/system-search';
 import { usePackState } from '../packs/packs';
 import { Text, View } from '../platform/primitives';
+import { FirstTab } from '../tab-bar/first-tab';
 import { ThemeScope, usePalette, useScheme } from '../theme/theme';
 import { Failure } from './failure';
+import { useLinks } from './links';
 import { useStartup } from './use-startup';
 
 function Preparing({ progress }: { progress: number | null }): ReactElement {
@@ -35,29 +39,40 @@ function Preparing({ progress }: { progress: number | null }): ReactElement {
 export function RootLayout(): ReactElement {
   const { t } = useTranslation();
   const { isReady, error, retry } = useStartup();
+  useLinks();
   const hasCore = usePackState(({ packs }) => packs[0]?.id === CORE_PACK);
   const transfer = usePackState(({ transfers }) => transfers[CORE_PACK]);
   const failure =
     error?.message ?? (!hasCore && transfer?.state === 'failed' ? transfer.reason : null);
   const contentStyle = { backgroundColor: usePalette().page };
   return (
-    <ThemeScope>
-      <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
-      {isReady && <Stack screenOptions={{ headerShown: false, animation: 'fade', contentStyle }} />}
-      {failure === null ? (
-        !(isReady && hasCore) && (
-          <Preparing progress={transfer?.state === 'downloading' ? transfer.progress : null} />
-        )
-      ) : (
-        <Failure
-          title={t('startup.failed')}
-          detail={`${t('startup.failedHint')}\n${failure}`}
-          onRetry={retry}
-        />
-      )}
-      {isReady && <SystemSearch />}
-      <WordBubble />
-      <Toast />
-    </ThemeScope>
+    <TextContext value={t}>
+      <ThemeScope>
+        <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
+        {isReady && (
+          <Stack screenOptions={{ headerShown: false, animation: 'fade', contentStyle }} />
+        )}
+        {failure === null ? (
+          !(isReady && hasCore) && (
+            <Preparing progress={transfer?.state === 'downloading' ? transfer.progress : null} />
+          )
+        ) : (
+          <Failure
+            title={t('startup.failed')}
+            detail={`${t('startup.failedHint')}\n${failure}`}
+            onRetry={retry}
+          />
+        )}
+        {isReady && (
+          <>
+            <FirstTab />
+            <SystemSearch />
+            <HardwareKeyboard />
+          </>
+        )}
+        <WordBubble />
+        <Toast />
+      </ThemeScope>
+    </TextContext>
   );
 }

@@ -4,10 +4,10 @@ import type { IconName } from '../components/icon';
 export const TAB_NAMES = ['search', 'review', 'ai', 'reader', 'me'] as const;
 export type TabName = (typeof TAB_NAMES)[number];
 
-export const TABS: Record<TabName, { route: string; icon: IconName }> = {
-  search: { route: 'index', icon: 'book-search' },
-  review: { route: 'review', icon: 'cards' },
-  ai: { route: 'ai', icon: 'creation' },
-  reader: { route: 'reader', icon: 'book-open-variant' },
-  me: { route: 'me', icon: 'account-circle' },
+export const TABS: Record<TabName, { route: string; path: string; icon: IconName }> = {
+  search: { route: 'index', path: '/', icon: 'book-search' },
+  review: { route: 'review', path: '/review', icon: 'cards' },
+  ai: { route: 'ai', path: '/ai', icon: 'creation' },
+  reader: { route: 'reader', path: '/reader', icon: 'book-open-variant' },
+  me: { route: 'me', path: '/me', icon: 'account-circle' },
 };

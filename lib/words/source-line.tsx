@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Credit } from '@/core/dictionary/pack';
 
+import { useText } from '../i18n/text-context';
 import { useCredit } from '../packs/packs';
 import { Text } from '../platform/primitives';
 
@@ -15,7 +15,7 @@ export function creditName({ origin, name, kind }: Credit, t: TFunction): string
 }
 
 export function SourceLine({ source, author }: { source: string; author?: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const credit = useCredit(source);
   const parts = [credit === undefined ? source : creditName(credit, t), author ?? ''];
   return (

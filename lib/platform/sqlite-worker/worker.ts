@@ -1,6 +1,7 @@
 /** SQLite on the web. tools/web bundles this file apart from the app, into public/sqlite. */
 import type { Database, PreparedStatement, SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 
+import { groupBy } from '@/core/collections';
 import { withColons } from '@/core/sql';
 import type { SqlParams } from '@/core/sql';
 
@@ -56,8 +57,8 @@ function selectAll({ db, statements }: Connection, sql: string, params: SqlParam
   return rows;
 }
 
-function reply(message: Reply): void {
-  self.postMessage(message);
+function reply(replies: Reply[]): void {
+  self.postMessage(replies);
 }
 
 async function install(
@@ -70,7 +71,7 @@ async function install(
   const download =
     source instanceof Blob ? source.stream() : bodyOf(await fetch(source, { cache: 'no-store' }));
   const next = unpack(download, expected, (progress) => {
-    reply({ id, progress });
+    reply([{ id, progress }]);
   });
   // An import does not claim its slot until it ends, so a journal made meanwhile would share it.
   // Creating the file first claims one. The name is saved to disk only when the import ends.
@@ -98,13 +99,16 @@ function perform(pool: SAHPoolUtil, request: Request): unknown {
   }
 }
 
-self.onmessage = ({ data: request }: MessageEvent<Request>) => {
-  withPool((pool) => perform(pool, request)).then(
-    (result) => {
-      reply({ id: request.id, result });
-    },
-    (error: unknown) => {
-      reply({ id: request.id, error: error instanceof Error ? error.message : String(error) });
-    },
-  );
+async function answer(request: Request): Promise<Reply> {
+  try {
+    return { id: request.id, result: await withPool((pool) => perform(pool, request)) };
+  } catch (error) {
+    return { id: request.id, error: error instanceof Error ? error.message : String(error) };
+  }
+}
+
+self.onmessage = ({ data: requests }: MessageEvent<Request[]>) => {
+  // What came together is answered together, but nothing waits for an install.
+  const batches = groupBy(requests, ({ type, id }) => (type === 'install' ? id : null));
+  for (const batch of batches.values()) void Promise.all(batch.map(answer)).then(reply);
 };

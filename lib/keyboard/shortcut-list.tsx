@@ -1,0 +1,66 @@
+import { Fragment } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { groupBy } from '@/core/collections';
+
+import { Screen, Scroller } from '../components/screen';
+import { Card } from '../components/surfaces';
+import { COMMAND_KEY } from '../platform/key-events';
+import { Text, View } from '../platform/primitives';
+import { SHORTCUTS } from './shortcuts';
+
+const COMMAND_CAP = COMMAND_KEY === 'Meta' ? '⌘' : 'Ctrl';
+
+function KeyCaps({ caps }: { caps: string }): ReactElement {
+  return (
+    <View className="flex-row gap-1">
+      {caps.split(' ').map((cap) => (
+        <Text
+          key={cap}
+          className="min-w-7 overflow-hidden rounded-chip border border-rule bg-well px-1.5 text-center text-sm text-ink"
+        >
+          {cap}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function ShortcutList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card className="gap-2 px-4 pb-4 pt-2">
+      {Array.from(
+        groupBy(SHORTCUTS, ({ group }) => group),
+        ([group, shortcuts]) => (
+          <Fragment key={group}>
+            <Text role="heading" aria-level={2} className="pt-2 text-sm font-semibold text-link">
+              {t(`shortcuts.groups.${group}`)}
+            </Text>
+            {shortcuts.map(({ name, shown, withCommand = false }) => (
+              <View key={name} className="flex-row items-center gap-3">
+                <Text className="flex-1 text-base text-ink">{t(`shortcuts.names.${name}`)}</Text>
+                <KeyCaps caps={withCommand ? `${COMMAND_CAP} ${shown}` : shown} />
+              </View>
+            ))}
+          </Fragment>
+        ),
+      )}
+    </Card>
+  );
+}
+
+export function ShortcutsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('shortcuts.title')}>
+      <Scroller tabIndex={0}>
+        <ShortcutList />
+        <Text className="px-1 pt-3 text-sm text-muted">
+          {t('shortcuts.hint', { key: COMMAND_CAP })}
+        </Text>
+      </Scroller>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+
+import type { Hit } from '@/core/dictionary/search/ranking';
+
+import { Notice } from '../components/notice';
+import { Card } from '../components/surfaces';
+import { EntryPane } from '../entry/entry-screen';
+import { useText } from '../i18n/text-context';
+import { pageOf } from './hit-row';
+import { useLiveSearch } from './live-search';
+
+/** On a wide screen, the entry of the chosen hit, or of the first once the typing pauses. */
+export function ResultPane(): ReactElement {
+  const t = useText();
+  const [hit, setHit] = useState<Hit>();
+  const wanted = useLiveSearch(({ result, settled, chosen }) =>
+    result !== null && settled === null && chosen === null ? hit : result?.hits[chosen ?? 0],
+  );
+  if (wanted !== hit) setHit(wanted);
+  return (
+    <Card className="mb-2 mr-3 flex-1 justify-center">
+      {hit === undefined ? (
+        <Notice icon="book-open-page-variant-outline" title={t('search.emptyPane')} />
+      ) : (
+        <EntryPane word={pageOf(hit)} typed={hit.via?.form} />
+      )}
+    </Card>
+  );
+}
