@@ -8,15 +8,12 @@ import { judge } from '@/core/reference/quiz';
 
 import { Button } from '../components/buttons';
 import { Option } from '../components/option';
+import { SpanishKeys } from '../components/spanish-keys';
 import { TextField } from '../components/text-field';
-import { Touchable } from '../components/touchable';
 import { Text, View } from '../platform/primitives';
 import { saveRecords } from '../storage/user-database';
 import { recordAnswer } from './progress';
 import { Rich } from './rich-text';
-
-/** Letters that a Chinese phone's keyboard hides. */
-const SPANISH_KEYS = ['á', 'é', 'í', 'ó', 'ú', 'ñ', 'ü'];
 
 function GapField({ onAnswer }: { onAnswer: (text: string) => void }): ReactElement {
   const { t } = useTranslation();
@@ -36,19 +33,7 @@ function GapField({ onAnswer }: { onAnswer: (text: string) => void }): ReactElem
         />
         <Button label={t('quiz.check')} disabled={text.trim() === ''} onPress={submit} />
       </View>
-      <View className="flex-row">
-        {SPANISH_KEYS.map((letter) => (
-          <Touchable
-            key={letter}
-            className="flex-1 items-center justify-center"
-            onPress={() => {
-              setText(text + letter);
-            }}
-          >
-            <Text className="text-lg text-link">{letter}</Text>
-          </Touchable>
-        ))}
-      </View>
+      <SpanishKeys onKey={(key) => setText(text + key)} />
     </>
   );
 }
