@@ -7,9 +7,9 @@ import type { LemmaName } from '@/core/dictionary/model';
 
 import { IconButton } from '../components/buttons';
 import { Text } from '../platform/primitives';
-import { useRecords } from '../storage/user-database';
+import { reportFailedSave, userDatabase, useRecords } from '../storage/user-database';
 import { markerGround } from './colors';
-import { newLemmaHighlight, readEntryHighlights } from './highlights';
+import { hasNote, newLemmaHighlight, readEntryHighlights } from './highlights';
 import type { Highlight } from './highlights';
 import { NoteCard } from './note-card';
 import { NoteEditor } from './note-editor';
@@ -17,13 +17,18 @@ import { NoteEditor } from './note-editor';
 export function HighlightButton({ lemma }: { lemma: LemmaName }): ReactElement {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<Highlight>();
+  // A word can have many notes, but a second bare highlight would add nothing.
+  const open = async (): Promise<void> => {
+    const saved = await readEntryHighlights(userDatabase(), lemma.headword);
+    setDraft(saved.find((highlight) => !hasNote(highlight)) ?? newLemmaHighlight(lemma));
+  };
   return (
     <>
       <IconButton
         icon="marker"
         color="ink"
         label={t('notes.add')}
-        onPress={() => setDraft(newLemmaHighlight(lemma))}
+        onPress={() => reportFailedSave(open())}
       />
       {draft !== undefined && <NoteEditor highlight={draft} onClose={() => setDraft(undefined)} />}
     </>

@@ -2,8 +2,6 @@
 export interface FileStore {
   /** A file is written whole or not at all. Safari plays one only if it has its media type. */
   write(path: string, bytes: Uint8Array, type?: string): Promise<void>;
-  /** Keeps a copy of what a picker, a recorder or a camera left in a cache. */
-  copyIn(path: string, uri: string): Promise<void>;
   read(path: string): Promise<Uint8Array>;
   exists(path: string): Promise<boolean>;
   /** An address for a player or a viewer, good until the app restarts or the file changes. */

@@ -6,12 +6,12 @@ import type { FileStore } from './file-store';
 
 const fileAt = (path: string): File => new File(Paths.document, path);
 
-async function writeWhole(path: string, write: (partial: File) => unknown): Promise<void> {
+async function writeWhole(path: string, bytes: Uint8Array): Promise<void> {
   const file = fileAt(path);
   file.parentDirectory.create({ idempotent: true, intermediates: true });
   // The system clears what an interrupted write leaves in the cache.
   const partial = new File(Paths.cache, uuid.v4());
-  await write(partial);
+  partial.write(bytes);
   await partial.move(file, { overwrite: true });
 }
 
@@ -21,8 +21,7 @@ export function readUri(uri: string): Promise<Uint8Array<ArrayBuffer>> {
 }
 
 export const userFiles: FileStore = {
-  write: (path, bytes) => writeWhole(path, (partial) => partial.write(bytes)),
-  copyIn: (path, uri) => writeWhole(path, (partial) => new File(uri).copy(partial)),
+  write: writeWhole,
   read: (path) => fileAt(path).bytes(),
   exists: (path) => Promise.resolve(fileAt(path).exists),
   uri: (path) => Promise.resolve(fileAt(path).uri),

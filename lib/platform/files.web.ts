@@ -13,11 +13,6 @@ function dropAddress(path: string): void {
   addresses.delete(path);
 }
 
-async function put(path: string, blob: Blob): Promise<void> {
-  await (await store()).put(keyOf(path), new Response(blob));
-  dropAddress(path);
-}
-
 async function blobAt(path: string): Promise<Blob> {
   const response = await (await store()).match(keyOf(path));
   if (response === undefined) throw new Error('The file is not on this device');
@@ -29,8 +24,11 @@ export async function readUri(uri: string): Promise<Uint8Array<ArrayBuffer>> {
 }
 
 export const userFiles: FileStore = {
-  write: (path, bytes, type) => put(path, new Blob([bytes as Uint8Array<ArrayBuffer>], { type })),
-  copyIn: async (path, uri) => put(path, await (await fetch(uri)).blob()),
+  async write(path, bytes, type) {
+    const blob = new Blob([bytes as Uint8Array<ArrayBuffer>], { type });
+    await (await store()).put(keyOf(path), new Response(blob));
+    dropAddress(path);
+  },
   read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
   exists: async (path) => (await (await store()).keys(keyOf(path))).length > 0,
   async uri(path) {

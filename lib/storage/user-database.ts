@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import type { SqlDatabase } from '@/core/sql';
 
 import { showToast } from '../components/toast';
+import { logError } from '../diagnostics/error-log';
 import { databaseFiles } from '../platform/databases';
 import { migrate } from './migrate';
 
@@ -32,7 +33,8 @@ export function refreshRecords(): void {
 
 /** Tells the user if a save fails. */
 export function reportFailedSave(saving: Promise<unknown>): void {
-  saving.catch(() => {
+  saving.catch((error: unknown) => {
+    logError(error);
     showToast(t('common.saveFailed'));
   });
 }
@@ -72,7 +74,8 @@ export function useRecords<Args extends unknown[], Value>(
       (answer) => {
         if (isCurrent) setValue(answer);
       },
-      () => {
+      (error: unknown) => {
+        logError(error);
         showToast(t('common.readFailed'));
       },
     );

@@ -43,7 +43,14 @@ async function pushAll(
     const data = { records: records.map(toSyncRecord), since: cursor };
     const reply = pushReplySchema.parse(await send({ method: 'POST', url: '/sync/push', data }));
     const refused = new Set(reply.refused.map(({ index }) => index));
-    await replica.settle(records, (index) => (refused.has(index) ? 'refused' : 'synced'));
+    await replica.settle(
+      records.filter((_, index) => !refused.has(index)),
+      'synced',
+    );
+    await replica.settle(
+      records.filter((_, index) => refused.has(index)),
+      'refused',
+    );
     cursor = reply.cursor;
     await replica.saveProgress({ cursor, syncedAt });
   }

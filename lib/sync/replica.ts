@@ -125,21 +125,18 @@ export class Replica {
   }
 
   /** A record that was edited again since it was sent stays in the queue. */
-  async settle(records: StoredRecord[], outcomeOf: (index: number) => Outcome): Promise<void> {
-    const rows = records.map(({ kind, id, updatedAt }, index) => [
-      kind,
-      id,
-      updatedAt,
-      outcomeOf(index),
-    ]);
+  async settle(records: StoredRecord[], outcome: Outcome): Promise<void> {
+    const rows = records.map(({ kind, id, updatedAt }) => [kind, id, updatedAt]);
+    // Written as a join, this scans the account's records once for each that was sent.
     await this.run(
-      `UPDATE record SET state = sent.outcome FROM (
-         SELECT saved.rowid AS place, value ->> 3 AS outcome
-         FROM json_each(:rows) CROSS JOIN record saved
-         WHERE owner = :owner AND kind = value ->> 0 AND saved.id = value ->> 1
-           AND updatedAt = value ->> 2 AND editedAt IS NULL
-       ) sent WHERE record.rowid = sent.place`,
-      { rows: JSON.stringify(rows) },
+      `UPDATE record SET state = :outcome WHERE rowid IN (
+         SELECT (
+           SELECT rowid FROM record
+           WHERE owner = :owner AND kind = sent.value ->> 0 AND id = sent.value ->> 1
+             AND updatedAt = sent.value ->> 2 AND editedAt IS NULL
+         ) FROM json_each(:rows) sent
+       )`,
+      { rows: JSON.stringify(rows), outcome },
     );
   }
 

@@ -143,6 +143,18 @@ onEachDatabase((database) => {
     expect(await countOn(b, 'history')).toBe(2.5 * PAGE_RECORDS);
   });
 
+  test('sending an edit again cannot undo a later one', async () => {
+    a.skew = YEAR;
+    await writeNote(a, 'primero');
+    const send = jest.fn(a.send);
+    await a.sync({ send });
+    await writeNote(b, 'segundo');
+    await b.sync();
+    await a.send(...send.mock.lastCall);
+    await syncInTurn(a, b);
+    expect([await notesOn(a), await notesOn(b)]).toEqual([['segundo'], ['segundo']]);
+  });
+
   test('an edit made while its earlier version is being sent is sent too', async () => {
     await writeNote(a, 'uno');
     await a.sync({

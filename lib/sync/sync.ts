@@ -3,6 +3,8 @@ import { AppState } from 'react-native';
 
 import { useSession } from '../account/session';
 import { api } from '../api/client';
+import { failureOf } from '../api/failure';
+import { logError } from '../diagnostics/error-log';
 import { exclusively } from '../platform/exclusively';
 import { userFiles } from '../platform/files';
 import { watchNetwork } from '../platform/network';
@@ -46,7 +48,8 @@ function job(name: string, work: (accountId: string) => Promise<void>): () => vo
     isWaiting = true;
     running = running
       .then(() => exclusively(name, run))
-      .catch(() => {
+      .catch((error: unknown) => {
+        if (failureOf(error) === 'internal') logError(error);
         if (signedInId() !== undefined) useSyncStatus.setState({ connection: 'failed' });
       });
   };

@@ -13,7 +13,9 @@ interface Cursor {
   start: number;
 }
 
-async function readPage(db: Database, userId: string, { seq, start }: Cursor): Promise<PullReply> {
+type Page = Omit<PullReply, 'serverTime'>;
+
+async function readPage(db: Database, userId: string, { seq, start }: Cursor): Promise<Page> {
   const next = db
     .selectFrom('record')
     .select(['kind', 'id', 'updatedAt', 'data', 'seq', 'size'])
@@ -39,25 +41,26 @@ async function readPage(db: Database, userId: string, { seq, start }: Cursor): P
     records: rows.map(toSyncRecord),
     cursor: more ? `${last.seq}-${start}` : String(Math.max(last.seq, start)),
     more,
-    serverTime: new Date(Date.now()).toISOString(),
   };
 }
 
-async function readFirstPage(db: Database, userId: string): Promise<PullReply> {
-  return readPage(db, userId, { seq: 0, start: (await readHead(db, userId)).seq });
+async function pageAfter(db: Database, userId: string, since: string): Promise<Page> {
+  const head = await readHead(db, userId);
+  const firstPage = (): Promise<Page> => readPage(db, userId, { seq: 0, start: head.seq });
+  if (since === '') return firstPage();
+  if (since === String(head.seq)) return { records: [], cursor: since, more: false };
+
+  const [seq = 0, start = 0] = since.split('-').map(Number);
+  const reached = Math.max(seq, start);
+  if (reached > head.seq) return { ...(await firstPage()), reset: 'unknown' };
+  const page = await readPage(db, userId, { seq, start });
+  // Read after the page, so that a purge in between is noticed.
+  const { purgedSeq } = await readHead(db, userId);
+  return reached < purgedSeq ? { ...(await firstPage()), reset: 'expired' } : page;
 }
 
 /** The next page of an account's changes after a cursor, or with none, of all its records. */
 export async function pull(db: Database, userId: string, since: string): Promise<PullReply> {
-  if (since === '') return readFirstPage(db, userId);
-  const [seq = 0, start = 0] = since.split('-').map(Number);
-  const page = await readPage(db, userId, { seq, start });
-  // Read after the page, so that a purge in between is noticed.
-  const head = await readHead(db, userId);
-  const reached = Math.max(seq, start);
-  if (reached >= head.purgedSeq && reached <= head.seq) return page;
-  return {
-    ...(await readFirstPage(db, userId)),
-    reset: reached > head.seq ? 'unknown' : 'expired',
-  };
+  const serverTime = new Date(Date.now()).toISOString();
+  return { ...(await pageAfter(db, userId, since)), serverTime };
 }
