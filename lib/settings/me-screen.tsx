@@ -13,6 +13,7 @@ import { NewCardCapRow } from '../review/new-card-cap-row';
 import { Statistics } from '../review/statistics';
 import { linkTo } from '../shell/links';
 import { SyncRow } from '../sync/sync-row';
+import { HiddenTabs } from '../tab-bar/hidden-tabs';
 import { useSetting } from './setting-controls';
 import { CHOICES } from './settings';
 import type { Settings } from './settings';
@@ -58,6 +59,7 @@ export function MeScreen(): ReactElement {
           <MembershipRow />
           <SyncRow />
         </Card>
+        <HiddenTabs />
         <Heading>{t('settings.study')}</Heading>
         <Statistics />
         <Card className="mt-2">
@@ -81,6 +83,8 @@ export function MeScreen(): ReactElement {
             icon="theme-light-dark"
             labelOf={(theme) => t(`settings.${theme}`)}
           />
+          <Row icon="dock-bottom" title={t('tabBar.title')} onPress={linkTo('/tab-bar')} />
+          <Row icon="keyboard" title={t('shortcuts.title')} onPress={linkTo('/shortcuts')} />
         </Card>
         <Heading>{t('settings.speech')}</Heading>
         <Card>
