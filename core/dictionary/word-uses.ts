@@ -1,7 +1,8 @@
 /** Finds given words in a text, in whatever form they take there. */
 import { groupBy, sortBy } from '../collections';
+import { tagText } from '../spanish/checker/tagged-words';
+import type { TaggedWord } from '../spanish/checker/tagged-words';
 import { wordSpans } from '../spanish/text';
-import type { WordClass } from './model';
 import type { Pack } from './pack';
 import { findForms } from './search/forms';
 import { readingsOf } from './search/readings';
@@ -19,27 +20,25 @@ interface Stretch extends Range {
   readings: Reading[];
 }
 
-const BEFORE_NOUN: WordClass[] = ['article', 'determiner', 'contraction', 'preposition'];
-const FUNCTION_WORDS: WordClass[] = [...BEFORE_NOUN, 'conjunction', 'adverb', 'pronoun'];
+const lowerWords = (text: string): string[] =>
+  wordSpans(text).map((span) => span.text.toLowerCase());
 
-/** La casa has no form of casar, nor has alto como tú one of comer; yo como has. */
-function isPlausible(reading: Reading, [likeliest]: Reading[], before: WordClass[]): boolean {
-  if (reading.lemma.pos !== 'verb' || likeliest === undefined || likeliest.lemma.pos === 'verb')
-    return true;
-  if (FUNCTION_WORDS.includes(likeliest.lemma.pos)) return before[0] === 'pronoun';
-  return !before.some((pos) => BEFORE_NOUN.includes(pos));
+/** La casa has no form of casar, nor has vino tarde one of the noun. A participle may be an adjective. */
+function fitsSentence({ lemma }: Reading, { pos }: TaggedWord): boolean {
+  return lemma.pos === 'verb' ? pos === 'verb' || pos === 'adjective' : pos !== 'verb' || lemma.pos === 'adjective';
 }
 
-async function readStretches(packs: readonly Pack[], words: string[]): Promise<Stretch[]> {
-  const { found } = await findForms(packs, sentenceHypotheses(words));
+async function readStretches(packs: readonly Pack[], text: string): Promise<Stretch[]> {
+  const spans = wordSpans(text);
+  const tagged = groupBy((await tagText(packs, text)).flat(), ({ start }) => start);
+  const { found } = await findForms(packs, sentenceHypotheses(lowerWords(text)));
   const groups = groupBy(found, ({ hypothesis: { start, end } }) => `${start}-${end}`);
-  const readingsAt = (start: number, end: number): Reading[] =>
-    readingsOf(groups.get(`${start}-${end}`) ?? []).filter(({ exact }) => exact);
-  return Array.from(groups.values(), ([{ hypothesis }]) => {
-    const { start, end } = hypothesis;
-    const before = readingsAt(start - 1, start).map(({ lemma }) => lemma.pos);
-    const all = readingsAt(start, end);
-    return { start, end, readings: all.filter((each) => isPlausible(each, all, before)) };
+  return Array.from(groups.values(), (group) => {
+    const { start, end } = group[0].hypothesis;
+    const readings = readingsOf(group).filter(({ exact }) => exact);
+    const isAmbiguous = end - start === 1 && readings.length > 1;
+    const word = isAmbiguous ? tagged.get(spans[start]?.start ?? -1)?.[0] : undefined;
+    return { start, end, readings: readings.filter((each) => word === undefined || fitsSentence(each, word)) };
   });
 }
 
@@ -61,9 +60,6 @@ function mergeOverlaps(ranges: Range[]): Range[] {
   return merged;
 }
 
-const lowerWords = (text: string): string[] =>
-  wordSpans(text).map((span) => span.text.toLowerCase());
-
 /** The offsets of every use, in order and apart, and the targets that are never used. */
 export async function findUses(
   packs: readonly Pack[],
@@ -71,7 +67,7 @@ export async function findUses(
   targets: string[],
 ): Promise<{ uses: Range[]; missing: string[] }> {
   const words = lowerWords(text);
-  const stretches = await readStretches(packs, words);
+  const stretches = await readStretches(packs, text);
   const places = await Promise.all(
     targets.map(async (target) => {
       const headword = (await lookUp(packs, target))[0]?.lemma.headword;
