@@ -1,5 +1,13 @@
 import { expect, shown, testWithModel as test } from './app';
-import { button, choose, expectAccessible, field, openAsMember, openSaved, send } from './assistants';
+import {
+  button,
+  choose,
+  expectAccessible,
+  field,
+  openAsMember,
+  openSaved,
+  send,
+} from './assistants';
 import { installQuickVoices } from './device-speech';
 
 test('Explain opens from an entry, which grounds the model', async ({ page, backend, model }) => {
@@ -15,14 +23,21 @@ test('Explain opens from an entry, which grounds the model', async ({ page, back
   expect(model.requests).toHaveLength(1);
   expect(model.lastQuestion()).toMatchObject({
     instructions: expect.stringContaining('in Simplified Chinese'),
-    data: { entry: [{ word: 'rapidez', gender: 'f' }], parts: [{ text: 'rápido' }, { text: '-ez' }] },
+    data: {
+      entry: [{ word: 'rapidez', gender: 'f' }],
+      parts: [{ text: 'rápido' }, { text: '-ez' }],
+    },
   });
   await expectAccessible(page);
   await openSaved(page, 'rapidez');
   await expect(shown(page, '形容词加 -ez 变成名词。')).toBeVisible();
 });
 
-test('Write corrects in place with reasons, and writes an essay', async ({ page, backend, model }) => {
+test('Write corrects in place with reasons, and writes an essay', async ({
+  page,
+  backend,
+  model,
+}) => {
   const text = 'Voy a el cine y tomo una película.';
   model.answer({
     corrected: 'Voy al cine y veo una película.',
@@ -47,7 +62,11 @@ test('Write corrects in place with reasons, and writes an essay', async ({ page,
   await expect(shown(page, '看电影用 ver。')).toBeVisible();
 });
 
-test('Short Text bolds each form, names missing words and joins the library', async ({ page, backend, model }) => {
+test('Short Text bolds each form, names missing words and joins the library', async ({
+  page,
+  backend,
+  model,
+}) => {
   model.answer({
     title: 'De noche',
     text: 'Ayer **fuimos** al puerto.\nVimos las luces de los barcos.',
@@ -79,13 +98,22 @@ test('Short Text bolds each form, names missing words and joins the library', as
   await expect(shown(page, 'De noche (AI)')).toBeVisible();
 });
 
-test('Ask sends the thread, speaks in two voices and keeps a failed question', async ({ page, backend, model }) => {
+test('Ask sends the thread, speaks in two voices and keeps a failed question', async ({
+  page,
+  backend,
+  model,
+}) => {
   const spoken = await installQuickVoices(page, ['es-ES', 'zh-CN']);
-  model.answer({ answer: 'estar 表示状态。', examples: [{ es: 'Estoy bien.', translation: '我很好。' }] });
+  model.answer({
+    answer: 'estar 表示状态。',
+    examples: [{ es: 'Estoy bien.', translation: '我很好。' }],
+  });
   await openAsMember(page, backend, '/ask');
   await button(page, 'ser 和 estar 有什么区别？').click();
   await expect.poll(spoken).toEqual(['es-ES estar', 'zh-CN 表示状态。', 'es-ES Estoy bien.']);
-  expect(model.lastQuestion().data.entries).toContainEqual(expect.objectContaining({ word: 'estar' }));
+  expect(model.lastQuestion().data.entries).toContainEqual(
+    expect.objectContaining({ word: 'estar' }),
+  );
 
   await button(page, '关闭自动朗读').click();
   model.respond = () => ({ status: 500, body: {} });

@@ -3,9 +3,17 @@ import { button, expectAccessible, field, openAsMember, openSaved, send } from '
 import { installQuickVoices, installRecogniser } from './device-speech';
 
 const OPENING = 'Buenas tardes. ¿Adónde vamos?';
-const REPLY = { reply: 'Dale. ¿Tenés prisa?', translation: '好的。你赶时间吗？', hint: 'Sí, un poco.', goalReached: false };
+const REPLY = {
+  reply: 'Dale. ¿Tenés prisa?',
+  translation: '好的。你赶时间吗？',
+  hint: 'Sí, un poco.',
+  goalReached: false,
+};
 
-test('acceptance 8: with the network off, Chat says that it needs a connection', async ({ page, backend }) => {
+test('acceptance 8: with the network off, Chat says that it needs a connection', async ({
+  page,
+  backend,
+}) => {
   await openAsMember(page, backend, '/ai');
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await page.context().setOffline(true);
@@ -14,7 +22,11 @@ test('acceptance 8: with the network off, Chat says that it needs a connection',
   await expect(page.getByRole('alert')).toHaveText('需要联网');
 });
 
-test('a spoken chat has its partner’s voice and words, and ends in a report', async ({ page, backend, model }) => {
+test('a spoken chat has its partner’s voice and words, and ends in a report', async ({
+  page,
+  backend,
+  model,
+}) => {
   const spoken = await installQuickVoices(page, ['es-ES', 'es-AR']);
   const microphone = await installRecogniser(page, 'available');
   model.answer(REPLY);
@@ -45,10 +57,18 @@ test('a spoken chat has its partner’s voice and words, and ends in a report', 
   await expect(shown(page, REPLY.hint)).toBeVisible();
   await expectAccessible(page);
 
-  model.answer({ summary: '说清了目的地。', strengths: [], advice: ['再问问车费。'], goalReached: false, revisions: [] });
+  model.answer({
+    summary: '说清了目的地。',
+    strengths: [],
+    advice: ['再问问车费。'],
+    goalReached: false,
+    revisions: [],
+  });
   await button(page, '结束并点评').click();
   await expect(shown(page, 'Vamos a el al hotel.')).toBeVisible();
-  expect(model.lastQuestion().data.messages).toMatchObject([{ checkerFindings: [{ right: 'al' }] }]);
+  expect(model.lastQuestion().data.messages).toMatchObject([
+    { checkerFindings: [{ right: 'al' }] },
+  ]);
   await openSaved(page, '打车');
   for (const text of ['再问问车费。', REPLY.reply]) await expect(shown(page, text)).toBeVisible();
 });

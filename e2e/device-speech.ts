@@ -44,7 +44,8 @@ export async function installRecogniser(page: Page, pack: string | null) {
     isListening: () => page.evaluate(() => Boolean(window.recognition)),
     hear: async (...parts: string[]) =>
       (await listening()).evaluate(
-        (recognition, all) => recognition.onresult({ results: all.map((transcript) => [{ transcript }]) }),
+        (recognition, all) =>
+          recognition.onresult({ results: all.map((transcript) => [{ transcript }]) }),
         parts,
       ),
     pause: async () => (await listening()).evaluate((recognition) => recognition.stop()),
@@ -65,7 +66,10 @@ export async function installTranslator(page: Page, isPresent: boolean) {
       availability: async ({ targetLanguage }) => sessionStorage[targetLanguage] ?? 'downloadable',
       async create({ targetLanguage }) {
         sessionStorage[targetLanguage] = 'available';
-        return { translate: async (text) => `${targetLanguage}: ${text}`, destroy: () => undefined };
+        return {
+          translate: async (text) => `${targetLanguage}: ${text}`,
+          destroy: () => undefined,
+        };
       },
     };
   }, isPresent);

@@ -1,5 +1,14 @@
 import { expect, goOffline, shown, testWithModel as test } from './app';
-import { button, choose, expectAccessible, field, openAsMember, openSaved, pickLanguage, send } from './assistants';
+import {
+  button,
+  choose,
+  expectAccessible,
+  field,
+  openAsMember,
+  openSaved,
+  pickLanguage,
+  send,
+} from './assistants';
 import { installQuickVoices, installRecogniser, installTranslator } from './device-speech';
 
 async function holdAndSay(page, microphone, ...parts) {
@@ -17,7 +26,11 @@ async function holdUntilAsked(page) {
   await page.mouse.up();
 }
 
-test('speech leaves the device only with consent, and is interpreted aloud', async ({ page, backend, model }) => {
+test('speech leaves the device only with consent, and is interpreted aloud', async ({
+  page,
+  backend,
+  model,
+}) => {
   const spoken = await installQuickVoices(page, ['es-ES', 'de-DE']);
   const microphone = await installRecogniser(page, 'unavailable');
   model.answer({ translation: 'Hallo, wo ist der Bahnhof?' });
@@ -39,7 +52,11 @@ test('speech leaves the device only with consent, and is interpreted aloud', asy
   await expectAccessible(page);
 });
 
-test('continuous mode rolls on after each pause, and stops with the screen', async ({ page, backend, model }) => {
+test('continuous mode rolls on after each pause, and stops with the screen', async ({
+  page,
+  backend,
+  model,
+}) => {
   await installQuickVoices(page, ['zh-CN']);
   const microphone = await installRecogniser(page, 'available');
   await openAsMember(page, backend, '/interpret');
@@ -62,7 +79,11 @@ test('continuous mode rolls on after each pause, and stops with the screen', asy
   expect(await microphone.isListening()).toBe(false);
 });
 
-test('with the microphone denied it turns to typing, and a failed line is tried again', async ({ page, backend, model }) => {
+test('with the microphone denied it turns to typing, and a failed line is tried again', async ({
+  page,
+  backend,
+  model,
+}) => {
   const microphone = await installRecogniser(page, 'available');
   await openAsMember(page, backend, '/interpret');
   await choose(page, '连续传译');

@@ -25,7 +25,9 @@ const lowerWords = (text: string): string[] =>
 
 /** La casa has no form of casar, nor has vino tarde one of the noun. A participle may be an adjective. */
 function fitsSentence({ lemma }: Reading, { pos }: TaggedWord): boolean {
-  return lemma.pos === 'verb' ? pos === 'verb' || pos === 'adjective' : pos !== 'verb' || lemma.pos === 'adjective';
+  return lemma.pos === 'verb'
+    ? pos === 'verb' || pos === 'adjective'
+    : pos !== 'verb' || lemma.pos === 'adjective';
 }
 
 async function readStretches(packs: readonly Pack[], text: string): Promise<Stretch[]> {
@@ -38,7 +40,11 @@ async function readStretches(packs: readonly Pack[], text: string): Promise<Stre
     const readings = readingsOf(group).filter(({ exact }) => exact);
     const isAmbiguous = end - start === 1 && readings.length > 1;
     const word = isAmbiguous ? tagged.get(spans[start]?.start ?? -1)?.[0] : undefined;
-    return { start, end, readings: readings.filter((each) => word === undefined || fitsSentence(each, word)) };
+    return {
+      start,
+      end,
+      readings: readings.filter((each) => word === undefined || fitsSentence(each, word)),
+    };
   });
 }
 

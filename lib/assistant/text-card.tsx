@@ -1,11 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SpanishText } from '../bubble/spanish-text';
 import { IconButton } from '../components/buttons';
+import { copyText } from '../components/copy';
 import { Card } from '../components/surfaces';
-import { showToast } from '../components/toast';
 import { Text, View } from '../platform/primitives';
 import type { Passage } from '../speech/passages';
 import { ReadAloudButton } from '../speech/read-aloud-button';
@@ -21,10 +20,6 @@ export function TextCard({
   ...passage
 }: Passage & { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const copy = async (): Promise<void> => {
-    const isCopied = await setStringAsync(passage.text).catch(() => false);
-    showToast(t(isCopied ? 'output.copied' : 'output.copyFailed'));
-  };
   return (
     <Card>
       <Text className="px-4 pt-3 text-lg text-ink">{children ?? <PassageText {...passage} />}</Text>
@@ -34,7 +29,7 @@ export function TextCard({
           icon="content-copy"
           size={20}
           label={t('output.copy')}
-          onPress={() => void copy()}
+          onPress={() => copyText(passage.text)}
         />
       </View>
     </Card>

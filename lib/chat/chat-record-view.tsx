@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { castOf } from '@/core/chat/cast';
 import type { CastIds, ChatReply, ChatReport } from '@/core/protocol/ai/chat';
 
+import { SampleBanner } from '../ai/ai-status';
 import { CorrectionsCard } from '../assistant/corrections-card';
 import { Points } from '../assistant/points';
 import { Banner } from '../components/banner';
 import { Heading } from '../components/surfaces';
 import type { Exchange } from '../conversation/use-thread';
+import { engineOf } from '../conversation/use-thread-saver';
 import { View } from '../platform/primitives';
 import { Transcript } from './transcript';
 
@@ -58,7 +60,13 @@ export function ChatRecordView({
 }): ReactElement {
   return (
     <>
-      {output.report !== null && <Report {...output.report} />}
+      {output.report !== null && (
+        <>
+          <Report {...output.report} />
+          {/* The checker's report is real even where the partner's lines were samples. */}
+          <SampleBanner engine={engineOf(output.exchanges)} />
+        </>
+      )}
       <Transcript cast={castOf(input)} exchanges={output.exchanges} />
     </>
   );

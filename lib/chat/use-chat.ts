@@ -55,7 +55,7 @@ export function useChat(ids: CastIds): Chat {
     finishing.run(async () => {
       const report = await callAi(chatReport, { ...ids, step: 'report', turns: trimThread(turns) });
       const record = {
-        engine: engineOf([report, ...exchanges]),
+        engine: report.engine,
         output: { exchanges, report: report.output },
       };
       save({ ...record, input: ids });

@@ -1,4 +1,5 @@
 import { useNavigation } from 'expo-router';
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,9 +14,12 @@ export const areRepliesSpoken = (): boolean => useSettings.getState().spokenRepl
 /** Reads a reply out, unless the user has muted replies or left the screen. Resolves at its end. */
 export function useSpokenReplies(): (passages: Passage[]) => Promise<void> {
   const navigation = useNavigation();
+  // The user is told of a missing voice once, not with every reply.
+  const voiceless = useRef<string[]>([]);
   return async (passages) => {
     if (!areRepliesSpoken() || !navigation.isFocused()) return;
-    const reading = readAloud(passages);
+    const sayable = passages.filter(({ language }) => !voiceless.current.includes(language));
+    const reading = readAloud(sayable).then((languages) => voiceless.current.push(...languages));
     startPlaying(reading);
     await Promise.allSettled([reading]);
   };

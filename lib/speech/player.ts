@@ -4,6 +4,7 @@ import type { AudioPlayer } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { t } from 'i18next';
 
+import { unique } from '@/core/collections';
 import { readRecordings } from '@/core/dictionary/recordings';
 import type { Recording, Region } from '@/core/dictionary/recordings';
 
@@ -21,7 +22,7 @@ const SLOW_RATE = 0.65;
 const VOICES_TIMEOUT_MS = 1200;
 
 let player: AudioPlayer | undefined;
-let endReading: (() => void) | undefined;
+let reading: AbortController | undefined;
 
 const rate = (): number => (useSettings.getState().speed === 'slow' ? SLOW_RATE : 1);
 
@@ -30,8 +31,7 @@ export function stopPlaying(): void {
   player?.remove();
   player = undefined;
   void Speech.stop();
-  // Not every platform reports the end of speech that was still queued.
-  endReading?.();
+  reading?.abort();
 }
 
 export async function takeSpeaker(): Promise<void> {
@@ -77,9 +77,20 @@ export async function synthesize(text: string, region: Region, named = false): P
   return true;
 }
 
-/** Reads passages out, each in its own language's voice. Resolves when it ends or is stopped. */
-export async function readAloud(passages: Passage[]): Promise<void> {
-  const voices = await deviceVoices();
+/**
+ * Reads passages out, each in its own language's voice. Resolves when it ends or is stopped, with
+ * the languages that the device has no voice for.
+ */
+export async function readAloud(passages: Passage[]): Promise<Passage['language'][]> {
+  const speaker = takeSpeaker();
+  reading = new AbortController();
+  const stopped = reading.signal;
+  const [voices] = await Promise.all([deviceVoices(), speaker]);
+  if (stopped.aborted) return [];
+  const voiceless = unique(passages.map(({ language }) => language)).filter(
+    (language) => chooseVoice(voices, language) === null,
+  );
+  voiceless.forEach(reportNoVoice);
   const { accent } = useSettings.getState();
   const utterances = passages.flatMap(({ text, language, country }) => {
     const chosen = chooseVoice(
@@ -87,21 +98,19 @@ export async function readAloud(passages: Passage[]): Promise<void> {
       language,
       country ?? (language === 'es' ? accent : undefined),
     );
-    if (chosen === null) {
-      reportNoVoice(language);
-      return [];
-    }
+    if (chosen === null) return [];
     return splitToFit(text, Speech.maxSpeechInputLength).map((piece) => ({
       piece,
       ...chosen.voice,
     }));
   });
-  if (utterances.length === 0) return;
-  await takeSpeaker();
-  await new Promise<void>((resolve) => {
-    endReading = resolve;
+  if (utterances.length === 0) return voiceless;
+  return new Promise((resolve) => {
+    const end = (): void => resolve(voiceless);
+    // Not every platform reports the end of speech that was stopped while queued.
+    stopped.addEventListener('abort', end);
     utterances.forEach(({ piece, identifier, language }, place) => {
-      const onDone = place === utterances.length - 1 ? () => resolve() : undefined;
+      const onDone = place === utterances.length - 1 ? end : undefined;
       Speech.speak(piece, { voice: identifier, language, rate: rate(), onDone, onError: onDone });
     });
   });

@@ -17,6 +17,7 @@ import { TextArea } from '../components/text-area';
 import { useLanguage } from '../i18n/i18n';
 import { View } from '../platform/primitives';
 import { useSetting } from '../settings/setting-controls';
+import { DictionaryGloss } from './dictionary-gloss';
 import { guessDirection, reversed } from './direction';
 import type { Direction } from './direction';
 import { DirectionBar } from './direction-bar';
@@ -71,6 +72,9 @@ export function TranslateScreen(): ReactElement {
           input={{ text, ...direction, style, engine }}
         />
         {ai.answer !== null && <TranslationView {...ai.answer} />}
+        {(ai.failure !== null || ai.answer?.engine === 'standIn') && (
+          <DictionaryGloss text={text} />
+        )}
       </Scroller>
     </AssistantScreen>
   );
