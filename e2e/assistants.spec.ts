@@ -83,7 +83,7 @@ test('Short Text bolds each form, names missing words and joins the library', as
   await choose(page, 'B2');
   await button(page, '生成短文').click();
 
-  await expect(page.locator('.font-bold')).toHaveText(['fuimos', 'luces']);
+  await expect(page.locator('.font-bold:visible')).toHaveText(['fuimos', 'luces']);
   await expect(shown(page, '短文没有用上：playa')).toBeVisible();
   expect(model.lastQuestion()).toEqual({
     instructions: expect.stringMatching(/a letter.*level B2/),

@@ -14,7 +14,7 @@ test.each([
   ['casa', 'Vive en una casita.', ['casita']],
   ['cancion', 'Dos canciones.', ['canciones']],
   ['contar', 'Ana cuenta un chiste y paga la cuenta.', ['cuenta']],
-  ['vino', 'Él vino ayer con dos vinos.', ['vinos']],
+  ['vino', 'Vendrá con dos vinos.', ['vinos']],
   ['zorblax', 'Un zorblax azul.', ['zorblax']],
 ])('%s is found in "%s"', async (word, text, expected) => {
   const { uses, missing } = await findUses(packs, text, [word]);

@@ -23,7 +23,7 @@ interface Stretch extends Range {
 const lowerWords = (text: string): string[] =>
   wordSpans(text).map((span) => span.text.toLowerCase());
 
-/** La casa has no form of casar, nor has vino tarde one of the noun. A participle may be an adjective. */
+/** La casa has no form of casar, nor has tú cuentas one of cuenta. A participle may be an adjective. */
 function fitsSentence({ lemma }: Reading, { pos }: TaggedWord): boolean {
   return lemma.pos === 'verb'
     ? pos === 'verb' || pos === 'adjective'
@@ -76,7 +76,10 @@ export async function findUses(
   const stretches = await readStretches(packs, text);
   const places = await Promise.all(
     targets.map(async (target) => {
-      const headword = (await lookUp(packs, target))[0]?.lemma.headword;
+      // In a list of words, vino is the noun, though venir is the commoner reading.
+      const hits = await lookUp(packs, target);
+      const hit = hits.find(({ lemma }) => lemma.headword === target.toLowerCase()) ?? hits[0];
+      const headword = hit?.lemma.headword;
       return [
         ...literalPlaces(words, lowerWords(target)),
         ...stretches.filter(({ readings }) =>

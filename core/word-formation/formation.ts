@@ -3,6 +3,7 @@ import { sortBy, unique, uniqueBy } from '../collections';
 import { readSections } from '../dictionary/entry';
 import type { EntrySection } from '../dictionary/entry';
 import { withoutBrackets } from '../dictionary/glosses';
+import type { LemmaName } from '../dictionary/model';
 import { PREFIX_END, queryPacks } from '../dictionary/pack';
 import type { Pack } from '../dictionary/pack';
 import { chineseRuns } from '../dictionary/tokens';
@@ -22,19 +23,17 @@ export interface Formation {
 /** Characters that glosses share whatever they mean. */
 const EMPTY_CHARACTERS = /[的地得使人者物子不有为性化了在上下出一]/g;
 
-const HEADWORDS_SQL = `SELECT l.headword FROM json_each(:keys) k
+const NAMES_SQL = `SELECT l.headword, l.pos, l.gender FROM json_each(:keys) k
   CROSS JOIN lemma l ON l.key >= k.value AND l.key <= k.value || :end
   WHERE l.gloss <> '' AND l.key NOT LIKE '% %'`;
 
 /** The lemmas of these folded spellings or, with `PREFIX_END`, of any that start with them. */
-async function sectionsAt(
-  packs: readonly Pack[],
-  keys: string[],
-  end = '',
-): Promise<EntrySection[]> {
-  const params = { keys: JSON.stringify(unique(keys)), end };
-  const rows = await queryPacks<{ headword: string }>(packs, 'words', HEADWORDS_SQL, params);
-  return readSections(packs, unique(rows.map(({ headword }) => headword)));
+function namesAt(packs: readonly Pack[], keys: string[], end = ''): Promise<LemmaName[]> {
+  return queryPacks(packs, 'words', NAMES_SQL, { keys: JSON.stringify(unique(keys)), end });
+}
+
+function sectionsOf(packs: readonly Pack[], names: LemmaName[]): Promise<EntrySection[]> {
+  return readSections(packs, unique(names.map(({ headword }) => headword)));
 }
 
 function glossCharacters({ senses }: EntrySection): string {
@@ -76,7 +75,7 @@ async function stepsOf(
   word: EntrySection,
 ): Promise<{ affix: Affix; base: EntrySection }[]> {
   const spellings = splitsOf(word.lemma).map(({ base }) => base);
-  const step = stepFrom(word, await sectionsAt(packs, spellings));
+  const step = stepFrom(word, await sectionsOf(packs, await namesAt(packs, spellings)));
   return step === undefined ? [] : [step, ...(await stepsOf(packs, step.base))];
 }
 
@@ -86,8 +85,11 @@ export async function readFormation(
 ): Promise<Formation> {
   const steps = await stepsOf(packs, word);
   const line = [word, ...steps.map(({ base }) => base)];
-  const starts = line.flatMap(({ lemma }) => derivativeStarts(lemma.headword));
-  const derived = (await sectionsAt(packs, starts, PREFIX_END)).filter(
+  const bases = line.map(({ lemma }) => fold(lemma.headword));
+  // Thousands of words may start alike, so their spelling is tried before their entries are read.
+  const alike = await namesAt(packs, bases.flatMap(derivativeStarts), PREFIX_END);
+  const likely = alike.filter((name) => splitsOf(name).some(({ base }) => bases.includes(base)));
+  const derived = (await sectionsOf(packs, likely)).filter(
     (section) => stepFrom(section, line) !== undefined,
   );
   const affixes = steps.map(({ affix }) => affix);

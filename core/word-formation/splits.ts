@@ -67,6 +67,7 @@ export function splitsOf({ headword, pos }: LemmaName): Split[] {
 /** What the folded spelling of any word made from this one starts with. */
 export function derivativeStarts(headword: string): string[] {
   const word = fold(headword);
+  if (word.length < SHORTEST_STEM) return [];
   const stem = word.replace(/(?<=.{3})(?:[aei]r|[aeo]|ia)$/, '');
   const stems = [
     stem,

@@ -53,7 +53,7 @@ export function ExplanationView({ output }: { output: ExplainOutput }): ReactEle
   return (
     <>
       <View className="flex-row items-center justify-between pl-1">
-        <Text className="shrink text-3xl font-bold text-ink">{headword}</Text>
+        <Text className="shrink text-2xl font-bold text-ink">{headword}</Text>
         <SpeakButton large text={headword} />
       </View>
       {commentary === null && (
