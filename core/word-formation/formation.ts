@@ -11,7 +11,7 @@ import { fold, wordsOf } from '../spanish/text';
 import { derivativeStarts, splitsOf } from './splits';
 import type { Affix } from './splits';
 
-export interface Formation {
+interface Formation {
   prefixes: Affix[];
   /** The word itself when it has no affix. */
   base: EntrySection;

@@ -11,7 +11,7 @@ export interface Affix {
   negates?: boolean;
 }
 
-export interface Split {
+interface Split {
   affix: Affix;
   /** Folded. */
   base: string;

@@ -6,7 +6,6 @@ import type { AiKindName } from '@/core/protocol/ai/kind';
 
 import { AiScreen } from '../ai/ai-screen';
 import { IconButton } from '../components/buttons';
-import { useHushOnLeaving } from '../speech/use-hush';
 
 export type AssistantKind = Exclude<AiKindName, 'sentence'>;
 
@@ -18,7 +17,6 @@ type AssistantScreenProps = Omit<ComponentProps<typeof AiScreen>, 'title' | 'act
 /** An AI feature's frame, with the way to what it has saved. */
 export function AssistantScreen({ kind, title, ...screen }: AssistantScreenProps): ReactElement {
   const { t } = useTranslation();
-  useHushOnLeaving();
   const openSaved = (): void => router.push({ pathname: '/saved/[kind]', params: { kind } });
   return (
     <AiScreen

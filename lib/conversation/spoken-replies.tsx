@@ -8,12 +8,14 @@ import { useSetting } from '../settings/setting-controls';
 import { useSettings } from '../settings/settings';
 import type { Passage } from '../speech/passages';
 import { readAloud, startPlaying, stopPlaying } from '../speech/player';
+import { useHushOnLeaving } from '../speech/use-hush';
 
 export const areRepliesSpoken = (): boolean => useSettings.getState().spokenReplies === 'on';
 
 /** Reads a reply out, unless the user has muted replies or left the screen. Resolves at its end. */
 export function useSpokenReplies(): (passages: Passage[]) => Promise<void> {
   const navigation = useNavigation();
+  useHushOnLeaving();
   // The user is told of a missing voice once, not with every reply.
   const voiceless = useRef<string[]>([]);
   return async (passages) => {

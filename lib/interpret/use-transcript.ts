@@ -21,7 +21,7 @@ export interface Utterance extends LanguagePair {
   failure: FailureCode | null;
 }
 
-export interface Transcript {
+interface Transcript {
   utterances: Utterance[];
   /** Resolves once the translation has been spoken, with whether there was one. */
   add: (text: string, pair: LanguagePair) => Promise<boolean>;

@@ -12,7 +12,6 @@ import { Dialog } from '../components/dialog';
 import { Notice } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
 import { useLanguage } from '../i18n/i18n';
-import { useHushOnLeaving } from '../speech/use-hush';
 import { saveRecords, useRecords } from '../storage/user-database';
 import { SAVED_KINDS, useKindParam } from './saved-kinds';
 
@@ -22,7 +21,6 @@ function Saved({ kind, id }: { kind: AssistantKind; id: string }): ReactElement 
   const language = useLanguage();
   const saved = useRecords(readOutput<never, never>, kind, id);
   const [isDeleting, setDeleting] = useState(false);
-  useHushOnLeaving();
   const { titleOf, View, needsInput } = SAVED_KINDS[kind];
   const remove = (): void => {
     setDeleting(false);

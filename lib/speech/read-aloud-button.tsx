@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../components/buttons';
 import type { Passage } from './passages';
 import { readAloud, startPlaying, stopPlaying } from './player';
+import { useHushOnLeaving } from './use-hush';
 
 /** For a text that may be long: a second press stops it. */
 export function ReadAloudButton({ passages }: { passages: Passage[] }): ReactElement {
   const { t } = useTranslation();
   const [isReading, setIsReading] = useState(false);
+  useHushOnLeaving();
   const read = (): void => {
     setIsReading(true);
     startPlaying(readAloud(passages).finally(() => setIsReading(false)));

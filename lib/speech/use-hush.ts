@@ -4,7 +4,7 @@ import { stopPlaying } from './player';
 
 const hushOnLeaving = (): (() => void) => stopPlaying;
 
-/** For a screen whose readings are long enough to outlast it. */
+/** A reading is long enough to outlast its screen. */
 export function useHushOnLeaving(): void {
   useFocusEffect(hushOnLeaving);
 }

@@ -11,7 +11,7 @@ import type { Affix } from '@/core/word-formation/splits';
 
 const MOST_OF_A_KIND = 12;
 
-export type WordFacts = Omit<ExplainOutput, 'commentary'>;
+type WordFacts = Omit<ExplainOutput, 'commentary'>;
 
 export async function readWordFacts(
   packs: readonly Pack[],
