@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../components/buttons';
+import { useText } from '../i18n/text-context';
 import { speak, startPlaying } from './player';
 
 export function SpeakButton({
@@ -11,7 +11,7 @@ export function SpeakButton({
   text: string;
   large?: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <IconButton
       icon="volume-high"
