@@ -2,7 +2,10 @@
 
 const MARKUP: [RegExp, string][] = [
   [/\s*:\*.*$|\s*Por ejemplo:(?=\S).*$/s, ''],
-  [/\^\(\[[^\]]*\]\)|\[cita requerida\]|\{\{[^}]*\}*|<[^>]*>|'{2,}|\{[a-z -]*\}/g, ''],
+  [
+    /\^\(\[[^\]]*\]\)|\[cita requerida\]|\^\(cita requerida[^)]*\)?|\{\{[^}]*\}*|<[^>]*>|'{2,}|\{[a-z -]*\}/g,
+    '',
+  ],
   [/\[\[(?:[^\]|]*\|)?([^\]]*)\]\]/g, '$1'],
   [/\^\(([^)]*)\)/g, '$1'],
   // Sense numbers on a Spanish word point into a page that is not shown.

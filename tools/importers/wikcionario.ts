@@ -21,7 +21,7 @@ const shard = z.array(
 );
 
 export const PARTICIPLE = /^Participio (?:irregular )?de \p{L}+(?: o de \p{L}+)?\.$/u;
-const OLD_VARIANT = /^Variante (?:anticuada|obsoleta)/;
+const OLD_VARIANT = /^Variante (?:anticuada|desusada|obsoleta)/;
 const RARE_VARIANT = /^Variante (?:poco usada|subestándar)/;
 /** These extracts have no labels to warn with, so a coarse example is left out. */
 const COARSE = /\b(?:put[ao]s?|mierda|coño|joder|pollas?|vergas?|follar)(?!\p{L})/iu;

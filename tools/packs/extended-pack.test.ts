@@ -11,6 +11,8 @@ import { downloadRecipes, wordPackRecipe } from './recipes';
 const { folder, write } = scratchFolder();
 const packs = corePacks();
 
+const RED = { senses: [], etymology: 'From Latin.', examples: [['Son rojas.', 'They are red.']] };
+
 /** Small files in the formats, and with the defects, of the pinned sources. */
 const SOURCES = {
   'word-classes': {
@@ -32,13 +34,22 @@ const SOURCES = {
             pos: 'noun',
             gender: 'm',
             senses: [
-              { gloss: 'purse', labels: ['obsolete'] },
+              { gloss: 'purse', labels: ['obsolete'], synonyms: ['bolsa'] },
               { gloss: 'cat (pet)' },
               { gloss: 'noughts and crosses' },
             ],
           },
-          { lemma: 'rojo', pos: 'adj', senses: [], etymology: 'From Latin.' },
-          { lemma: 'rojo', pos: 'noun', senses: [], etymology: 'From Latin.' },
+          { lemma: 'rojo', pos: 'adj', ...RED },
+          { lemma: 'rojo', pos: 'noun', ...RED },
+          {
+            lemma: 'comer',
+            pos: 'verb',
+            senses: [],
+            examples: [
+              ['Corre como yo.', 'She runs as I do.'],
+              ['Comimos higos.', 'We ate figs.'],
+            ],
+          },
           { lemma: 'quedarse', pos: 'verb', senses: [{ gloss: 'to freeze up' }] },
         ],
       },
@@ -120,9 +131,19 @@ test('an older edition and a table turned round lead to a described word, and st
   expect(await leadsTo('motor')).toContain('coche');
 });
 
-test('classes that share an etymology show it once', async () => {
+test('classes that share an etymology or an example show it once', async () => {
   const { sections } = await readEntry(packs, 'rojo');
   expect(sections.flatMap(({ etymology }) => etymology?.text ?? [])).toEqual(['From Latin.']);
+  expect(sections.flatMap(({ examples = [] }) => examples)).toHaveLength(1);
+});
+
+test('an example of another word, and the synonyms of an old sense, are left out', async () => {
+  expect((await readEntry(packs, 'comer')).sections[0].examples).toMatchObject([
+    { es: 'Comimos higos.' },
+  ]);
+  expect(relationsOf(await readEntry(packs, 'gato')).map(({ word }) => word)).not.toContain(
+    'bolsa',
+  );
 });
 
 describe('a word pack', () => {

@@ -32,12 +32,17 @@ const isNotable = ({ lemma }: Use): boolean =>
 async function usesIn(dictionary: Pack, sentence: string): Promise<Use[]> {
   const hypotheses = sentenceHypotheses(wordsOf(sentence.toLowerCase()));
   const { found } = await findForms([dictionary], hypotheses);
-  return glossSpanish(sentence, found).flatMap(({ text, readings: [best] }, place) => {
+  const uses = glossSpanish(sentence, found).flatMap(({ text, readings: [best] }, place) => {
     if (best === undefined || best.lemma.gloss === '') return [];
     // Inside a sentence, Campos is somebody and no plural of campo.
     const isName = place > 0 && /^\p{Lu}/u.test(text) && best.lemma.pos !== 'properNoun';
     return isName ? [] : [{ lemma: best.lemma, form: wordsOf(text.toLowerCase()).join(' ') }];
   });
+  // The pronoun and the auxiliary of se ha ido are words too.
+  const helpers = uses.flatMap(({ lemma, form }) =>
+    form.split(' ').slice(0, -wordsOf(lemma.headword).length),
+  );
+  return [...uses, ...(await Promise.all(helpers.map((word) => usesIn(dictionary, word)))).flat()];
 }
 
 /** `core` is the pack that the words are looked up in, and may be the one being written. */

@@ -68,6 +68,7 @@ test.each([
   ['alquilar', 3],
   ['bicicleta', 3],
   ['sin embargo', 1],
+  ['haber', 1],
 ])('%s is counted in every form, outside the answers', async (word, times) => {
   expect(await readExamFrequency([own], word)).toEqual([{ kind: 'past', times, papers: 1 }]);
 });

@@ -42,7 +42,7 @@ export interface Recipe {
   settings?: unknown;
   /** Whether the app waits to be asked before it installs the pack. */
   optional?: boolean;
-  fill(db: PackDatabase): Promise<Credit[]>;
+  fill(db: PackDatabase): Promise<Credit[]> | Credit[];
 }
 
 const DICTIONARY = 'content/dictionary';

@@ -2,7 +2,7 @@
 import { sortBy, uniqueBy } from '@/core/collections';
 import { UNCOMMON_RANK } from '@/core/dictionary/lemma-rows';
 import { lemmaId } from '@/core/dictionary/model';
-import type { Lemma, LemmaBody, LemmaName, Sense, WordClass } from '@/core/dictionary/model';
+import type { Lemma, LemmaName, Sense, WordClass } from '@/core/dictionary/model';
 
 import type { WrittenEntry } from '../../content/entries';
 import { MATCHED } from '../../importers/matched-chinese';
@@ -14,8 +14,8 @@ import { lemmaForms } from '../lemma-forms';
 import { rowGloss } from '../row-gloss';
 import type { Word } from '../word-writer';
 import type { KnownWord } from './known-words';
-import { linkedRelations } from './links';
 import type { Pages } from './links';
+import { bodyMaker } from './merge-body';
 import { mergeSenses } from './merge-senses';
 import { EXTENDED_PACK, sensesOfRows, yieldToWordPacks } from './superseded';
 
@@ -124,33 +124,6 @@ function lemmaOf(draft: Draft, senses: Sense[]): Lemma {
   };
 }
 
-/** Leaves out empty lists, which most imported senses are full of. */
-function compact<Value extends object>(value: Value): Value {
-  const entries = Object.entries(value).filter(
-    ([, item]) => !(Array.isArray(item) && item.length === 0),
-  );
-  return Object.fromEntries(entries) as Value;
-}
-
-function bodyOf({ headword, rows }: Draft, senses: Sense[], pages: Pages): LemmaBody {
-  const links = (words: string[] = []): string[] =>
-    words.filter((word) => word !== headword && pages.has(word));
-  const relations = rows.flatMap((row) => row.relations ?? []);
-  return {
-    ...compact({
-      etymology: firstOf(rows, 'etymology'),
-      examples: uniqueBy(
-        rows.flatMap((row) => row.examples ?? []),
-        ({ es }) => es,
-      ),
-      relations: linkedRelations(headword, relations, pages),
-    }),
-    senses: senses.map((sense) =>
-      compact({ ...sense, synonyms: links(sense.synonyms), antonyms: links(sense.antonyms) }),
-    ),
-  };
-}
-
 /** Joined Chinese, and a definition that only names a verb, are for pages that have nothing better. */
 function withoutLastResorts(senses: Sense[], page: Sense[]): Sense[] {
   const isLastResort = ({ source, es = '' }: Sense): boolean =>
@@ -170,7 +143,7 @@ export function mergePage(
 ): Word[] {
   const { known } = written;
   const termSenses = written.terms.flatMap(({ senses }) => senses);
-  const etymologies = new Set<string | undefined>();
+  const bodyOf = bodyMaker(headword, rows, pages, known.length > 0);
   const shown = known.flatMap(({ body }) => body.senses);
   const pageLead = shown[0] ?? rows.flatMap(({ senses = [] }) => senses)[0];
   const words = draftsOf(headword, rows, written).flatMap((draft): Word[] => {
@@ -182,12 +155,6 @@ export function mergePage(
       yieldToWordPacks(sense, termSenses),
     );
     shown.push(...senses);
-    const body = bodyOf(draft, senses, pages);
-    if (etymologies.has(body.etymology?.text)) delete body.etymology;
-    etymologies.add(body.etymology?.text);
-    const isEmpty = JSON.stringify(body) === '{"senses":[]}';
-    // A word list's extra class or gender for a core word adds nothing without a meaning.
-    if (isEmpty && (known.length > 0 || draft.pos === 'unclassed')) return [];
     const lemma = draft.known?.lemma ?? lemmaOf(draft, senses);
     const isSilent = draft.pos === 'unclassed' && senses.length === 0;
     const plurals = firstOf(draft.rows, 'plurals');
@@ -196,6 +163,10 @@ export function mergePage(
       ownForms === undefined
         ? lemmaForms({ ...lemma, plurals })
         : [{ text: headword, slot: 'base' as const }, ...ownForms];
+    const body = bodyOf(draft.rows, senses, forms);
+    const isEmpty = JSON.stringify(body) === '{"senses":[]}';
+    // A word list's extra class or gender for a core word adds nothing without a meaning.
+    if (isEmpty && (known.length > 0 || draft.pos === 'unclassed')) return [];
     return [{ lemma, forms: isSilent ? [] : forms, body }];
   });
   return uniqueBy(words, ({ lemma }) => lemmaId(lemma));

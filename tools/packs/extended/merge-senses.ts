@@ -8,7 +8,7 @@ import { fold, wordsOf } from '@/core/spanish/text';
 
 /** Some extracts drop their labels, so a sexual sense of an everyday word is known by its wording. */
 const SEXUAL =
-  /\b(?:prostitut[ao]s?|pene|vulva|vagina|coito|testículos?|masturba\p{L}+|semen|órgano sexual|relaciones sexuales|acto sexual|homosexual|prostitute|whore|penis|pussy|fuck\p{L}*)(?!\p{L})/iu;
+  /\b(?:prostitut[ao]s?|pene|vulva|vagina|coito|testículos?|masturba\p{L}+|semen|órgano sexual|relaciones sexuales|acto sexual|homosexual|sexual intercourse|have sex|prostitute|whore|penis|pussy|fuck\p{L}*)(?!\p{L})/iu;
 const FILLER = new Set(
   'algo alguien para como cosa entre sobre otro otra esta este tiene hace hacer'.split(' '),
 );

@@ -30,6 +30,7 @@ function underCoreWord(row: SourceWord, known: KnownWords): SourceWord | null {
     pos: row.pos,
     gender: gender ?? undefined,
     senses: row.senses,
+    standing: row.standing,
     addsOnly: true,
   };
   if (owner.slot === 'variant') return bare;
