@@ -14,6 +14,9 @@ test('acceptance 11: with Review hidden and Reader first, the order survives a r
   await page.goto('/');
   await expect(tabs(page)).toHaveText([/阅读/, /查词/, /AI/, /我的/]);
   await expect(tabs(page).first()).toHaveAttribute('aria-selected', 'true');
+  await tabs(page).last().click();
+  await page.getByRole('button', { name: '复习', exact: true }).click();
+  await expect(page.getByRole('heading', { name: '复习', exact: true })).toBeVisible();
 });
 
 test('tabs can be dragged, and Me and one other always stay', async ({ page }) => {

@@ -58,6 +58,8 @@ test('history survives a reload, and can be removed', async ({ page }) => {
     await page.keyboard.press('Enter');
     await page.getByRole('button', { name: '返回' }).click();
   }
+  await searchFor(page, '');
+  await expect(page.getByRole('button', { name: /^删除记录/ })).toHaveCount(2);
   await page.reload();
   await page.getByRole('button', { name: '删除记录 casa' }).click();
   await expect(page.getByRole('button', { name: /^删除记录/ })).toHaveCount(1);
@@ -79,6 +81,8 @@ test('two tabs both work, and neither loses what the other saved', async ({ page
     await tab.getByRole('searchbox').press('Enter');
     await expect(tab.getByRole('heading', { name: word })).toBeVisible();
     await tab.goBack();
+    await searchFor(tab, '');
+    await expect(tab.getByRole('button', { name: `删除记录 ${word}` })).toBeVisible();
   }
   await page.close();
   await second.reload();

@@ -4,6 +4,7 @@ import { readBankExamples } from './bank-examples';
 import { readEntry, relationsOf } from './entry';
 import { readAlternatives, readForeignEntry } from './foreign-entry';
 import { lemmaId } from './model';
+import { readRelated } from './related';
 
 const packs = corePacks();
 
@@ -54,4 +55,11 @@ test('bank examples hold a form of the word, and not its commoner homograph', as
   const sentences = await readBankExamples(packs, await readEntry(packs, 'casar'), 8);
   expect(sentences.length).toBeGreaterThan(2);
   for (const { es } of sentences) expect(es).toMatch(/\bcas(?!as?\b|os?\b)\p{L}+/iu);
+});
+
+test('a synonym is glossed by the sense that makes it one', async () => {
+  const entry = await readEntry(packs, 'actual');
+  entry.sections[0].relations = [{ kind: 'synonym', word: 'presente', source: 'core' }];
+  const { meaning } = (await readRelated(packs, entry)).find(({ word }) => word === 'presente');
+  expect(meaning).toMatch(/现在|目前|当前/);
 });

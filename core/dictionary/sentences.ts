@@ -1,5 +1,5 @@
 /** Sentences with their Chinese, from the packs that have any. */
-import { uniqueBy } from '../collections';
+import { sortBy, uniqueBy } from '../collections';
 import { keyOf } from '../spanish/text';
 import type { Pack } from './pack';
 import { chineseKey, queryTokens } from './tokens';
@@ -15,8 +15,9 @@ const SENTENCES_SQL = `SELECT es, zh, source FROM sentence WHERE id IN (
 ) ORDER BY id`;
 /** The index knows which words a sentence has but not their order, so phrases are checked here. */
 const PHRASE_CANDIDATES = 40;
+const LINE_LENGTH = 60;
 
-/** Takes from each pack in turn, so that every source is seen. */
+/** Takes from each pack in turn, so that every source is seen, and puts the long ones last. */
 async function findSentences(
   packs: readonly Pack[],
   match: string,
@@ -33,7 +34,9 @@ async function findSentences(
   const mixed = Array.from({ length: limit }, (_, i) =>
     lists.flatMap((list) => list[i] ?? []),
   ).flat();
-  return uniqueBy(mixed, ({ es }) => es).slice(0, limit);
+  return sortBy(uniqueBy(mixed, ({ es }) => es).slice(0, limit), ({ es }) =>
+    Math.floor(es.length / LINE_LENGTH),
+  );
 }
 
 /** Sentences that hold any of the Spanish words or phrases, short and easy ones first. */

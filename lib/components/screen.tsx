@@ -87,12 +87,15 @@ export function Scroller({
   ...props
 }: ScrollerProps): ReactElement {
   return (
-    <ScrollView
-      className="flex-1 web:[contain:strict]"
-      contentContainerClassName={`pb-6 ${COLUMN[width]} ${padded ? 'px-3' : ''}`}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-    />
+    // A browser lays out a contained block alone, but never a flex item.
+    <View className="flex-1 web:block">
+      <ScrollView
+        className="flex-1 web:h-full web:[contain:strict]"
+        contentContainerClassName={`pb-6 ${COLUMN[width]} ${padded ? 'px-3' : ''}`}
+        keyboardShouldPersistTaps="handled"
+        {...props}
+      />
+    </View>
   );
 }
 

@@ -1,13 +1,10 @@
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
 
-import { groupBy, unique } from '@/core/collections';
-import { readSections, relationsOf } from '@/core/dictionary/entry';
+import { groupBy } from '@/core/collections';
 import type { Entry } from '@/core/dictionary/entry';
-import { splitGloss } from '@/core/dictionary/glosses';
-import type { Relation, RelationKind } from '@/core/dictionary/model';
-import type { Pack } from '@/core/dictionary/pack';
-import { hasChinese } from '@/core/spanish/text';
+import type { RelationKind } from '@/core/dictionary/model';
+import { readRelated } from '@/core/dictionary/related';
 
 import { Chip } from '../components/buttons';
 import { Notice, ReadError } from '../components/notice';
@@ -21,23 +18,6 @@ import { SourceLine } from '../words/source-line';
 
 const KINDS: RelationKind[] = ['synonym', 'antonym', 'base', 'derivative', 'associated', 'phrase'];
 const MOST_OF_A_KIND = 40;
-
-/** Each related word with its first Chinese meaning, where the core dictionary has one. */
-async function readRelated(
-  packs: Pack[],
-  entry: Entry,
-): Promise<(Relation & { meaning: string })[]> {
-  const relations = relationsOf(entry);
-  const sections = await readSections(
-    packs.slice(0, 1),
-    relations.map(({ word }) => word),
-  );
-  const pages = groupBy(sections, ({ lemma }) => lemma.headword);
-  return relations.map((relation) => {
-    const meaning = splitGloss(pages.get(relation.word)?.[0].lemma.gloss ?? '')[0]?.text ?? '';
-    return { ...relation, meaning: hasChinese(meaning) ? meaning : '' };
-  });
-}
 
 export function RelatedTab({ entry }: { entry: Entry }): ReactElement {
   const t = useText();
@@ -68,10 +48,8 @@ export function RelatedTab({ entry }: { entry: Entry }): ReactElement {
                 />
               ))}
             </View>
-            <View className="flex-row flex-wrap justify-end gap-x-3 border-b border-rule pb-2">
-              {unique(group.map(({ source }) => source)).map((source) => (
-                <SourceLine key={source} source={source} />
-              ))}
+            <View className="items-end border-b border-rule pb-2">
+              <SourceLine source={group.map(({ source }) => source)} />
             </View>
           </Fragment>
         );

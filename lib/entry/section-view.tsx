@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 
 import { groupBy } from '@/core/collections';
 import type { EntrySection } from '@/core/dictionary/entry';
+import type { Sense } from '@/core/dictionary/model';
 
 import { SpanishText } from '../bubble/spanish-text';
 import { showToast } from '../components/toast';
 import { Touchable } from '../components/touchable';
 import { useText } from '../i18n/text-context';
+import { useCredit } from '../packs/packs';
 import { Text, View } from '../platform/primitives';
 import { slotName } from '../words/describe-form';
 import { ExampleLine } from '../words/example';
@@ -52,6 +54,15 @@ function Aside({ title, children }: { title: string; children: ReactElement }): 
   );
 }
 
+/** Open dictionaries often leave a regional or rare sense unlabelled. */
+function AddedSenses({ to, first }: { to: Sense | undefined; first: Sense }): ReactElement | null {
+  const t = useText();
+  const followsOurs = useCredit(to?.source ?? '')?.origin === 'model';
+  const isImported = useCredit(first.source)?.origin === 'people';
+  if (!followsOurs || !isImported) return null;
+  return <Text className="pt-2 text-xs text-hint">{t('entry.addedSenses')}</Text>;
+}
+
 interface SectionViewProps {
   section: EntrySection;
   language: SenseLanguage;
@@ -65,12 +76,14 @@ export function SectionView({ section, language, forms, limit }: SectionViewProp
   const t = useText();
   const { note, etymology, examples = [] } = section;
   const senses = section.senses.filter((sense) => sense[language] !== undefined);
+  const firstAdded = senses.findIndex(({ source }) => source !== senses[0]?.source);
   const isWhole = limit >= senses.length;
   return (
     <View className="border-b border-rule pb-3 pt-1">
       <ClassLine section={section} />
       {senses.slice(0, limit).map((sense, place) => (
         <Fragment key={place}>
+          {place === firstAdded && <AddedSenses to={senses[0]} first={sense} />}
           <SenseView sense={sense} number={place + 1} language={language} forms={forms} />
           {sense.source !== senses[place + 1]?.source && (
             <View className="items-end pt-1">

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { isSpelled } from '@/core/dictionary/search/ranking';
 import type { Hit } from '@/core/dictionary/search/ranking';
 
+import { REST_DELAY_MS } from '../hooks/use-gradual';
 import { useText } from '../i18n/text-context';
 import { openConjugation, openEntry } from '../shell/links';
 import { saveRecords } from '../storage/user-database';
@@ -11,9 +12,9 @@ import { WordRow } from '../words/word-row';
 import { addToHistory } from './history';
 import { useLiveSearch } from './live-search';
 
-/** In the next task, so that the page being opened does not wait for the disk. */
+/** Once the page being opened is drawn, so that it does not wait for the disk. */
 export function remember(query: string, gloss: string): void {
-  setTimeout(() => saveRecords((db) => addToHistory(db, query, gloss)));
+  setTimeout(() => saveRecords((db) => addToHistory(db, query, gloss)), REST_DELAY_MS);
 }
 
 function rememberHit({ lemma, via }: Hit): void {

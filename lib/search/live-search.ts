@@ -14,6 +14,8 @@ interface LiveSearch {
   only: string | undefined;
   /** The last answer, which stays until the next arrives. Null for an empty field. */
   result: SearchResult | null;
+  /** The text that `result` answers. */
+  answered: string;
   /** The answer with its extras, once the typing has paused. */
   settled: SearchResult | null;
   /** The place of the hit that the arrow keys or a tap chose. */
@@ -24,7 +26,7 @@ interface LiveSearch {
   error: Error | undefined;
 }
 
-const NO_ANSWER = { result: null, settled: null, chosen: null, error: undefined };
+const NO_ANSWER = { result: null, answered: '', settled: null, chosen: null, error: undefined };
 
 export const useLiveSearch = create<LiveSearch>(() => ({
   query: '',
@@ -62,7 +64,7 @@ async function answer(query: string, only: string | undefined): Promise<void> {
     );
     if (own !== searches) return;
     const whole = leadsWithWords(result) ? null : withExtras();
-    show({ ...NO_ANSWER, result: (await whole) ?? result });
+    show({ ...NO_ANSWER, result: (await whole) ?? result, answered: query });
     setTimeout(() => {
       if (own === searches) (whole ?? withExtras()).then((settled) => show({ settled }), fail);
     }, REST_DELAY_MS);

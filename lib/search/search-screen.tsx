@@ -24,11 +24,16 @@ const ROWS_ABOVE_CHOICE = 2;
 /** The home is only hidden, since taking it down would slow the first letter. */
 function Answer({ home, hasPane }: { home: ReactNode; hasPane: boolean }): ReactElement {
   const result = useLiveSearch((state) => state.result);
+  const answered = useLiveSearch((state) => state.answered);
   const error = useLiveSearch((state) => state.error);
   if (error !== undefined) return <ReadError error={error} />;
   return (
     <>
-      {result !== null && <Results result={result} hasPane={hasPane} />}
+      {result !== null && (
+        <View role="region" aria-label={answered}>
+          <Results result={result} hasPane={hasPane} />
+        </View>
+      )}
       <View className={result === null ? 'flex' : 'hidden'}>{home}</View>
     </>
   );

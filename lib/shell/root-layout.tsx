@@ -10,7 +10,7 @@ import { CORE_PACK } from '@/core/dictionary/pack';
 import { WordBubble } from '../bubble/word-bubble';
 import { ProgressBar } from '../components/surfaces';
 import { Toast } from '../components/toast';
-import { TextContext } from '../i18n/text-context';
+import { TextScope } from '../i18n/text-context';
 import { HardwareKeyboard } from '../keyboard/hardware-keyboard';
 import { SystemSearch } from '../outside-lookup/system-search';
 import { usePackState } from '../packs/packs';
@@ -46,7 +46,7 @@ export function RootLayout(): ReactElement {
     error?.message ?? (!hasCore && transfer?.state === 'failed' ? transfer.reason : null);
   const contentStyle = { backgroundColor: usePalette().page };
   return (
-    <TextContext value={t}>
+    <TextScope>
       <ThemeScope>
         <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
         {isReady && (
@@ -73,6 +73,6 @@ export function RootLayout(): ReactElement {
         <WordBubble />
         <Toast />
       </ThemeScope>
-    </TextContext>
+    </TextScope>
   );
 }

@@ -49,10 +49,15 @@ export async function findForms(
   prefix = '',
 ): Promise<FoundForms> {
   const candidates = [...groupBy(hypotheses, ({ head, tail }) => head + tail).values()];
-  const rows = await queryPacks<FormRow & { candidate: number }>(packs, 'words', FORMS_SQL, {
-    candidates: JSON.stringify(candidates.map(([{ head, tail }]) => [head, tail])),
-    prefix,
-  });
+  const cuts = JSON.stringify(candidates.map(([{ head, tail }]) => [head, tail]));
+  const answers = packs.map((pack, place) =>
+    queryPacks<FormRow & { candidate: number }>([pack], 'words', FORMS_SQL, {
+      candidates: cuts,
+      // One letter starts thousands of rare words, and the first pack's would outrank them all.
+      prefix: place === 0 || prefix.length > 1 ? prefix : '',
+    }),
+  );
+  const rows = (await Promise.all(answers)).flat();
   const completed = (candidate: number): Lemma[] =>
     sortBy(
       rows.filter((row) => row.candidate === candidate),

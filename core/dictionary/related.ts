@@ -1,0 +1,35 @@
+import { groupBy } from '../collections';
+import { readSections, relationsOf } from './entry';
+import type { Entry } from './entry';
+import { splitGloss } from './glosses';
+import type { Relation, Sense } from './model';
+import type { Pack } from './pack';
+
+function equivalentsOf({ zh = '', en = '' }: Sense): string[] {
+  return splitGloss(`${zh},${en}`).map(({ text }) => text);
+}
+
+/** Each related word with the Chinese of the sense that relates it: beside libro, volumen is no loudness. */
+export async function readRelated(
+  packs: readonly Pack[],
+  entry: Entry,
+): Promise<(Relation & { meaning: string })[]> {
+  const relations = relationsOf(entry);
+  // A chip has no room to say that its Chinese is machine-matched.
+  const written = packs.filter(({ credits }) => credits.some(({ origin }) => origin === 'model'));
+  const sections = await readSections(
+    written,
+    relations.map(({ word }) => word),
+  );
+  const pages = groupBy(sections, ({ lemma }) => lemma.headword);
+  const own = new Set(entry.sections.flatMap(({ senses }) => senses.flatMap(equivalentsOf)));
+  return relations.map((relation) => {
+    const senses = pages.get(relation.word)?.flatMap((section) => section.senses) ?? [];
+    const fitting = senses.find(
+      (sense) =>
+        [...(sense.synonyms ?? []), ...(sense.antonyms ?? [])].includes(entry.headword) ||
+        equivalentsOf(sense).some((text) => own.has(text)),
+    );
+    return { ...relation, meaning: splitGloss((fitting ?? senses[0])?.zh ?? '')[0]?.text ?? '' };
+  });
+}
