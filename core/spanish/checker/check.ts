@@ -1,4 +1,5 @@
 /** The sentence checker. docs/checker.md explains how it works. */
+import { groupBy } from '../../collections';
 import type { Pack } from '../../dictionary/pack';
 import { Draft } from './draft';
 import type { TracedFinding } from './draft';
@@ -7,10 +8,10 @@ import type { Finding } from './finding';
 import { lexiconOf } from './lexicon/lexicon';
 import type { Lexicon } from './lexicon/lexicon';
 import { HELPER_VERBS } from './rule';
-import type { Conjugate } from './rule';
+import type { Conjugate, Rule } from './rule';
 import { RULES } from './rules/all';
 import { fitsPlace, mayBeMisspelled } from './rules/spelling';
-import { selector } from './syntax/selector';
+import { neededWords, selector } from './syntax/selector';
 import { tag, tagSentences } from './syntax/tagger';
 import { span } from './syntax/token';
 import type { Token } from './syntax/token';
@@ -19,7 +20,25 @@ export const LONGEST_CHECKED_TEXT = 5000;
 /** With a greater share of unknown words, a sentence is taken for another language. */
 const MOST_UNKNOWN = 0.5;
 
-const TRIGGERED_RULES = RULES.map((rule) => ({ rule, appliesTo: selector(rule.on) }));
+const TRIGGERS = RULES.map((rule) => ({
+  rule,
+  appliesTo: selector(rule.on),
+  words: neededWords(rule.on),
+}));
+const TRIGGERS_BY_WORD = groupBy(
+  TRIGGERS.flatMap(({ rule, words = [] }) => words.map((word) => ({ rule, word }))),
+  ({ word }) => word,
+);
+
+/** Most rules are about a few words, and are tried only on sentences that have one. */
+function rulesForWords(edge: Token): Set<Rule> {
+  const rules = new Set<Rule>();
+  for (const { word, lemma } of span(edge.next)) {
+    for (const key of [word, lemma])
+      TRIGGERS_BY_WORD.get(key)?.forEach(({ rule }) => rules.add(rule));
+  }
+  return rules;
+}
 
 async function helperVerbs(lexicon: Lexicon): Promise<Conjugate> {
   const entries = await lexicon.lookUp(HELPER_VERBS);
@@ -58,10 +77,14 @@ async function checkSentence(
   if (suspects.length > 0) tag(edge);
 
   const draft = new Draft(lexicon, edge);
-  for (const { rule, appliesTo } of TRIGGERED_RULES) {
+  let called = rulesForWords(edge);
+  for (const { rule, appliesTo, words } of TRIGGERS) {
+    if (words !== undefined && !called.has(rule)) continue;
     for (let token = edge.next; token.tag !== 'EDGE'; token = token.next) {
       const fix = appliesTo(token) ? rule.fix(token, conjugate) : undefined;
-      if (fix !== undefined) token = await draft.apply(rule, token, fix);
+      if (fix?.text === undefined) continue;
+      token = await draft.apply(rule, token, { ...fix, text: fix.text });
+      called = rulesForWords(edge);
     }
   }
   return draft.findings();

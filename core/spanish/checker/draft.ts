@@ -44,9 +44,8 @@ export class Draft {
   ) {}
 
   /** Makes a fix, and returns the last token that it leaves in the place. */
-  async apply(rule: Rule, token: Token, fix: Fix): Promise<Token> {
+  async apply(rule: Rule, token: Token, fix: Fix & { text: string }): Promise<Token> {
     let { first = token, last = token, text } = fix;
-    if (text === undefined) return token;
     const written = textOf(span(first, last), (each) =>
       rule.kind === 'capitals' ? each.text : each.plain,
     );

@@ -105,7 +105,8 @@ export function patternRule(explanation: Explanation, lines: string): Rule {
     on: unique(patterns.flatMap(({ on }) => on.split('|'))).join('|'),
     fix(token, conjugate) {
       for (const pattern of patterns) {
-        const fix = match(pattern, token, conjugate);
+        const fix =
+          pattern.target[0]?.fits(token) === true ? match(pattern, token, conjugate) : undefined;
         if (fix !== undefined) return fix;
       }
       return undefined;

@@ -1,5 +1,6 @@
 /** Everything that the checker knows of a spelling, from all packs, in one cached lookup. */
 import { sortBy, unique, uniqueBy } from '../../../collections';
+import { CORE_PACK, queryPacks } from '../../../dictionary/pack';
 import type { Pack } from '../../../dictionary/pack';
 import { attachClitics, splitClitics, takesAttachedClitics } from '../../clitics';
 import { splitDerivation } from '../../derivation';
@@ -18,6 +19,9 @@ import type { WordList } from './word-list';
 
 const CACHED_WORDS = 30_000;
 const CACHED_MISSPELLINGS = 2000;
+const READ_AHEAD = { atOnce: 250, total: 10_000 };
+/** The spelling table is in frequency order. */
+const COMMON_SQL = 'SELECT text FROM spelling WHERE id >= :from AND id < :to';
 const CLITIC_COST = 1;
 const DERIVATION_COST = 4;
 
@@ -123,8 +127,11 @@ export class Lexicon {
   private readonly entries = new Recent<Entry>(CACHED_WORDS);
   private readonly misspellings = new Recent<Respelling[]>(CACHED_MISSPELLINGS);
   private wordList: WordList | undefined;
+  private readAhead = 0;
+  readonly core: Pack[];
 
   constructor(readonly packs: readonly Pack[]) {
+    this.core = packs.filter(({ id }) => id === CORE_PACK);
     this.readers = packs
       .filter(({ counts }) => counts.words > 0)
       .map((pack) => new PackReader(pack));
@@ -140,6 +147,8 @@ export class Lexicon {
       else found.set(word, entry);
     }
     if (missing.size === 0) return found;
+    const asked = new Set(missing);
+    for (const word of await this.nextCommonWords()) if (!this.entries.has(word)) missing.add(word);
     const wordList = (this.wordList ??= await readWordList(this.packs));
     const keys = unique([...missing].flatMap((word) => keysFor(fold(word))));
     const answers = await Promise.all(this.readers.map((reader) => reader.read(keys)));
@@ -147,9 +156,21 @@ export class Lexicon {
     for (const word of missing) {
       const entry = entryOf(word, stored, wordList);
       this.entries.set(word, entry);
-      found.set(word, entry);
+      if (asked.has(word)) found.set(word, entry);
     }
     return found;
+  }
+
+  /** A word costs far less in a batch, so the first queries bring the commonest ones along. */
+  private async nextCommonWords(): Promise<string[]> {
+    const from = this.readAhead;
+    if (from >= READ_AHEAD.total) return [];
+    this.readAhead += READ_AHEAD.atOnce;
+    const rows = await queryPacks<{ text: string }>(this.core, 'words', COMMON_SQL, {
+      from,
+      to: this.readAhead,
+    });
+    return rows.map(({ text }) => text.toLowerCase());
   }
 
   /** What the writer of an unknown word may have meant. */

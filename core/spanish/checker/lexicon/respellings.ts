@@ -1,6 +1,6 @@
 /** The words that an unknown one may be a slip for. The tagger chooses among them in context. */
 import { unique, uniqueBy } from '../../../collections';
-import { CORE_PACK, queryPacks } from '../../../dictionary/pack';
+import { queryPacks } from '../../../dictionary/pack';
 import { suggest } from '../../../dictionary/search/suggestions';
 import { slipDistance, soundKey } from '../../misspelling';
 import { fold } from '../../text';
@@ -20,7 +20,9 @@ const MISCONJUGATION_DISTANCE = 0.3;
 const SAME_SOUND_DISTANCE = 0.35;
 const OMISSION_SHARE = 0.6;
 const MISSING_SPACE_COST = 6;
-const NEVER_OFFERED = /^(?:put[oa]s?|mierdas?|coños?|culos?|penes?|pollas?|joder|follar)$/;
+/** Obscenities, and the rarer of two participles. */
+const NEVER_OFFERED =
+  /^(?:.+scripto|put[oa]s?|mierdas?|coños?|culos?|penes?|pollas?|joder|follar)$/;
 
 /**
  * Beyond this cost, a word that the lexicon lacks is likelier than so large a slip for so rare a
@@ -83,7 +85,7 @@ const endsStressed = (word: string): boolean => /[áéíó]s?$/.test(word);
 
 /** A rare word that does exist is only tried as a common verb, wrongly conjugated: rompido. */
 export async function findRespellings(lexicon: Lexicon, word: string): Promise<Respelling[]> {
-  const core = lexicon.packs.filter(({ id }) => id === CORE_PACK);
+  const { core } = lexicon;
   const key = fold(word);
   const isWord = ((await lexicon.lookUp([word])).get(word)?.readings.length ?? 0) > 0;
   const undone = isWord ? [] : withoutDiphthong(key);

@@ -2,11 +2,13 @@
 import { removeAcute } from '../../syllables';
 import { patternRule } from '../patterns';
 import type { Explanation, Rule } from '../rule';
+import { capitalise } from '../syntax/inflect';
 import type { Token } from '../syntax/token';
 import { TOLERATED } from '../words/english';
 
 /** A form rarer than this is too far-fetched to offer. */
 const DEAREST = 16.5;
+const LONG_WORD = 7;
 
 const pair = (id: string, zh: string, en: string, es: string): Explanation => ({
   id,
@@ -25,10 +27,17 @@ function reaccented({ reading, word, entry }: Token): string | undefined {
 
 /** A name that is known only with an accent: Mexico, Peru. */
 function accentedName(name: Token): string | undefined {
-  const names = name.entry.variants.filter(({ tag }) => tag === 'NAME');
-  const known = names.find(({ source }) => source === 'core')?.form;
+  const { readings, variants } = name.entry;
+  // A long word is seldom a foreign name by chance: Economia, Sovietica.
+  const isLongWord =
+    readings.length === 0 && name.word.length >= LONG_WORD && !name.word.endsWith('ion');
+  const known = variants.find(
+    ({ source, tag }) => source === 'core' && (tag === 'NAME' || (isLongWord && tag !== 'VERB')),
+  )?.form;
   const isAlone = name.prev.is('!NAME|@english') && name.next.is('!NAME|@english');
-  return isAlone && name.is('!rumania') && known?.toLowerCase() !== name.word ? known : undefined;
+  return isAlone && name.is('!rumania') && known !== undefined && known.toLowerCase() !== name.word
+    ? capitalise(known)
+    : undefined;
 }
 
 const ASKING =
@@ -135,7 +144,7 @@ export const ACCENT_RULES: Rule[] = [
     ),
     `[el] @aside&ADV* CLITIC&-la&-los&-las|=VERB&@core&@third&@indicative&-?NOUN → él
     EDGE|SUB|CONJ|, [el] @aside&ADV* =VERB&@core&@third&@indicative !de|del|ADJ|VERB → él
-    [el] @aside&ADV* es|era|fue|está → él
+    [el] @aside&ADV* es|era|fue|está|esta → él
     EDGE [el] y → él
     EDGE [el] habla @language|muy|con|bien → él
     PREP [el] @pause|y|porque|cuando|pero|en|para|por|con → él
@@ -218,9 +227,10 @@ export const ACCENT_RULES: Rule[] = [
     @subject|NAME|NOUN|no|CLITIC|dónde|cómo|siempre [esta] @degree|PREP|ADJ&-@preposed|PART|@stop → está
     @subject|NAME|@person|no [esta] ?ADJ&-@preposed|?PART !NOUN|VERB → está
     EDGE [esta] =ADJ|?PART&@m|@withEstar @pause|CONJ|PREP → está
-    NOUN [esta] ?ADJ @stop → está
+    NOUN [esta] ?ADJ&-@time&-tarde @stop → está
+    y|porque|que|cuando|todavía [esta] @degree ADJ|PART !NOUN → está
     dónde|cómo [esta] DET|NAME|@subject → está
-    @subject [esta] DET&-~otro → está
+    @subject|NAME|@person|porque [esta] DET&-~otro → está
     EDGE [esta] muy ADJ|PART @pause|CONJ|PREP → está
     tú|cómo|dónde|no|te [estas] !NOUN|NUM|ADJ → estás
     !PREP [estas] GER → estás
@@ -267,8 +277,8 @@ export const ACCENT_RULES: Rule[] = [
     ¿ PREP* [cuantas] → cuántas
     ¡ [que] ADJ|NOUN|bien|mal → qué
     EDGE [que] ADJ !VERB|@pause* ! → qué
-    EDGE|, [donde] CLITIC* VERB !VERB|@pause* ? → dónde
-    EDGE|, [como] CLITIC* VERB !VERB|@pause* ? → cómo
+    EDGE|,|@quote [donde] CLITIC* VERB !VERB|@pause* ? → dónde
+    EDGE|,|@quote [como] CLITIC* VERB !VERB|@pause* ? → cómo
     EDGE [cual] VERB → cuál
     no sé [que] ~querer|~hacer|~decir|~pasar → qué
     ${ASKING} [que] INF !@pause|VERB* @pause → qué

@@ -1,7 +1,7 @@
 import type { Rule } from '../rule';
 import { ACCENT_RULES } from './accents';
 import { ADJECTIVE_AGREEMENT_RULES } from './adjective-agreement';
-import { ARTICLE_RULES } from './articles';
+import { ARTICLE_RULES, CONTRACTION } from './articles';
 import { CALQUE_RULES } from './calques';
 import { CAPITAL_RULES, OPENING_CAPITAL } from './capitals';
 import { NEGATIVE_COMMAND } from './commands';
@@ -48,6 +48,7 @@ export const RULES: readonly Rule[] = [
   ...ARTICLE_RULES,
   PREDICATE_NOUN,
   ...NOUN_AGREEMENT_RULES,
+  CONTRACTION,
   ...ADJECTIVE_AGREEMENT_RULES,
   ...GUSTAR_RULES,
   ...PRONOUN_RULES,

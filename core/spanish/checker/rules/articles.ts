@@ -80,7 +80,7 @@ export const ARTICLE_RULES: Rule[] = [
         es: 'Como sujeto, {noun} lleva artículo aunque sea genérico: {to}.',
       },
     },
-    '=NOUN&@common&-@time&-@kin&-@course&-dios|@language&@m&@sg',
+    '=NOUN&@common&-@time&-@kin&-@course&-dios|=NOUN&@core&@pl&-@time&-@course|@language&@m&@sg',
     (noun) =>
       (noun.prev.is('EDGE|porque') || (noun.prev.is('que') && noun.prev.prev.is('@believing'))) &&
       noun.next.is('!NAME') &&
@@ -120,7 +120,6 @@ export const ARTICLE_RULES: Rule[] = [
     EDGE por|en [tarde|noche] !de|ADJ|NUM → la $1
     VERB&@activity por|en [tarde|noche] !de|ADJ → la $1
     VERB&-~dejar|NOUN|, por [mañana] @pause|CONJ → la $1
-    en [futuro|mundo|pasado] , → el $1
     en [mundo] → el $1
     todo [día|tiempo|año] @pause|CONJ|en|con → el $1
     toda [noche|mañana|tarde|semana|familia] @pause|CONJ|en|con → la $1
@@ -129,10 +128,27 @@ export const ARTICLE_RULES: Rule[] = [
     ~tener|en [mismo] =NOUN → el $1
     ~favorito es|son [=NOUN&@m&@sg&@core&-@month&-@language|@colour&@sg|@weekday] → el $1
     ~favorito es [=NOUN&@f&@sg&@core&-@stressedA&-@course] → la $1
+    ~favorito es [=NOUN&@m&@pl&@core] → los $1
+    ~favorito es [=NOUN&@f&@pl&@core&-@course] → las $1
+    ~amar&VERB|~odiar&VERB|~adorar&VERB [=NOUN&@m&@pl&@core] → los $1
     cumpleaños es [NUM] de @month → el $1
     ~nacer [NUM] de @month → el $1
     VERB&-~ser&-~llamar&-~decir|con|para|por [señor&-@capitalised] NAME → el $1
     VERB&-~ser&-~llamar&-~decir|PREP [señora&-@capitalised] NAME → la $1`,
+  ),
+  patternRule(
+    {
+      id: 'neuter-article',
+      kind: 'article',
+      article: 'neuter-lo',
+      reason: {
+        zh: '{next} 在这里不指某个名词，而是泛指“……的事”，要用中性冠词 {to}。',
+        en: '{next} stands for no particular noun here, so its article is the neuter {to}.',
+        es: '{next} no se refiere aquí a ningún sustantivo, así que lleva el neutro {to}.',
+      },
+    },
+    `~pensar|~decir|~opinar [el] mismo @stop → lo
+    EDGE [el] más* importante|bueno|malo es que|INF → lo`,
   ),
   patternRule(
     {
@@ -150,17 +166,19 @@ export const ARTICLE_RULES: Rule[] = [
     [del la|los|las|un|una|mi|su|mis|sus] NOUN → de $2
     [el|la|los|las mi|mis|tu|tus|su|sus] NOUN → $2`,
   ),
-  patternRule(
-    {
-      id: 'contraction',
-      kind: 'contraction',
-      reason: {
-        zh: '{from} 必须缩合成 {to}。',
-        en: '{from} always contracts to {to}.',
-        es: '{from} se contrae siempre en {to}.',
-      },
-    },
-    `[a el&-@capitalised] !PUNCT|EDGE → al
-    [de el&-@capitalised] !PUNCT|EDGE → del`,
-  ),
 ];
+
+/** Tried after agreement, which may leave an el beside a or de. */
+export const CONTRACTION = patternRule(
+  {
+    id: 'contraction',
+    kind: 'contraction',
+    reason: {
+      zh: '{from} 必须缩合成 {to}。',
+      en: '{from} always contracts to {to}.',
+      es: '{from} se contrae siempre en {to}.',
+    },
+  },
+  `[a el&-@capitalised] !PUNCT|EDGE → al
+    [de el&-@capitalised] !PUNCT|EDGE → del`,
+);

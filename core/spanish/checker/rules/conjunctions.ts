@@ -18,7 +18,8 @@ export const CONJUNCTION_RULES: Rule[] = [
       if (
         tag === 'NAME' ||
         next.is('FOREIGN|@english|@unknown&-NAME') ||
-        (next.is('NAME&-@core') && next.is('!instagram|isabel|ignacio|inés|iván|irene|internet')) ||
+        (next.is('NAME&-@core') &&
+          next.is('!instagram|isabel|ignacio|inés|iván|irene|internet|ibiza|islandia')) ||
         next.word.length < 2
       )
         return undefined;
@@ -27,6 +28,23 @@ export const CONJUNCTION_RULES: Rule[] = [
         ? { text: 'e', names }
         : undefined;
     },
+  },
+  {
+    id: 'e-y',
+    kind: 'conjunction',
+    reason: {
+      zh: '只有在 i 音前面，y 才变成 e。{next} 前面仍用 {to}。',
+      en: '“Y” becomes “e” only before the sound i. Before {next} it stays {to}.',
+      es: '«Y» solo cambia a «e» ante el sonido i; ante {next} sigue siendo {to}.',
+    },
+    on: 'e&CONJ',
+    fix: ({ prev, next }) =>
+      prev.tag === next.tag &&
+      next.is('NOUN&@core|ADJ&@core') &&
+      prev.is('!letra|vocal') &&
+      !/^h?[ií]/.test(next.word)
+        ? { text: 'y', names: { next: next.word } }
+        : undefined,
   },
   patternRule(
     {

@@ -62,7 +62,7 @@ export const DEGREE_RULES: Rule[] = [
         es: '«Bueno» califica a un sustantivo, y «bien», a un verbo: {to}, no {from}.',
       },
     },
-    `~ser|~tener un|una NOUN muy* [bien] @stop|CONJ|porque|para → bueno
+    `~ser|~tener un|una NOUN muy* [bien] @pause|CONJ|porque|para → bueno
     ~ser un|una NOUN muy* [mal] @stop|CONJ|, → malo
     un|una|mucha|~tener muy* [bien] =NOUN&@core&-@time&-@kin → buen
     @thing|comida|relación|~clase|~nota ~ser muy* [bien] @pause|CONJ → bueno
@@ -86,12 +86,13 @@ export const DEGREE_RULES: Rule[] = [
       id: 'comparison-link',
       kind: 'comparison',
       reason: {
-        zh: '“和……一样”是 tan … como，“多于某个数”是 más de：这里的 {from} 应改为 {to}。',
-        en: 'Equality is “tan … como”, and a number follows “más de”: {to}, not {from}.',
-        es: 'La igualdad es «tan … como», y ante una cifra va «más de»: {to}, no {from}.',
+        zh: '“和……一样”是 tan … como，“比……更”是 más … que，“多于某个数”是 más de：这里的 {from} 应改为 {to}。',
+        en: 'It is “tan … como” and “más … que”, but “más de” before a number: {to}, not {from}.',
+        es: 'Se dice «tan … como» y «más … que», pero «más de» ante una cifra: {to}, no {from}.',
       },
     },
     `tan ADJ|ADV [que] @subject|NAME @stop → como
+    más|menos ADJ [de|como] yo|tú @stop → que
     EDGE !no|nunca|sin|nada|ni|~valer|más|menos* más|menos [que] NUM&-uno&-una NOUN → de`,
   ),
   patternRule(
@@ -100,9 +101,9 @@ export const DEGREE_RULES: Rule[] = [
       kind: 'comparison',
       article: 'superlative',
       reason: {
-        zh: '最高级里冠词只出现一次：{cue} 后面不再加 {from}。',
-        en: 'A superlative has its article once: leave out {from} after {cue}.',
-        es: 'El superlativo lleva un solo artículo: sobra {from} tras {cue}.',
+        zh: '最高级里冠词只出现一次：{prev} 后面不再加 {from}。',
+        en: 'A superlative has its article once: leave out {from} after {prev}.',
+        es: 'El superlativo lleva un solo artículo: sobra {from} tras {prev}.',
       },
     },
     'EDGE|~ser ~el NOUN [~el] más|menos ADJ → ∅',

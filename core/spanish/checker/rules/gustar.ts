@@ -98,10 +98,11 @@ export const GUSTAR_RULES: Rule[] = [
       },
     },
     `!PREP [mi|mí] gusta|gustan|encanta|encantan|gustaría|gustaba|gustó|encantaría → me
-    [se] @gustar&VERB ADV|mucho* INF|DET|NOUN → le
+    [se] @gustar&@third ADV|mucho* INF|DET|NOUN|NAME → le
+    [se] @gustar&@they ADV|mucho* los|las|@possessive NOUN → le
     [lo|la] @gustar&VERB&@third ADV|mucho* INF|DET|NOUN → le
     !PREP [mi|mí] me @gustar&VERB → a mí
-    [los|las] gusta|encanta ADV|mucho* INF|DET|NOUN → les
+    [los|las] gusta|gustan|encanta ADV|mucho* INF|DET|NOUN → les
     !y [yo] @gustar&@verbal&-@enclitic ADV|mucho* INF|DET|NOUN|NAME → me
     !y [yo no] @gustar&VERB ADV|mucho* INF|DET|NOUN → no me
     !y|que|como [yo me] @gustar&-@first|gustaría|gustaba|encantaría → me
@@ -162,7 +163,7 @@ export const GUSTAR_RULES: Rule[] = [
         es: 'Quien habla también es objeto indirecto de {cue}: {to}, no {from}.',
       },
     },
-    'y [yo] @aside* nos @gustar&@third|@gustar&@they → a mí',
+    'y [yo] @aside* nos @gustar ADV|mucho* INF|DET|NOUN → a mí',
   ),
   {
     id: 'dative-number',
@@ -210,7 +211,7 @@ export const GUSTAR_RULES: Rule[] = [
     },
     on: 'NOUN&@core&-?INF&-?ADV&-@kin&-horrores',
     fix(noun) {
-      const verb = noun.before('mucho|más|también');
+      const verb = noun.before('mucho|muchísimo|más|también');
       const article = definiteArticle(noun);
       if (verb.is('!VERB&@gustar') || verb.prev.is(`!${DATIVE}`) || article === undefined)
         return undefined;

@@ -92,6 +92,20 @@ export const MISSING_WORD_RULES: Rule[] = [
   },
   patternRule(
     {
+      id: 'missing-auxiliary',
+      kind: 'verbForm',
+      article: 'verb-basics',
+      reason: {
+        zh: '{next} 没有人称，不能单独作谓语，前面要有助动词 {to}。',
+        en: '{next} cannot be the main verb by itself. It needs {to} before it.',
+        es: '{next} no puede ser por sí solo el verbo principal; necesita {to} delante.',
+      },
+    },
+    `EDGE ADV|,* [yo] =GER !VERB|@pause|y* .|EDGE → estoy
+    EDGE ADV|,* [yo] viajado|visto|estado|ido|sido|comido|vivido|visitado !VERB|@pause* .|EDGE → he`,
+  ),
+  patternRule(
+    {
       id: 'missing-relative',
       kind: 'pronoun',
       article: 'relatives',

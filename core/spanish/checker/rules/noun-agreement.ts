@@ -77,7 +77,9 @@ function beforeNoun(modifier: Token): Mismatch | undefined {
     return undefined;
   const takesMasculine =
     modifier.is('~el|~un|~algún|~ningún') && noun.is('@stressedA&@sg') && modifier.next === noun;
-  const text = declined(modifier, takesMasculine ? { ...wanted, gender: 'm' } : wanted);
+  const short =
+    wanted.gender === 'm' && wanted.number === 'sg' ? modifier.reading.formAt('short') : undefined;
+  const text = short ?? declined(modifier, takesMasculine ? { ...wanted, gender: 'm' } : wanted);
   return { wanted, text, names: { noun: noun.word } };
 }
 
@@ -107,6 +109,23 @@ function oneOf(pronoun: Token): Mismatch | undefined {
 }
 
 export const NOUN_AGREEMENT_RULES: Rule[] = [
+  patternRule(
+    {
+      id: 'neuter-determiner',
+      kind: 'gender',
+      article: 'demonstratives',
+      reason: {
+        zh: '{from} 是中性形式，不能修饰名词；{next} 前面要用 {to}。',
+        en: '{from} is neuter and never goes with a noun. Before {next}, use {to}.',
+        es: '{from} es neutro y no acompaña a sustantivos; ante {next} va {to}.',
+      },
+    },
+    `!~ser|~llamar|por|a [esto] =NOUN&@core&-@time → este
+    !~ser|~llamar|por|a [eso] =NOUN&@core&-@time → ese
+    EDGE [esto] NOUN&-?ADV&-?ADJ es|está → este
+    [estes] ?NOUN&@pl → estos
+    [lo] =NOUN&@core&@m&@sg&-@sexed → el`,
+  ),
   {
     id: 'plural-noun',
     kind: 'number',
@@ -177,22 +196,5 @@ export const NOUN_AGREEMENT_RULES: Rule[] = [
       },
     },
     '[la&DET] NOUN&@core&@f&@sg&@stressedA&-@keepsLa&-@sexed&-?ADJ → el',
-  ),
-  patternRule(
-    {
-      id: 'neuter-determiner',
-      kind: 'gender',
-      article: 'demonstratives',
-      reason: {
-        zh: '{from} 是中性形式，不能修饰名词；{next} 前面要用 {to}。',
-        en: '{from} is neuter and never goes with a noun. Before {next}, use {to}.',
-        es: '{from} es neutro y no acompaña a sustantivos; ante {next} va {to}.',
-      },
-    },
-    `!~ser|~llamar|por|a [esto] NOUN&-?VERB&-?ADV&-?ADJ → este
-    !~ser|~llamar|por|a [eso] NOUN&-?VERB&-?ADV&-?ADJ → ese
-    EDGE [esto] NOUN&-?ADV&-?ADJ es|está → este
-    [estes] ?NOUN&@pl → estos
-    [lo] =NOUN&@core&@m&@sg&-@sexed → el`,
   ),
 ];

@@ -39,7 +39,7 @@ function predicate(adjective: Token): Mismatch | undefined {
   const verb = copula && finiteOf(copula);
   if (
     verb === undefined ||
-    adjective.is('@invariable|sido') ||
+    adjective.is('@invariable|sido|@language&@m&@sg') ||
     adjective.next.is('NOUN|ADJ|PART|DET|NUM|GER|NAME')
   )
     return undefined;

@@ -64,6 +64,7 @@ export const PREPOSITION_RULES: Rule[] = [
     ${IR}|~viajar [a] autobús|tren|coche|avión|metro|taxi|bicicleta → en
     voy|vamos|ir [en] pie → a
     EDGE|yo sueño [de] INF → con
+    ~tener ~mucho cosas [a] INF → que
     ~confiar [de|a] ti|mí → en
     !que|qué ~pensar [de] INF|ti|mí @pause → en
     ~preocupar|~preocupado [sobre] → por
@@ -124,8 +125,9 @@ export const PREPOSITION_RULES: Rule[] = [
     ~estar|~vivir|NOUN @degree* cerca|lejos [el] → del
     EDGE después|antes [la|las|mi|su|unos|unas|NUM] NOUN , → de $1
     EDGE después [eso|esto] , → de $1
-    después|antes [la|las|mi|mis|su] escuela|~clase|cena|trabajo @pause → de $1
-    después|antes [el] colegio|desayuno|almuerzo|trabajo|examen|partido @pause → del
+    !y|, después|antes [la|las|mi|mis|su] escuela|~clase|cena|trabajo @pause → de $1
+    !y|, después|antes [el] colegio|desayuno|almuerzo|trabajo|examen|partido|viaje|vuelo @pause → del
+    salí|salgo|salimos [el] @place → del
     después|antes [escuela] → de la $1
     @verbal debajo|dentro|delante|detrás|encima|alrededor [la|mi|su] @place|casa|mesa|cama|puerta → de $1
     ~salir&@first|~salir&INF [mi|su] casa|cuarto|trabajo|habitación → de $1
@@ -220,6 +222,7 @@ export const PREPOSITION_RULES: Rule[] = [
     `[para ejemplo|supuesto|favor] → por $2
     [por ejemplos] , → por ejemplo
     [para|por la primera vez] !que → por primera vez
+    [por la tanto] → por lo tanto
     [para primera vez] → por primera vez
     EDGE [en último] , → por último
     EDGE [en hecho|facto] → de hecho

@@ -7,11 +7,14 @@ import type { Token } from '../syntax/token';
 
 /** The reflexive pronoun of whoever does an infinitive: quiero sentarme, me gusta sentarme. */
 function doerOf(infinitive: Token): { verb: Token; pronoun: string } | undefined {
-  const { prev } = infinitive;
+  // The second of two infinitives has the doer of the first.
+  const { prev } =
+    infinitive.prev.is('y') && infinitive.prev.prev.is('INF') ? infinitive.prev.prev : infinitive;
   if (prev.is('VERB&@gustar'))
     return prev.prev.is('me|te|nos') ? { verb: prev, pronoun: prev.prev.word } : undefined;
   const isLinked =
-    (prev.is('a') && prev.prev.is('~ir')) || (prev.is('que') && prev.prev.is('~tener'));
+    (prev.is('a') && prev.prev.is('~ir|~empezar|~comenzar')) ||
+    (prev.is('que') && prev.prev.is('~tener'));
   const verb = isLinked ? prev.prev : prev;
   const [person, ...others] = personsOf(verb).filter((each) => each !== 'vos');
   return person !== undefined && others.length === 0 && (isLinked || verb.is('@modal'))
@@ -54,6 +57,21 @@ export const PRONOUN_RULES: Rule[] = [
     },
     `!PREP [mi] =VERB&@common !ADJ|NOUN → me
     [me] =NOUN&@core&-?VERB → mi`,
+  ),
+  patternRule(
+    {
+      id: 'owner-pronoun',
+      kind: 'pronoun',
+      article: 'possessives',
+      reason: {
+        zh: '汉语可以说“我妈妈”，西班牙语的 {next} 前面却要用物主形容词：{from} 应改为 {to}。',
+        en: 'To say whose {next}, use the possessive: {to}, not {from}.',
+        es: 'Para decir de quién es {next} se usa el posesivo: {to}, no {from}.',
+      },
+    },
+    `EDGE [yo] =NOUN&@core&-@time ADJ* es|son|está|tiene → mi
+    EDGE [ella] =NOUN&@core&-@time ADJ* es|son|está|tiene → su
+    EDGE [él] =NOUN&@f&@kin VERB → su`,
   ),
   patternRule(
     {

@@ -1,7 +1,7 @@
 /** Opening marks, Chinese marks and the few commas that are not a matter of taste. */
 import { patternRule } from '../patterns';
 import type { Fix, Rule } from '../rule';
-import { sentenceStart } from '../syntax/clause';
+import { follows, sentenceStart } from '../syntax/clause';
 import { span } from '../syntax/token';
 import type { Token } from '../syntax/token';
 
@@ -93,6 +93,7 @@ export const PUNCTUATION_RULES: Rule[] = [
       const { prev } = pero;
       const joinsClauses =
         pero.before('!VERB|@pause').is('VERB') &&
+        !(follows(pero, 'que') && !follows(pero.before('!que'), 'VERB')) &&
         pero.after('!VERB|@pause|SUB|CONJ').is('VERB|cuando|si');
       const isContrast = prev.is('ADJ|PART|ADV') && pero.after('ADV').is('ADJ|PART');
       return joinsClauses && !isContrast && prev.is('!PUNCT|muy')

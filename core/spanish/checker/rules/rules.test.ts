@@ -44,6 +44,7 @@ double-negative: [Tengo>No tengo] nada.
 single-negative: Yo [también no>tampoco] lo sé. | [Nadie no>Nadie] vino.
 missing-copula: Mi hermano [muy>es muy] alto. | Hoy yo [muy>estoy muy] cansada.
 missing-reflexive: [Levanto>Me levanto] a las siete. | Ella siempre [queja>se queja].
+missing-auxiliary: Ahora [yo>estoy] estudiando español.
 missing-relative: Tengo un gato [se>que se] llama Mimi.
 place-before-hay: [Mi>En mi] ciudad hay muchos parques.
 age: [Soy>Tengo] veinte años. | Mi hermana [es>tiene] 15 años.
@@ -70,6 +71,7 @@ superlative-article: Es la ciudad [la más>más] bonita.
 short-form: Es un [bueno>buen] amigo. | Tengo [uno>un] hermano. | Es el [primero>primer] día.
 full-form: Este vino es muy [buen>bueno].
 y-e: Padres [y>e] hijos. | Siete [o>u] ocho.
+e-y: Es alto [e>y] fuerte.
 sino: No quiero té, [pero>sino] café.
 paired-conjunction: Aunque es caro, [pero lo>lo] compro.
 missing-que: [A pesar de>A pesar de que] llueve, salgo.
@@ -106,8 +108,9 @@ todos-los: Corro todos [días>los días].
 bare-subject: [Español>El español] es difícil.
 bare-place: Voy [a parque>al parque].
 fixed-article: Fui a Lima [año>el año] pasado.
+neuter-article: [El>Lo] importante es aprender.
 doubled-word: Es [la mi>mi] casa.
-contraction: Voy [a el>al] parque. | Vengo [de el>del] cine.
+contraction: Voy [a el>al] parque. | Vengo [de el>del] cine. | Hablo [de la>del] problema.
 predicate-noun: Mi madre es [profesor>profesora].
 plural-noun: Tengo tres [libro>libros].
 before-noun-gender: Es [una>un] problema. | Bebo [mucho>mucha] agua.
@@ -128,6 +131,7 @@ liked-agreement: Me [gusta>gustan] los perros. | Me [duele>duelen] los pies.
 liked-article: Me gusta [fútbol>el fútbol].
 after-preposition-pronoun: Es para [yo>mí]. | Quiero ir [con ti>contigo].
 me-mi: Vivo con [me>mi] familia.
+owner-pronoun: [Yo>Mi] madre es profesora.
 pronoun-cluster: [Le lo>Se lo] dije. | [Me se>Se me] cayó.
 pronoun-before-verb: [He lo>Lo he] visto. | [Veo lo>Lo veo] todos los días.
 object-pronoun: No [conozco ella>la conozco].

@@ -68,9 +68,9 @@ export const SER_ESTAR_RULES: Rule[] = [
       },
     },
     `[${ESTAR}] ${GRADED} @withSer&ADJ → ~ser
-    [${ESTAR}] @profession&NOUN|amigos|amigas → ~ser
+    [${ESTAR}] @profession&NOUN|amigos|amigas|novios|personas → ~ser
     [estoy|estás|estamos|estar&-@opening] un|una ADJ* NOUN&-@time&-@partitive&-@measure → ~ser
-    @subject|NAME @aside* [${ESTAR}] un|una ADJ* NOUN&-@time&-@partitive&-@measure → ~ser
+    !PREP DET* @subject|NAME|@kin @aside* [${ESTAR}] un|una ADJ* NOUN&-@time&-@partitive&-@measure → ~ser
     [estoy|estás|estar] @possessive ADJ* @person → ~ser
     EDGE @subject [${ESTAR}] @possessive|~el ADJ* NOUN&-@time → ~ser
     EDGE NAME [está] la capital → ~ser

@@ -119,8 +119,10 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
       const cue = prev.is('de') ? prev.prev : prev;
       const feels = prev.is('de')
         ? cue.is('~alegrar&VERB')
-        : cue.is('pena|lástima') && cue.prev.is('una');
-      return feels && verb.is('@present') ? [cue, subjunctiveAfter(cue, verb)] : undefined;
+        : cue.is('pena|lástima') && cue.prev.is('una') && cue.prev.prev.is('es');
+      return feels && verb.is('@present')
+        ? [verbStart(cue), subjunctiveAfter(cue, verb)]
+        : undefined;
     },
   ),
   clauseRule(

@@ -115,13 +115,14 @@ const TESTS: Record<string, Test> = {
   pastSubjunctive: inSlot(/^subjunctive\.imperfect/),
 };
 
-const listed = (
-  classes: Record<string, Set<string>>,
-  test: (lemmas: Set<string>) => Test,
-): [string, Test][] => Object.entries(classes).map(([name, lemmas]) => [name, test(lemmas)]);
+export const LEMMA_LISTS = new Map(
+  Object.entries({ ...GRAMMAR_CLASSES, ...NOUN_CLASSES, ...VERB_CLASSES }),
+);
 
 export const CLASSES: ReadonlyMap<string, Test> = new Map([
-  ...listed({ ...GRAMMAR_CLASSES, ...NOUN_CLASSES, ...VERB_CLASSES }, ofLemma),
-  ...listed(ADJECTIVE_CLASSES, ofAdjective),
+  ...Array.from(LEMMA_LISTS, ([name, lemmas]) => [name, ofLemma(lemmas)] as const),
+  ...Object.entries(ADJECTIVE_CLASSES).map(
+    ([name, lemmas]) => [name, ofAdjective(lemmas)] as const,
+  ),
   ...Object.entries(TESTS),
 ]);

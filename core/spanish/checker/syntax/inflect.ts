@@ -19,7 +19,7 @@ export function declined(token: Token, { gender, number }: Features): string | u
 }
 
 export function definiteArticle(noun: Token): string | undefined {
-  if (noun.gender === null || noun.number === null) return undefined;
+  if (noun.gender === null) return undefined;
   if (noun.number === 'pl') return noun.gender === 'f' ? 'las' : 'los';
   return noun.is('@f&-@stressedA') ? 'la' : 'el';
 }

@@ -8,7 +8,7 @@
  * `a&b` is both, `a&-b` the one but not the other, `a|b` either, and `!a|b` neither.
  */
 import { TAGS } from '../lexicon/reading';
-import { CLASSES } from './classes';
+import { CLASSES, LEMMA_LISTS } from './classes';
 import type { Token } from './token';
 
 export type Test = (token: Token) => boolean;
@@ -65,6 +65,21 @@ function compile(description: string): Test {
   if (lemmas.size > 0) tests.unshift((token) => lemmas.has(token.lemma));
   if (words.size > 0) tests.unshift((token) => words.has(token.word));
   return tests.reduce((a, b) => (token) => a(token) || b(token));
+}
+
+/** The words and lemmas of which a token needs one to fit, if the description comes down to those. */
+export function neededWords(description: string): string[] | undefined {
+  const needs = description.split('|').map((choice) => {
+    const atoms = choice.split('&');
+    const word = atoms.find((each) => /^~?\p{Ll}+$/u.test(each));
+    if (word !== undefined) return [word.replace('~', '')];
+    return atoms
+      .map((each) => LEMMA_LISTS.get(each.replace(/^@/, '')))
+      .find((lemmas) => lemmas !== undefined);
+  });
+  return needs.every((words) => words !== undefined)
+    ? needs.flatMap((words) => [...words])
+    : undefined;
 }
 
 /** Descriptions are the rules' own constants, so this stays small. */

@@ -27,6 +27,9 @@ function symbolReading({ text, word }: Token): Reading {
 /** Other accents that the writer may have meant. Where the class is the same, context cannot tell. */
 function accentSlips({ word, entry: { readings, variants } }: Token): Reading[] {
   const [typed] = readings;
+  // Canada is Canadá, not a cañada.
+  if (typed === undefined && variants[0]?.tag === 'NAME' && variants[0].source === 'core')
+    return [];
   const isNominal = (tag: string): boolean => tag === 'NOUN' || tag === 'ADJ';
   const cost =
     ACCENT_SLIP_COST[typed?.source ?? 'guess'] +
