@@ -1,4 +1,4 @@
-import { splitGloss } from '../dictionary/glosses';
+import { splitGloss, withoutBrackets } from '../dictionary/glosses';
 import type { Pack } from '../dictionary/pack';
 import { findForms } from '../dictionary/search/forms';
 import { search } from '../dictionary/search/search';
@@ -13,6 +13,12 @@ export interface GlossedWord {
 
 const MEANINGS = 2;
 const LONGEST_MEANING = 24;
+
+/** Each sense's first equivalent. A word such as `el` has none, only a description in brackets. */
+function briefSenses(gloss: string): string[] {
+  const senses = withoutBrackets(gloss).split(/[；;]/).flatMap((sense) => splitGloss(sense)[0]?.text ?? []);
+  return senses.length > 0 ? senses : (/[^（）()，；]+/.exec(gloss) ?? []);
+}
 
 /** A word or two under each word of a passage, from the dictionary alone. */
 export async function glossPassage(
@@ -30,8 +36,8 @@ export async function glossPassage(
   return glossSpanish(text, found).map(({ text: word, readings }) => ({
     word,
     meaning: readings
-      .flatMap(({ lemma }) => splitGloss(lemma.gloss).slice(0, MEANINGS / readings.length))
-      .map((part) => part.text.slice(0, LONGEST_MEANING))
-      .join('，'),
+      .flatMap(({ lemma }) => briefSenses(lemma.gloss).slice(0, MEANINGS / readings.length))
+      .map((meaning) => meaning.slice(0, LONGEST_MEANING))
+      .join('；'),
   }));
 }

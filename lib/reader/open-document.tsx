@@ -38,6 +38,7 @@ export function OpenDocument({ document, highlights, start }: OpenDocumentProps)
   const { position, jump, onMove, goTo, goBack } = usePosition(document, start);
   const { translations, translate, dismiss, remedy } = useTranslations();
   const [contents, setContents] = useState<ContentsEntry[] | null>(null);
+  const [chapter, setChapter] = useState(-1);
   const [failure, setFailure] = useState<Cause | null>(null);
   const [selection, setSelection] = useState<Passage | null>(null);
   const [note, setNote] = useState<Highlight>();
@@ -66,6 +67,7 @@ export function OpenDocument({ document, highlights, start }: OpenDocumentProps)
     jump,
     onMove,
     place: position.place,
+    onChapter: setChapter,
     onOpen: setContents,
     onFail: setFailure,
   };
@@ -128,7 +130,7 @@ export function OpenDocument({ document, highlights, start }: OpenDocumentProps)
       </View>
       {selection === null ? (
         <ProgressLine
-          chapter={contents?.[position.chapter]?.title}
+          chapter={contents?.[chapter]?.title}
           progress={position.progress}
           onBack={goBack}
         />
@@ -144,7 +146,7 @@ export function OpenDocument({ document, highlights, start }: OpenDocumentProps)
       {panel === 'contents' && (
         <ContentsDrawer
           contents={contents ?? []}
-          current={position.chapter}
+          current={chapter}
           highlights={highlights}
           onChoose={goTo}
           onClose={() => setPanel(null)}

@@ -19,7 +19,6 @@ export function usePosition(document: LibraryDocument, start: string | undefined
   const [position, setPosition] = useState<Position>({
     place: start ?? document.position,
     progress: document.progress,
-    chapter: -1,
   });
   const [jump, setJump] = useState<Jump | null>(null);
   const [origin, setOrigin] = useState(start === undefined ? null : document.position);

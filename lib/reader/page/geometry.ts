@@ -43,7 +43,7 @@ export function placeAtPoint({ x, y }: Point): Place | null {
 }
 
 export function firstPlaceBelow(root: Element, y: number): Place | null {
-  const run = runsIn(root).find((each) => each.getBoundingClientRect().bottom > y);
+  const run = runsIn(root).find((each) => (boxEndingAt(each, lengthOf(each) - 1)?.bottom ?? y) > y);
   return run === undefined ? null : search(run, ({ bottom }) => bottom <= y);
 }
 

@@ -35,8 +35,6 @@ export interface Translation extends BookRange {
 export interface Position {
   place: string;
   progress: number;
-  /** An index into the contents, or -1. */
-  chapter: number;
 }
 
 export type Destination = { link: string } | { place: string };
@@ -55,6 +53,8 @@ export interface ReadingProps {
   selection: BookRange | null;
   translations: Translation[];
   onMove: (position: Position) => void;
+  /** An index into the contents, or -1. */
+  onChapter: (chapter: number) => void;
   onLink: (link: string) => void;
   onWord: (word: string, point: Point) => void;
   onSelect: (passage: Passage | null) => void;

@@ -2,13 +2,14 @@
 .book {
   position: absolute;
   inset: 0;
+  outline: none;
   overflow: hidden scroll;
   overflow-anchor: none;
   padding: 0 max(20px, 50% - 360px) 32px;
   background: var(--card);
   color: var(--ink);
   font-family:
-    -apple-system, 'Segoe UI', Roboto, 'PingFang SC', 'Microsoft YaHei', 'Noto Sans CJK SC',
+    -apple-system, 'Segoe UI', Roboto, NotoSans, 'PingFang SC', 'Microsoft YaHei', 'Noto Sans CJK SC',
     sans-serif;
   line-height: 1.7;
   overflow-wrap: break-word;

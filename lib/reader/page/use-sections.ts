@@ -36,8 +36,10 @@ export function useSections(
       const position = sections.position();
       if (position === null) return;
       place.current = position.place;
+      latest.current.onMove({ ...position, place: writePlace(position.place) });
+      // Finding the chapter can mean reading several pages, so saving the place does not wait for it.
       const chapter = await chapterAt(book, position.place).catch(() => -1);
-      latest.current.onMove({ ...position, place: writePlace(position.place), chapter });
+      if (place.current === position.place) latest.current.onChapter(chapter);
     };
     goTo.current = (target) => {
       place.current = target;
@@ -58,6 +60,8 @@ export function useSections(
       goTo.current?.(place.current);
     });
     observer.observe(scroller);
+    // So that the arrow and page keys scroll the book.
+    scroller.focus();
     return () => {
       clearTimeout(timer);
       observer.disconnect();

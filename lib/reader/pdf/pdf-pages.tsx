@@ -14,7 +14,7 @@ import type { FileProps, ReadingProps } from '../page/page-props';
 
 const Pdf = lazy(() => import('react-native-pdf'));
 
-type PagesProps = Pick<ReadingProps, 'place' | 'jump' | 'onMove'> &
+type PagesProps = Pick<ReadingProps, 'place' | 'jump' | 'onMove' | 'onChapter'> &
   Pick<FileProps, 'onOpen' | 'onFail'> & { document: LibraryDocument };
 
 function entriesOf(bookmarks: TableContent[] = [], depth = 0): ContentsEntry[] {
@@ -24,7 +24,7 @@ function entriesOf(bookmarks: TableContent[] = [], depth = 0): ContentsEntry[] {
   ]);
 }
 
-function Pages({ document, place, jump, onMove, onOpen, onFail }: PagesProps): ReactElement {
+function Pages({ document, place, jump, ...on }: PagesProps): ReactElement {
   const backgroundColor = usePalette().page;
   const viewer = useRef<PdfRef>(null);
   const contents = useRef<ContentsEntry[]>([]);
@@ -37,6 +37,13 @@ function Pages({ document, place, jump, onMove, onOpen, onFail }: PagesProps): R
       viewer.current?.setPage(readPlace('link' in jump ? jump.link : jump.place).section + 1);
   }, [jump, start]);
 
+  const turnTo = (section: number, progress: number): void => {
+    // The text view's place within this page is kept.
+    const isSamePage = readPlace(place).section === section;
+    on.onMove({ place: isSamePage ? place : writePlace({ section, offset: 0 }), progress });
+    const begun = contents.current.filter(({ link }) => readPlace(link).section <= section);
+    on.onChapter(begun.length - 1);
+  };
   return (
     <Suspense>
       {uri !== undefined && (
@@ -48,21 +55,10 @@ function Pages({ document, place, jump, onMove, onOpen, onFail }: PagesProps): R
           style={{ flex: 1, backgroundColor }}
           onLoadComplete={(_count, _path, _size, bookmarks) => {
             contents.current = entriesOf(bookmarks);
-            onOpen(contents.current);
+            on.onOpen(contents.current);
           }}
-          onPageChanged={(page, count) =>
-            onMove({
-              // The text view's place within this page is kept.
-              place:
-                readPlace(place).section === page - 1
-                  ? place
-                  : writePlace({ section: page - 1, offset: 0 }),
-              progress: page / count,
-              chapter:
-                contents.current.filter(({ link }) => readPlace(link).section < page).length - 1,
-            })
-          }
-          onError={({ message }) => onFail(/password/i.test(message) ? 'encrypted' : 'corrupt')}
+          onPageChanged={(page, count) => turnTo(page - 1, page / count)}
+          onError={({ message }) => on.onFail(/password/i.test(message) ? 'encrypted' : 'corrupt')}
         />
       )}
     </Suspense>
