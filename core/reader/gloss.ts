@@ -16,7 +16,9 @@ const LONGEST_MEANING = 24;
 
 /** Each sense's first equivalent. A word such as `el` has none, only a description in brackets. */
 function briefSenses(gloss: string): string[] {
-  const senses = withoutBrackets(gloss).split(/[；;]/).flatMap((sense) => splitGloss(sense)[0]?.text ?? []);
+  const senses = withoutBrackets(gloss)
+    .split(/[；;]/)
+    .flatMap((sense) => splitGloss(sense)[0]?.text ?? []);
   return senses.length > 0 ? senses : (/[^（）()，；]+/.exec(gloss) ?? []);
 }
 

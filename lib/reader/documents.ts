@@ -19,10 +19,11 @@ export interface LibraryDocument extends NewDocument {
   progress: number;
 }
 
+const FOLDER = 'documents';
 const OWN = `owner = ${CURRENT_OWNER}`;
 
 export function documentPath({ id, type }: NewDocument): string {
-  return `documents/${id}.${type}`;
+  return `${FOLDER}/${id}.${type}`;
 }
 
 export function readDocuments(db: SqlDatabase): Promise<LibraryDocument[]> {
@@ -58,6 +59,13 @@ export function savePosition(
      WHERE ${OWN} AND id = :id`,
     { id, position, progress, now: Date.now() },
   );
+}
+
+/** Erases the files that no account's library lists any longer. */
+export async function removeUnlistedFiles(db: SqlDatabase): Promise<void> {
+  const paths = (await userFiles.list(FOLDER)).map((name) => `${FOLDER}/${name}`);
+  const listed = (await db.all<NewDocument>('SELECT id, type FROM document')).map(documentPath);
+  for (const path of paths) if (!listed.includes(path)) await userFiles.remove(path);
 }
 
 /** Its highlights stay, and find their places if the file is added again. */

@@ -31,7 +31,7 @@ async function readPicture(archive: Archive, { alt, dataset }: HTMLImageElement)
   reader.readAsDataURL(new Blob([archive.read(path) as BlobPart], { type }));
   await new Promise((settle) => (reader.onloadend = settle));
   const image = Object.assign(new Image(), { src: reader.result as string });
-  await image.decode();
+  await new Promise((onload, onerror) => Object.assign(image, { onload, onerror }));
   return { alt, src: image.src, width: image.naturalWidth, height: image.naturalHeight };
 }
 

@@ -9,8 +9,8 @@
   background: var(--card);
   color: var(--ink);
   font-family:
-    -apple-system, 'Segoe UI', Roboto, NotoSans, 'PingFang SC', 'Microsoft YaHei', 'Noto Sans CJK SC',
-    sans-serif;
+    -apple-system, 'Segoe UI', Roboto, NotoSans, 'PingFang SC', 'Microsoft YaHei',
+    'Noto Sans CJK SC', sans-serif;
   line-height: 1.7;
   overflow-wrap: break-word;
   touch-action: manipulation;

@@ -41,7 +41,9 @@ function drawRun(run: Run, { marks, selection, translations, actions }: Overlays
             },
             run.text.slice(start - run.start, end - run.start),
           )}
-        {translation?.end === end && <TranslationView {...{ translation, actions }} isAwaited={selection?.end === end} />}
+        {translation?.end === end && (
+          <TranslationView {...{ translation, actions }} isAwaited={selection?.end === end} />
+        )}
       </Fragment>
     );
   });

@@ -11,7 +11,11 @@ interface TranslationViewProps {
 }
 
 /** Made of spans, since it sits inside the paragraph that it translates. */
-export function TranslationView({ translation, isAwaited, actions }: TranslationViewProps): ReactElement {
+export function TranslationView({
+  translation,
+  isAwaited,
+  actions,
+}: TranslationViewProps): ReactElement {
   const { text, language, inPlace, gloss, remark, remedy, ...range } = translation;
   const element = useRef<HTMLSpanElement>(null);
   const isAnswered = text !== undefined || gloss !== undefined;
@@ -29,7 +33,11 @@ export function TranslationView({ translation, isAwaited, actions }: Translation
     actions.onWord(word, { x: x + width / 2, y: y + height / 2 });
   };
   return (
-    <span ref={element} role="status" className={`translation ${inPlace === true ? 'in-place' : 'below'}`}>
+    <span
+      ref={element}
+      role="status"
+      className={`translation ${inPlace === true ? 'in-place' : 'below'}`}
+    >
       {text !== undefined && (
         <span lang={language} onClick={() => actions.onDismiss(range)}>
           {text}
