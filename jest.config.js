@@ -1,5 +1,9 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 const UNCOMPILED = '(?:jest-)?react-native|@react-native|expo|@expo|nativewind|standard-navigation';
+const SCRIPTS = '\\.[jt]sx?$';
+const [babelJest, babelOptions] = require('jest-expo/jest-preset').transform[SCRIPTS];
+// Metro handles `import()` in the app. Under Jest, Babel must.
+const plugins = ['@babel/plugin-transform-dynamic-import'];
 
 module.exports = {
   globalSetup: './testing/build-core.js',
@@ -18,6 +22,7 @@ module.exports = {
       testMatch: ['<rootDir>/lib/**/*.test.tsx'],
       setupFiles: ['<rootDir>/testing/phone-modules.js'],
       resolver: 'react-native-worklets/jest/resolver.js',
+      transform: { [SCRIPTS]: [babelJest, { ...babelOptions, plugins }] },
       transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`],
       moduleNameMapper: {
         '\\.css$': '<rootDir>/testing/empty.js',

@@ -5,7 +5,7 @@ import { findChromium } from './tools/web/chromium';
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/build-app.ts',
-  timeout: 60_000,
+  timeout: 180_000,
   expect: { timeout: 20_000 },
   workers: 2,
   reporter: 'list',

@@ -4,18 +4,26 @@ import { expect, goOffline, shown, test } from './app';
 const button = (page, name) => page.getByRole('button', { name });
 const locks = (page) => page.getByRole('img', { name: '会员功能' });
 
-test('a new user signs up, buys in the sandbox, and keeps access until expiry', async ({ page }) => {
+test('a new user signs up, buys in the sandbox, and keeps access until expiry', async ({
+  page,
+}) => {
   await page.goto('/ai');
   await expect(locks(page)).toHaveCount(8);
   await button(page, 'AI 会员').click();
   await button(page, '开通会员').click();
   await submitCredentials(page, { email: 'lina', password: 'corta' }, '注册');
-  await expect(page.getByRole('alert')).toHaveText(['请输入有效的邮箱地址', '密码需要 8 到 200 个字符']);
+  await expect(page.getByRole('alert')).toHaveText([
+    '请输入有效的邮箱地址',
+    '密码需要 8 到 200 个字符',
+  ]);
   await submitCredentials(page, { email: 'lina@example.com', password: 'una clave larga' }, '注册');
   await button(page, '开通会员').click();
   await expect(shown(page, /已开通，有效期至/)).toBeVisible();
 
-  for (const [state, locked] of [['宽限期', 0], ['已到期', 8]]) {
+  for (const [state, locked] of [
+    ['宽限期', 0],
+    ['已到期', 8],
+  ]) {
     await page.getByRole('switch', { name: state }).click();
     await expect(page.getByRole('switch', { name: state })).toBeChecked();
     await button(page, '返回').click();
@@ -45,13 +53,18 @@ test('a wrong password is explained, and a user signs out', async ({ page, backe
   await expect(button(page, '登录 / 注册')).toBeVisible();
 });
 
-test('a user deletes their account', async ({ page, backend }) => {
+test('a user deletes their account, and its books with it', async ({ page, backend }) => {
   const user = await backend.signUp();
   await signIn(page, user);
+  const files = () =>
+    page.evaluate(async () => (await (await caches.open('user-files')).keys()).length);
+  await page.goto('/reader');
+  await expect.poll(files).toBe(1);
   await page.goto('/account');
   await button(page, '注销账号').click();
   await page.getByLabel('密码').fill(user.password);
   await button(page, '永久删除').click();
   await expect(button(page, '登录 / 注册')).toBeVisible();
   expect((await user.http.get('/membership')).status).toBe(401);
+  await expect.poll(files).toBe(0);
 });

@@ -2,6 +2,7 @@ import { sessionSchema } from '@/core/protocol/accounts';
 import type { Credentials } from '@/core/protocol/accounts';
 
 import { api, openApi } from '../api/client';
+import { removeUnlistedFiles } from '../reader/documents';
 import { forgetOwner } from '../storage/owner';
 import { changeRecords } from '../storage/user-database';
 import { sessionKeeper } from './session';
@@ -26,4 +27,5 @@ export async function deleteAccount(accountId: string, password: string): Promis
   await api.post('/auth/delete-account', { password }, { accountId });
   await sessionKeeper.write(null);
   await changeRecords((db) => forgetOwner(db, accountId));
+  await changeRecords(removeUnlistedFiles);
 }
