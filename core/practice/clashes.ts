@@ -2,7 +2,7 @@
 import { list } from '../spanish/checker/words/list';
 import { CLITICS } from '../spanish/clitics';
 import { isFiniteSlot } from '../spanish/slots';
-import { canFill, isSurelyConjugated } from './words';
+import { canFill, isOnlyConjugated } from './words';
 import type { Word } from './words';
 
 type Test = (word: Word) => boolean;
@@ -18,6 +18,26 @@ const either =
   (word) =>
     tests.some((test) => test(word));
 
+/** Nouns are made from these forms so freely (la espera, el pase) that the packs lack some. */
+const NOUN_LIKE = /^(?:indicative|subjunctive)\.present\/[123]$/;
+/** Up to this frequency rank a verb has no such noun that the packs lack. */
+const COMMONEST_VERBS = 60;
+
+const isSurelyConjugated: Test = (word) => {
+  const lemma = word.readings[0]?.lemma;
+  // Hace is as good as a preposition: desde hace un año.
+  if (
+    typeof lemma?.band !== 'number' ||
+    word.pos === 'properNoun' ||
+    /^hac(?:e|ía)$/.test(word.spelling)
+  )
+    return false;
+  return (
+    isOnlyConjugated(word) &&
+    (lemma.rank <= COMMONEST_VERBS || !canFill(word, (slot) => NOUN_LIKE.test(slot)))
+  );
+};
+
 const ARTICLES = 'el la los las un al del mi mis tu tus su sus';
 const WEAK_PRONOUNS = 'me te se le les nos os';
 const PREPOSITIONS = 'en con por para desde hacia';
@@ -31,9 +51,9 @@ const CLASHES: [Set<string>, Test][] = [
   [list('muy tan'), oneOf('el la los las un una que', WEAK_PRONOUNS, CONJUNCTIONS)],
   [
     list('a de en con por sin desde hacia ante'),
-    either(isSurelyConjugated, oneOf(WEAK_PRONOUNS, 'y pero porque en con conmigo')),
+    either(isSurelyConjugated, oneOf(WEAK_PRONOUNS, 'y pero porque con conmigo')),
   ],
-  [list('en con sin'), oneOf('a al de del por para')],
+  [list('en con sin'), oneOf('a al de del en por para')],
   [list('y pero'), oneOf('y pero')],
   [
     list(WEAK_PRONOUNS),
@@ -52,7 +72,7 @@ const CLASHES: [Set<string>, Test][] = [
 /** What lets one sentence hold one more conjugated verb. */
 const LINKS = list(`y e o u ni pero sino que porque aunque pues si como cuando mientras donde adonde
   según conforme apenas quien quienes cual cuales cuyo cuya cuyos cuyas cuanto cuanta cuantos cuantas
-  qué quién quiénes cuál cuáles cómo cuándo dónde adónde cuánto cuánta cuántos cuántas hace hacía hará`);
+  qué quién quiénes cuál cuáles cómo cuándo dónde adónde cuánto cuánta cuántos cuántas  hará`);
 
 export function countClashes(words: Word[]): number {
   const pairs = words.filter(({ spelling, marks, pos }, place) => {

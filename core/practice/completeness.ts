@@ -1,12 +1,13 @@
 /** Tells a sentence from a fragment. In doubt it is a sentence. */
+import type { WordClass } from '../dictionary/model';
 import { list } from '../spanish/checker/words/list';
 import { isFiniteSlot } from '../spanish/slots';
-import { canFill, isSurelyConjugated } from './words';
+import { canFill, isOnlyConjugated } from './words';
 import type { Word } from './words';
 
 /** Words that something must follow. */
 const DANGLING = list(`el la los las un al del mi mis tu tus su sus a de en con por sin desde hasta
-  hacia y e o u ni pero que porque aunque cuando muy tan me te se le les nos`);
+  hacia y e o u ni pero que porque aunque muy tan me te se le les nos`);
 /** A clause that one of these opens needs a main clause. */
 const SUBORDINATING = list('cuando aunque porque mientras si');
 /** Words that make a whole utterance with no verb: anywhere in it, and at its start. */
@@ -16,22 +17,31 @@ const FORMULA_OPENERS = list('encantado encantada cuidado perdón prohibido sí'
 const GREETING =
   /^(?:buen[oa]?s? (?:días?|tardes|noches|suerte|viaje|provecho|fin)|feli(?:z|ces)|hasta (?:luego|pronto|mañana))(?: |$)/;
 /** From this length on, a text that starts like a noun phrase (cambio de…) seldom is only that. */
-const LONG_PHRASE = 6;
+const LONG_PHRASE = 5;
+const NOUN_MARKERS: WordClass[] = ['determiner', 'preposition', 'numeral'];
 
-/** The tagger takes trabajo for a noun unless it must not, and a sentence's only verb often is such a word. */
+/** A sentence's only verb often is a word such as trabajo, which the tagger may take for a noun. */
 export function mayBeMainVerb(word: Word, place: number, words: Word[]): boolean {
-  if (isSurelyConjugated(word) || (word.slot !== null && isFiniteSlot(word.slot))) return true;
-  const common = { ...word, readings: word.readings.filter(({ lemma }) => lemma.band !== null) };
-  if (!canFill(common, isFiniteSlot)) return false;
-  if (word.pos === 'verb') return true;
   const [before, next] = [words[place - 1], words[place + 1]];
+  const opensWithNoun = before === undefined && word.readings[0]?.lemma.pos === 'noun';
+  if (word.slot !== null && isFiniteSlot(word.slot) && !opensWithNoun) return true;
   const followsNounMarker =
-    before?.marks === '' &&
-    ['determiner', 'preposition', 'numeral'].includes(before.pos) &&
-    before.spelling !== 'poco';
-  if (next === undefined || followsNounMarker) return false;
-  if (word.pos === 'preposition') return next.pos === 'preposition' || word.spelling === 'bajo';
-  const isModified = next.pos === 'adjective' || ['de', 'del', 'y'].includes(next.spelling);
+    before?.marks === '' && NOUN_MARKERS.includes(before.pos) && before.spelling !== 'poco';
+  if (isOnlyConjugated(word)) return word.pos === 'verb' || !followsNounMarker;
+  const common = { ...word, readings: word.readings.filter(({ lemma }) => lemma.band !== null) };
+  if (
+    next === undefined ||
+    followsNounMarker ||
+    word.pos === 'determiner' ||
+    !canFill(common, isFiniteSlot)
+  )
+    return false;
+  if (word.pos === 'preposition')
+    return next.pos === 'preposition' || (word.spelling === 'bajo' && words.length > 3);
+  const isModified =
+    next.pos === 'adjective' ||
+    ['de', 'del'].includes(next.spelling) ||
+    (next.spelling === 'y' && !canFill(words[place + 2], isFiniteSlot));
   const mayBeAdverb = next.readings.some(({ lemma }) => lemma.pos === 'adverb');
   return !isModified || mayBeAdverb || words.length >= LONG_PHRASE;
 }

@@ -42,6 +42,10 @@ test.each([
   ['hacer frío', '¡Qué frío hace!'],
   ['fin de semana', 'Los fines de semana duermo mucho.'],
   ['vivir', 'Xiaoming vive en Chengdu.'],
+  ['vivir', 'Vivo aquí desde hace un mes.'],
+  ['nadar', 'Nado de vez en cuando.'],
+  ['estudiar', 'Estudio y trabajo.'],
+  ['sala', 'Estamos en la sala de espera.'],
 ])('%s is used, in a correct sentence: %s', async (word, sentence) => {
   expect(await judge(word, sentence)).toMatchObject({ score: 100, faults: [] });
 });
@@ -60,6 +64,8 @@ test.each([
   ['notSpanish', 'casa', '我很喜欢我的casa。'],
   ['notSpanish', 'casa', '😀 123 !!!'],
   ['fragment', 'casa', 'Casa.'],
+  ['fragment', 'casa', 'Casa de campo.'],
+  ['fragment', 'casa', 'Comprar una casa.'],
   ['fragment', 'casa', 'Casa grande.'],
   ['fragment', 'casa', 'La casa grande de mis abuelos.'],
   ['fragment', 'comer', 'Comer mucha fruta.'],

@@ -1,6 +1,7 @@
 /** Whether a text is a Spanish sentence at all. The checker only finds errors in what is one. */
 import type { Pack } from '../dictionary/pack';
 import type { Fault } from '../protocol/ai/sentence';
+import { fold } from '../spanish/text';
 import { wordOrderOdds } from '../spanish/word-order/model';
 import { countClashes } from './clashes';
 import { isFragment } from './completeness';
@@ -44,7 +45,7 @@ export function isForeign(text: string, words: Word[], respellings: number): boo
 
 function isRepetitive(text: string, words: Word[]): boolean {
   const distinct = new Set(words.map(({ spelling }) => spelling)).size;
-  return distinct <= words.length / 2 || STUTTER.test(text.toLowerCase());
+  return distinct <= words.length / 2 || STUTTER.test(fold(text));
 }
 
 /** The worst fault in the build of a text, which should have its errors mended first. */

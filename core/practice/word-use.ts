@@ -13,8 +13,7 @@ const SEPARATE_FORMS = new Map(
   Object.entries({
     a: 'al',
     de: 'del',
-    al: 'a',
-    del: 'de',
+
     el: 'al del',
     con: 'conmigo contigo consigo',
     él: 'ellos',
@@ -49,7 +48,7 @@ function headwordsAt(word: Word, place: number, words: Word[]): string[] {
   ].map((headword) => headword.toLowerCase());
 }
 
-/** Whether a verb stands before the place, with no conjunction or comma since. */
+/** Whether a verb stands before the place, with no conjunction or comma since. An opening infinitive is a subject. */
 function isInClauseWithVerb(place: number, words: Word[]): boolean {
   const nearest = words
     .slice(0, place)
@@ -58,7 +57,11 @@ function isInClauseWithVerb(place: number, words: Word[]): boolean {
         pos === 'verb' || pos === 'conjunction' || spelling === 'que' || marks !== '',
     )
     .at(-1);
-  return nearest?.pos === 'verb' && nearest.marks === '';
+  return (
+    nearest?.pos === 'verb' &&
+    nearest.marks === '' &&
+    !(nearest === words[0] && nearest.slot === 'base')
+  );
 }
 
 /** A headword is its own lemma, while a phrase may hold any form: cruzar los dedos. */
@@ -66,7 +69,7 @@ function fits(wanted: Word, isPhrase: boolean, headwords: string[]): boolean {
   const [spelling = ''] = headwords;
   return (
     headwords.includes(wanted.spelling) ||
-    (isPhrase && headwords.includes(wanted.lemma)) ||
+    (isPhrase && (headwords.includes(wanted.lemma) || spelling === `${wanted.spelling}s`)) ||
     SEPARATE_FORMS.get(wanted.spelling)?.has(spelling) === true
   );
 }

@@ -34,13 +34,6 @@ export function canFill(word: Word | undefined, fits: (slot: Slot) => boolean): 
   return word?.readings.some(({ via }) => via?.slots.some(fits)) ?? false;
 }
 
-const isConjugated = ({ via }: Reading): boolean => via?.slots.every(isFiniteSlot) ?? false;
-
-/** Whether it can only be a conjugated verb. A rare verb may hide a noun that the packs lack. */
-export function isSurelyConjugated({ readings, pos }: Word): boolean {
-  return (
-    pos !== 'properNoun' &&
-    readings.some(({ lemma }) => lemma.band !== null) &&
-    readings.every(isConjugated)
-  );
+export function isOnlyConjugated({ readings }: Word): boolean {
+  return readings.length > 0 && readings.every(({ via }) => via?.slots.every(isFiniteSlot));
 }

@@ -71,14 +71,15 @@ export function ResultView(attempt: Attempt): ReactElement {
   const isSound = faults.every(
     (fault) => fault === 'missingWord' || fault === 'wrongSense' || fault === 'oddOrder',
   );
+  const marked = t(corrections.length > 0 ? 'practice.marked' : 'practice.yourSentence');
   const isAsWritten = isSound && corrections.length === 0;
   return (
     <>
       <ScoreCard {...attempt} />
       <Cautions {...attempt} />
       {!isAsWritten && (
-        <View role="group" aria-label={t('practice.marked')}>
-          <Heading>{t('practice.marked')}</Heading>
+        <View role="group" aria-label={marked}>
+          <Heading>{marked}</Heading>
           <Card>
             <InlineCorrections
               className="px-4 py-3 text-lg"

@@ -67,7 +67,7 @@ export function ScoreCard({ input, output }: Attempt): ReactElement {
       </View>
       {caveats.length > 0 && (
         <Text className="border-t border-rule px-4 py-2 text-xs text-muted">
-          {caveats.join(' ')}
+          {caveats.join('\n')}
         </Text>
       )}
     </Card>

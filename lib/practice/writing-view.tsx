@@ -12,7 +12,9 @@ import { AiStatus } from '../ai/ai-status';
 import { callAi } from '../ai/call-ai';
 import { saveOutput } from '../ai/saved-outputs';
 import { RoundButton } from '../components/buttons';
+import { Card, Heading } from '../components/surfaces';
 import { showToast } from '../components/toast';
+import { CorrectionList } from '../corrections/correction-list';
 import { useTask } from '../hooks/use-task';
 import { Text, View } from '../platform/primitives';
 import { useSettings } from '../settings/settings';
@@ -30,7 +32,8 @@ async function check(input: SentenceInput): Promise<void> {
 export function WritingView({ word, entry }: { word: string; entry: Entry }): ReactElement {
   const { t } = useTranslation();
   const ai = useTask();
-  const { draft, roll } = useRound();
+  const { draft, roll, answers } = useRound();
+  const earlier = answers.filter(({ input }) => input.word === word).at(-1)?.output;
   const type = useSettings(({ practiceChallenge }) => practiceChallenge);
   const challenges = useMemo(() => challengesFor(entry, type), [entry, type]);
   const challenge = challenges[Math.floor(roll * challenges.length)];
@@ -82,6 +85,14 @@ export function WritingView({ word, entry }: { word: string; entry: Entry }): Re
           onPress={() => offerUndo(t('practice.skipped', { word }), skipWord())}
         />
       </View>
+      {earlier !== undefined && earlier.corrections.length > 0 && (
+        <View>
+          <Heading>{t('practice.lastMarked')}</Heading>
+          <Card>
+            <CorrectionList text={earlier.sentence} corrections={earlier.corrections} />
+          </Card>
+        </View>
+      )}
     </View>
   );
 }
