@@ -1,0 +1,5 @@
+import { Linking } from 'react-native';
+
+export function openPermissionSettings(): void {
+  void Linking.openSettings();
+}
