@@ -22,6 +22,7 @@ import { connectStores } from './membership/connect-stores';
 import { addMembershipRoutes, addStoreRoutes } from './membership/membership-routes';
 import { Memberships } from './membership/memberships';
 import type { Stores } from './membership/store';
+import { addOcrRoutes } from './ocr/ocr-routes';
 import { addOpenApi } from './open-api';
 import { addPackRoutes } from './packs/pack-routes';
 import { removeOldAttempts } from './rate-limit';
@@ -68,6 +69,7 @@ export async function createServer(options: ServerOptions): Promise<Api> {
   addPackRoutes(api, options.packsDir);
   addSessionRoutes(api, db);
   addFeedbackRoutes(api, db);
+  addOcrRoutes(api, db);
   addStoreRoutes(api, memberships);
   await api.register((signedIn: Api, _, done) => {
     requireSignIn(signedIn, db);
