@@ -7,6 +7,7 @@ import { wordsOf } from '@/core/spanish/text';
 
 import { readEntries, WORD_PACKS } from '../content/entries';
 import { loadSpellingCheck } from '../content/spelling';
+import { readTerms } from '../content/terms';
 import { stopAt } from '../input-error';
 import { packageFile } from '../paths';
 import { spellingShares } from './frequency';
@@ -46,6 +47,14 @@ function hunspellWords(): string[] {
   });
 }
 
+/** The jargon of the word packs and the slang of the encyclopedia. */
+function projectTerms(): string[] {
+  const jargon = WORD_PACKS.flatMap((pack) => readEntries(stopAt, pack))
+    .filter(({ pos }) => pos !== 'verb')
+    .flatMap(({ headword, feminine }) => [headword, feminine ?? '']);
+  return [...jargon, ...readTerms().map(({ term }) => term)].flatMap(wordsOf);
+}
+
 /** The words, with spaces between. The checker works out plurals. */
 export async function wordList(core: Word[]): Promise<string> {
   const misspelledIn = await loadSpellingCheck([]);
@@ -58,10 +67,7 @@ export async function wordList(core: Word[]): Promise<string> {
     (word) => !(/[aeií]r$/.test(word) ? described : nonVerbs).has(word),
   );
   const attested = [...spellingShares().keys()].filter((word) => !described.has(word));
-  const terms = WORD_PACKS.flatMap((pack) => readEntries(stopAt, pack))
-    .filter(({ pos }) => pos !== 'verb')
-    .flatMap(({ headword, feminine }) => wordsOf(`${headword} ${feminine ?? ''}`))
-    .filter((word) => !described.has(word));
+  const terms = projectTerms().filter((word) => !described.has(word));
   return unique([
     ...listed,
     ...terms,

@@ -19,6 +19,8 @@ const SLIP_COST = 7;
 const MISCONJUGATION_DISTANCE = 0.3;
 const SAME_SOUND_DISTANCE = 0.35;
 const OMISSION_SHARE = 0.6;
+/** A short word is one consonant away from many others, slang that no list has included. */
+const SHORT = { letters: 5, farthest: 0.8 };
 const MISSING_SPACE_COST = 6;
 /** Obscenities, and the rarer of two participles. */
 const NEVER_OFFERED =
@@ -112,6 +114,7 @@ export async function findRespellings(lexicon: Lexicon, word: string): Promise<R
   const respellings = forms.flatMap((form) => {
     const misconjugated = conjugated.has(form);
     const distance = misconjugated ? MISCONJUGATION_DISTANCE : distanceBetween(key, fold(form));
+    if (key.length <= SHORT.letters && distance > SHORT.farthest) return [];
     if (fold(form) === key || NEVER_OFFERED.test(form)) return [];
     // One who stresses the last letter is seldom wrong about that.
     const movesStress = endsStressed(word) && !endsStressed(form) && !misconjugated;

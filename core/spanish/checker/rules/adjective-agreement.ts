@@ -5,8 +5,8 @@ import { verbsAround } from '../syntax/clause';
 import { declined } from '../syntax/inflect';
 import { nounFeatures, phraseStart } from '../syntax/noun-phrase';
 import type { Token } from '../syntax/token';
-import { agreementRules } from './terms';
-import type { Mismatch } from './terms';
+import { agreementRules } from './agreement-rules';
+import type { Mismatch } from './agreement-rules';
 
 /** The noun that an adjective follows, perhaps after another: el pelo largo y rizado. */
 function nounBefore(adjective: Token): Token | undefined {

@@ -5,13 +5,16 @@ import { ARTICLE_RULES, CONTRACTION } from './articles';
 import { CALQUE_RULES } from './calques';
 import { CAPITAL_RULES, OPENING_CAPITAL } from './capitals';
 import { NEGATIVE_COMMAND } from './commands';
+import { CONDITION_RULES } from './conditions';
 import { CONJUNCTION_RULES } from './conjunctions';
 import { DEGREE_RULES } from './degree';
+import { DIACRITIC_RULES } from './diacritics';
 import { GUSTAR_RULES } from './gustar';
 import { MISSING_WORD_RULES } from './missing-words';
 import { NOUN_AGREEMENT_RULES } from './noun-agreement';
 import { NUMBER_RULES } from './numbers';
 import { PERSONAL_A_RULES } from './personal-a';
+import { PLACE_AND_TIME_RULES } from './place-and-time';
 import { PREDICATE_NOUN, PREDICATE_RULES } from './predicate-agreement';
 import { PREPOSITION_RULES } from './prepositions';
 import { PRONOUN_RULES } from './pronouns';
@@ -34,6 +37,7 @@ export const RULES: readonly Rule[] = [
   CHINESE_MARKS,
   ...SPELLING_RULES,
   ...ACCENT_RULES,
+  ...DIACRITIC_RULES,
   ...CAPITAL_RULES,
   ...WORD_ORDER_RULES,
   ...MISSING_WORD_RULES,
@@ -44,6 +48,7 @@ export const RULES: readonly Rule[] = [
   ...CONJUNCTION_RULES,
   ...VERB_FORM_RULES,
   ...PREPOSITION_RULES,
+  ...PLACE_AND_TIME_RULES,
   ...SER_ESTAR_RULES,
   ...ARTICLE_RULES,
   PREDICATE_NOUN,
@@ -57,6 +62,7 @@ export const RULES: readonly Rule[] = [
   ...PERSONAL_A_RULES,
   ...TENSE_RULES,
   ...SUBJUNCTIVE_RULES,
+  ...CONDITION_RULES,
   NEGATIVE_COMMAND,
   OPENING_CAPITAL,
   ...PUNCTUATION_RULES,

@@ -6,8 +6,8 @@ import { declined } from '../syntax/inflect';
 import { headFrom, nounFeatures, phraseEnd, phraseStart } from '../syntax/noun-phrase';
 import { span } from '../syntax/token';
 import type { Token } from '../syntax/token';
-import { agreementRules } from './terms';
-import type { Mismatch } from './terms';
+import { agreementRules } from './agreement-rules';
+import type { Mismatch } from './agreement-rules';
 
 /** Nouns whose features can be relied on: other words are often tagged so for want of better. */
 function isSureNoun(noun: Token): boolean {
@@ -48,7 +48,8 @@ function standsAlone(word: Token, noun: Token): boolean {
   if (word.is('tanto|cuanto|tal')) return true;
   if (word.is('poco')) return prev.is('un|a') || noun.is('?ADJ');
   if (word.is('un')) return next.is('poco') || (prev.is('y') && prev.prev.is('NUM'));
-  if (word.is('la|los|las')) return noun.is('?VERB') && prev.is('no');
+  if (word.is('la|los|las'))
+    return noun.is('par') ? prev.is('a') : noun.is('?VERB') && prev.is('no');
   if (word.is('demasiado|bastante')) return next.is('?ADJ');
   if (word.is('mucho|cuánto'))
     return (
@@ -120,8 +121,8 @@ export const NOUN_AGREEMENT_RULES: Rule[] = [
         es: '{from} es neutro y no acompaña a sustantivos; ante {next} va {to}.',
       },
     },
-    `!~ser|~llamar|por|a [esto] =NOUN&@core&-@time → este
-    !~ser|~llamar|por|a [eso] =NOUN&@core&-@time → ese
+    `!~ser|~llamar|por|a [esto] =NOUN&@core&-@time&-frente&-gracias&-respecto&-cara → este
+    !~ser|~llamar|por|a [eso] =NOUN&@core&-@time&-frente&-gracias&-respecto&-cara → ese
     EDGE [esto] NOUN&-?ADV&-?ADJ es|está → este
     [estes] ?NOUN&@pl → estos
     [lo] =NOUN&@core&@m&@sg&-@sexed → el`,

@@ -9,8 +9,8 @@ import { declined, personsOf } from '../syntax/inflect';
 import { headFrom, nounFeatures, phraseStart } from '../syntax/noun-phrase';
 import { span } from '../syntax/token';
 import type { Token } from '../syntax/token';
-import { agreementRules } from './terms';
-import type { Mismatch } from './terms';
+import { agreementRules } from './agreement-rules';
+import type { Mismatch } from './agreement-rules';
 
 /** The linking verb that an adjective follows, alone or in a list of adjectives. */
 function copulaBefore(adjective: Token): Token | undefined {

@@ -20,6 +20,7 @@ enye: Tengo veinte [anos>años].
 accent: Me gusta la [musica>música]. | Ella [tenia>tenía] un gato. | Tengo un [exámen>examen].
 other-mark: Hablo [espanol>español].
 preterite-accent: Luego se [quedo>quedó] en casa.
+second-preterite: Ella entró y [miro>miró] la sala. | Fui al mercado y [compre>compré] pan.
 name-accent: Vivo en [Mexico>México].
 other-word: Mi [mama>mamá] cocina bien. | Hoy hace [frio>frío].
 el: [El>Él] es mi amigo. | El regalo es para [el>él]. | Creo que [él>el] libro es bueno.

@@ -16,8 +16,8 @@ const SHORTEST = 3;
 const SHORTEST_OPENING = 6;
 const LONGEST_TITLE = 4;
 /** These make new words of any word, so no list has them all. */
-const FREE_PREFIX =
-  /^(?:super|hiper|ultra|micro|macro|mini|mega|multi|anti|auto|semi|ciber|eco|bio|neo|pseudo|pos|vice)(?:.{5})/;
+const FREE_AFFIX =
+  /^(?:super|hiper|ultra|micro|macro|mini|mega|multi|anti|auto|semi|ciber|eco|bio|neo|pseudo|pos|vice).{5}|.{3}ear$/;
 
 /** In a short quotation, a word is mentioned or foreign more often than it is misspelled. */
 function isQuoted(token: Token): boolean {
@@ -37,8 +37,7 @@ export function mayBeMisspelled(token: Token): boolean {
     TOLERATED.has(word)
   )
     return false;
-  if (entry.readings.some(({ source }) => source === 'core') || FREE_PREFIX.test(word))
-    return false;
+  if (entry.readings.some(({ source }) => source === 'core') || FREE_AFFIX.test(word)) return false;
   // A noun that only lacks its accent is plain to see, but a verb form that near may be chance.
   if (entry.variants.some(({ tag, source }) => tag !== 'VERB' && source === 'core')) return false;
   const isForeign = (other: Token): boolean =>

@@ -1,63 +1,18 @@
 /** Words that settle the mood of the clause that they open. */
 import type { Tense } from '../../slots';
-import type { Explanation, Rule } from '../rule';
-import {
-  isMainVerb,
-  isNegated,
-  isQuestion,
-  mainVerbBeside,
-  verbAfter,
-  verbStart,
-} from '../syntax/clause';
+import type { Rule } from '../rule';
+import { isMainVerb, isNegated, isQuestion, mainVerbBeside, verbStart } from '../syntax/clause';
+import { conjugated } from '../syntax/inflect';
 import { subjectOf } from '../syntax/subject';
-import { conjugated, personsOf } from '../syntax/inflect';
 import { isSetInPast } from '../syntax/time';
-import { span, textOf } from '../syntax/token';
 import type { Token } from '../syntax/token';
-
-/** The first word of what calls for another tense, and that tense. */
-type Demand = [cue: Token, tense: Tense] | undefined;
-
-/** A rule on the verb of the clause that a conjunction opens. */
-function clauseRule(
-  explanation: Omit<Explanation, 'kind'>,
-  on: string,
-  demand: (opener: Token, verb: Token) => Demand,
-): Rule {
-  return {
-    ...explanation,
-    kind: 'subjunctive',
-    on,
-    fix(opener) {
-      const verb = verbAfter(opener);
-      const [cue, tense] = (verb?.is('@core') === true ? demand(opener, verb) : undefined) ?? [];
-      if (verb === undefined || cue === undefined) return undefined;
-      // Tenga is yo or él: its subject says which, or failing that the other verb's.
-      const main = mainVerbBeside(verb);
-      const likely =
-        subjectOf(verb)?.persons ?? (main !== undefined && opener.is('si') ? personsOf(main) : []);
-      const person = likely.find((each) => personsOf(verb).includes(each));
-      return {
-        first: verb,
-        last: verb,
-        text: conjugated(verb, { tense, person }),
-        names: { cue: textOf(span(cue, opener)) },
-      };
-    },
-  };
-}
+import { clauseRule, needsSubjunctive } from './clause-rule';
 
 function subjunctiveAfter(main: Token | undefined, verb: Token): Tense {
   return verb.is('@past|@conditional') || main?.is('@past|@conditional|@pastSubjunctive') === true
     ? 'subjunctive.imperfect'
     : 'subjunctive.present';
 }
-
-const needsSubjunctive = (zh: string, en: string, es: string): Explanation['reason'] => ({
-  zh: `{cue} ${zh}，从句要用虚拟式：{from} 应改为 {to}。`,
-  en: `{cue} ${en}, so the subjunctive follows: {to}, not {from}.`,
-  es: `{cue} ${es} y pide subjuntivo: {to}, no {from}.`,
-});
 
 export const SUBJUNCTIVE_RULES: Rule[] = [
   clauseRule(
@@ -181,49 +136,6 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
         ? [opener, 'subjunctive.present']
         : undefined;
     },
-  ),
-  clauseRule(
-    {
-      id: 'unreal-condition',
-      article: 'conditions',
-      reason: needsSubjunctive(
-        '引出与事实不符的假设',
-        'supposes what is not so',
-        'plantea algo irreal',
-      ),
-    },
-    'si',
-    (opener, verb) => {
-      if (opener.prev.is('como'))
-        return verb.is('@indicative') &&
-          !span(opener.before('!EDGE').next, opener).some((token) => token.is('tanto'))
-          ? [opener.prev, 'subjunctive.imperfect']
-          : undefined;
-      return opener.prev.is('EDGE|,|pero|y') &&
-        verb.is('@conditional') &&
-        mainVerbBeside(verb)?.is('@conditional') === true
-        ? [opener, 'subjunctive.imperfect']
-        : undefined;
-    },
-  ),
-  clauseRule(
-    {
-      id: 'real-condition',
-      article: 'conditions',
-      reason: {
-        zh: '{cue} 表示“如果”时，后面不用将来时或虚拟式现在时，而用陈述式现在时：{from} 应改为 {to}。',
-        en: 'A likely condition after {cue} is in the present indicative: {to}, not {from}.',
-        es: 'La condición real tras {cue} va en presente de indicativo: {to}, no {from}.',
-      },
-    },
-    'si',
-    (opener, verb) =>
-      opener.prev.is('EDGE') &&
-      verb.is('@future|@subjunctive&@presentSubjunctive') &&
-      verb.next.is('!o') &&
-      mainVerbBeside(verb) !== undefined
-        ? [opener, 'indicative.present']
-        : undefined,
   ),
   clauseRule(
     {

@@ -32,10 +32,6 @@ function statements({ slots }: Reading): { tense: Tense; person: Person }[] {
     .filter(({ tense }) => !tense.startsWith('imperative'));
 }
 
-export function tenseOf(verb: Token): Tense | undefined {
-  return statements(verb.reading)[0]?.tense;
-}
-
 /** Every person that the spelling could be, of whichever verb. */
 export function personsOf(verb: Token): Person[] {
   const readings = [

@@ -17,7 +17,7 @@ export const TOLERATED = list(`hobby hobbies podcast podcasts softball ballet su
   youtubers app apps chat chats link links test tests pizza pizzas wifi whisky baseball basketball
   football volleyball sandwich super corner guión guió guié crió crié rió fió lió truhán paddle
   ping pong click zombie zombies manager comic comics rover vitae restaurant call team policiaca
-  policiacas policiaco policiacos samurai retro`);
+  policiacas policiaco policiacos samurai retro hashtag hashtags crush`);
 
 /** Place names whose English spelling is no Spanish word. */
 export const PLACE_NAMES = pairs(`Spain:España France:Francia Germany:Alemania Italy:Italia

@@ -1,4 +1,4 @@
-/** Grammar terms that reasons are filled in with. */
+/** What the rules of gender and number share. */
 import { differ } from '../lexicon/reading';
 import type { Features } from '../lexicon/reading';
 import { inEachLanguage } from '../rule';
@@ -12,7 +12,7 @@ const TERMS = {
   pl: { zh: '复数', en: 'plural', es: 'plural' },
 };
 
-export function featureTerm({ gender, number }: Features): Wording {
+function featureTerm({ gender, number }: Features): Wording {
   const terms = [gender, number].flatMap((feature) => (feature === null ? [] : TERMS[feature]));
   return inEachLanguage((language) =>
     terms.map((term) => term[language]).join(language === 'zh' ? '' : ' '),
