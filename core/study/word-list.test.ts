@@ -30,14 +30,14 @@ test.each([
 });
 
 test('forms lead to their lemmas, and the rest is reported', async () => {
-  const items = ['Hablaron', 'hablar', 'cancion', 'vino', 'quejarse', 'la mano', 'xyzzy', '第一课'];
+  const items = ['Hablaron', 'hablar', 'cancion', 'vino', 'quejarse', 'la cura', 'xyzzy', '第一课'];
   const { lemmas, missing } = await findListed(packs, items);
   expect(lemmas.map(lemmaId)).toEqual([
     'hablar|verb',
     'canción|noun|f',
     'vino|noun',
     'quejar|verb',
-    'mano|noun|f',
+    'cura|noun|f',
   ]);
   expect(missing).toEqual(['xyzzy', '第一课']);
 });

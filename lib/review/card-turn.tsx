@@ -9,6 +9,7 @@ import type { Grade } from '@/core/study/schedule';
 
 import { Dock, Scroller } from '../components/screen';
 import { Touchable } from '../components/touchable';
+import { useShortcuts } from '../keyboard/use-shortcuts';
 import { usePacks } from '../packs/packs';
 import { Text, View } from '../platform/primitives';
 import { saveRecords, useRecords } from '../storage/user-database';
@@ -45,6 +46,13 @@ export function CardTurn({ lemmaId, onGraded }: CardTurnProps): ReactElement {
       onGraded(grade);
     });
   };
+  useShortcuts({
+    turnCard: () => setRevealed(true),
+    gradeCard(place) {
+      const grade = GRADES[place];
+      if (isRevealed && !isSaving && grade !== undefined) give(grade);
+    },
+  });
   return (
     <>
       <Scroller>
