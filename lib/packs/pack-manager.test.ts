@@ -166,7 +166,7 @@ describe('a pack from a file', () => {
     ['holds no database', () => gzipSync('hola'.repeat(512))],
     ['is cut short', () => published.bytes.subarray(0, 100_000)],
     ['claims to be the core', () => built('core', withWord('zumbel', '新'))],
-    ['lacks a table', () => built('terms', (db) => db.exec('DROP TABLE stem'))],
+    ['has other tables', () => built('terms', (db) => db.exec('CREATE TABLE extra (text)'))],
   ])('is refused if it %s', async (_, content) => {
     const manager = await launch();
     await expect(manager.installFile(asFile(await content()))).rejects.toThrow();
