@@ -1,3 +1,5 @@
-import { lazyScreen } from '@/lib/shell/lazy-screen';
+import { lazy } from 'react';
 
-export default lazyScreen(async () => (await import('@/lib/tab-bar/tab-bar-screen')).TabBarScreen);
+export default lazy(async () => ({
+  default: (await import('@/lib/shell/animated-parts')).TabBarScreen,
+}));

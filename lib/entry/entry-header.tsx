@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import type { Entry } from '@/core/dictionary/entry';
-import type { Hit } from '@/core/dictionary/search/ranking';
-import type { ExamCount } from '@/core/papers/frequency';
+import type { Page } from '@/core/dictionary/entry-page';
 import { pronounce } from '@/core/spanish/pronunciation';
 
 import { Chip } from '../components/buttons';
@@ -23,18 +21,11 @@ import { PronunciationSheet } from './pronunciation-sheet';
 
 const BAND_SIZES = [1000, 2000, 4000, 6000];
 
-export interface EntryHeaderProps {
-  entry: Entry;
-  /** The reading of the form that led here. */
-  typed: Hit | undefined;
-  examCounts: ExamCount[];
-}
-
 export function EntryHeader({
   entry: { headword, sections },
   typed,
   examCounts,
-}: EntryHeaderProps): ReactElement {
+}: Page): ReactElement {
   const t = useText();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const highlights = useEntryHighlights(headword);

@@ -2,13 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 
-import { readEntry, readSpellings } from '@/core/dictionary/entry';
-import type { Entry } from '@/core/dictionary/entry';
-import type { Pack } from '@/core/dictionary/pack';
-import type { Hit } from '@/core/dictionary/search/ranking';
-import { lookUp } from '@/core/dictionary/search/search';
-import { readExamFrequency } from '@/core/papers/frequency';
-import type { ExamCount } from '@/core/papers/frequency';
+import { readPage } from '@/core/dictionary/entry-page';
+import type { Page } from '@/core/dictionary/entry-page';
 
 import { ReadError } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
@@ -29,31 +24,6 @@ import { RelatedTab } from './related-tab';
 import { SensesTab } from './senses-tab';
 
 const LANGUAGES = { esZh: 'zh', esEs: 'es', esEn: 'en' } as const;
-
-interface Page {
-  entry: Entry;
-  forms: string[];
-  typed: Hit | undefined;
-  examCounts: ExamCount[];
-}
-
-async function readPage(packs: Pack[], word: string, typed = word): Promise<Page | null> {
-  const ofHeadword = (headword: string): Promise<[string[], ExamCount[]]> =>
-    Promise.all([readSpellings(packs, headword), readExamFrequency(packs, headword)]);
-  const [entry, hits, ofWord] = await Promise.all([
-    readEntry(packs, word),
-    lookUp(packs, typed),
-    ofHeadword(word),
-  ]);
-  if (entry === null) return null;
-  const [forms, examCounts] = entry.headword === word ? ofWord : await ofHeadword(entry.headword);
-  return {
-    entry,
-    forms,
-    examCounts,
-    typed: hits.find(({ lemma }) => lemma.headword === entry.headword),
-  };
-}
 
 function TabContent({
   tab,
@@ -80,7 +50,7 @@ function EntryPage({ page }: { page: Page }): ReactElement {
   useShortcuts({ nextDictionary: () => select(tabs[tabs.indexOf(tab) + 1] ?? tabs[0]) });
   return (
     <Scroller padded={false} stickyHeaderIndices={[1]}>
-      <EntryHeader entry={page.entry} typed={page.typed} examCounts={page.examCounts} />
+      <EntryHeader {...page} />
       <View>
         <TabStrip
           tabs={tabs.map((value) => ({ value, label: t(`entry.tabs.${value}`) }))}

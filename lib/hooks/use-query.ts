@@ -1,8 +1,9 @@
 import { useLayoutEffect, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import type { Pack } from '@/core/dictionary/pack';
 
-import { usePacks } from '../packs/packs';
+import { packManager, usePacks } from '../packs/packs';
 
 export interface Query<Value> {
   /** Undefined until the first answer. */
@@ -10,18 +11,43 @@ export interface Query<Value> {
   error: Error | undefined;
 }
 
+type Read<Args extends unknown[], Value> = (packs: Pack[], ...args: Args) => Promise<Value>;
+
+/** A tap is answered by then, even if the packs are busy. */
+const LONGEST_WAIT_MS = 100;
+
+let ahead: { question: unknown[]; value: unknown } | undefined;
+
+/** Reads for a screen that is about to open, so that it is drawn once and is never blank. */
+export function readAhead<Args extends unknown[]>(
+  read: Read<Args, unknown>,
+  ...args: Args
+): Promise<unknown> {
+  const { packs } = packManager.store.getState();
+  const reading = read(packs, ...args).then((value) => {
+    ahead = { question: [read, packs, ...args], value };
+  });
+  const waiting = new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_MS));
+  // After a failure the screen reads for itself, and shows the error.
+  return Promise.race([Promise.allSettled([reading]), waiting]);
+}
+
 /**
  * Reads from the packs, again whenever they or the arguments change. The last answer stays
  * until the next arrives, so that a list does not blink between keystrokes.
  */
 export function usePackQuery<Args extends unknown[], Value>(
-  read: (packs: Pack[], ...args: Args) => Promise<Value>,
+  read: Read<Args, Value>,
   ...args: Args
 ): Query<Value> {
   const packs = usePacks();
-  const [query, setQuery] = useState<Query<Value>>({ value: undefined, error: undefined });
+  const question = [read, packs, ...args];
+  const [known] = useState(shallow(question, ahead?.question) ? ahead : undefined);
+  const [first] = useState({ value: known?.value as Value | undefined, error: undefined });
+  const [query, setQuery] = useState<Query<Value>>(first);
   // Before the paint, so that the database works while the screen draws.
   useLayoutEffect(() => {
+    if (shallow(question, known?.question)) return setQuery(first);
     let isCurrent = true;
     read(packs, ...args).then(
       (value) => {
@@ -35,6 +61,6 @@ export function usePackQuery<Args extends unknown[], Value>(
       isCurrent = false;
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- each argument is a dependency
-  }, [read, packs, ...args]);
+  }, question);
   return query;
 }

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,9 +39,8 @@ function Drills(): ReactElement {
   );
 }
 
-export function ReferenceScreen(): ReactElement {
+const Reference = memo(function Reference({ linkedPart }: { linkedPart?: string }): ReactElement {
   const { t } = useTranslation();
-  const { part: linkedPart } = useLocalSearchParams<{ part?: string }>();
   const [part, setPart] = useState(PARTS.find((each) => each === linkedPart) ?? 'grammar');
   const [level, setLevel] = useState<Level | null>(null);
   const [query, setQuery] = useState('');
@@ -116,4 +115,8 @@ export function ReferenceScreen(): ReactElement {
       </Dock>
     </Screen>
   );
+});
+
+export function ReferenceScreen(): ReactElement {
+  return <Reference linkedPart={useLocalSearchParams<{ part?: string }>().part} />;
 }

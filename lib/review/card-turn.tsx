@@ -17,7 +17,9 @@ import { readFace, saveGrade } from './cards';
 import { waitName } from './next-due';
 
 // Reanimated is large, and nothing at start-up needs it.
-const FlashCard = lazy(async () => ({ default: (await import('./flash-card')).FlashCard }));
+const FlashCard = lazy(async () => ({
+  default: (await import('../shell/animated-parts')).FlashCard,
+}));
 
 const LOOKS: Record<Grade, { color: string; impact: ImpactFeedbackStyle }> = {
   forgot: { color: 'text-wrong', impact: ImpactFeedbackStyle.Heavy },

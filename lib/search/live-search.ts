@@ -36,10 +36,15 @@ export const useLiveSearch = create<LiveSearch>(() => ({
   ...NO_ANSWER,
 }));
 
+/** A few letters spell some rare word on the way to most common ones. */
+const FEW_LETTERS = 3;
+
 /** Whether words lead the list. A rare word typed whole is as likely to be slang or a slip. */
-export function leadsWithWords({ hits: [best], gloss }: SearchResult): boolean {
+export function leadsWithWords({ hits, gloss }: SearchResult): boolean {
+  const [best] = hits;
   if (best === undefined || gloss.length > 0 || best.match === 'equivalentPrefix') return false;
-  return best.lemma.band !== null || !isSpelled(best);
+  const isShort = (best.via?.form ?? best.lemma.headword).length <= FEW_LETTERS;
+  return !isSpelled(best) || (isShort ? hits : [best]).some(({ lemma }) => lemma.band !== null);
 }
 
 let searches = 0;

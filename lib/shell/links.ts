@@ -3,8 +3,11 @@ import { router, useNavigationContainerRef } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
 import { useLayoutEffect } from 'react';
 
+import { readPage } from '@/core/dictionary/entry-page';
 import type { Analysis } from '@/core/dictionary/search/readings';
+import { readArticle } from '@/core/reference/articles';
 
+import { readAhead } from '../hooks/use-query';
 import { TABS } from '../tab-bar/tabs';
 import type { TabName } from '../tab-bar/tabs';
 
@@ -38,7 +41,8 @@ export function goBack(): void {
 
 /** `typed` is the form that led here, which the entry explains. */
 export function openEntry(word: string, typed?: string): void {
-  push('entry/[word]', { word, ...(typed !== undefined && { typed }) });
+  const params = { word, ...(typed !== undefined && { typed }) };
+  void readAhead(readPage, word, typed).then(() => push('entry/[word]', params));
 }
 
 export function openTranslation(word: string): void {
@@ -53,7 +57,7 @@ export function openConjugation(infinitive: string, via: Analysis | null = null)
 }
 
 export function openArticle(id: string): void {
-  push('reference/[id]', { id });
+  void readAhead(readArticle, id).then(() => push('reference/[id]', { id }));
 }
 
 export function openSpeaking(word: string): void {

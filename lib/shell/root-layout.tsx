@@ -1,6 +1,5 @@
 import '../theme/global.css';
 
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,9 +13,10 @@ import { TextScope } from '../i18n/text-context';
 import { HardwareKeyboard } from '../keyboard/hardware-keyboard';
 import { SystemSearch } from '../outside-lookup/system-search';
 import { usePackState } from '../packs/packs';
+import { PageStack } from '../platform/navigators';
 import { Text, View } from '../platform/primitives';
 import { FirstTab } from '../tab-bar/first-tab';
-import { ThemeScope, usePalette, useScheme } from '../theme/theme';
+import { ThemeScope, useScheme } from '../theme/theme';
 import { Failure } from './failure';
 import { useLinks } from './links';
 import { useStartup } from './use-startup';
@@ -44,14 +44,11 @@ export function RootLayout(): ReactElement {
   const transfer = usePackState(({ transfers }) => transfers[CORE_PACK]);
   const failure =
     error?.message ?? (!hasCore && transfer?.state === 'failed' ? transfer.reason : null);
-  const contentStyle = { backgroundColor: usePalette().page };
   return (
     <TextScope>
       <ThemeScope>
         <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
-        {isReady && (
-          <Stack screenOptions={{ headerShown: false, animation: 'fade', contentStyle }} />
-        )}
+        {isReady && <PageStack />}
         {failure === null ? (
           !(isReady && hasCore) && (
             <Preparing progress={transfer?.state === 'downloading' ? transfer.progress : null} />
