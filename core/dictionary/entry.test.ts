@@ -57,9 +57,10 @@ test('bank examples hold a form of the word, and not its commoner homograph', as
   for (const { es } of sentences) expect(es).toMatch(/\bcas(?!as?\b|os?\b)\p{L}+/iu);
 });
 
-test('a synonym is glossed by the sense that makes it one', async () => {
-  const entry = await readEntry(packs, 'actual');
-  entry.sections[0].relations = [{ kind: 'synonym', word: 'presente', source: 'core' }];
-  const { meaning } = (await readRelated(packs, entry)).find(({ word }) => word === 'presente');
-  expect(meaning).toMatch(/现在|目前|当前/);
+test.each([
+  ['libro', 'volumen', /卷|册/],
+  ['actual', 'presente', /本|当前/],
+])('beside %s, %s is glossed by the sense that relates it', async (headword, synonym, meaning) => {
+  const related = await readRelated(packs, await readEntry(packs, headword));
+  expect(related.find(({ word }) => word === synonym).meaning).toMatch(meaning);
 });

@@ -5,8 +5,9 @@ import { splitGloss } from './glosses';
 import type { Relation, Sense } from './model';
 import type { Pack } from './pack';
 
-function equivalentsOf({ zh = '', en = '' }: Sense): string[] {
-  return splitGloss(`${zh},${en}`).map(({ text }) => text);
+/** A sense's equivalents, and what their brackets say. */
+function cluesOf({ zh = '', en = '' }: Sense): string[] {
+  return splitGloss(`${zh},${en}`.replace(/[()（）]/g, ',')).map(({ text }) => text);
 }
 
 /** Each related word with the Chinese of the sense that relates it: beside libro, volumen is no loudness. */
@@ -22,14 +23,13 @@ export async function readRelated(
     relations.map(({ word }) => word),
   );
   const pages = groupBy(sections, ({ lemma }) => lemma.headword);
-  const own = new Set(entry.sections.flatMap(({ senses }) => senses.flatMap(equivalentsOf)));
+  const own = new Set(entry.sections.flatMap(({ senses }) => senses.flatMap(cluesOf)));
   return relations.map((relation) => {
     const senses = pages.get(relation.word)?.flatMap((section) => section.senses) ?? [];
-    const fitting = senses.find(
-      (sense) =>
-        [...(sense.synonyms ?? []), ...(sense.antonyms ?? [])].includes(entry.headword) ||
-        equivalentsOf(sense).some((text) => own.has(text)),
-    );
+    const fitting =
+      senses.find(({ synonyms = [], antonyms = [] }) =>
+        [...synonyms, ...antonyms].includes(entry.headword),
+      ) ?? senses.find((sense) => cluesOf(sense).some((clue) => own.has(clue)));
     return { ...relation, meaning: splitGloss((fitting ?? senses[0])?.zh ?? '')[0]?.text ?? '' };
   });
 }

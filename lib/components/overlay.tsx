@@ -1,8 +1,9 @@
+import { createContext, use } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
-import { Pressable } from '../platform/primitives';
+import { Pressable, View } from '../platform/primitives';
 import { ThemeScope } from '../theme/theme';
 
 interface OverlayProps {
@@ -12,25 +13,41 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+const IsInOverlay = createContext(false);
+
 /** Above the screen until a tap outside it, Escape or Android's back button. */
 export function Overlay({ label, dimmed = false, onClose, children }: OverlayProps): ReactElement {
   const { t } = useTranslation();
+  const content = (
+    <>
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        className={`absolute inset-0 web:cursor-default web:outline-none ${dimmed ? 'bg-black/40' : ''}`}
+        onPress={onClose}
+      />
+      {children}
+    </>
+  );
+  // When a modal closes together with one above it, iOS keeps the lower one, and the app freezes.
+  if (Platform.OS === 'ios' && use(IsInOverlay)) {
+    return (
+      <View aria-modal aria-label={label} className="absolute inset-0">
+        {content}
+      </View>
+    );
+  }
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}
     >
       <ThemeScope>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          className={`absolute inset-0 web:cursor-default web:outline-none ${dimmed ? 'bg-black/40' : ''}`}
-          onPress={onClose}
-        />
-        {children}
+        <IsInOverlay value>{content}</IsInOverlay>
       </ThemeScope>
     </Modal>
   );

@@ -5,10 +5,13 @@ import type { TextInput } from 'react-native';
 
 import { isSpelled } from '@/core/dictionary/search/ranking';
 
+import { IconButton } from '../components/buttons';
 import { Dock } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { useText } from '../i18n/text-context';
 import { useShortcuts } from '../keyboard/use-shortcuts';
+import { View } from '../platform/primitives';
+import { linkTo } from '../shell/links';
 import { openHit } from './hit-row';
 import { latestAnswer, moveChoice, setQuery, useLiveSearch } from './live-search';
 import { DockedSuggestions } from './suggestions';
@@ -36,6 +39,7 @@ function Field(props: FieldProps): ReactElement {
 }
 
 export function SearchBox({ hasPane }: { hasPane: boolean }): ReactElement {
+  const t = useText();
   const input = useRef<TextInput>(null);
   const wantsFocus = useLiveSearch((state) => state.wantsFocus);
   useFocusEffect(
@@ -50,7 +54,18 @@ export function SearchBox({ hasPane }: { hasPane: boolean }): ReactElement {
   return (
     <Dock>
       <DockedSuggestions />
-      <Field input={input} onSubmit={openResult} />
+      <View className="-mr-1 flex-row items-center gap-1">
+        <View className="flex-1">
+          <Field input={input} onSubmit={openResult} />
+        </View>
+        <IconButton
+          icon="camera-outline"
+          color="link"
+          size={26}
+          label={t('camera.title')}
+          onPress={linkTo('/camera')}
+        />
+      </View>
     </Dock>
   );
 }
