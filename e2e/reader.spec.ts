@@ -177,3 +177,16 @@ test('a deleted book keeps its highlights for when it is added again', async ({ 
   await importFile(page, 'libro.epub', NOVEL);
   await expect(book(page).locator('mark')).toHaveText('Nadie subía ya por la escalera.');
 });
+
+test('the list of notes opens a book at the highlight', async ({ page }) => {
+  await openNovel(page);
+  await shown(page, 'Ver la nota').click();
+  await expect(shown(page, 'La espera')).toBeInViewport();
+  await hold(page, '903');
+  await press(page, '高亮');
+  await press(page, '回到原处');
+  await expect(shown(page, '0%')).toBeVisible();
+  await page.goto('/notes');
+  await shown(page, 'Libro de prueba').click();
+  await expect(book(page).locator('mark')).toBeInViewport();
+});

@@ -169,3 +169,16 @@ test("a PDF page's lines become its headings and paragraphs", () => {
     { text: '• Un punto', isHeading: false },
   ]);
 });
+
+test('wherever a PDF draws its words, all of them are kept in order', () => {
+  const piece = fc.record({
+    text: fc.constantFrom('Año', 'casa.', '好', ' ', ''),
+    ...{ x: fc.nat(600), y: fc.nat(60), width: fc.nat(600), size: fc.nat(20) },
+  });
+  const letters = (all: { text: string }[]) =>
+    all.map(({ text }) => text.replaceAll(' ', '')).join('');
+  fc.assert(
+    fc.property(fc.array(piece), (pieces) => letters(pageParagraphs(pieces)) === letters(pieces)),
+    { seed: 7, numRuns: 300 },
+  );
+});

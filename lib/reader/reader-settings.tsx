@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../components/buttons';
+import { Choices } from '../assistant/choices';
 import { Sheet } from '../components/sheet';
 import { Text, View } from '../platform/primitives';
 import { useSetting } from '../settings/setting-controls';
@@ -15,26 +15,12 @@ interface ChoiceProps<Name extends SettingName> {
   labelOf: (value: Settings[Name]) => string;
 }
 
-function Choice<Name extends SettingName>({
-  name,
-  title,
-  choices,
-  labelOf,
-}: ChoiceProps<Name>): ReactElement {
+function Choice<Name extends SettingName>({ name, ...props }: ChoiceProps<Name>): ReactElement {
   const [value, setValue] = useSetting(name);
   return (
-    <View role="group" aria-label={title}>
-      <Text className="text-sm text-muted">{title}</Text>
-      <View className="flex-row flex-wrap gap-x-2">
-        {choices.map((choice) => (
-          <Chip
-            key={choice}
-            label={labelOf(choice)}
-            checked={choice === value}
-            onPress={() => setValue(choice)}
-          />
-        ))}
-      </View>
+    <View>
+      <Text className="text-sm text-muted">{props.title}</Text>
+      <Choices {...props} selected={value} onSelect={setValue} />
     </View>
   );
 }
