@@ -45,12 +45,16 @@ function bundleWorker(): void {
   );
 }
 
-export async function prepareApp(): Promise<BuiltPack[]> {
-  const packs = await ensurePacks();
+export function writeLibraryCredits(): void {
   const libraries = Object.keys(readManifest(path.join(ROOT, 'package.json')).dependencies).map(
     creditOf,
   );
   writeFileSync(path.join(BUILD_DIR, 'libraries.json'), JSON.stringify(libraries));
+}
+
+export async function prepareApp(): Promise<BuiltPack[]> {
+  const packs = await ensurePacks();
+  writeLibraryCredits();
   bundleWorker();
   bundlePdfReader();
   return packs;
