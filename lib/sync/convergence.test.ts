@@ -64,8 +64,10 @@ function newWorld(serverDb) {
     loseReply: (device, { after }) =>
       survive(device.sync({ send: afterCalls(after, device.send, interrupt) })),
     restart: (device, { after }) => survive(syncAround(device, after, interrupt)),
-    editDuringSync: (device, { key, after }) =>
-      syncAround(device, after, () => world.edit(device, { key })),
+    async editDuringSync(device, { key, after }) {
+      await world.edit(device, { key });
+      await syncAround(device, after, () => world.edit(device, { key }));
+    },
     async setClock(device, { skew }) {
       // Nothing can tell when an edit was made if the clock is set before the next sync.
       const undated = await device.db.all('SELECT id FROM record WHERE editedAt IS NOT NULL');
@@ -119,6 +121,7 @@ onEachDatabase((database) => {
       await fc.assert(fc.asyncProperty(fc.tuple(skew, skew, skew), steps, converges), {
         seed,
         numRuns: 6,
+        endOnFailure: true,
       });
     },
   );
