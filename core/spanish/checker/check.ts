@@ -1,6 +1,7 @@
 /** The sentence checker. docs/checker.md explains how it works. */
 import { groupBy } from '../../collections';
 import type { Pack } from '../../dictionary/pack';
+import { removeAcute } from '../syllables';
 import { Draft } from './draft';
 import type { TracedFinding } from './draft';
 import { findingSchema } from './finding';
@@ -8,7 +9,8 @@ import type { Finding } from './finding';
 import { lexiconOf } from './lexicon/lexicon';
 import type { Lexicon } from './lexicon/lexicon';
 import { HELPER_VERBS } from './rule';
-import type { Conjugate, Rule } from './rule';
+import type { Conjugate, Explanation, Fix, Rule } from './rule';
+import { VERB_ACCENT } from './rules/accents';
 import { RULES } from './rules/all';
 import { fitsPlace, mayBeMisspelled } from './rules/spelling';
 import { neededWords, selector } from './syntax/selector';
@@ -59,6 +61,16 @@ function isSpanish(tokens: Token[]): boolean {
   );
 }
 
+function explanationOf(
+  rule: Rule,
+  token: Token,
+  { first = token, text, article }: Fix,
+): Explanation {
+  const lacksAccent =
+    first.is('VERB') && rule.kind !== 'accent' && removeAcute(text ?? '') === first.word;
+  return lacksAccent ? { ...rule, ...VERB_ACCENT } : { ...rule, article: article ?? rule.article };
+}
+
 async function checkSentence(
   lexicon: Lexicon,
   edge: Token,
@@ -83,7 +95,7 @@ async function checkSentence(
     for (let token = edge.next; token.tag !== 'EDGE'; token = token.next) {
       const fix = appliesTo(token) ? rule.fix(token, conjugate) : undefined;
       if (fix?.text === undefined) continue;
-      token = await draft.apply(rule, token, { ...fix, text: fix.text });
+      token = await draft.apply(explanationOf(rule, token, fix), token, { ...fix, text: fix.text });
       called = rulesForWords(edge);
     }
   }

@@ -7,7 +7,7 @@ import type { Finding } from './finding';
 import { KINDS } from './kinds';
 import type { Lexicon } from './lexicon/lexicon';
 import { fillReason, inEachLanguage } from './rule';
-import type { Fix, Rule, Wording } from './rule';
+import type { Explanation, Fix, Wording } from './rule';
 import { capitalise } from './syntax/inflect';
 import { tokenize } from './syntax/sentences';
 import { describe, tag } from './syntax/tagger';
@@ -20,7 +20,7 @@ interface Correction {
 }
 
 interface Step {
-  rule: Rule;
+  rule: Explanation;
   reason: Wording;
 }
 
@@ -44,7 +44,7 @@ export class Draft {
   ) {}
 
   /** Makes a fix, and returns the last token that it leaves in the place. */
-  async apply(rule: Rule, token: Token, fix: Fix & { text: string }): Promise<Token> {
+  async apply(rule: Explanation, token: Token, fix: Fix & { text: string }): Promise<Token> {
     let { first = token, last = token, text } = fix;
     const written = textOf(span(first, last), (each) =>
       rule.kind === 'capitals' ? each.text : each.plain,

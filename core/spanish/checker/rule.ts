@@ -12,6 +12,8 @@ export interface Fix {
   last?: Token;
   /** As written in mid-sentence. Undefined, when a word lacks the form needed, cancels the fix. */
   text: string | undefined;
+  /** An article that fits this case better than the rule's. */
+  article?: string;
   /** Values for the reason's placeholders: Spanish words, or terms in each language. */
   names?: Record<string, string | Wording>;
 }

@@ -98,7 +98,8 @@ function entryOf(word: string, stored: Stored, wordList: WordList): Entry {
     .filter(
       (form) =>
         !described.some(
-          (reading) => reading.form === form && ['NOUN', 'ADJ', 'NAME'].includes(reading.tag),
+          (reading) =>
+            reading.form === form && ['NOUN', 'ADJ', 'NAME', 'INF', 'GER'].includes(reading.tag),
         ),
     )
     .flatMap((form) => guessReadings(form, 'rare'));

@@ -1,7 +1,7 @@
 /** Written accents and ñ, where they are missing or misplaced. */
 import { removeAcute } from '../../syllables';
 import { patternRule } from '../patterns';
-import type { Rule } from '../rule';
+import type { Explanation, Rule } from '../rule';
 import { isMainVerb } from '../syntax/clause';
 import { capitalise } from '../syntax/inflect';
 import { span } from '../syntax/token';
@@ -34,6 +34,17 @@ function accentedName(name: Token): string | undefined {
     ? capitalise(known)
     : undefined;
 }
+
+/** Explains any rule's fix of a verb that only lacked its accent: hable for hablé. */
+export const VERB_ACCENT: Omit<Explanation, 'id'> = {
+  kind: 'accent',
+  article: 'written-accents',
+  reason: {
+    zh: '重音符号会改变动词的人称和时态：这里应写作 {to}，而不是 {from}。',
+    en: 'The accent changes a verb’s person and tense: here it is {to}, not {from}.',
+    es: 'La tilde cambia la persona y el tiempo del verbo: aquí va {to}, no {from}.',
+  },
+};
 
 export const ACCENT_RULES: Rule[] = [
   patternRule(
@@ -86,7 +97,7 @@ export const ACCENT_RULES: Rule[] = [
     kind: 'accent',
     article: 'preterite',
     reason: {
-      zh: '{from} 是现在时“我”的变位；这里说的是第三人称的过去，要加重音符号：{to}。',
+      zh: '{from} 是现在时第一人称单数；这里说的是第三人称的过去，要加重音符号：{to}。',
       en: '{from} is the present, for “yo”. The past for someone else takes an accent: {to}.',
       es: '{from} es presente de «yo»; el pasado de tercera persona lleva tilde: {to}.',
     },

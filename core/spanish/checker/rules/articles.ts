@@ -6,7 +6,10 @@ import { phraseEnd } from '../syntax/noun-phrase';
 import type { Token } from '../syntax/token';
 
 function withArticle(noun: Token): Fix | undefined {
-  const article = definiteArticle(noun);
+  // A noun for either sex takes its gender from todos or todas.
+  const article =
+    definiteArticle(noun) ??
+    (noun.prev.is('todos|todas') ? noun.prev.word.replace('tod', 'l') : undefined);
   if (article === undefined) return undefined;
   const names = { noun: noun.word, cue: noun.prev.word };
   return article === 'el' && noun.prev.is('a')
@@ -68,7 +71,7 @@ export const ARTICLE_RULES: Rule[] = [
         es: 'Entre {cue} y {noun} va el artículo: {to}.',
       },
     },
-    '=NOUN&@pl&-partes&-lados&-modos&-formas&-maneras&-horas&-luces&-direcciones&-sitios',
+    '@person&@pl|=NOUN&@pl&-partes&-lados&-modos&-formas&-maneras&-horas&-luces&-direcciones&-sitios',
     ({ prev }) => prev.is('todos|todas') && prev.prev.is('!~ser|a'),
   ),
   missingArticle(
@@ -80,7 +83,7 @@ export const ARTICLE_RULES: Rule[] = [
         es: 'Como sujeto, {noun} lleva artículo aunque sea genérico: {to}.',
       },
     },
-    '=NOUN&@common&-@time&-@kin&-@course&-dios|=NOUN&@core&@pl&-@time&-@course|@language&@m&@sg',
+    'vida|=NOUN&@common&-@time&-@kin&-@course&-dios|=NOUN&@core&@pl&-@time&-@course|@language&@m&@sg',
     (noun) =>
       (noun.prev.is('EDGE|porque') || (noun.prev.is('que') && noun.prev.prev.is('@believing'))) &&
       noun.next.is('!NAME') &&
@@ -131,6 +134,9 @@ export const ARTICLE_RULES: Rule[] = [
     ~favorito es [=NOUN&@m&@pl&@core] → los $1
     ~favorito es [=NOUN&@f&@pl&@core&-@course] → las $1
     ~amar&VERB|~odiar&VERB|~adorar&VERB [=NOUN&@m&@pl&@core] → los $1
+    EDGE|ahora|ya son [NUM] de la mañana|tarde|noche → las $1
+    EDGE [señor|profesor] NAME es|está|tiene → el $1
+    EDGE [señora|profesora] NAME es|está|tiene → la $1
     cumpleaños es [NUM] de @month → el $1
     ~nacer [NUM] de @month → el $1
     VERB&-~ser&-~llamar&-~decir|con|para|por [señor&-@capitalised] NAME → el $1

@@ -49,8 +49,9 @@ export const CALQUE_RULES: Rule[] = [
   calque(
     'weather',
     'defective-verbs',
-    ['说天气用 hacer', 'Weather is told with “hacer”', 'El tiempo se dice con «hacer»'],
-    `EDGE|hoy|aquí|porque|cuando|y [es|era|está|estaba] muy|mucho* calor|viento|sol @pause|CONJ|en → ~hacer`,
+    ['描述冷热等天气用 hacer', 'Weather is told with “hacer”', 'El tiempo se dice con «hacer»'],
+    `EDGE|hoy|aquí|porque|cuando|y [es|era|está|estaba] muy|mucho* calor|viento|sol @pause|CONJ|en → ~hacer
+    EDGE|hoy|aquí [es|era] mucho frío @stop → ~hacer`,
   ),
   calque(
     'name',

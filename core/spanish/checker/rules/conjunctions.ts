@@ -7,7 +7,7 @@ export const CONJUNCTION_RULES: Rule[] = [
     id: 'y-e',
     kind: 'conjunction',
     reason: {
-      zh: '{next} 的第一个音与 {from} 相同，为避免连读，{from} 要变成 {to}。',
+      zh: '{next} 的第一个音与 {from} 相同，为避免同音相连，{from} 要变成 {to}。',
       en: '{next} begins with the sound of {from}, which therefore becomes {to}.',
       es: '{next} empieza con el sonido de {from}, que por eso cambia a {to}.',
     },
@@ -57,6 +57,7 @@ export const CONJUNCTION_RULES: Rule[] = [
       },
     },
     `no VERB DET* NOUN ,* [pero] DET* NOUN @stop → sino
+    no ~ser @language ,* [pero] @language @stop → sino
     no solo|sólo|solamente !pero|sino|solo|sólo|solamente* [pero] también CLITIC* VERB → sino que
     no solo|sólo|solamente !pero|sino|solo|sólo|solamente* [pero] también → sino`,
   ),

@@ -28,10 +28,11 @@ export const DEGREE_RULES: Rule[] = [
     },
     `[muy ~mucho] → $2
     [muy] más|menos|mejor|peor → mucho
+    ~tener|~hacer|~haber [muy] =NOUN&@f&@sg !NOUN|ADJ → mucha
     ~tener|~hacer|~haber [muy] =NOUN|frío|sueño !NOUN|ADJ → mucho
     @gustar [muy] @stop|el|la|los|las|INF → mucho
     ?VERB&-@copula [muy] @stop → mucho
-    ~tener [muy] amigos @stop → mucho
+    ~tener [muy] amigos @stop → muchos
     [muy me|te|le|nos|les @liking] → $2 $3 mucho`,
   ),
   patternRule(
@@ -93,6 +94,7 @@ export const DEGREE_RULES: Rule[] = [
     },
     `tan ADJ|ADV [que] @subject|NAME @stop → como
     más|menos ADJ [de|como] yo|tú @stop → que
+    @copula [tanto|tanta] ?ADJ como → tan
     EDGE !no|nunca|sin|nada|ni|~valer|más|menos* más|menos [que] NUM&-uno&-una NOUN → de`,
   ),
   patternRule(

@@ -40,7 +40,8 @@ export const DIACRITIC_RULES: Rule[] = [
       '“Él” is the pronoun, and “el” the article.',
       '«Él» es el pronombre, y «el», el artículo.',
     ),
-    `[el] @aside&ADV* CLITIC&-la&-los&-las|=VERB&@core&@third&@indicative&-?NOUN → él
+    `[el] @aside&ADV* CLITIC&-la&-los&-las&-te|=VERB&@core&@third&@indicative&-?NOUN → él
+    [el] @aside&ADV* te VERB&-es&-está → él
     EDGE|SUB|CONJ|, [el] @aside&ADV* =VERB&@core&@third&@indicative !de|del|ADJ|VERB → él
     [el] @aside&ADV* es|era|fue|está|esta → él
     EDGE [el] y → él
@@ -90,7 +91,7 @@ export const DIACRITIC_RULES: Rule[] = [
       '«Té» es la bebida, y «te», un pronombre.',
     ),
     `el|un|del [te] es|está → té
-    el|un|del|de|~beber|~tomar|y|o [te] @pause|CONJ|PREP|=ADJ|verde|negro → té`,
+    el|un|del|de|~beber|~tomar|y|o [te] @pause|CONJ|PREP|=ADJ|verde|negro|chino|caliente|frío → té`,
   ),
   patternRule(
     pair(

@@ -113,7 +113,7 @@ export const GUSTAR_RULES: Rule[] = [
     id: 'missing-dative',
     kind: 'gustar',
     reason: {
-      zh: '{verb} 的主语是被喜欢的事物，人要用与格代词表示：{to}。',
+      zh: '{verb} 的主语是引起感受的事物，人要用与格代词表示：{to}。',
       en: 'The subject of {verb} is the thing liked, and the person needs a pronoun: {to}.',
       es: 'El sujeto de {verb} es lo que gusta, y la persona necesita un pronombre: {to}.',
     },

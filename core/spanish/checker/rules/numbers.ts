@@ -33,7 +33,7 @@ export const NUMBER_RULES: Rule[] = [
       kind: 'number',
       article: 'numbers',
       reason: {
-        zh: 'y 只用在十位和个位之间，mil 在数字里也不变复数：{from} 应改为 {to}。',
+        zh: 'y 只用在十位和个位之间，mil 表示确切数字时不用复数：{from} 应改为 {to}。',
         en: '“Y” only joins tens to units, and “mil” in a number has no plural: {to}, not {from}.',
         es: '«Y» solo une decenas y unidades, y «mil» no varía en una cifra: {to}, no {from}.',
       },

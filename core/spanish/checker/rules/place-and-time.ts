@@ -17,7 +17,7 @@ export const PLACE_AND_TIME_RULES: Rule[] = [
       },
     },
     `voy|vas|vamos|fui|fuimos|ir|iré|iría|iremos|viajar|viajé|viajamos|viajaría|llegué|llegamos [@placeName|casa] → a $1
-    voy|vas|vamos|fui|fuimos|ir|iré|iremos|viajar|llego|llegué|llegamos|~asistir [la|una] @place|clase|fiesta → a $1
+    voy|vas|vamos|fui|fuimos|ir|iré|iremos|viajar|llego|llegué|llegamos|~asistir [la|una] @place|clase|fiesta|reunión|conferencia|boda → a $1
     voy|vas|vamos|fui|fuimos|ir|iré|iremos|llegué|llegamos|~asistir [el] @place|concierto → al`,
   ),
   patternRule(

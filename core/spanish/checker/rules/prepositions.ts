@@ -12,7 +12,7 @@ export const PREPOSITION_RULES: Rule[] = [
       kind: 'preposition',
       article: 'infinitive-periphrases',
       reason: {
-        zh: '{cue} 不能直接接原形动词，要说 {to}。',
+        zh: '{cue} 不能直接接原形动词，要说 {cue} {to}。',
         en: '{cue} needs a link before an infinitive: {to}.',
         es: '{cue} necesita un enlace ante el infinitivo: {to}.',
       },
@@ -33,9 +33,9 @@ export const PREPOSITION_RULES: Rule[] = [
       kind: 'preposition',
       article: 'infinitive-periphrases',
       reason: {
-        zh: '{cue} 后面直接接原形动词 {next}，不加 {from}。',
-        en: '{cue} takes the infinitive {next} directly, without {from}.',
-        es: '{cue} va seguido del infinitivo {next} sin {from}.',
+        zh: '{prev} 后面直接接原形动词 {next}，不加 {from}。',
+        en: 'The infinitive {next} follows {prev} directly, without {from}.',
+        es: 'El infinitivo {next} sigue a {prev} sin {from}.',
       },
     },
     `@modal&@verbal&-~decidir&-~preferir&-PART|@gustar&VERB mucho* [a] INF&-pesar&-partir&-juzgar → ∅
@@ -59,13 +59,14 @@ export const PREPOSITION_RULES: Rule[] = [
     ~enamorar|~enamorado [con] NAME|@subject|@possessive → de
     ~depender [en] !gran|parte|buena|exceso|absoluto|cierta → de
     ~casar&@verbal&@enclitic [a] NAME|@subject → con
-    se ~casar&VERB [a] NAME|@subject → con
+    se ~casar&VERB [a] un|una* NAME|@subject|@person|@language → con
     ${IR}|~viajar [a] autobús|tren|coche|avión|metro|taxi|bicicleta → en
-    voy|vamos|ir [en] pie → a
+    voy|vamos|ir a|al|DET|NOUN* [en] pie → a
     EDGE|yo sueño [de] INF → con
     ~tener ~mucho cosas [a] INF → que
     ~confiar [de|a] ti|mí → en
     !que|qué ~pensar [de] INF|ti|mí @pause → en
+    !CLITIC ~pensar [a] ti|@possessive !manera|modo → en
     ~preocupar|~preocupado [sobre] → por
     ~convertir [a] un|una → en
     ~agradecido|~agradecer&PART|~conocido|~famoso [para] @possessive|INF|todo !edad → por
@@ -114,9 +115,9 @@ export const PREPOSITION_RULES: Rule[] = [
       kind: 'preposition',
       article: 'other-prepositions',
       reason: {
-        zh: '{prev} 后面接名词或原形动词时要加 de：{prev} {to}。',
-        en: '{prev} needs “de” before a noun or an infinitive: {to}.',
-        es: '{prev} necesita «de» ante un sustantivo o un infinitivo: {to}.',
+        zh: '{prev} 后面的 de 不能省：{prev} {to}。',
+        en: 'The “de” after {prev} cannot be left out: {to}.',
+        es: 'No se puede omitir «de» tras {prev}: {to}.',
       },
     },
     `@pause antes|después [INF] → de $1

@@ -29,9 +29,9 @@ export const PRONOUN_RULES: Rule[] = [
       kind: 'pronoun',
       article: 'prepositional-pronouns',
       reason: {
-        zh: '人称代词跟在这个前置词后面有专门的形式：{from} 应改为 {to}。',
-        en: 'After this preposition the pronoun has its own form: {to}, not {from}.',
-        es: 'Tras esta preposición, el pronombre tiene su propia forma: {to}, no {from}.',
+        zh: '人称代词在这个位置要换一种形式：{from} 应改为 {to}。',
+        en: 'The pronoun has another form in this place: {to}, not {from}.',
+        es: 'El pronombre tiene otra forma en esta posición: {to}, no {from}.',
       },
     },
     `[con mí|yo] !NOUN|y → conmigo
@@ -42,7 +42,9 @@ export const PRONOUN_RULES: Rule[] = [
     para|por|sin|en|sobre [tú|te] @pause|PREP|SUB → ti
     según [ti] → tú
     según|como [mí] → yo
-    como [mi|me] @pause → yo`,
+    como [mi|me] @pause → yo
+    ADJ que [mí|mi] @stop → yo
+    ADJ que [ti] @stop → tú`,
   ),
   patternRule(
     {
@@ -134,7 +136,7 @@ export const PRONOUN_RULES: Rule[] = [
       kind: 'pronoun',
       article: 'indirect-object-pronouns',
       reason: {
-        zh: '听话的人是 {cue} 的间接宾语，不论男女都用 {to}，不用 {from}。',
+        zh: '说话的对象是 {cue} 的间接宾语，不论男女都用 {to}，不用 {from}。',
         en: 'The listener is the indirect object of {cue}: {to} for either sex, not {from}.',
         es: 'Quien escucha es objeto indirecto de {cue}: {to} para ambos sexos, no {from}.',
       },

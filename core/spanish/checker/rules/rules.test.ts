@@ -27,7 +27,7 @@ el: [El>Él] es mi amigo. | El regalo es para [el>él]. | Creo que [él>el] libr
 mi: Es para [mi>mí]. | [Mí>Mi] casa es grande.
 tu: ¿Y [tu>tú]? | [Tu>Tú] eres mi amigo.
 se: No [se>sé] nadar.
-te: Quiero un [te>té] verde.
+te: Quiero un [te>té] verde. | Me gusta el [te>té] chino.
 si: Dijo que [si>sí].
 mas: Soy [mas>más] alto que tú.
 esta: Mi abuela [esta>está] enferma. | ¿Cómo [estas>estás]? | [Está>Esta] casa es grande.
@@ -76,7 +76,7 @@ e-y: Es alto [e>y] fuerte.
 sino: No quiero té, [pero>sino] café.
 paired-conjunction: Aunque es caro, [pero lo>lo] compro.
 missing-que: [A pesar de>A pesar de que] llueve, salgo.
-after-preposition: Gracias por [ayudando>ayudar]. | Voy a [estudiamos>estudiar].
+after-preposition: Gracias por [ayudándome>ayudarme]. | Voy a [estudiamos>estudiar].
 after-verb: Quiero [voy>ir] a casa. | Me gusta [leyendo>leer].
 same-subject: Quiero [que yo viaje>viajar].
 gerund-subject: [Nadando>Nadar] es divertido.
@@ -105,7 +105,7 @@ impersonal-haber: [Habían>Había] muchos niños.
 clock-time: [Son>Es] la una.
 un-otro: Quiero [un otro>otro] café.
 bare-count-noun: Ayer vi [película>una película] muy buena.
-todos-los: Corro todos [días>los días].
+todos-los: Corro todos [días>los días]. | Todos [estudiantes>los estudiantes] leen.
 bare-subject: [Español>El español] es difícil.
 bare-place: Voy [a parque>al parque].
 fixed-article: Fui a Lima [año>el año] pasado.
@@ -114,7 +114,7 @@ doubled-word: Es [la mi>mi] casa.
 contraction: Voy [a el>al] parque. | Vengo [de el>del] cine. | Hablo [de la>del] problema.
 predicate-noun: Mi madre es [profesor>profesora].
 plural-noun: Tengo tres [libro>libros].
-before-noun-gender: Es [una>un] problema. | Bebo [mucho>mucha] agua.
+before-noun-gender: Es [una>un] problema. | Bebo [mucho>mucha] agua. | Hay [doscientos>doscientas] personas.
 before-noun-number: [Mi>Mis] amigos vienen.
 one-of-gender: Es [uno>una] de las ciudades más grandes.
 one-of-number: [Mucho>Muchos] de mis amigos viven aquí.
@@ -156,7 +156,7 @@ mixed-adjectives: Soy alta y [delgado>delgada].
 missing-personal-a: Visito [mis>a mis] abuelos. | No conozco [María>a María].
 needless-personal-a: Visité [a Madrid>Madrid].
 past-time: Ayer [voy>fui] al cine. | Ayer fui al cine y [veo>vi] una película.
-coming-time: Mañana [compré>compraré] pan.
+coming-time: Mañana [compré>compraré] pan. | Mañana [fui>iré] al médico.
 age-in-past: Cuando [tuve>tenía] diez años, vivía en Nankín.
 past-frame: Cuando era niño, [vivo>vivía] en el campo.
 past-when: Me caí mientras [corro>corría].

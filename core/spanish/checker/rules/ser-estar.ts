@@ -13,15 +13,15 @@ export const SER_ESTAR_RULES: Rule[] = [
       id: 'state-with-estar',
       kind: 'serEstar',
       reason: {
-        zh: '{cue} 说的是状态，要用 estar：{from} 应改为 {to}。',
-        en: '{cue} is a state, which takes “estar”: {to}, not {from}.',
-        es: '{cue} expresa un estado y va con «estar»: {to}, no {from}.',
+        zh: '这里（{cue}）说的是一种状态，要用 estar：{from} 应改为 {to}。',
+        en: 'This is a state ({cue}), which takes “estar”: {to}, not {from}.',
+        es: 'Aquí se expresa un estado ({cue}), que va con «estar»: {to}, no {from}.',
       },
     },
     `[${SER}] ${GRADED} @withEstar&-NOUN !NOUN|por → ~estar
     !CLITIC [fue|fui|fueron|fuimos] muy @withEstar&-NOUN @pause|CONJ|porque|cuando → ~estar
     !@subject|DET|NOUN|NAME [${SER}] muy* bien|mal @pause|CONJ → ~estar
-    yo|tú|nosotros [${SER}] muy* bien|mal @pause|CONJ → ~estar
+    yo|tú|nosotros|@kin [${SER}] muy* bien|mal @pause|CONJ → ~estar
     [${SER}] de acuerdo|vacaciones|pie → ~estar
     [soy|somos|eres] ${GRADED} ~cansado|~ocupado @pause|CONJ|ADV → ~estar
     puerta|ventana|tienda|banco|museo [es] ~abierto|~cerrado @stop → ~estar`,
@@ -62,7 +62,7 @@ export const SER_ESTAR_RULES: Rule[] = [
       id: 'identity-with-ser',
       kind: 'serEstar',
       reason: {
-        zh: '说明身份或固有的特点（{cue}）要用 ser：{from} 应改为 {to}。',
+        zh: '说明身份、来源、性质或作评价（{cue}）要用 ser：{from} 应改为 {to}。',
         en: 'What someone or something is ({cue}) takes “ser”: {to}, not {from}.',
         es: 'La identidad y las cualidades ({cue}) van con «ser»: {to}, no {from}.',
       },
@@ -84,7 +84,7 @@ export const SER_ESTAR_RULES: Rule[] = [
       kind: 'serEstar',
       article: 'hay-estar',
       reason: {
-        zh: 'hay 说“有”不确定的人或物，estar 说确定的人或物“在”哪里：{from} 应改为 {to}。',
+        zh: '表示某处“有”不特指的人或物用 hay，表示特指的人或物“在”哪里用 estar：{from} 应改为 {to}。',
         en: '“Hay” says that something exists, and “estar” where a known thing is: {to}, not {from}.',
         es: '«Hay» presenta algo nuevo, y «estar» sitúa algo conocido: {to}, no {from}.',
       },

@@ -10,9 +10,9 @@ export const SHORT_FORM_RULES: Rule[] = [
       id: 'short-form',
       kind: 'shortForm',
       reason: {
-        zh: '{from} 放在单数名词 {cue} 前面，要用短尾形式 {to}。',
-        en: 'Before the singular noun {cue}, {from} shortens to {to}.',
-        es: 'Ante el sustantivo singular {cue}, {from} se acorta en {to}.',
+        zh: '{from} 放在 {next} 前面，要用短尾形式 {to}。',
+        en: 'Before {next}, {from} shortens to {to}.',
+        es: 'Ante {next}, {from} se acorta en {to}.',
       },
     },
     `!cada|número|el|a|y|o [uno] @preposed&ADJ* ?NOUN&-?ADJ&-?VERB&-?ADV&-?INF&-@pl|NOUN&@sg&-?ADJ&-?ADV|@person → un

@@ -75,6 +75,20 @@ function respelled(token: Token, misconjugated: boolean): Fix | undefined {
     : undefined;
 }
 
+const ARTICLES_BY_SLOT: [RegExp, string][] = [
+  [/preterite/, 'irregular-preterite'],
+  [/future|conditional/, 'irregular-future'],
+  [/participle/, 'participle'],
+  [/gerund/, 'gerund'],
+];
+
+function articleOnForm({ word, reading }: Token): string | undefined {
+  const spelledAlike = (form: string): string =>
+    fold(form).replace(/qu|z/g, 'c').replace(/gu|j/g, 'g');
+  if (spelledAlike(word) === spelledAlike(reading.form)) return 'spelling-changes';
+  return ARTICLES_BY_SLOT.find(([slot]) => slot.test(reading.slots[0] ?? ''))?.[1];
+}
+
 export const SPELLING_RULES: Rule[] = [
   patternRule(
     {
@@ -122,7 +136,7 @@ export const SPELLING_RULES: Rule[] = [
     id: 'repeated-word',
     kind: 'spelling',
     reason: {
-      zh: '{to} 写了两遍，去掉一个。',
+      zh: '{to} 重复了，删去一个。',
       en: '{to} is written twice.',
       es: '{to} está escrito dos veces.',
     },
@@ -148,12 +162,15 @@ export const SPELLING_RULES: Rule[] = [
     id: 'misconjugated',
     kind: 'irregularForm',
     reason: {
-      zh: '{verb} 的变位有不规则之处：没有 {from} 这个形式，应为 {to}。',
-      en: '{verb} is not fully regular: the form is {to}, not {from}.',
-      es: '{verb} no es del todo regular: la forma es {to}, no {from}.',
+      zh: '{verb} 没有 {from} 这个形式，注意词干、词尾和拼写的变化：应为 {to}。',
+      en: '{verb} has no form {from}. Mind its stem, ending and spelling: {to}.',
+      es: '{verb} no tiene la forma {from}; atención a la raíz, la terminación y la grafía: {to}.',
     },
     on: '@doubted',
-    fix: (token) => respelled(token, true),
+    fix(token) {
+      const fix = respelled(token, true);
+      return fix && { ...fix, article: articleOnForm(token) };
+    },
   },
   {
     id: 'misspelled',

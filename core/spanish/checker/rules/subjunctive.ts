@@ -97,7 +97,7 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
       id: 'purpose',
       article: 'subjunctive-purpose',
       reason: needsSubjunctive(
-        '引出的事还没有发生',
+        '引出目的、条件或尚未发生的事',
         'brings in what has not happened',
         'introduce algo no realizado',
       ),

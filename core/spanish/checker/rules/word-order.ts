@@ -63,9 +63,9 @@ export const WORD_ORDER_RULES: Rule[] = [
       id: 'single-negative',
       kind: 'negation',
       reason: {
-        zh: '动词前面只用一个否定词：{from} 应改为 {to}。',
-        en: 'One negative word is enough before the verb: {to}, not {from}.',
-        es: 'Delante del verbo va una sola palabra negativa: {to}, no {from}.',
+        zh: '{to} 本身就是否定词，放在动词前不再加 no：{from} 应改为 {to}。',
+        en: '{to} is negative by itself, and needs no “no” before the verb: {to}, not {from}.',
+        es: '{to} ya es negativo y no lleva «no» ante el verbo: {to}, no {from}.',
       },
     },
     `!PREP|VERB|INF [nadie|nunca|tampoco no] CLITIC* VERB → $1

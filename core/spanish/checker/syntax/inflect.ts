@@ -12,7 +12,7 @@ export function capitalise(text: string): string {
 
 /** The word in a gender and number. It keeps its own where one is null. */
 export function declined(token: Token, { gender, number }: Features): string | undefined {
-  const plural = (number ?? token.number) === 'pl' ? 2 : 0;
+  const plural = (number ?? token.number) === 'pl' && token.tag !== 'NUM' ? 2 : 0;
   const at = (place: number): string | undefined =>
     token.reading.formAt(AGREEING_SLOTS[place] ?? 'base');
   return (gender ?? token.gender) === 'f' ? (at(plural + 1) ?? at(plural)) : at(plural);

@@ -91,6 +91,8 @@ function agreementCost(first: Reading, second: Reading): number {
 
 export function transitionCost(first: Reading, second: Reading): number {
   const extra = EXTRA.get(VERBAL.has(first.tag) ? first.lemma : first.form)?.[second.tag] ?? 0;
+  // Fui is of ser and of ir, and only ir goes somewhere.
+  if (first.lemma === 'ir' && (second.form === 'a' || second.form === 'al')) return -STRANDED_COST;
   const isStranded =
     second.tag === 'NOUN'
       ? first.tag !== 'DET' && first.form === 'mucho'
