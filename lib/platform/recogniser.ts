@@ -36,14 +36,27 @@ function hear({ locale, mayLeaveDevice, throughPauses, stop, onHeard }: Listenin
       addsPunctuation: true,
       continuous: throughPauses && (Platform.OS === 'ios' || isNewAndroid),
       requiresOnDeviceRecognition: Platform.OS === 'ios' || !mayLeaveDevice,
+      // The library would leave iOS in its measurement mode, in which the reply is barely audible.
+      iosCategory: {
+        category: 'playAndRecord',
+        categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+        mode: 'default',
+      },
     });
   });
 }
 
+/** Some makers' recognisers work, but fail when asked for their packs. */
+function hasAndroidPack(locale: string): Promise<boolean> {
+  return Native.getSupportedLocales({}).then(
+    ({ installedLocales }) => installedLocales.includes(locale),
+    () => false,
+  );
+}
+
 export const recogniser: Recogniser = {
   async placeFor(locale) {
-    if (isNewAndroid && (await Native.getSupportedLocales({})).installedLocales.includes(locale))
-      return 'onDevice';
+    if (isNewAndroid && (await hasAndroidPack(locale))) return 'onDevice';
     if (!Native.isRecognitionAvailable()) return 'nowhere';
     // iOS lists every locale as installed, and uses Apple's servers for those that are not.
     return Platform.OS === 'ios' ? 'either' : 'elsewhere';

@@ -3,6 +3,7 @@ import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import type { AudioPlayer } from 'expo-audio';
 import * as Speech from 'expo-speech';
 import { t } from 'i18next';
+import { Platform } from 'react-native';
 
 import { unique } from '@/core/collections';
 import { readRecordings } from '@/core/dictionary/recordings';
@@ -18,8 +19,8 @@ import { chooseVoice } from './voices';
 import type { Voice } from './voices';
 
 const SLOW_RATE = 0.65;
-/** A browser with no voices never answers. */
-const VOICES_TIMEOUT_MS = 1200;
+/** A browser with no voices never answers. Android answers once its speech engine has started. */
+const VOICES_TIMEOUT_MS = Platform.OS === 'web' ? 1200 : 10_000;
 
 let player: AudioPlayer | undefined;
 let reading: AbortController | undefined;
@@ -29,6 +30,8 @@ const rate = (): number => (useSettings.getState().speed === 'slow' ? SLOW_RATE 
 export function stopPlaying(): void {
   player?.pause();
   player?.remove();
+  // On phones, removing only unlists the player. It would keep its decoder until it is collected.
+  player?.release();
   player = undefined;
   void Speech.stop();
   reading?.abort();

@@ -13,6 +13,15 @@ test('a region gets its own voice, or the nearest and is told so', () => {
   });
 });
 
+test.each([
+  ['com.apple.eloquence.es-ES.Grandma', 'com.apple.voice.compact.es-ES.Monica'],
+  ['es-es-x-eed-network', 'es-es-x-eed-local'],
+])('%s gives way to %s', (...identifiers) => {
+  const [worse, better] = identifiers.map((identifier) => ({ identifier, language: 'es-ES' }));
+  expect(chooseVoice([worse, better], 'es').voice).toBe(better);
+  expect(chooseVoice([worse], 'es').voice).toBe(worse);
+});
+
 test('another language never stands in for Spanish', () => {
   expect(chooseVoice(voices('zh-CN', 'ca-ES', 'est-EE'), 'es', 'ES')).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { sortBy } from '@/core/collections';
 import type { TextLanguage } from '@/core/protocol/ai/text';
 
 export interface Voice {
@@ -27,6 +28,9 @@ const NEIGHBOURS: Partial<Record<string, string[]>> = {
   CN: ['SG', 'TW'],
 };
 
+/** Apple lists its robotic and joke voices among the usual ones, and Android those that need a connection. */
+const LAST_RESORT = /^com\.apple\.(?:eloquence|speech\.synthesis)\.|-network$/;
+
 export function localeOf(language: TextLanguage, country = LANGUAGES[language].home): string {
   return `${language}-${country}`;
 }
@@ -42,7 +46,10 @@ export function chooseVoice(
   country = LANGUAGES[language].home,
 ): { voice: Voice; isOfRegion: boolean } | null {
   const codes = [language, LANGUAGES[language].longCode].map((code) => code.toUpperCase());
-  const speakers = voices.filter((voice) => codes.includes(subtagsOf(voice)[0] ?? ''));
+  const speakers = sortBy(
+    voices.filter((voice) => codes.includes(subtagsOf(voice)[0] ?? '')),
+    ({ identifier }) => Number(LAST_RESORT.test(identifier)),
+  );
   const from = (place: string): Voice[] =>
     speakers.filter((voice) => subtagsOf(voice).includes(place, 1));
   const voice = [country, ...(NEIGHBOURS[country] ?? [])].flatMap(from)[0] ?? speakers[0];
