@@ -9,6 +9,7 @@ import type { SqlParams } from '@/core/sql';
 
 import { unpack } from '../packs/unpack';
 import type { DatabaseFiles } from './database-files';
+import { takingTurns } from './taking-turns';
 
 function folder(): Directory {
   const directory = new Directory(Paths.document, 'databases');
@@ -45,12 +46,12 @@ export const databaseFiles: DatabaseFiles = {
     // FTS5 finalizes its own statements, and closing crashes if expo-sqlite does so first.
     const options = { useNewConnection: true, finalizeUnusedStatementsBeforeClosing: false };
     const db = await openDatabaseAsync(name, options, folder().uri);
-    return {
+    return takingTurns({
       all: <Row>(sql: string, params: SqlParams = {}) =>
         db.getAllAsync<Row>(sql, withColons(params)),
       transact: (script) => db.withTransactionAsync(() => db.execAsync(script)),
       close: () => db.closeAsync(),
-    };
+    });
   },
 
   remove(name) {
