@@ -41,7 +41,7 @@ export function Composer({
         {children ?? <View className="w-3" />}
         <TextField
           label={label}
-          className="text-base web:outline-none"
+          className="text-[16px] web:outline-none"
           autoCapitalize="sentences"
           enterKeyHint="send"
           value={draft}
