@@ -1,0 +1,83 @@
+// Every screen, for a member who is offline, with the native files that the browser never loads.
+import { readdirSync } from 'node:fs';
+
+import axios, { AxiosError } from 'axios';
+import { router } from 'expo-router';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { t } from 'i18next';
+
+import { SCENARIOS } from '@/core/chat/cast';
+// Its folder is made before the tests, and removed after them.
+import '@/testing/phone-databases';
+
+import { useErrorLog } from '../diagnostics/error-log';
+import { nameId } from '../storage/ids';
+
+axios.defaults.adapter = () => Promise.reject(new AxiosError());
+jest.mock('expo-secure-store', () => {
+  const session = { accessToken: 'a', refreshToken: 'r', account: { id: 'lin', email: '' } };
+  return { getItemAsync: async () => JSON.stringify(session) };
+});
+jest.mock('../membership/membership', () => ({
+  ...jest.requireActual('../membership/membership'),
+  useMembership: () => ({ state: 'active', expiresAt: null }),
+}));
+jest.mock('expo-audio', () => {
+  const recorder = {};
+  return { RecordingPresets: {}, setAudioModeAsync: jest.fn(), useAudioRecorder: () => recorder };
+});
+// Reanimated's own mock lacks a hook that this list uses.
+jest.mock('react-native-reorderable-list', () => ({
+  __esModule: true,
+  default: require('react-native').FlatList,
+  useReorderableDrag: jest.fn(),
+}));
+
+/** For the routes with parameters. An `[id]` that is left stands for a record that is gone. */
+const ADDRESSES = {
+  '/cards/[deck]': `/cards/${nameId(JSON.stringify({ pack: 'core', band: 1 }))}`,
+  '/chat/[scenario]': `/chat/${SCENARIOS[0].id}?partner=ES`,
+  '/conjugation/[verb]': '/conjugation/tener',
+  '/encyclopedia/[term]': '/encyclopedia/molar',
+  '/entry/[word]': '/entry/tener',
+  '/papers/[id]': '/papers/core_dele-a1',
+  '/reference/[id]': '/reference/a-de-en',
+  '/saved/[kind]': '/saved/translate',
+  '/saved/[kind]/[id]': '/saved/translate/[id]',
+  '/translation/[word]': '/translation/bank',
+};
+
+const ROUTES = readdirSync('app', { recursive: true })
+  .filter((file) => file.endsWith('.tsx') && !file.includes('_layout'))
+  .map((file) => `/${file}`.replace(/\/\(tabs\)|\/index|\+|\.tsx$/g, '') || '/');
+
+const NOTICES = ['common.readFailed', 'common.noPage', 'entry.notFound'];
+
+/** Queries answer, lazy parts load, and lists draw what is below the first screenful. */
+async function settle() {
+  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(300));
+}
+
+test('every route draws its screen', async () => {
+  const app = renderRouter('./app');
+  await screen.findByRole('tab', { selected: true }, { timeout: 20_000 });
+
+  for (const route of ROUTES) {
+    const address = (ADDRESSES[route] ?? route).replace('[id]', 'gone');
+    act(() => router.replace(address));
+    await settle();
+
+    expect({
+      at: app.getPathname(),
+      hasScreen: screen.UNSAFE_queryAllByProps({ role: 'main' }).length > 0,
+      notices: NOTICES.filter((key) => screen.queryAllByText(t(key)).length > 0),
+      // The error boundary writes here.
+      errors: useErrorLog.getState().lines,
+    }).toEqual({
+      at: address.split('?')[0],
+      hasScreen: true,
+      notices: route === '/not-found' ? ['common.noPage'] : [],
+      errors: [],
+    });
+  }
+});
