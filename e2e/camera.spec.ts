@@ -2,12 +2,12 @@ import { rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { findChromium } from '../tools/web/chromium';
 import { signInAsMember } from './account';
 import { expect, shown, test } from './app';
+import { button, expectAccessible } from './assistants';
 
 /** Chromium plays this file as its camera. One JPEG is a Motion JPEG film of one frame. */
 const FILM = path.join(tmpdir(), `spanish-dictionary-camera-${process.pid}.mjpeg`);
@@ -26,8 +26,6 @@ test.use({
 // Each test starts Tesseract as well as the app.
 test.slow();
 test.afterAll(() => rmSync(FILM, { force: true }));
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** Puts a page, a little tilted and shaded, in front of the camera. */
 async function holdUp(page: Page, lines: string[]) {

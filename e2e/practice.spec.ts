@@ -1,15 +1,14 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { opinionOf } from '../testing/opinion';
 import { signInAsMember, submitCredentials } from './account';
 import { expect, goOffline, installVoices, shown, test, testWithModel } from './app';
+import { button, expectAccessible } from './assistants';
 
 const FLAWED = 'Voy a el cine con mi amigos.';
 const MENDED = 'Voy al cine con mis amigos.';
 
 const field = (page: Page) => page.getByRole('textbox', { name: '你的句子' });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const target = (page: Page) => page.getByRole('heading', { level: 2 });
 
@@ -208,19 +207,13 @@ test('after expiry practice locks, and a saved result can be read and deleted', 
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`practice has no serious accessibility fault, ${colorScheme}`, async ({ page, backend }) => {
-    const audit = async () => {
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(
-        violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
-      ).toEqual([]);
-    };
     await page.emulateMedia({ colorScheme });
     await practise(page, backend);
-    await audit();
+    await expectAccessible(page);
     await check(page, FLAWED);
     await shown(page, '词典例句').waitFor();
-    await audit();
+    await expectAccessible(page);
     await button(page, '结束').click();
-    await audit();
+    await expectAccessible(page);
   });
 }

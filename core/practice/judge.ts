@@ -7,7 +7,6 @@ import type { Pack } from '../dictionary/pack';
 import { correctedText } from '../protocol/ai/corrections';
 import type { Challenge, SentenceInput } from '../protocol/ai/sentence';
 import type { Language } from '../protocol/languages';
-
 import type { Finding } from '../spanish/checker/finding';
 import type { Kind } from '../spanish/checker/kinds';
 import { checkSentence } from './closing-mark';
