@@ -58,6 +58,12 @@ async function settle() {
   for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(300));
 }
 
+/** A phone refuses text outside a `Text`, but the test renderer takes it. */
+function bareText(node, parent?) {
+  if (typeof node === 'string') return parent === 'Text' ? [] : [node];
+  return (node.children ?? []).flatMap((child) => bareText(child, node.type));
+}
+
 test('every route draws its screen', async () => {
   const app = renderRouter('./app');
   await screen.findByRole('tab', { selected: true }, { timeout: 20_000 });
@@ -71,12 +77,14 @@ test('every route draws its screen', async () => {
       at: app.getPathname(),
       hasScreen: screen.UNSAFE_queryAllByProps({ role: 'main' }).length > 0,
       notices: NOTICES.filter((key) => screen.queryAllByText(t(key)).length > 0),
+      bareText: [screen.toJSON()].flat().flatMap((node) => bareText(node)),
       // The error boundary writes here.
       errors: useErrorLog.getState().lines,
     }).toEqual({
       at: address.split('?')[0],
       hasScreen: true,
       notices: route === '/not-found' ? ['common.noPage'] : [],
+      bareText: [],
       errors: [],
     });
   }
