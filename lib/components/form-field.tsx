@@ -40,7 +40,7 @@ export function FormField<Values extends FieldValues>({
           {...input}
           ref={field.ref}
           label={label}
-          className="text-base web:outline-none"
+          className="text-[16px] web:outline-none"
           value={field.value}
           secureTextEntry={isHidden}
           onChangeText={field.onChange}

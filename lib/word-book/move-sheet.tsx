@@ -39,7 +39,7 @@ function NewFolderDialog({ onMove, onClose }: MoveProps): ReactElement {
       <TextField
         autoFocus
         label={t('wordBook.folderName')}
-        className="rounded-card bg-well px-3 text-base"
+        className="rounded-card bg-well px-3 text-[16px]"
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={create}
