@@ -1,13 +1,6 @@
+import { expectAccessible } from './accessibility';
 import { expect, shown, testWithModel as test } from './app';
-import {
-  button,
-  choose,
-  expectAccessible,
-  field,
-  openAsMember,
-  openSaved,
-  send,
-} from './assistants';
+import { button, choose, field, openAsMember, openSaved, send } from './assistants';
 import { installQuickVoices } from './device-speech';
 
 test('Explain opens from an entry, which grounds the model', async ({ page, backend, model }) => {

@@ -1,5 +1,6 @@
+import { expectAccessible } from './accessibility';
 import { expect, shown, testWithModel as test } from './app';
-import { button, expectAccessible, field, openAsMember, openSaved, send } from './assistants';
+import { button, field, openAsMember, openSaved, send } from './assistants';
 import { installQuickVoices, installRecogniser } from './device-speech';
 
 const OPENING = 'Buenas tardes. ¿Adónde vamos?';

@@ -1,14 +1,6 @@
+import { expectAccessible } from './accessibility';
 import { expect, goOffline, shown, testWithModel as test } from './app';
-import {
-  button,
-  choose,
-  expectAccessible,
-  field,
-  openAsMember,
-  openSaved,
-  pickLanguage,
-  send,
-} from './assistants';
+import { button, choose, field, openAsMember, openSaved, pickLanguage, send } from './assistants';
 import { installQuickVoices, installRecogniser, installTranslator } from './device-speech';
 
 async function holdAndSay(page, microphone, ...parts) {

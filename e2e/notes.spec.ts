@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { imageSize } from 'image-size';
 
 import { MAX_MEDIA_BYTES } from '../core/protocol/media';
+import { expectAccessible } from './accessibility';
 import { signIn } from './account';
 import { expect, shown, test as base } from './app';
 
@@ -134,10 +134,7 @@ test.describe('with the microphone allowed', () => {
     await button(page, '完成录音').click();
     await chooseImage(page, await photoWithExif(page));
     await expect(page.getByAltText('笔记图片')).toBeVisible();
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(
-      violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
-    ).toEqual([]);
+    await expectAccessible(page);
     await saveNote(page, '课堂录音');
 
     const failedUpload = page.waitForEvent('requestfailed', (request) =>

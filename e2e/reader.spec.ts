@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { makeEpub } from '../testing/books';
+import { expectAccessible } from './accessibility';
 import { signIn, signInAsMember } from './account';
 import { expect, goOffline, shown, test, testWithModel } from './app';
 import { book, hold, importFile, pointAt } from './reader';
@@ -92,8 +92,7 @@ test('offline and signed out, the sample has a bubble for a word and a gloss for
 
   await tap(page, 'maletas');
   await expect(book(page).getByRole('button', { name: /^octubre 十月/ })).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+  await expectAccessible(page);
   await press(page, '开通会员');
   await expect(page).toHaveURL('/paywall');
 });

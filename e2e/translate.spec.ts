@@ -1,15 +1,8 @@
 import { startLoopback } from '../testing/loopback';
+import { expectAccessible } from './accessibility';
 import { signIn } from './account';
 import { expect, goOffline, searchFor, shown, test, testWithModel } from './app';
-import {
-  button,
-  choose,
-  expectAccessible,
-  field,
-  openAsMember,
-  openSaved,
-  pickLanguage,
-} from './assistants';
+import { button, choose, field, openAsMember, openSaved, pickLanguage } from './assistants';
 import { installQuickVoices } from './device-speech';
 
 test('acceptance 7: Translate opens the Paywall, and itself after a sandbox purchase', async ({
