@@ -32,7 +32,7 @@ async function withSkew(skew, act) {
 }
 
 /** Sends as the user, whose access token runs out as the test's days pass. */
-export function senderFor(backend, user) {
+function senderFor(backend, user) {
   const request = (config) =>
     backend.http.request({
       ...config,
