@@ -247,7 +247,7 @@
   translation: 我叔叔人到中年还爱装嫩，音乐节一场不落。
 
 - term: viejoven
-  gloss: 少年老成的人
+  gloss: 老气横秋的年轻人
   labels: [Esp., coloq.]
   topic: lifestyle
   body: 由 viejo（老）和 joven（年轻）拼合而成。指年纪不大，打扮和爱好却像老年人的人，语气戏谑。

@@ -147,8 +147,8 @@
   labels: [Esp., coloq.]
   topic: relationships
   body: 指别人凑上来亲吻时把头往后一闪，动作像眼镜蛇。也引申为回避某人的示好。
-  example: Fue a besarla y ella le volvió a hacer la cobra.
-  translation: 他凑过去想吻她，她又把头闪开了。
+  example: Fue a besarla y ella le hizo la cobra.
+  translation: 他凑过去想吻她，她把头闪开了。
 
 - term: pillarse
   gloss: 动心；陷进去
@@ -195,8 +195,8 @@
   labels: [Méx., coloq.]
   topic: relationships
   body: 指对某人表现出好感，试探对方的态度。阿根廷的说法不带冠词，是 tirar onda。
-  example: ¿Me quiere tirar la onda o solo es amable?
-  translation: 他是想撩我，还是只是客气？
+  example: ¿Me está tirando la onda o solo es amable?
+  translation: 他是在撩我，还是只是客气？
 
 - term: quedante
   gloss: 正在接触的约会对象

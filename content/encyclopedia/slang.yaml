@@ -132,7 +132,7 @@
   topic: slang
   body: 表示惊讶、不信或不满，与 manchar 的本义“弄脏”无关。它是粗话 no mames 的委婉形式，在家人面前也可以说。
   example: ¡No manches! ¿Te ganaste el viaje?
-  translation: 不会吧！你中了那趟旅行？
+  translation: 不会吧！你抽中旅游大奖了？
 
 - term: qué onda
   gloss: 最近怎样；怎么回事

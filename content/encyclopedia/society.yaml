@@ -258,7 +258,7 @@
   gloss: 养尊处优的精英
   labels: [Méx., coloq., desp.]
   topic: society
-  body: 旧时指讲究打扮的有钱人，因洛佩斯·奥夫拉多尔频繁使用而重新流行。用来讽刺富裕阶层和被视为保守派的人，复数是 fifís。
+  body: 旧时指讲究打扮的有钱人，因墨西哥前总统洛佩斯·奥夫拉多尔频繁使用而重新流行。用来讽刺富裕阶层和被视为保守派的人，复数是 fifís。
   example: Dicen que es fifí porque estudió en una escuela privada.
   translation: 因为他上的是私立学校，别人就说他是养尊处优的精英。
 

@@ -107,8 +107,8 @@
   labels: [Esp., coloq.]
   topic: technology
   body: Bizum 是西班牙各银行在 2016 年推出的服务，凭手机号即可转账。品牌名已被当作普通名词使用，朋友分摊账单时最常听到。
-  example: Paga tú y luego te puedo hacer un bizum.
-  translation: 你先付吧，回头我可以用手机转给你。
+  example: Paga tú y luego te hago un bizum.
+  translation: 你先付吧，回头我用手机转给你。
 
 - term: yapear
   gloss: 用 Yape 付款
@@ -172,7 +172,7 @@
   topic: technology
   body: 仿译自英语 digital native，指从小在电脑和网络环境中长大的人。阴性形式是 nativa digital。
   example: Ser nativo digital no significa saber detectar noticias falsas.
-  translation: 是数字原住民不等于会识别假新闻。
+  translation: 身为数字原住民，不等于就会识别假新闻。
 
 - term: huella digital
   gloss: 数字足迹；指纹

@@ -239,7 +239,7 @@
   translation: 他总有办法躲掉会议。
 
 - term: presentismo
-  gloss: 人在心不在的耗工时现象
+  gloss: 耗工时；表演式加班
   labels: [form.]
   topic: work
   body: 与 absentismo（缺勤）相对，指为了显得敬业而长时间待在岗位上，却没有相应产出。注意在阿根廷，这个词通常指全勤奖。
