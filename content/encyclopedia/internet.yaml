@@ -8,7 +8,7 @@
 
 - term: tuitear
   gloss: 发推文
-  labels: [coloq.]
+  labels: []
   topic: internet
   body: 指在推特上发布短消息，由 tuit（英语 tweet）构成，已收入西班牙皇家学院词典。平台改名为 X 后，人们仍沿用这个词。转发叫 retuitear。
   example: Piénsalo dos veces antes de tuitear algo así.
@@ -128,7 +128,7 @@
 
 - term: meme
   gloss: 梗图；网络梗
-  labels: [coloq.]
+  labels: []
   topic: internet
   body: 指在网上被大量转发和改编的搞笑图片、视频或文字。英语原词由生物学家道金斯在 1976 年提出，本指靠模仿传播的文化单位。西班牙语中是阳性名词，按拼写读成两个音节。
   example: Su cara de sorpresa se convirtió en un meme.
@@ -136,7 +136,7 @@
 
 - term: hacerse viral
   gloss: 在网上爆红
-  labels: [coloq.]
+  labels: []
   topic: internet
   body: 指内容像病毒一样在短时间内迅速传播。也可以说 volverse viral 或 viralizarse，新闻报道中同样常见。
   example: El video tardó solo dos horas en hacerse viral.
@@ -216,7 +216,7 @@
 
 - term: selfi
   gloss: 自拍照
-  labels: [coloq.]
+  labels: []
   topic: internet
   body: 英语 selfie 的西班牙语拼写，阳性、阴性都有人用。曾被 Fundéu 基金会选为 2014 年的年度词。自拍杆叫 palo de selfi。
   example: Vamos a hacernos un selfi delante de la catedral.

@@ -112,7 +112,7 @@
 
 - term: autocuidado
   gloss: 自我关照
-  labels: [form.]
+  labels: []
   topic: lifestyle
   body: 由 auto- 和 cuidado 构成，原是卫生保健用语。如今泛指为身心健康而休息、运动、设定界限，也常被美容广告借用。
   example: Dormir ocho horas también es autocuidado.
@@ -120,7 +120,7 @@
 
 - term: procrastinar
   gloss: 拖延
-  labels: [form.]
+  labels: []
   topic: lifestyle
   body: 源自拉丁语，词根 cras 意为“明天”。原是书面词，受英语影响而进入日常交谈。注意不要漏掉第二个 r。
   example: Cuando tengo que estudiar, limpio la casa para procrastinar.
@@ -128,7 +128,7 @@
 
 - term: zona de confort
   gloss: 舒适区
-  labels: [coloq.]
+  labels: []
   topic: lifestyle
   body: 仿译自英语 comfort zone，指让人感到熟悉、安全却缺少挑战的状态。常与 salir de 搭配，是励志话语里的套话。
   example: Mudarme a Chile me obligó a salir de mi zona de confort.
@@ -136,7 +136,7 @@
 
 - term: flexitariano
   gloss: 弹性素食者
-  labels: [form.]
+  labels: []
   topic: lifestyle
   body: 由 flexible 和 vegetariano 拼合而成，仿自英语。指以素食为主、偶尔也吃肉或鱼的人。
   example: "Soy flexitariano: solo como carne en ocasiones especiales."
@@ -144,7 +144,7 @@
 
 - term: ultraprocesado
   gloss: 超加工食品
-  labels: [form.]
+  labels: []
   topic: lifestyle
   body: 指经过多道工业加工、通常含多种添加剂的食品，如汽水和包装糕点。既可作名词，也可作形容词。
   example: Ese cereal parece sano, pero es un ultraprocesado.
@@ -152,7 +152,7 @@
 
 - term: ayuno intermitente
   gloss: 间歇性断食
-  labels: [form.]
+  labels: []
   topic: lifestyle
   body: 指只在固定时段进食、其余时间禁食的饮食方式。ayuno 意为禁食，desayuno（早餐）就由它派生。
   example: Consultó a su médica antes de empezar el ayuno intermitente.
@@ -168,7 +168,7 @@
 
 - term: táper
   gloss: 保鲜盒；饭盒
-  labels: [coloq.]
+  labels: []
   topic: lifestyle
   body: 由品牌名 Tupperware 演变而来，复数是 táperes。在西班牙，comer de táper 就是吃自己带的饭。
   example: Mi madre me dio un táper de lentejas.
@@ -176,7 +176,7 @@
 
 - term: kilómetro cero
   gloss: 本地出产的
-  labels: [Esp., form.]
+  labels: [Esp.]
   topic: lifestyle
   body: 用于食品时，指产地离餐桌很近、无需长途运输。它也指公路里程的起点，用于汽车时则指已上牌但几乎没开过的车。
   example: Este restaurante solo usa productos de kilómetro cero.
@@ -184,7 +184,7 @@
 
 - term: moda rápida
   gloss: 快时尚
-  labels: [form.]
+  labels: []
   topic: lifestyle
   body: 英语 fast fashion 的直译，指快速推出廉价新款服装的商业模式。常出现在有关浪费和劳动条件的批评中。
   example: Dejé la moda rápida y ahora compro ropa de segunda mano.
@@ -272,7 +272,7 @@
 
 - term: reguetón
   gloss: 雷鬼顿
-  labels: [coloq.]
+  labels: []
   topic: lifestyle
   body: 二十世纪九十年代在波多黎各成形的音乐类型，融合了西语雷鬼、牙买加舞厅音乐和嘻哈。这是规范拼写，reggaeton 的写法也很常见。歌手叫 reguetonero。
   example: En esa discoteca solo ponen reguetón.
@@ -376,7 +376,7 @@
 
 - term: año sabático
   gloss: 间隔年；休整的一年
-  labels: [form.]
+  labels: []
   topic: lifestyle
   body: 原指大学教师暂停授课、专心研究的一年。如今泛指暂停学业或工作去旅行、休息的一年，常与 tomarse 搭配。
   example: Se tomó un año sabático para recorrer Sudamérica.

@@ -72,7 +72,7 @@
 
 - term: poliamor
   gloss: 多边恋
-  labels: [form.]
+  labels: []
   topic: relationships
   body: 由 poli-（多）和 amor 构成，指在所有人知情同意的前提下同时维持多段恋爱关系。它与瞒着伴侣的出轨不同，形容词是 poliamoroso。
   example: El documental trata sobre el poliamor y los celos.
@@ -80,7 +80,7 @@
 
 - term: responsabilidad afectiva
   gloss: 情感责任感
-  labels: [form.]
+  labels: []
   topic: relationships
   body: 指意识到自己的言行会影响对方的感受，因而坦诚沟通、不给人虚假期待。这个说法从心理学科普进入了年轻人的日常语言。
   example: Decir claramente lo que buscas es responsabilidad afectiva.

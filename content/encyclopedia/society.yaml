@@ -8,7 +8,7 @@
 
 - term: posverdad
   gloss: 后真相
-  labels: [form.]
+  labels: []
   topic: society
   body: 仿译自英语 post-truth，指刻意歪曲事实、靠煽动情绪来左右舆论的现象。2016 年以后在新闻和评论中大量出现。
   example: En tiempos de posverdad, las emociones pesan más que los datos.
@@ -16,7 +16,7 @@
 
 - term: bulo
   gloss: 谣言；假消息
-  labels: [Esp., coloq.]
+  labels: [Esp.]
   topic: society
   body: 指出于某种目的而散布的虚假消息。词本身并不新，但随着社交媒体成为高频词，新闻里也常用它代替 fake news。辟谣是 desmentir un bulo。
   example: Lo del cierre de los colegios era un bulo.
@@ -24,7 +24,7 @@
 
 - term: España vaciada
   gloss: 人口流失的西班牙内陆
-  labels: [Esp., form.]
+  labels: [Esp.]
   topic: society
   body: 指因人口外流而日益荒凉的西班牙内陆乡村和小城。用 vaciada（被掏空的）而不用 vacía（空的），是要强调这是政策造成的结果。2019 年的马德里游行使它广为人知。
   example: Los pueblos de la España vaciada piden médicos y trenes.
@@ -40,7 +40,7 @@
 
 - term: gentrificación
   gloss: 士绅化；街区高档化
-  labels: [form.]
+  labels: []
   topic: society
   body: 来自英语 gentrification，指老街区改造后富裕人群迁入、租金上涨、原住户被迫搬走的过程。常见于有关马德里、巴塞罗那和墨西哥城的报道。
   example: La gentrificación ha expulsado a los vecinos de toda la vida.
@@ -48,7 +48,7 @@
 
 - term: turismofobia
   gloss: 对过度旅游的反感
-  labels: [form.]
+  labels: []
   topic: society
   body: 由 turismo 和 -fobia 构成，指居民对大批游客带来的拥挤、噪声和高房租的抵触。抗议者往往不接受这个标签，认为自己反对的是发展模式而不是游客。
   example: Los vecinos dicen que no es turismofobia, sino cansancio.
@@ -72,7 +72,7 @@
 
 - term: sororidad
   gloss: 女性互助；姐妹情谊
-  labels: [form.]
+  labels: []
   topic: society
   body: 源自拉丁语 soror（姐妹），构词方式与 fraternidad 相对应。指女性之间的团结与支持，尤其是在面对性别歧视时。
   example: Sus compañeras la apoyaron en un gesto de sororidad.
@@ -80,7 +80,7 @@
 
 - term: micromachismo
   gloss: 日常的隐性性别歧视
-  labels: [form.]
+  labels: []
   topic: society
   body: 指日常生活中不易察觉、被当成理所当然的大男子主义言行。常用复数，多见于性别平等教育和媒体讨论。
   example: Darle siempre la cuenta al hombre es un micromachismo.
@@ -96,7 +96,7 @@
 
 - term: lenguaje inclusivo
   gloss: 性别包容性语言
-  labels: [form.]
+  labels: []
   topic: society
   body: 指避免用阳性形式泛指所有人的表达方式，如说 todos y todas，或用 -e 结尾的 todes。西班牙皇家学院不认可 -e、-x 这类词尾，考试写作中不要使用。
   example: La universidad publicó una guía de lenguaje inclusivo.
@@ -104,7 +104,7 @@
 
 - term: feminicidio
   gloss: 因性别而杀害女性
-  labels: [form.]
+  labels: []
   topic: society
   body: 指因受害者是女性而实施的杀人行为，在许多拉美国家是单独的罪名。阿根廷、智利等国多用 femicidio。
   example: La fiscalía investiga el caso como feminicidio.
@@ -128,7 +128,7 @@
 
 - term: gordofobia
   gloss: 肥胖歧视
-  labels: [form.]
+  labels: []
   topic: society
   body: 由 gordo 和 -fobia 构成，指对体形较胖者的嘲笑、排斥和不公平对待。常见于有关外貌焦虑和时尚业的讨论。
   example: La actriz habló de la gordofobia que sufrió de niña.
@@ -136,7 +136,7 @@
 
 - term: empoderamiento
   gloss: 赋权；自主能力的增强
-  labels: [form.]
+  labels: []
   topic: society
   body: 对应英语 empowerment，指弱势的个人或群体获得掌控自身生活的能力。动词是 empoderar，多用于女性权益和社区发展领域。
   example: La educación es clave para el empoderamiento de las mujeres rurales.
@@ -144,7 +144,7 @@
 
 - term: cultura de la cancelación
   gloss: 取消文化；抵制文化
-  labels: [form.]
+  labels: []
   topic: society
   body: 仿译自英语 cancel culture，指公众因某人的不当言行而集体抵制他。动词 cancelar 因此有了“封杀”的新义。使用这个说法的人多持批评态度。
   example: El humorista dice que teme la cultura de la cancelación.
@@ -208,7 +208,7 @@
 
 - term: indignados
   gloss: “愤怒者”运动的参与者
-  labels: [Esp., form.]
+  labels: [Esp.]
   topic: society
   body: 指 2011 年 5 月 15 日起在西班牙各地广场聚集的抗议者，这场运动也叫 15-M。他们抗议失业、紧缩政策和政治腐败。
   example: Los indignados acamparon en la Puerta del Sol.
@@ -240,7 +240,7 @@
 
 - term: estallido social
   gloss: 社会抗议的大爆发
-  labels: [Chil., Col., form.]
+  labels: [Chil., Col.]
   topic: society
   body: 泛指大规模的社会动荡，在智利特指 2019 年 10 月由地铁涨价引发的抗议浪潮。哥伦比亚也用它指 2021 年的全国性抗议。
   example: El estallido social abrió el debate sobre una nueva constitución.
@@ -288,7 +288,7 @@
 
 - term: puertas giratorias
   gloss: 政商旋转门
-  labels: [form.]
+  labels: []
   topic: society
   body: 比喻官员离任后进入自己曾监管的企业任职，或企业高管转任官员。通常暗指利益冲突。
   example: La nueva ley pretende acabar con las puertas giratorias.
@@ -296,7 +296,7 @@
 
 - term: cordón sanitario
   gloss: 政治封锁线
-  labels: [form.]
+  labels: []
   topic: society
   body: 本指防止疫病扩散的隔离带。在政治上指各党派约定不与某个被视为极端的政党合作或联合执政。
   example: Los demás partidos acordaron un cordón sanitario.
@@ -304,7 +304,7 @@
 
 - term: polarización
   gloss: 两极分化；立场对立
-  labels: [form.]
+  labels: []
   topic: society
   body: 指社会舆论分裂成互不相让的两个阵营，中间立场越来越少。2023 年被 FundéuRAE 选为年度词。
   example: La polarización hace casi imposible llegar a acuerdos.
@@ -312,7 +312,7 @@
 
 - term: negacionista
   gloss: 否认公认事实的人
-  labels: [form., desp.]
+  labels: [desp.]
   topic: society
   body: 原先主要指否认纳粹大屠杀等历史罪行的人。如今也指否认气候变化、疫情等有充分证据的事实的人，阴阳性同形。
   example: Ningún dato convence a un negacionista del cambio climático.
@@ -328,7 +328,7 @@
 
 - term: nueva normalidad
   gloss: 新常态
-  labels: [form.]
+  labels: []
   topic: society
   body: 2020 年新冠疫情期间流行起来，指解除封控后仍保留防疫措施的生活。现在也泛指重大变化之后形成的常态。
   example: Las reuniones por video son parte de la nueva normalidad.
@@ -336,7 +336,7 @@
 
 - term: ecoansiedad
   gloss: 生态焦虑
-  labels: [form.]
+  labels: []
   topic: society
   body: 由 eco- 和 ansiedad 构成，指因气候变化和环境恶化而产生的持续担忧。多见于有关年轻人心理状态的报道。
   example: Leer tantas noticias sobre incendios me provoca ecoansiedad.
@@ -344,7 +344,7 @@
 
 - term: dana
   gloss: 高空冷涡
-  labels: [Esp., form.]
+  labels: [Esp.]
   topic: society
   body: 是 depresión aislada en niveles altos 的首字母缩略词，指一种可能引发暴雨的天气系统，民间常叫 gota fría。2024 年巴伦西亚洪灾后，它被 FundéuRAE 选为年度词。
   example: La dana dejó lluvias torrenciales en el este del país.
@@ -352,7 +352,7 @@
 
 - term: pobreza energética
   gloss: 能源贫困
-  labels: [form.]
+  labels: []
   topic: society
   body: 指家庭无力负担取暖、制冷、照明等基本能源开支的状况。电价上涨或寒潮来临时常见于新闻。
   example: Muchos ancianos sufren pobreza energética en invierno.

@@ -1,6 +1,6 @@
 - term: IA generativa
   gloss: 生成式人工智能
-  labels: [form.]
+  labels: []
   topic: technology
   body: 指能按指令生成文字、图像、声音等内容的人工智能。IA 是 inteligencia artificial 的缩写，字母顺序与英语相反，为阴性。
   example: La IA generativa está cambiando el trabajo de los traductores.
@@ -40,7 +40,7 @@
 
 - term: aprendizaje automático
   gloss: 机器学习
-  labels: [form.]
+  labels: []
   topic: technology
   body: 英语 machine learning 的通行译法，指让计算机从数据中学习规律的技术。其分支“深度学习”叫 aprendizaje profundo。
   example: Usan aprendizaje automático para detectar fraudes.
@@ -72,7 +72,7 @@
 
 - term: metaverso
   gloss: 元宇宙
-  labels: [form.]
+  labels: []
   topic: technology
   body: 指人们以虚拟形象进入并互动的共享虚拟世界。英语原词出自 1992 年的科幻小说《雪崩》，2021 年前后成为热词。
   example: La empresa invirtió millones en el metaverso.
@@ -80,7 +80,7 @@
 
 - term: criptomoneda
   gloss: 加密货币
-  labels: [form.]
+  labels: []
   topic: technology
   body: 由 cripto- 和 moneda 构成，指比特币等依靠密码技术运行的数字货币。口语里常简称 cripto。
   example: Perdió sus ahorros con una criptomoneda desconocida.
@@ -120,7 +120,7 @@
 
 - term: billetera virtual
   gloss: 电子钱包
-  labels: [Am., form.]
+  labels: [Am.]
   topic: technology
   body: 指用来存钱、付款和转账的手机应用，在阿根廷尤其常用。也叫 billetera digital，西班牙多说 monedero electrónico 或 cartera digital。
   example: Pagué el café con la billetera virtual.
@@ -128,7 +128,7 @@
 
 - term: neobanco
   gloss: 纯线上银行
-  labels: [form.]
+  labels: []
   topic: technology
   body: 由 neo-（新）和 banco 构成，指没有实体网点、通过应用提供服务的金融机构。常见于财经报道。
   example: Abrí una cuenta en un neobanco en diez minutos.
@@ -152,7 +152,7 @@
 
 - term: ciberacoso
   gloss: 网络欺凌；网络骚扰
-  labels: [form.]
+  labels: []
   topic: technology
   body: 由前缀 ciber- 和 acoso（骚扰）构成，指通过网络持续羞辱、威胁他人。前缀与后面的词连写，不加连字符。
   example: El colegio tiene un protocolo contra el ciberacoso.
@@ -160,7 +160,7 @@
 
 - term: brecha digital
   gloss: 数字鸿沟
-  labels: [form.]
+  labels: []
   topic: technology
   body: 指不同人群在获得和使用信息技术方面的差距。常用来谈论老年人、乡村居民和低收入家庭的处境。
   example: El cierre de sucursales agrava la brecha digital.
@@ -168,7 +168,7 @@
 
 - term: nativo digital
   gloss: 数字原住民
-  labels: [form.]
+  labels: []
   topic: technology
   body: 仿译自英语 digital native，指从小在电脑和网络环境中长大的人。阴性形式是 nativa digital。
   example: Ser nativo digital no significa saber detectar noticias falsas.
@@ -176,7 +176,7 @@
 
 - term: huella digital
   gloss: 数字足迹；指纹
-  labels: [form.]
+  labels: []
   topic: technology
   body: 传统意思是指纹，因为 digital 本指“手指的”。如今也指一个人上网留下的全部记录，要根据上下文判断。
   example: Todo lo que publicas forma parte de tu huella digital.
@@ -184,7 +184,7 @@
 
 - term: derecho al olvido
   gloss: 被遗忘权
-  labels: [form.]
+  labels: []
   topic: technology
   body: 指在一定条件下要求删除或不再检索出个人信息的权利。2014 年欧盟法院对一起源自西班牙的案件作出判决，使它广为人知。
   example: Pidió al buscador que retirara el enlace alegando su derecho al olvido.
@@ -192,7 +192,7 @@
 
 - term: obsolescencia programada
   gloss: 计划性报废
-  labels: [form.]
+  labels: []
   topic: technology
   body: 指厂商有意缩短产品寿命，促使消费者更换新品。常与“维修权”（derecho a reparar）一起被讨论。
   example: "Mi impresora duró dos años justos: parece obsolescencia programada."
@@ -200,7 +200,7 @@
 
 - term: nomofobia
   gloss: 无手机焦虑
-  labels: [form.]
+  labels: []
   topic: technology
   body: 来自英语 no-mobile-phone phobia 的缩合，指手机不在身边或没电、没信号时的强烈不安。多见于媒体，并不是正式的疾病名称。
   example: Si te angustia salir sin el móvil, quizá tengas nomofobia.
@@ -216,7 +216,7 @@
 
 - term: domótica
   gloss: 智能家居技术
-  labels: [form.]
+  labels: []
   topic: technology
   body: 指自动控制住宅照明、温度、安防等的技术。经法语传入，词根是拉丁语 domus（房屋）。
   example: Gracias a la domótica, enciendo la calefacción desde la oficina.
@@ -224,7 +224,7 @@
 
 - term: internet de las cosas
   gloss: 物联网
-  labels: [form.]
+  labels: []
   topic: technology
   body: 英语 Internet of Things 的直译，指日常物品通过网络互联并交换数据。缩写通常沿用英语的 IoT。
   example: Con el internet de las cosas, hasta la nevera envía datos.
@@ -232,7 +232,7 @@
 
 - term: dron
   gloss: 无人机
-  labels: [form.]
+  labels: []
   topic: technology
   body: 英语 drone 的西班牙语拼写，阳性名词，复数是 drones。航拍用的小型机和军用机都可以这样叫。
   example: Grabaron la boda con un dron.
@@ -240,7 +240,7 @@
 
 - term: electrolinera
   gloss: 电动汽车充电站
-  labels: [Esp., form.]
+  labels: [Esp.]
   topic: technology
   body: 仿照 gasolinera（加油站）造出的词，在拉美一些国家也能见到。单个充电桩叫 punto de recarga。
   example: La próxima electrolinera está a cuarenta kilómetros.
@@ -248,7 +248,7 @@
 
 - term: pódcast
   gloss: 播客
-  labels: [form.]
+  labels: []
   topic: technology
   body: 指可以在网上点播或订阅的音频节目。按西班牙语规则书写时要加重音符号，但不加的写法也很常见。
   example: Escucho un pódcast de historia de camino al trabajo.

@@ -8,7 +8,7 @@
 
 - term: teletrabajo
   gloss: 远程办公
-  labels: [form.]
+  labels: []
   topic: work
   body: 由 tele-（远距离）和 trabajo 构成，动词是 teletrabajar。2020 年以后成为日常用词，法律文件中也使用。拉美不少地方更常说 home office。
   example: Tengo dos días de teletrabajo a la semana.
@@ -72,7 +72,7 @@
 
 - term: falso autónomo
   gloss: 假自雇者
-  labels: [Esp., form.]
+  labels: [Esp.]
   topic: work
   body: 指名义上登记为个体从业者，实际上却像雇员一样受公司支配的人。企业借此逃避社保缴费等义务，属于违法用工。
   example: El juez concluyó que el repartidor era un falso autónomo.
@@ -112,7 +112,7 @@
 
 - term: ERTE
   gloss: 临时停工或减时措施
-  labels: [Esp., form.]
+  labels: [Esp.]
   topic: work
   body: 是 expediente de regulación temporal de empleo 的缩写，指企业依法暂停劳动合同或缩短工时。它不同于解雇，劳动关系仍然保留。新冠疫情期间变得家喻户晓。
   example: Estuve seis meses en ERTE cuando cerró el hotel.
@@ -120,7 +120,7 @@
 
 - term: techo de cristal
   gloss: 玻璃天花板
-  labels: [form.]
+  labels: []
   topic: work
   body: 仿译自英语 glass ceiling，比喻阻碍女性等群体升到高层的无形障碍。常与 romper 搭配。
   example: Rompió el techo de cristal al llegar a la presidencia del banco.
@@ -128,7 +128,7 @@
 
 - term: brecha salarial
   gloss: 薪酬差距
-  labels: [form.]
+  labels: []
   topic: work
   body: brecha 本义是缺口，这个短语指不同群体之间的平均收入差距。不加说明时，通常指男女之间的差距。
   example: La brecha salarial aumenta tras el nacimiento del primer hijo.
@@ -136,7 +136,7 @@
 
 - term: conciliación
   gloss: 工作与生活的平衡
-  labels: [Esp., form.]
+  labels: [Esp.]
   topic: work
   body: 本义是调解、调和，在职场话题中指兼顾工作、家庭和个人生活。动词 conciliar 也可以单独表示这个意思。
   example: El horario flexible facilita la conciliación.
@@ -144,7 +144,7 @@
 
 - term: desconexión digital
   gloss: 下班后的离线
-  labels: [form.]
+  labels: []
   topic: work
   body: 指员工在工作时间之外不查看、不回复工作消息。西班牙等国已把它写入法律，称为 derecho a la desconexión digital。
   example: Escribir a los empleados a medianoche no respeta la desconexión digital.
@@ -152,7 +152,7 @@
 
 - term: renuncia silenciosa
   gloss: 安静辞职；职场躺平
-  labels: [form.]
+  labels: []
   topic: work
   body: 仿译自英语 quiet quitting，2022 年前后流行。它并不是真的辞职，而是只完成分内工作，不再额外付出。
   example: Harto de hacer horas extra, optó por la renuncia silenciosa.
@@ -168,7 +168,7 @@
 
 - term: síndrome del impostor
   gloss: 冒名顶替综合征
-  labels: [form.]
+  labels: []
   topic: work
   body: 指明明有能力，却总觉得成绩全靠运气、担心被人识破的心理。它不是正式的医学诊断，常用于谈论职场和学业压力。
   example: Desde que me ascendieron tengo el síndrome del impostor.
@@ -176,7 +176,7 @@
 
 - term: nómada digital
   gloss: 数字游民
-  labels: [form.]
+  labels: []
   topic: work
   body: 指依靠网络远程工作、不断更换居住地的人，阴阳性同形。西班牙、哥伦比亚等国为这类人设有专门的签证。
   example: Trabaja como nómada digital y ahora vive en Medellín.
@@ -256,7 +256,7 @@
 
 - term: fuga de cerebros
   gloss: 人才外流
-  labels: [form.]
+  labels: []
   topic: work
   body: 字面意思是“大脑外逃”，指科研人员和高技能人才为了更好的条件移居国外。2008 年经济危机后，这个说法在西班牙频繁出现。
   example: Los recortes en ciencia aceleraron la fuga de cerebros.
@@ -272,7 +272,7 @@
 
 - term: emprendimiento
   gloss: 创业；创业项目
-  labels: [form.]
+  labels: []
   topic: work
   body: 来自动词 emprender（着手做），指创办企业的活动。在拉美还常指具体的小生意，创业者叫 emprendedor。
   example: La universidad ofrece un curso de emprendimiento.

@@ -21,7 +21,7 @@ export interface TermSummary {
   term: string;
   /** Its Chinese equivalents, parted by ；. */
   gloss: string;
-  /** Its register, and its regions unless it is used everywhere. */
+  /** Its register unless it is neutral, and its regions unless it is used everywhere. */
   labels: Label[];
 }
 

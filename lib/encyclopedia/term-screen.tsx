@@ -22,9 +22,10 @@ function Facts({ term: { labels, topic } }: { term: Term }): ReactElement {
   const meanings = (kind: 'region' | 'register'): string[] =>
     labels.filter((label) => labelKind(label) === kind).map((label) => labelMeaning(label, t));
   const regions = meanings('region');
+  const registers = meanings('register');
   const facts = [
     ['region', regions.length > 0 ? regions : [t('encyclopedia.everywhere')]],
-    ['register', meanings('register')],
+    ['register', registers.length > 0 ? registers : [t('encyclopedia.neutral')]],
     ['topic', [t(`encyclopedia.topics.${topic}`)]],
   ] as const;
   return (

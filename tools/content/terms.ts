@@ -5,7 +5,7 @@ import path from 'node:path';
 import { z } from 'zod';
 
 import { groupBy } from '@/core/collections';
-import { labelKind, LABELS } from '@/core/dictionary/labels';
+import { LABELS } from '@/core/dictionary/labels';
 import { TOPICS } from '@/core/encyclopedia/terms';
 import type { Term } from '@/core/encyclopedia/terms';
 
@@ -19,9 +19,7 @@ const schema = z.array(
   z.strictObject({
     term: text,
     gloss: text,
-    labels: z
-      .array(z.enum([...LABELS.region, ...LABELS.register]))
-      .refine((labels) => labels.map(labelKind).includes('register'), 'needs a register'),
+    labels: z.array(z.enum([...LABELS.region, ...LABELS.register])),
     topic: z.enum(TOPICS),
     body: text,
     example: text,
