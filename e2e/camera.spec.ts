@@ -90,10 +90,7 @@ test('a region of a photo is glossed, and opens in Translate', async ({ page, ba
   await page.mouse.up();
   await expect(text).toHaveValue(SPANISH[2]);
   await expect(page.getByRole('link', { name: /comprar.*买/ })).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
-    [],
-  );
+  await expectAccessible(page);
 
   await button(page, '翻译').click();
   await expect(page).toHaveURL(/translate/);
