@@ -60,7 +60,6 @@ const reviewSchema = z.object({
   natural: z.string().nullable(),
   chinese: z.string(),
 });
-export type Review = z.infer<typeof reviewSchema>;
 
 const output = z.object({
   /** The sentence as it was judged, which the corrections' offsets refer to. */

@@ -37,7 +37,7 @@ const standIn = (name: string): ViewedWord => viewed([name, name, name, name]);
 const mark = (text: string): ViewedWord => viewed([text, text, text, 'mark'], true);
 
 /** Stands before, between and after sentences. */
-export const EDGE: ViewedWord = { ...standIn('edge'), isMark: true };
+const EDGE: ViewedWord = { ...standIn('edge'), isMark: true };
 const NAME = standIn('properNoun');
 const NUMBER = standIn('numeral');
 const UNKNOWN = viewed(['unknown', 'unknown', 'unknown', 'noun']);
