@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, searchFor, shown, test } from './app';
+import { expect, goOffline, searchFor, shown, test } from './app';
 
 const tabs = (page: Page) => page.getByRole('tablist').last().getByRole('tab');
 
@@ -19,7 +19,11 @@ test('acceptance 11: with Review hidden and Reader first, the order survives a r
   await expect(page.getByRole('heading', { name: '复习', exact: true })).toBeVisible();
 });
 
-test('tabs can be dragged, and Me and one other always stay', async ({ page }) => {
+test('offline, tabs can be dragged, and Me and one other always stay', async ({
+  page,
+  backend,
+}) => {
+  await goOffline(page, backend);
   await page.goto('/tab-bar');
   const switches = page.getByRole('switch');
   await expect(async () => {

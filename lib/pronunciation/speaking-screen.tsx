@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, Platform } from 'react-native';
 
 import { pronounce } from '@/core/spanish/pronunciation';
 import { cleanText } from '@/core/spanish/text';
@@ -12,6 +11,7 @@ import { Notice } from '../components/notice';
 import { Dock, Screen, Scroller } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Card } from '../components/surfaces';
+import { openPermissionSettings } from '../platform/permission-settings';
 import { Text, View } from '../platform/primitives';
 import { SlowSwitch } from '../settings/setting-controls';
 import { playUri, speak, startPlaying } from '../speech/player';
@@ -57,12 +57,7 @@ function Recorder({ word }: { word: string }): ReactElement {
           title={t('speaking.denied')}
           detail={t('speaking.deniedHint')}
         >
-          {Platform.OS === 'web' ? undefined : (
-            <Button
-              label={t('speaking.openSettings')}
-              onPress={() => void Linking.openSettings()}
-            />
-          )}
+          <Button label={t('speaking.openSettings')} onPress={openPermissionSettings} />
         </Notice>
       ) : (
         <Text
