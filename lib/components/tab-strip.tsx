@@ -11,7 +11,7 @@ interface TabStripProps<Value> {
 
 export function TabStrip<Value>({ tabs, selected, onSelect }: TabStripProps<Value>): ReactElement {
   return (
-    <View role="tablist" className="flex-row border-b border-rule bg-card">
+    <View role="tablist" className="flex-row flex-wrap border-b border-rule bg-card">
       {tabs.map(({ value, label }) => (
         <Touchable
           key={label}

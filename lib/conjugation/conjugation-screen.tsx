@@ -98,7 +98,7 @@ function Conjugation({ verb, slots }: { verb: Verb; slots: string }): ReactEleme
         ))}
       </Scroller>
       <Dock>
-        <View className="flex-row rounded-full border border-rule bg-card px-2">
+        <View className="flex-row flex-wrap rounded-3xl border border-rule bg-card px-2">
           {GROUPS.map((group) => (
             <Touchable
               key={group}

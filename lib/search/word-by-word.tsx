@@ -19,11 +19,11 @@ export function WordByWord({ segments }: { segments: GlossedSegment[] }): ReactE
       <Heading>{t('search.wordByWord')}</Heading>
       <Card className="mb-2">
         {segments.map(({ text, readings }, place) => (
-          <View key={place} className="-mt-px flex-row gap-3 border-t border-rule px-4">
-            <Text className="min-w-[30%] max-w-[45%] py-2 text-base font-semibold text-link">
+          <View key={place} className="-mt-px flex-row flex-wrap gap-x-3 border-t border-rule px-4">
+            <Text className="min-w-[30%] max-w-full py-2 text-base font-semibold text-link">
               {text}
             </Text>
-            <View className="flex-1">
+            <View className="grow basis-1/2">
               {readings.length === 0 && (
                 <Text className="py-2.5 text-sm text-muted">{t('search.unknownWord')}</Text>
               )}
