@@ -24,7 +24,7 @@ import { linkTo } from '../shell/links';
 import type { Translation } from './page/page-props';
 
 type Outcome =
-  | { reply: AiReply<TranslateOutput>; language: string }
+  | { reply: AiReply<TranslateOutput>; language: string; gloss?: GlossedWord[] }
   | { failure: FailureCode; gloss: GlossedWord[] };
 
 interface Request {
@@ -58,9 +58,9 @@ function present({ passage, outcome }: Request, inPlace: boolean, t: TFunction):
   if (outcome === undefined) return { ...range, remark: t('reader.translating') };
   if ('failure' in outcome)
     return { ...range, gloss: outcome.gloss, ...remarkOn(outcome.failure, t) };
-  const { reply, language } = outcome;
+  const { reply, language, gloss } = outcome;
   const remark = reply.engine === 'standIn' ? t('reader.sampleReply') : undefined;
-  return { ...range, text: reply.output.translation, language, inPlace, remark };
+  return { ...range, text: reply.output.translation, language, inPlace, gloss, remark };
 }
 
 export function useTranslations(): Translations {
@@ -80,16 +80,18 @@ export function useTranslations(): Translations {
     } = useSettings.getState();
     const input: TranslateInput = { text, from: 'auto', to, style, engine };
     const key = JSON.stringify(input);
+    const gloss = (): Promise<GlossedWord[]> =>
+      glossPassage(packs, text.slice(0, LONGEST_TEXT)).catch(() => []);
     try {
       if (text.length > LONGEST_TEXT) throw new Failure('tooLarge');
       if (!isMember) throw new Failure('notMember');
-      const reply = replies.get(key) ?? callAi(translateKind, input);
-      replies.set(key, reply);
-      return { reply: await reply, language: to };
+      const asking = replies.get(key) ?? callAi(translateKind, input);
+      replies.set(key, asking);
+      const reply = await asking;
+      return { reply, language: to, ...(reply.engine === 'standIn' && { gloss: await gloss() }) };
     } catch (error) {
       replies.delete(key);
-      const gloss = await glossPassage(packs, text.slice(0, LONGEST_TEXT)).catch(() => []);
-      return { failure: failureOf(error), gloss };
+      return { failure: failureOf(error), gloss: await gloss() };
     }
   };
 
