@@ -88,7 +88,10 @@ async function searchLatin(packs: readonly Pack[], text: string): Promise<Findin
   ]);
   const readings = readingsOf(found.filter(({ hypothesis }) => whole.includes(hypothesis)));
   const isCommon = readings.some(({ lemma, exact }) => exact && lemma.band !== null);
-  const isExact = readings.some(({ lemma, exact }) => exact && lemma.gloss !== '');
+  // One who types aser means hacer, and not the name Aser.
+  const isExact = readings.some(
+    ({ lemma, exact }) => exact && lemma.gloss !== '' && (lemma.pos !== 'properNoun' || isCommon),
+  );
   const offersSuggestions = words.length === 1 && !isCommon;
   const [best] = readings;
   const sentenceText = best === undefined ? typed : spellingOf(best);
