@@ -8,11 +8,12 @@ import { findingSchema } from './finding';
 import type { Finding } from './finding';
 import { lexiconOf } from './lexicon/lexicon';
 import type { Lexicon } from './lexicon/lexicon';
+import { findNounsNear } from './lexicon/respellings';
 import { HELPER_VERBS } from './rule';
 import type { Conjugate, Explanation, Fix, Rule } from './rule';
 import { VERB_ACCENT } from './rules/accents';
 import { RULES } from './rules/all';
-import { fitsPlace, mayBeMisspelled } from './rules/spelling';
+import { fitsPlace, isVerbInNounPlace, mayBeMisspelled } from './rules/spelling';
 import { neededWords, selector } from './syntax/selector';
 import { tag, tagSentences } from './syntax/tagger';
 import { span } from './syntax/token';
@@ -86,7 +87,12 @@ async function checkSentence(
     if (respellings.length === 0) continue;
     token.options = [...token.options.filter(({ source }) => source !== 'guess'), ...respellings];
   }
-  if (suspects.length > 0) tag(edge);
+  const misplaced = tokens.filter(isVerbInNounPlace);
+  for (const token of misplaced) {
+    const nouns = await findNounsNear(lexicon, token.word);
+    if (nouns.length > 0) token.options = nouns;
+  }
+  if (suspects.length + misplaced.length > 0) tag(edge);
 
   const draft = new Draft(lexicon, edge);
   let called = rulesForWords(edge);

@@ -72,6 +72,7 @@ export class Draft {
     const tokens = tokenize(text).map(
       (each, i) => new Token(each.text, i === 0 ? first.gap : each.gap, start, end),
     );
+    for (const each of tokens) each.typed = first.typed;
     link([first.prev, ...tokens, last.next]);
     await describe(this.lexicon, tokens);
     tag(this.edge);

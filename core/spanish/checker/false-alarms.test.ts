@@ -44,6 +44,9 @@ test('what only looks like a mistake is left alone', async () => {
     No sé si vendrá. | No dudo que es verdad. | ¿No crees que es tarde? | Quizá ella tenga razón.
     Ayer casi pierdo el tren. | El periódico de ayer dice eso. | Tengo comida para tres días.
     Salió en busca de ayuda. | Mas no pudo. | ¡Que aproveche! | Yo lavo y tú secas.
+    Mi amigo y vecino se llama Chen Hao. | ¿Cuando eras niño vivías aquí? | Asere, ¿qué bolá?
+    Era demasiado tarde. | Miles de personas están aquí. | Es hijo único. | Te quiero ver a ti.
+    Es mejor persona de lo que crees. | Lo supe al llegar ella. | Son madre e hija.
     Vimos «The Lord of the Rings». | Escribe a ana.li@example.com. | El Sr. Wang dijo 你好。`);
   expect(await flagged(nearMisses)).toEqual([]);
 });

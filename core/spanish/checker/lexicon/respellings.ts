@@ -19,6 +19,7 @@ const SLIP_COST = 7;
 const MISCONJUGATION_DISTANCE = 0.3;
 const SAME_SOUND_DISTANCE = 0.35;
 const OMISSION_SHARE = 0.6;
+const SMALL_SLIP_SHARE = 0.7;
 /** A short word is one consonant away from many others, slang that no list has included. */
 const SHORT = { letters: 5, farthest: 0.8 };
 const MISSING_SPACE_COST = 6;
@@ -31,7 +32,15 @@ const NEVER_OFFERED =
  * word. The longer a word, the less likely that another is near it by chance.
  */
 function dearestFor({ length }: string): number {
-  return Math.min(17, 7 + 1.15 * length);
+  return Math.min(19, 7 + 1.15 * length);
+}
+
+/** Whether a long word has one wrong vowel, or one letter too many inside it. */
+function isSmallSlip(typed: string, meant: string): boolean {
+  const at = Array.from(typed).findIndex((letter, i) => letter !== meant[i]);
+  if (typed.length <= SHORT.letters + 1 || at < 1 || at === typed.length - 1) return false;
+  const isVowelSwap = /^[aeiou]{2}$/.test(typed.charAt(at) + meant.charAt(at));
+  return [meant.slice(at), isVowelSwap && meant.slice(at + 1)].includes(typed.slice(at + 1));
 }
 
 function distanceBetween(typed: string, meant: string): number {
@@ -45,7 +54,8 @@ function distanceBetween(typed: string, meant: string): number {
     Array.from(meant).reduce((found, letter) => found + Number(letter === typed[found]), 0) ===
     typed.length;
   const isSwap = Array.from(typed).sort().join() === Array.from(meant).sort().join();
-  return isOmission || isSwap ? distance * OMISSION_SHARE : distance;
+  if (isOmission || isSwap) return distance * OMISSION_SHARE;
+  return isSmallSlip(typed, meant) ? distance * SMALL_SLIP_SHARE : distance;
 }
 
 /** The key with a stem change undone that does not belong in the form: quieremos, vuelví. */
@@ -81,6 +91,15 @@ async function splitInTwo(lexicon: Lexicon, word: string): Promise<Respelling[]>
     const cost = Math.max(first.cost, second.cost) + MISSING_SPACE_COST;
     return { ...second, form: parts.join(' '), cost, misconjugated: false };
   });
+}
+
+/** Nouns that differ from a verb form in their last vowel alone: trabajo for trabaja. */
+export async function findNounsNear(lexicon: Lexicon, word: string): Promise<Respelling[]> {
+  const forms = ['o', 'a', 'e'].map((vowel) => word.replace(/[oae](?=s?$)/, vowel));
+  return [...(await lexicon.lookUp(forms)).values()]
+    .flatMap(({ readings }) => readings)
+    .filter(({ tag, source }) => tag === 'NOUN' && source === 'core')
+    .map((noun) => ({ ...noun, misconjugated: false }));
 }
 
 const endsStressed = (word: string): boolean => /[áéíó]s?$/.test(word);

@@ -2,8 +2,9 @@
 import { removeAcute } from '../../syllables';
 import { patternRule } from '../patterns';
 import type { Explanation, Rule } from '../rule';
-import { isMainVerb } from '../syntax/clause';
+import { isMainVerb, sentenceStart } from '../syntax/clause';
 import { capitalise } from '../syntax/inflect';
+import { pastTimeAt } from '../syntax/time';
 import { span } from '../syntax/token';
 import type { Token } from '../syntax/token';
 import { TOLERATED } from '../words/english';
@@ -63,7 +64,8 @@ export const ACCENT_RULES: Rule[] = [
     [ano] NUM|ADJ|PART|que|de → año
     NUM NOUN al [ano] → año
     todo el [ano] → año
-    DET|~tener|de [sueno] → sueño`,
+    DET|~tener|de [sueno] → sueño
+    EDGE|yo|siempre [sueno] con INF → sueño`,
   ),
   {
     id: 'accent',
@@ -106,6 +108,38 @@ export const ACCENT_RULES: Rule[] = [
       verb.before('me|te|le|nos|les').is('se') && verb.before('CLITIC|@aside').is('!yo')
         ? { text: verb.entry.variants.find(({ lemma }) => lemma === verb.lemma)?.form }
         : undefined,
+  },
+  {
+    id: 'dated-preterite',
+    kind: 'accent',
+    article: 'preterite',
+    reason: {
+      zh: '这句话说的是过去的事，简单过去时要加重音符号：{from} 应写作 {to}。',
+      en: 'The sentence tells of the past, and the preterite takes an accent: {to}.',
+      es: 'La oración habla del pasado, y el indefinido lleva tilde: {to}.',
+    },
+    on: '?VERB',
+    fix(verb) {
+      const past = verb.entry.variants.find(({ slots }) =>
+        slots.includes('indicative.preterite/1'),
+      );
+      if (past === undefined) return undefined;
+      const before = verb.before('me|lo|la|le|no|también');
+      const lead = span(sentenceStart(verb), before);
+      // What opens the sentence is a time, and no clause that a command could follow.
+      const isDated =
+        before.is(',|@year|pasado|pasada') &&
+        lead.some(
+          (token) =>
+            token.is('@year') ||
+            pastTimeAt(token) !== undefined ||
+            (token.is('@past') && lead[0]?.is('cuando') === true),
+        ) &&
+        lead.filter((token) => token.is('VERB&-hace')).length <= Number(lead[0]?.is('cuando'));
+      return isDated && verb.next.is('PREP&-de&-del|DET|NAME|ADV')
+        ? { text: past.form }
+        : undefined;
+    },
   },
   {
     id: 'second-preterite',

@@ -14,7 +14,11 @@ function nounBefore(adjective: Token): Token | undefined {
   if (before.is('NOUN')) return before;
   const other = before.is('y|e') ? before.prev : before;
   // In ojos azul claro, the second word describes the colour.
-  if (other.is('!ADJ') || before.is('@colour') || adjective.next.is('!@pause|CONJ'))
+  if (
+    other.is('!ADJ') ||
+    before.is('@colour') ||
+    adjective.next.is('!@pause|CONJ|también|porque|que')
+  )
     return undefined;
   return adjective.is('=ADJ|?PART|@colour') || adjective.prev.is('@degree')
     ? nounBefore(other)
@@ -75,7 +79,8 @@ function mayBePredicate(noun: Token, adjective: Token): boolean {
     return noun.is('@time') ? adjective.is('@state') : first === noun && noun.is('?VERB');
   if (adjective.is('rápido|seguro|urgente|temprano') || noun.is('fondo|general|parte')) return true;
   if (
-    adjective.is('~divertido|~variado|~complicado') ||
+    adjective.is('~divertido|~variado|~complicado|~rizado|~ondulado') ||
+    (adjective.is('llamado|llamada|llamados|llamadas') && adjective.next.is('NAME|@quote')) ||
     before.is('~tener|~haber|~necesitar|~querer|~buscar')
   )
     return false;

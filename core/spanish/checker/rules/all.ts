@@ -2,6 +2,7 @@ import type { Rule } from '../rule';
 import { ACCENT_RULES } from './accents';
 import { ADJECTIVE_AGREEMENT_RULES } from './adjective-agreement';
 import { ARTICLE_RULES, CONTRACTION } from './articles';
+import { BARE_NOUN_RULES } from './bare-nouns';
 import { CALQUE_RULES } from './calques';
 import { CAPITAL_RULES, OPENING_CAPITAL } from './capitals';
 import { NEGATIVE_COMMAND } from './commands';
@@ -13,6 +14,7 @@ import { GUSTAR_RULES } from './gustar';
 import { MISSING_WORD_RULES } from './missing-words';
 import { NOUN_AGREEMENT_RULES } from './noun-agreement';
 import { NUMBER_RULES } from './numbers';
+import { MISSING_CLITIC } from './object-pronouns';
 import { PERSONAL_A_RULES } from './personal-a';
 import { PLACE_AND_TIME_RULES } from './place-and-time';
 import { PREDICATE_NOUN, PREDICATE_RULES } from './predicate-agreement';
@@ -51,12 +53,14 @@ export const RULES: readonly Rule[] = [
   ...PLACE_AND_TIME_RULES,
   ...SER_ESTAR_RULES,
   ...ARTICLE_RULES,
+  ...BARE_NOUN_RULES,
   PREDICATE_NOUN,
   ...NOUN_AGREEMENT_RULES,
   CONTRACTION,
   ...ADJECTIVE_AGREEMENT_RULES,
   ...GUSTAR_RULES,
   ...PRONOUN_RULES,
+  MISSING_CLITIC,
   ...SUBJECT_VERB_RULES,
   ...PREDICATE_RULES,
   ...PERSONAL_A_RULES,

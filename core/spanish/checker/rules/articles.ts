@@ -17,6 +17,14 @@ function withArticle(noun: Token): Fix | undefined {
     : { text: `${article} ${noun.word}`, names };
 }
 
+/** The word after a noun phrase and any complement with de: gente de aquí es. */
+function verbPastComplement(noun: Token): Token {
+  const last = phraseEnd(noun);
+  return last.after(
+    last.next.is('de|del') ? 'de|del|DET|NOUN|NAME|ADJ|aquí|allí|@aside' : '@aside',
+  );
+}
+
 const missingArticle = (
   explanation: Omit<Explanation, 'kind'>,
   on: string,
@@ -44,23 +52,6 @@ export const ARTICLE_RULES: Rule[] = [
     !y|NUM [un] cien !por → ∅
     ¡ qué [un|una] NOUN → ∅`,
   ),
-  {
-    id: 'bare-count-noun',
-    kind: 'article',
-    article: 'indefinite-article',
-    reason: {
-      zh: '单数可数名词 {from} 带有形容词时，前面要加不定冠词：{to}。',
-      en: 'A singular noun that can be counted, such as {from}, needs an article here: {to}.',
-      es: 'Un sustantivo contable en singular, como {from}, lleva aquí artículo: {to}.',
-    },
-    on: 'NOUN&@countable&@sg',
-    fix: (noun) =>
-      noun.prev.is('~ser|~ver|~leer|~comprar|~visitar') &&
-      noun.next.is('muy') &&
-      noun.next.next.is('ADJ')
-        ? { text: `${noun.gender === 'f' ? 'una' : 'un'} ${noun.word}` }
-        : undefined,
-  },
   missingArticle(
     {
       id: 'todos-los',
@@ -85,9 +76,17 @@ export const ARTICLE_RULES: Rule[] = [
     },
     'vida|=NOUN&@common&-@time&-@kin&-@course&-dios|=NOUN&@core&@pl&-@time&-@course|@language&@m&@sg',
     (noun) =>
-      (noun.prev.is('EDGE|porque') || (noun.prev.is('que') && noun.prev.prev.is('@believing'))) &&
+      (noun.prev.is('EDGE|porque|pero|cuando|aunque') ||
+        (noun.prev.is('que') && noun.prev.prev.is('@believing'))) &&
       noun.next.is('!NAME') &&
-      phraseEnd(noun).after('@aside').is('es|son|era|eran|está|están|tiene|tienen'),
+      noun.is('!@partitive|miles|cientos') &&
+      (noun.is('@pl|@mass|@countable') || noun.after('de|del|la|los|las').is('!NAME')) &&
+      (verbPastComplement(noun).is(
+        'es|son|era|eran|fue|fueron|está|están|estaba|estaban|tiene|tienen|puede|pueden|necesitan|deben|quieren',
+      ) ||
+        (noun.is('@mass|@thing') &&
+          noun.next.is('me|nos') &&
+          noun.next.next.is('~ayudar|~hacer|~permitir|~enseñar'))),
   ),
   missingArticle(
     {
@@ -140,7 +139,19 @@ export const ARTICLE_RULES: Rule[] = [
     cumpleaños es [NUM] de @month → el $1
     ~nacer [NUM] de @month → el $1
     VERB&-~ser&-~llamar&-~decir|con|para|por [señor&-@capitalised] NAME → el $1
-    VERB&-~ser&-~llamar&-~decir|PREP [señora&-@capitalised] NAME → la $1`,
+    VERB&-~ser&-~llamar&-~decir|PREP [señora&-@capitalised] NAME → la $1
+    EDGE|y [señor|presidente|príncipe|doctor|profesor|rey] NAME CLITIC* VERB&@third&@past → el $1
+    EDGE|y [señora|princesa|doctora|profesora|reina] NAME CLITIC* VERB&@third&@past → la $1
+    durante [vacaciones] → las $1
+    durante [verano|invierno|día|viaje] !y → el $1
+    ~levantar|~acostar|~despertar|~empezar|~cenar a [NUM&-una&-uno&-@digits] @stop → las $1
+    VERB|NOUN a [NUM&-una&-uno] de la mañana|tarde|noche → las $1
+    para|con todos [que] VERB → los $1
+    en [futuro|pasado] , → el $1
+    !DET|PREP|NUM|ADJ [próxima] semana → la $1
+    uno de [mejores] NOUN&@m → los $1
+    una de [mejores] NOUN&@f → las $1
+    en|por todo [mundo] @stop → el $1`,
   ),
   patternRule(
     {

@@ -33,7 +33,8 @@ export const CALQUE_RULES: Rule[] = [
     ],
     `[soy|eres|estoy] NUM NUM|y* años @pause|CONJ|de → ~tener
     @subject|@person|cuando|NAME [es|era|está|estaba] NUM NUM|y* años @pause|CONJ|de → ~tener
-    ~tener NUM NUM|y* [años ~viejo] → años`,
+    ~tener NUM NUM|y* [años ~viejo] → años
+    EDGE [es|está] NUM NUM|y* años de edad → ~tener`,
   ),
   calque(
     'sensation',
@@ -44,14 +45,17 @@ export const CALQUE_RULES: Rule[] = [
       '{cue} es un sustantivo y va con «tener»',
     ],
     `[~estar&@verbal|soy|eres|somos] muy|~mucho* @sensation&@sg&-calor → ~tener
-    [estoy|estás|estamos|soy] muy|~mucho* calor → ~tener`,
+    [estoy|estás|estamos|soy] muy|~mucho* calor → ~tener
+    [~ser&@verbal] muy miedo|hambre|sed|suerte|éxito → ~tener`,
   ),
   calque(
     'weather',
     'defective-verbs',
     ['描述冷热等天气用 hacer', 'Weather is told with “hacer”', 'El tiempo se dice con «hacer»'],
     `EDGE|hoy|aquí|porque|cuando|y [es|era|está|estaba] muy|mucho* calor|viento|sol @pause|CONJ|en → ~hacer
-    EDGE|hoy|aquí [es|era] mucho frío @stop → ~hacer`,
+    EDGE|hoy|aquí [es|era] mucho frío @stop → ~hacer
+    en el* @season|@month|@placeName [es|era|está|estaba] muy|mucho* calor|viento @pause|CONJ|en → ~hacer
+    EDGE|porque|pero no [es|está] muy|mucho* calor .|en → ~hacer`,
   ),
   calque(
     'name',
@@ -72,7 +76,8 @@ export const CALQUE_RULES: Rule[] = [
       '«Conocer» va con personas y lugares, y «saber», con datos y habilidades',
     ],
     `[sé|sabes|sabemos] a @possessive @person → ~conocer
-    !a [~conocer&VERB] qué|dónde|cuándo|si|=INF → ~saber`,
+    !a [~conocer&VERB] qué|dónde|cuándo|si|=INF → ~saber
+    [~conocer&VERB] cómo =INF → ~saber`,
   ),
   calque(
     'ask',
@@ -105,7 +110,17 @@ export const CALQUE_RULES: Rule[] = [
     [~abrir&@verbal] el|la televisión|tele|televisor @pause|CONJ → ~encender
     [~cerrar&@verbal] el|la tele|televisor @pause|CONJ → ~apagar
     [~atender&@verbal] a|al la* escuela|universidad|colegio|concierto → ~asistir
-    yo [hay] que → tengo`,
+    [~hacer&@verbal] el mismo error → ~cometer`,
+  ),
+  calque(
+    'obligation',
+    'infinitive-periphrases',
+    [
+      'hay que 没有主语，说某人必须做某事用 tener que',
+      '“Hay que” has no subject; a person uses “tener que”',
+      '«Hay que» es impersonal; con sujeto se usa «tener que»',
+    ],
+    'yo [hay] que → tengo',
   ),
   calque(
     'occasions',
@@ -116,7 +131,20 @@ export const CALQUE_RULES: Rule[] = [
       'Cada ocasión es una «vez», no un «tiempo»',
     ],
     `!en|de|~haber|~tener [muchos tiempos] !verbales → muchas veces
-    [a tiempos] , → a veces`,
+    [a tiempos] , → a veces
+    ~ir|~visitar|~ver|~viajar|~leer|fui !@verbal|@pause|en|de|los* NUM [tiempos] @stop → veces
+    cada [tiempo] que → vez
+    por [primero|primer tiempo] → primera vez`,
+  ),
+  calque(
+    'interested',
+    'ser-estar',
+    [
+      'interesante 是“有趣的”，“感兴趣的”是 interesado',
+      '“Interesante” is “interesting”, not “interested”',
+      'Quien siente interés está interesado',
+    ],
+    'estoy|estás|estamos @degree* [~interesante] en → interesado',
   ),
   calque(
     'holiday',

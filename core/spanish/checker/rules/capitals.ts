@@ -1,5 +1,6 @@
 /** Capital letters, which Spanish uses less than English. */
 import type { Rule } from '../rule';
+import { follows } from '../syntax/clause';
 import { capitalise } from '../syntax/inflect';
 import { span } from '../syntax/token';
 import type { Token } from '../syntax/token';
@@ -9,7 +10,9 @@ import { list } from '../words/list';
 
 const { weekday, month, season, language } = NOUN_CLASSES;
 const NATIONALITIES = list(`americano estadounidense mexicano europeo asiático africano tailandés
-  canadiense británico colombiano peruano cubano chileno brasileño hispano filipino`);
+  canadiense británico colombiano peruano cubano chileno brasileño hispano filipino
+  australiano irlandés holandés sueco griego egipcio venezolano puertorriqueño taiwanés
+  latinoamericano afroamericano católico budista musulmán judío`);
 /** Also names of people or countries. */
 const NAMES_TOO = list('julio domingo abril china filipinas');
 
@@ -26,6 +29,29 @@ function isCommonWord(name: Token): boolean {
     return false;
   if (isIn(weekday, month, season)) return true;
   return isIn(language, NATIONALITIES) && name.prev.is('NOUN|@verbal|en|y|e');
+}
+
+const OFFICES = list('presidente senador gobernador profesor madre padre hermano abuelo');
+
+/** Whether its place shows a capitalised word to be an ordinary one: ayer, Mi tío; soy Budista. */
+function isPlainWord({ entry, next, prev, text, word }: Token): boolean {
+  const [reading] = entry.readings;
+  if (
+    reading?.source !== 'core' ||
+    text !== capitalise(word) ||
+    word.length < 2 ||
+    next.is('@capitalised')
+  )
+    return false;
+  if (prev.is(','))
+    return (
+      !follows(prev, 'VERB&-@copula|@quote|NAME') &&
+      (reading.tag === 'VERB' || ['mi', 'yo', 'él', 'nosotros'].includes(reading.lemma)) &&
+      next.is('!PUNCT|VERB&@third&-@first')
+    );
+  if (OFFICES.has(reading.lemma))
+    return prev.is(NOUN_CLASSES.kin.has(reading.lemma) ? 'mi|mis' : 'DET|ADJ|~ser|al|del');
+  return reading.tag === 'ADJ' && prev.is('muy') && next.is('@pause|CONJ');
 }
 
 export const CAPITAL_RULES: Rule[] = [
@@ -50,6 +76,17 @@ export const CAPITAL_RULES: Rule[] = [
     },
     on: 'CLITIC&@capitalised&-@opening&-@shouted',
     fix: ({ word }) => ({ text: word }),
+  },
+  {
+    id: 'common-word-capital',
+    kind: 'capitals',
+    reason: {
+      zh: '{from} 在这里不是专有名词，也不在句首，要小写：{to}。',
+      en: '{from} is no name here, and opens no sentence, so it takes no capital: {to}.',
+      es: '{from} no es aquí un nombre propio ni abre la oración, así que va en minúscula: {to}.',
+    },
+    on: 'NAME&-@opening&-@givenName&-@core',
+    fix: (name) => (isPlainWord(name) ? { text: name.word } : undefined),
   },
   {
     id: 'name-capital',
@@ -78,7 +115,12 @@ export const CAPITAL_RULES: Rule[] = [
       },
     },
     `los|en|de|a [estados&-@capitalised unidos] → Estados Unidos
-    en|a|de|desde [china&-@capitalised] @pause|CONJ|PREP → China`,
+    en|a|de|desde [china&-@capitalised] @pause|CONJ|PREP → China
+    estados&@capitalised [unidos&-@capitalised] → Unidos
+    [estados&-@capitalised] unidos&@capitalised → Estados
+    corea|américa del [sur&-@capitalised] → Sur
+    corea|américa del [norte&-@capitalised] → Norte
+    [nueva&-@capitalised|nuevo] york → Nueva`,
   ),
 ];
 

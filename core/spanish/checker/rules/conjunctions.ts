@@ -87,6 +87,12 @@ export const CONJUNCTION_RULES: Rule[] = [
     },
     `[a pesar de] no|CLITIC* =VERB → a pesar de que
     [debido a] no|CLITIC* =VERB → debido a que
-    EDGE|yo [creo|pienso] es|son|está|hay|tiene → $1 que`,
+    EDGE|yo [creo|pienso] es|son|está|hay|tiene → $1 que
+    porque|pero|y|también|@subject [creo|pienso|supongo|cree|piensa|creía|pensaba|pensé] no* es|son|está|hay|tiene|era|sería|fue → $1 que
+    EDGE|yo|porque|pero [creo|pienso|supongo] DET NOUN ADJ* es|son|está|están|tiene → $1 que
+    EDGE|yo|porque|pero [creo|pienso|supongo|espero] @subject&-yo no|CLITIC* VERB → $1 que
+    EDGE [cada vez] @subject* =VERB&@first !@pause|más|menos|mejor|peor* , → cada vez que
+    tiempo|años|meses [desde] @subject|CLITIC* VERB&-hace&-hacía&-hará → desde que
+    [desde] yo* era|tenía → desde que`,
   ),
 ];

@@ -14,7 +14,8 @@ export const DEGREE_RULES: Rule[] = [
       },
     },
     `@copula|~sentir|NOUN @aside* [~mucho] ?ADJ&-@language&-antes&-~mejor&-~peor&-~mayor&-~menor&-@person&-@mass&-~superior&-~inferior @pause|CONJ|PREP|SUB → muy
-    @copula|~hablar|~cantar|~cocinar|~bailar [mucho] bien|lejos|cerca|tarde !de|del → muy`,
+    @copula|~hablar|~cantar|~cocinar|~bailar [mucho] bien|lejos|cerca|tarde !de|del → muy
+    ~dormir|~llegar|~levantar|~acostar|~despertar [mucho] tarde|temprano → muy`,
   ),
   patternRule(
     {
@@ -33,7 +34,9 @@ export const DEGREE_RULES: Rule[] = [
     @gustar [muy] @stop|el|la|los|las|INF → mucho
     ?VERB&-@copula [muy] @stop → mucho
     ~tener [muy] amigos @stop → muchos
-    [muy me|te|le|nos|les @liking] → $2 $3 mucho`,
+    [muy me|te|le|nos|les @liking] → $2 $3 mucho
+    ~tener|~hacer|~haber [muy] =NOUN&@pl&@core → muchos
+    @activity|@intransitive|trabajo|estudio [muy] ~el|porque|con → mucho`,
   ),
   patternRule(
     {
@@ -50,7 +53,12 @@ export const DEGREE_RULES: Rule[] = [
     gusta [mucha|muchos|muchas] @pause|porque → mucho
     ~estar [demasiada|demasiados|demasiadas] ADJ|PART @pause|CONJ|PREP → demasiado
     @copula [un|una poca] ADJ !NOUN → un poco
-    @copula [una poco] ADJ !NOUN → un poco`,
+    @copula [una poco] ADJ !NOUN → un poco
+    @intransitive&@verbal [mucha] @pause|CONJ|SUB|PREP&-de → mucho
+    @intransitive&@verbal&-@they&-INF&-@we [muchos|muchas] @pause|CONJ|SUB|PREP&-de → mucho
+    @person [mucha] @stop|porque → mucho
+    ~trabajar|~estudiar muy* [dura] @pause|CONJ|SUB|PREP → duro
+    @copula [mucha|muchos|muchas] más|menos =ADJ !NOUN → mucho`,
   ),
   patternRule(
     {
@@ -67,7 +75,9 @@ export const DEGREE_RULES: Rule[] = [
     ~ser un|una NOUN muy* [mal] @stop|CONJ|, → malo
     un|una|mucha|~tener muy* [bien] =NOUN&@core&-@time&-@kin → buen
     @thing|comida|relación|~clase|~nota ~ser muy* [bien] @pause|CONJ → bueno
-    ~cocinar|~cantar|~bailar|~hablar|~jugar|~dormir|~escribir muy* [bueno] @stop|CONJ → bien`,
+    ~cocinar|~cantar|~bailar|~hablar|~jugar|~dormir|~escribir muy* [bueno] @stop|CONJ → bien
+    ~tener|hay|con un|una|unos|unas|~mucho* NOUN muy [bien] @stop|CONJ → bueno
+    ~ser muy* [bien] persona|@person&NOUN&-?ADJ&-@kin&-~hombre&-~mujer → buen`,
   ),
   patternRule(
     {

@@ -31,7 +31,10 @@ export const DIACRITIC_RULES: Rule[] = [
     [ojala] → ojalá
     [aún] así → aun
     EDGE|@subject|no|eso|esto|que [seria] @degree|ADJ|DET|INF → sería
-    los [angeles] !NAME → Ángeles`,
+    los [angeles] !NAME → Ángeles
+    EDGE la [bebe] ADJ|es|está → bebé
+    una|nuestro|nuestra|primer|nuevo [bebe] !NOUN|DET → bebé
+    me|nos [enseño] a INF !mismo|misma|solo|sola|yo|a → enseñó`,
   ),
   patternRule(
     pair(
@@ -165,7 +168,8 @@ export const DIACRITIC_RULES: Rule[] = [
     `¿ PREP* [que] !no|si|sí|@question|@subject → qué
     ¿ PREP* [donde] → dónde
     ¿ [como] CLITIC* VERB → cómo
-    ¿ PREP* [cuando] !@pause* ? → cuándo
+    ¿ PREP* [cuando] !@pause|VERB* VERB !@pause|VERB|que* ?|que → cuándo
+    ¿ PREP* [cuando] ? → cuándo
     ¿ PREP* [quien] → quién
     ¿ PREP* [quienes] → quiénes
     ¿ PREP* [cual] → cuál
@@ -185,6 +189,12 @@ export const DIACRITIC_RULES: Rule[] = [
     ~saber|~preguntar|~imaginar|~explicar [como] CLITIC* VERB → cómo
     ~saber|~preguntar [donde] → dónde
     ~saber|~preguntar [quien] → quién
-    ~saber|~preguntar [cual] → cuál`,
+    ~saber|~preguntar [cual] → cuál
+    ~saber|~preguntar|~entender|~explicar|~mostrar|~aprender [como] @subject|CLITIC* VERB&-@copula&-@modal → cómo
+    no sé [como] DET NOUN CLITIC* VERB → cómo
+    no sé|sabía [que] @modal INF @stop → qué
+    sobre [como] CLITIC* VERB → cómo
+    ${ASKING}|sobre [donde] INF → dónde
+    ~saber|~preguntar|~imaginar [cuanto] @subject|CLITIC* VERB|tiempo → cuánto`,
   ),
 ];

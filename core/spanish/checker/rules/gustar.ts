@@ -29,7 +29,15 @@ function likedAfter(verb: Token): Token | undefined {
     return first.is('INF|que|NAME') || (first.is('~el') && verb.is('@gustar')) ? first : undefined;
   // These say when or how much, not what: los domingos, un pepino, horrores.
   const isHowMuch = verb.is('!@gustar') && first.is('!@definite');
-  return isHowMuch || noun.is('@time|horrores') ? undefined : first;
+  // With nothing else to like, a time is what is liked: me gustan los veranos.
+  const isWhen =
+    noun.is('@time') &&
+    !(
+      verb.is('@gustar') &&
+      noun.is('@season|vida|vacaciones|parte|curso|navidad') &&
+      phraseEnd(noun).next.is('!INF|DET')
+    );
+  return isHowMuch || isWhen || noun.is('horrores') ? undefined : first;
 }
 
 /** The person who likes, wrongly put as the subject. */
@@ -197,7 +205,7 @@ export const GUSTAR_RULES: Rule[] = [
       en: 'The subject here is {liked}, and the verb agrees with it: {to}, not {from}.',
       es: 'El sujeto aquí es {liked}, y el verbo concuerda con él: {to}, no {from}.',
     },
-    on: 'VERB&@liking&-~molestar&-~interesar|INF&@gustar|interesa|molesta',
+    on: 'VERB&@liking&-~molestar&-~interesar|INF&@gustar|interesa|interesan|molesta',
     fix: agreeWithLiked,
   },
   {

@@ -24,17 +24,30 @@ function mustBeReflexive(verb: Token): boolean {
     );
   if (verb.is('~dar')) return next.is('cuenta') && next.after('de').is('que');
   if (verb.is('~parecer'))
-    return next.is('a') && next.next.is('@possessive') && next.next.next.is('@kin');
+    return (
+      verb.after('mucho|más').is('a') && verb.after('mucho|más').after('@possessive').is('@kin|~él')
+    );
   if (verb.is('~mudar')) return next.is('a') && next.next.is('NAME');
   if (verb.is('~enamorar|~graduar'))
     return next.is('de') && next.next.is('NAME|@subject|@definite');
   if (verb.is('~divertir'))
     return verb.is('!@third|@they') && verb.after('mucho').is('@pause|CONJ|en|con');
+  if (verb.is('~convertir'))
+    return (
+      next.is('en') &&
+      next.next.is('un|una|@person') &&
+      span(next).filter((token) => token.is('DET|a')).length < 2
+    );
+  if (verb.is('~casar'))
+    return next.is('con') && verb.is('@past') && next.next.is('NAME|@subject|@possessive');
+  if (verb.is('~sentar')) return next.is('en') && next.next.is('~el|~un');
+  if (verb.is('~preocupar')) return next.is('por') && next.next.is('@possessive|@subject|mí|ti');
   if (verb.is('!~sentir')) return false;
   const feeling = verb.after('@degree');
   return (
-    feeling.is('ADJ&@state&-?NOUN|triste|feliz|@withEstar&-~vacío|~cansado') &&
-    feeling.next.is('@pause|CONJ|SUB')
+    feeling.is(
+      'ADJ&@state&-?NOUN|triste|feliz|@withEstar&-~vacío|~cansado|mal|bien|mejor|~cómodo|~seguro',
+    ) && feeling.next.is('@pause|CONJ|SUB|por|con|en')
   );
 }
 
@@ -69,6 +82,19 @@ export const MISSING_WORD_RULES: Rule[] = [
       };
     },
   },
+  patternRule(
+    {
+      id: 'missing-ser',
+      kind: 'serEstar',
+      reason: {
+        zh: '这句话缺少动词，{prev} 后面要加 ser：{to}。',
+        en: 'The sentence has no verb. “Ser” goes after {prev}: {to}.',
+        es: 'A la oración le falta el verbo; tras {prev} va «ser»: {to}.',
+      },
+    },
+    `EDGE él|ella|este|esto|eso [un|una|@possessive] !VERB|INF|@pause* . → es $1
+    EDGE yo [un|una] @person !VERB|INF|@pause* . → soy $1`,
+  ),
   {
     id: 'missing-reflexive',
     kind: 'pronoun',
@@ -78,7 +104,7 @@ export const MISSING_WORD_RULES: Rule[] = [
       en: 'The verb here is {verb}, and its pronoun cannot be left out: {to}.',
       es: 'El verbo aquí es {verb}, y su pronombre no se omite: {to}.',
     },
-    on: '@reflexive|~levantar|~acostar|~duchar|~llamar|~dar|~parecer|~mudar|~enamorar|~graduar|~divertir|~sentir',
+    on: '@reflexive|~levantar|~acostar|~duchar|~llamar|~dar|~parecer|~mudar|~enamorar|~graduar|~divertir|~sentir|~convertir|~casar|~sentar|~preocupar',
     fix(verb) {
       if (verb.is('!VERB&-@enclitic') || verb.prev.is('?CLITIC') || !mustBeReflexive(verb))
         return undefined;
@@ -102,7 +128,8 @@ export const MISSING_WORD_RULES: Rule[] = [
       },
     },
     `EDGE ADV|,* [yo] =GER !VERB|@pause|y* .|EDGE → estoy
-    EDGE ADV|,* [yo] viajado|visto|estado|ido|sido|comido|vivido|visitado !VERB|@pause* .|EDGE → he`,
+    EDGE ADV|,* [yo] viajado|visto|estado|ido|sido|comido|vivido|visitado !VERB|@pause* .|EDGE → he
+    EDGE ADV|,* [yo] =PART&@m&@sg&-@withEstar&-@state DET|a !VERB|@pause* .|EDGE → he`,
   ),
   patternRule(
     {
@@ -117,7 +144,14 @@ export const MISSING_WORD_RULES: Rule[] = [
     },
     `EDGE !VERB|SUB* ~tener|hay|~conocer|~leer|~visitar a* un|una|NUM NOUN ADJ* [se] ~llamar NAME|@quote → que se
     ~hacer|~tener|~dar|~comprar|~comer|por [todo que] @subject|CLITIC* ~querer|~poder|~necesitar|~hacer → todo lo que
-    EDGE [que] CLITIC|más* quiero|necesito|gusta es → lo que`,
+    EDGE [que] CLITIC|más* quiero|necesito|gusta es → lo que
+    VERB&-@believing&-~decir&-@stative|GER|hay|~tener|~ser|@gustar PREP* un|una|@possessive ADJ* NOUN ADJ* [se] llama|llaman NAME|@quote → que se
+    VERB PREP la|el NOUN&@thing [se] llama NAME|@quote → que se
+    EDGE|PREP&-sobre&-de&-del&-ante|INF&-~decir|~tener|es [todo que] @subject|CLITIC* VERB → todo lo que
+    EDGE @aside* hay|tengo|conozco a* un|una|~mucho|NUM|~algún @person ADJ* [=VERB&@they|=VERB&@third&-hace&-hacía] → que $1
+    EDGE ~el|~un @preposed&ADJ* @person|@countable ADJ* [yo] VERB !VERB|SUB|CONJ|PUNCT* es|fue|era → que yo
+    ~el @place|lugar|casa|pueblo [que] yo* vivo|vivimos|nací|crecí|vivía !DET → donde
+    ~el|~un lugar|país [que] me|yo* @modal|@gustar ir|viajar !a|de → al que`,
   ),
   patternRule(
     {

@@ -19,6 +19,22 @@ function isSureNoun(noun: Token): boolean {
   );
 }
 
+/** Whether the words before a phrase call for several: uno de mis amigos, somos estudiantes. */
+function isOneOfMany(first: Token, noun: Token): boolean {
+  const { prev } = first;
+  if (prev.is('somos|éramos|son|eran'))
+    return first.is('!DET') && noun.is('@person') && noun.next.is('!y|e|,');
+  return (
+    prev.is('de') &&
+    prev.prev.is('uno|una') &&
+    prev.prev.prev.is('EDGE|~ser') &&
+    first.is('@definite') &&
+    (noun.prev.is('mejor|mejores') ||
+      noun.next.is('más|~favorito') ||
+      (noun.is('~amigo|~compañero') && prev.prev.prev.is('EDGE')))
+  );
+}
+
 /** Whether the phrase's other words show that its noun was meant to be plural. */
 function lacksPlural(noun: Token): boolean {
   if (
@@ -29,12 +45,13 @@ function lacksPlural(noun: Token): boolean {
     return false;
   const first = phraseStart(noun);
   const modifiers = span(first, noun).slice(0, -1);
+  if (isOneOfMany(first, noun)) return true;
   const count = modifiers.find((token) => token.is('NUM&@pl'));
   if (count !== undefined)
     return count.prev.is('!NOUN|NAME|@sg&DET|al|del|las') && count.is('!ciento|cien');
   if (modifiers.length === 0 || !modifiers.every((token) => token.is('@pl'))) return false;
   return (
-    noun.next.is('!y|e|,') &&
+    (noun.next.is('!y|e|,') || first.is('!@definite')) &&
     (first.is('!@definite') ||
       modifiers.length > 1 ||
       noun.next.is('ADJ&@pl') ||
@@ -50,7 +67,7 @@ function standsAlone(word: Token, noun: Token): boolean {
   if (word.is('un')) return next.is('poco') || (prev.is('y') && prev.prev.is('NUM'));
   if (word.is('la|los|las'))
     return noun.is('par') ? prev.is('a') : noun.is('?VERB') && prev.is('no');
-  if (word.is('demasiado|bastante')) return next.is('?ADJ');
+  if (word.is('demasiado|bastante')) return next.is('?ADJ|?ADV');
   if (word.is('mucho|cuánto'))
     return (
       next.is('@degree|~mejor|~peor|~mayor|~menor') ||
@@ -98,8 +115,11 @@ function oneOf(pronoun: Token): Mismatch | undefined {
   )
     return undefined;
   // A woman may be one of los mejores, and a man one of las personas.
+  const isOfWoman = pronoun.is('uno') && pronoun.prev.prev.is('ella|@kin&@f');
   const gender = noun.is('@sexed&@m|~persona|~estrella|~víctima|~figura')
-    ? null
+    ? isOfWoman
+      ? 'f'
+      : null
     : nounFeatures(noun).gender;
   const wanted = { gender, number: pronoun.is('mucho') ? noun.number : null };
   return {
@@ -131,16 +151,15 @@ export const NOUN_AGREEMENT_RULES: Rule[] = [
     id: 'plural-noun',
     kind: 'number',
     reason: {
-      zh: '{first} 表示不止一个，名词 {from} 要变成复数 {to}。',
-      en: 'After {first}, the noun {from} must be plural: {to}.',
-      es: 'Tras {first}, el sustantivo {from} va en plural: {to}.',
+      zh: '这里说的不止一个，名词 {from} 要变成复数 {to}。',
+      en: 'More than one is meant, so the noun {from} must be plural: {to}.',
+      es: 'Se habla de más de uno, así que el sustantivo {from} va en plural: {to}.',
     },
     on: 'NOUN&@sg',
     fix: (noun) =>
       lacksPlural(noun)
         ? {
             text: declined(noun, { gender: null, number: 'pl' }),
-            names: { first: phraseStart(noun).word },
           }
         : undefined,
   },

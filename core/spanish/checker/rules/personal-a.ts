@@ -30,16 +30,27 @@ function missingA(verb: Token): Fix | undefined {
   if (verb.is('~echar') && first.prev.is('!menos')) return undefined;
   const object = first.is('NAME|PRON') ? first : headFrom(first);
   if (object === undefined || !hasOtherSubject(verb, object)) return undefined;
+  const isFullName =
+    object.next.is('NAME&-@placeName&-@english') &&
+    object.is(
+      '!@placeName|@english|san|santa|nueva|los|las|el|la|estados|costa|puerto|buenos|hong',
+    );
   const isKnown = first.is('@definite') || (first.is('~todo') && first.next.is('@definite'));
   const needsA = object.is('NOUN')
     ? isHuman(object) &&
       (isKnown
         ? verb.is('@personObject') || first.is('@possessive')
-        : verb.is('@onlyPersonObject|~visitar|~amar|~apoyar') && first.is('DET'))
+        : verb.is(
+            '@onlyPersonObject|~visitar|~amar|~apoyar|~admirar|~respetar|~inspirar|~conocer&@preterite',
+          ) && first.is('DET'))
     : object.is('NAME')
       ? verb.is('@onlyPersonObject') ||
-        (object.is('@givenName') && verb.is('@personObject&-~llamar'))
-      : object.is('alguien|nadie');
+        (object.is('@givenName') && verb.is('@personObject&-~llamar')) ||
+        (isFullName && verb.is('~conocer|~admirar|~amar|~respetar|~apoyar|~odiar|llamé'))
+      : object.is('alguien|nadie') ||
+        (object.is('otros|otras|todos') &&
+          verb.is('@onlyPersonObject|~amar|~respetar|~inspirar|~apoyar') &&
+          verb.is('!@we'));
   if (!needsA || (verb.is('~esperar') && object.is('~hijo|~bebé'))) return undefined;
   return {
     first,

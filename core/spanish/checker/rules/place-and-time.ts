@@ -18,7 +18,12 @@ export const PLACE_AND_TIME_RULES: Rule[] = [
     },
     `voy|vas|vamos|fui|fuimos|ir|iré|iría|iremos|viajar|viajé|viajamos|viajaría|llegué|llegamos [@placeName|casa] → a $1
     voy|vas|vamos|fui|fuimos|ir|iré|iremos|viajar|llego|llegué|llegamos|~asistir [la|una] @place|clase|fiesta|reunión|conferencia|boda → a $1
-    voy|vas|vamos|fui|fuimos|ir|iré|iremos|llegué|llegamos|~asistir [el] @place|concierto → al`,
+    voy|vas|vamos|fui|fuimos|ir|iré|iremos|llegué|llegamos|~asistir [el] @place|concierto → al
+    ~ir&@verbal&-fue&-fueron&-@third&-@they|~viajar&@verbal|~mudar&@verbal|~regresar&@verbal&-@third [@placeName] → a $1
+    ~viajar&@verbal&-@they&-@we|~ir&INF|fui|voy [muchos|muchas|otros|otras|diferentes|varios|otro|otra] ~país|~lugar|~ciudad → a $1
+    regresé|regresamos|regresar|volví|volvimos|volver [casa|@placeName] → a $1
+    regresé|regresamos|volví|volvimos|llegué|llegamos|fui|fuimos|voy|ir [@possessive] @place|casa|cuarto|pueblo !ADJ → a $1
+    me|se|nos ~mudar&VERB [NAME&@core|estados|nueva] → a $1`,
   ),
   patternRule(
     {
@@ -59,7 +64,8 @@ export const PLACE_AND_TIME_RULES: Rule[] = [
         es: 'La duración se expresa con {to}, con «durante» o sin preposición, no con {from}.',
       },
     },
-    `@lasting !@verbal|@pause* [para] ${AMOUNT}|un|una @duration !de|ADJ → por`,
+    `@lasting !@verbal|@pause* [para] ${AMOUNT}|un|una @duration !de|ADJ → por
+    EDGE [para] mucho|muchos @duration ,|VERB|@subject → por`,
   ),
   patternRule(
     {

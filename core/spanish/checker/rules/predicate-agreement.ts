@@ -21,7 +21,10 @@ function copulaBefore(adjective: Token): Token | undefined {
     (before.is('~sentir|~poner|~quedar|~volver') && isReflexive(before))
   )
     return before;
-  if (before.is('!,|y|e|pero|ni|o') || adjective.next.is('!@pause|CONJ|también|porque|con'))
+  if (
+    before.is('!,|y|e|pero|ni|o') ||
+    adjective.next.is('!@pause|CONJ|también|porque|con|para|cuando')
+  )
     return undefined;
   const other = before.before(',');
   return other.is('ADJ|PART') ? copulaBefore(other) : undefined;
@@ -32,6 +35,15 @@ function finiteOf(verb: Token): Token | undefined {
   if (verb.is('VERB')) return verb;
   const before = verb.prev.is('a') && verb.prev.prev.is('~ir') ? verb.prev.prev : verb.prev;
   return before.is('~haber|@modal|~ir') ? finiteOf(before) : undefined;
+}
+
+/** The subject of the verb before y, when this one has none: mi tía canta y es muy alta. */
+function sharedSubject(verb: Token, adjective: Token): Subject | undefined {
+  const and = verbStart(verb).prev;
+  const earlier = and.before('!VERB|SUB|@person|@sexed|NAME');
+  if (and.is('!y') || earlier.is('!VERB') || adjective.is('!@trait')) return undefined;
+  const subject = subjectOf(earlier);
+  return subject?.head.is('~él|@person|@givenName') === true ? subject : undefined;
 }
 
 function predicate(adjective: Token): Mismatch | undefined {
@@ -65,7 +77,7 @@ function predicate(adjective: Token): Mismatch | undefined {
   )
     return undefined;
   const persons = personsOf(verb);
-  const subject = subjectOf(verb);
+  const subject = subjectOf(verb) ?? sharedSubject(verb, adjective);
   if (
     subject !== undefined &&
     subject.head.is('!NAME&-@givenName') &&
@@ -119,7 +131,7 @@ export const PREDICATE_NOUN: Rule = {
   on: 'NOUN&@sexed&@sg&-@eitherGender',
   fix(noun) {
     const first = phraseStart(noun);
-    const subject = noun.is('@person') ? sexBefore(first) : undefined;
+    const subject = noun.is('@person') || noun.gender === null ? sexBefore(first) : undefined;
     const marked = noun.gender === null ? first : noun;
     if (subject === undefined || agree(marked, subject)) return undefined;
     return {

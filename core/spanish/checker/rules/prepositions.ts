@@ -25,7 +25,11 @@ export const PREPOSITION_RULES: Rule[] = [
     ~tener|por DET* oportunidad|ganas|posibilidad|intención|capacidad|habilidad [=INF] → de $1
     ~soñar [INF&-ser] → con $1
     una|mejor manera|forma [=INF] → de $1
-    ~estar @degree* ~contento|~feliz|~orgulloso|~harto|~emocionado [=INF] → de $1`,
+    ~estar @degree* ~contento|~feliz|~orgulloso|~harto|~emocionado [=INF] → de $1
+    me|te|nos ~ayudar&VERB&-@third|~invitar&VERB|~obligar&VERB [=INF] → a $1
+    la|su|mi oportunidad|capacidad|habilidad|posibilidad [=INF] → de $1
+    capaz|capaces [=INF] → de $1
+    !CLITIC ~volver&VERB|~venir&@first [=INF] → a $1`,
   ),
   patternRule(
     {
@@ -43,7 +47,10 @@ export const PREPOSITION_RULES: Rule[] = [
     me|te|le|nos|les @gustar&VERB [de] INF → ∅
     !CLITIC ~decidir&VERB [a|de] INF&-pesar&-partir → ∅
     es|era|fue|sería|será @degree* @evaluating [a] INF&-pesar&-partir&-juzgar → ∅
-    EDGE es|era|fue @degree* @evaluating [de] INF ?NOUN → ∅`,
+    EDGE es|era|fue @degree* @evaluating [de] INF ?NOUN → ∅
+    ~olvidar&VERB|~evitar&VERB|~prometer&VERB|~odiar&VERB [a] =INF&-partir → ∅
+    sueño|meta|objetivo|plan|deseo es|era [a] =INF&-partir → ∅
+    EDGE|porque|pero|y es|era @degree* difícil|fácil|imposible|posible [para] =INF → ∅`,
   ),
   patternRule(
     {
@@ -78,7 +85,33 @@ export const PREPOSITION_RULES: Rule[] = [
     diferente|diferentes [desde] → de
     ~estar @degree* ~interesado [sobre|de] → en
     ~llegar&@verbal|${IR} [en] @placeName|casa → a
-    ~llegar&@verbal|${IR} [en] la|una|mi|su @place → a`,
+    ~llegar&@verbal|${IR} [en] la|una|mi|su @place → a
+    ~viajar&@verbal [con] otro|otros ~país → a
+    ~tratar&@verbal [a] =INF → de
+    ~consistir [de|a] INF → en
+    ~pensar&@verbal [a] =INF → en
+    ${IR} [a] compras|vacaciones → de
+    ~casado|~casar&PART [a] NAME|@subject|un|una → con
+    !demasiado|tan|bastante ~emocionado|~emocionar&PART|~entusiasmado [para] INF|@definite|mí|ti → por
+    ~orgulloso|~harto|capaz|capaces [a] INF → de
+    @copula @degree* ~importante|~especial|~difícil|~fácil [a] mí|ti|@subject → para
+    @copula @degree* ~importante|~especial [a] @possessive @kin|familia|@pause → para
+    NOUN|más @degree* ~importante|~especial [a] mí|mi @pause|es|porque → para
+    ~ser @degree* ~amable|~simpático|~respetuoso|~cariñoso|~generoso|~paciente|~estricto [a] todos|@subject|@possessive !manera|modo → con
+    NUM @measure|pies [a] largo|alto|ancho → de
+    ~dar|~tener la|una oportunidad [por] INF → de
+    ~ser&@present [desde] @placeName @pause|CONJ → de
+    ~estar @degree* cerca [con] @subject|~todo|NAME → de
+    ~estar @degree* ~listo|~preparado [por] INF → para
+    ~convertir&@verbal [a] =NOUN&@person → en
+    ~enamorar|~enamorado [con] un|una|el|la @person → de
+    ~cuidar&@verbal [por] @subject|mí|@possessive @pause|@person → de
+    ~reír&@verbal|~burlar&@verbal [a] mí|ti|@subject → de
+    ~participar&@verbal [a] el|la|los|un|una|muchos|muchas NOUN&-@person&-@time → en
+    ~participar&@verbal [al] NOUN&-@person&-@time&-final&-principio&-máximo&-público → en el
+    se|me ~casar&VERB [de] un|una @person → con
+    ~ser @degree* bueno|buena|malo|mala [a] INF|las|los !NUM|de → en
+    voy|vamos|ir|fui|fuimos a|al|DET|NOUN* [por|con] pie @stop → a`,
   ),
   patternRule(
     {
@@ -93,7 +126,12 @@ export const PREPOSITION_RULES: Rule[] = [
     `~buscar&@verbal [por|para] @possessive|un|una NOUN&-@time&-@place&-@person&-casa&-cuenta&-lado&-~nombre → ∅
     ~pensar|~creer|~opinar [de] que → ∅
     VERB|INF sobre&PREP [de] → ∅
-    ~solicitar&@verbal [para|por] un|una ~trabajo|~beca|~puesto → ∅`,
+    ~solicitar&@verbal [para|por] un|una ~trabajo|~beca|~puesto → ∅
+    durante [en|de] DET → ∅
+    para|de [a] @possessive NOUN → ∅
+    me|te|le|nos|les @gustar&VERB [a] la|los|las|el NOUN&@core&-@person&-@sexed&-@time&-@group&-plancha&-parrilla&-brasa → ∅
+    ~tener ~el* pelo|cabello|ojos [de] @colour @pause|CONJ → ∅
+    comida|música|~película|~libro|cultura [de] =ADJ&@core&-@preposed @stop|porque → ∅`,
   ),
   patternRule(
     {
@@ -107,7 +145,8 @@ export const PREPOSITION_RULES: Rule[] = [
       },
     },
     `!~ser|NOUN|, todos|todas [de] mis|tus|sus|los|las|nuestros|nuestras|estos|estas → ∅
-    PREP&-sobre&-del&-de todo|toda [de] mi|tu|su → ∅`,
+    PREP&-sobre&-del&-de todo|toda [de] mi|tu|su → ∅
+    ~pasar|~gastar|~perder|~usar|EDGE todo|toda [de] @possessive NOUN&@mass|vida|familia → ∅`,
   ),
   patternRule(
     {
@@ -133,7 +172,16 @@ export const PREPOSITION_RULES: Rule[] = [
     ~salir&@first|~salir&INF [mi|su] casa|cuarto|trabajo|habitación → de $1
     un poco [@mass&=NOUN|@language&NOUN] → de $1
     millón|millones [=NOUN&@pl] → de $1
-    ~dar cuenta [que] → de que`,
+    ~dar cuenta [que] → de que
+    ~salir&@verbal&-@third&-@they [mi|su|sus|la|esta|nuestra] @place|~casa|cuarto|pueblo|clase → de $1
+    en contra [@possessive] @person → de $1
+    NUM&-@year [@month&NOUN] de @year → de $1
+    ~divorciar&@verbal|~enamorar&@enclitic|~despedir&@enclitic [@possessive] @person → de $1
+    se|me|nos ~enamorar&VERB&-@third [@possessive|NAME|él|ella] → de $1
+    la mayoría [los|las|mis|sus|=NOUN&@pl] !VERB → de $1
+    un par|montón [=NOUN&@pl] → de $1
+    ~fin [semana] → de $1
+    ~tener|~haber|~ganar|~vender|por|hace más [NUM&-uno&-una] NOUN&@pl → de $1`,
   ),
   patternRule(
     {
@@ -150,7 +198,19 @@ export const PREPOSITION_RULES: Rule[] = [
     ~viajar [el] mundo → por el
     ~viajar [todo] el mundo → por todo
     se|me ~convertir&VERB [=NOUN] → en $1
-    @subject|EDGE se|me ~convertir&VERB [un|una] → en $1`,
+    @subject|EDGE se|me ~convertir&VERB [un|una] → en $1
+    ~entrar&@verbal&-@third&-@they [el|la|mi|su|un|una] @place|casa|cuarto|edificio|sala|aula → en $1
+    @subject|@person ~entrar&VERB [el|la|mi|su|un|una] @place|casa|cuarto|edificio|sala|aula → en $1
+    !qué ~consistir&@verbal [INF] → en $1
+    me|nos ~unir&VERB&-@third&-@they [un|una|la] → a $1
+    ~asistir&@verbal [la|una|un|mi|su|muchas|muchos] ADJ* @place|~clase|~concierto|~fiesta → a $1
+    me|te|se|nos ~parecer&VERB&-@third&-@they mucho* [@possessive] @kin → a $1
+    se ~parecer&VERB mucho* [@possessive] @kin .|porque → a $1
+    me|nos ~casar&VERB&-@third&-@they [NAME|él|ella] → con $1
+    EDGE [@possessive] casa|escuela|ciudad tenemos|tengo → en $1
+    ~nacer&VERB|~morir&VERB&@third [@year] → en $1
+    hablo|hablé|hablamos [@possessive] @kin|~amigo !VERB → con $1
+    ~estar [acuerdo] → de $1`,
   ),
   patternRule(
     {
@@ -174,6 +234,9 @@ export const PREPOSITION_RULES: Rule[] = [
     ${IR}|~estar [en vacaciones] @stop|con|a → de vacaciones
     [al|a la mismo tiempo] → al mismo tiempo
     [en el mismo tiempo] !que → al mismo tiempo
-    [porque de] @possessive|eso|esto|~el|@demonstrative !@verbal|@pause* @pause → por`,
+    [porque de] @possessive|eso|esto|~el|@demonstrative !@verbal|@pause* @pause → por
+    EDGE|, [a mí] , DET|es !@liking|me|@stop* @stop → para mí
+    [por la|el otro|otra mano] → por otro lado
+    [para esta|esa razón] → por $2 $3`,
   ),
 ];

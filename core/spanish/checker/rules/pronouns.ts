@@ -44,7 +44,11 @@ export const PRONOUN_RULES: Rule[] = [
     según|como [mí] → yo
     como [mi|me] @pause → yo
     ADJ que [mí|mi] @stop → yo
-    ADJ que [ti] @stop → tú`,
+    ADJ que [ti] @stop → tú
+    con|para|de|sin|a [los|les] @stop → ellos
+    con|para|de|sin|a [nos] @pause → nosotros
+    con|para|de|sin [lo|le] @stop → él
+    ~ser más|menos ADJ&-@withEstar&-@state&-~cercano&-~lejano&-~seguro [de mí] @stop → que yo`,
   ),
   patternRule(
     {
@@ -73,7 +77,8 @@ export const PRONOUN_RULES: Rule[] = [
     },
     `EDGE [yo] =NOUN&@core&-@time ADJ* es|son|está|tiene → mi
     EDGE [ella] =NOUN&@core&-@time ADJ* es|son|está|tiene → su
-    EDGE [él] =NOUN&@f&@kin VERB → su`,
+    EDGE [él] =NOUN&@f&@kin VERB → su
+    EDGE [él] =NOUN&@core&@f&-@time ADJ* es|son|está|tiene → su`,
   ),
   patternRule(
     {
@@ -100,7 +105,9 @@ export const PRONOUN_RULES: Rule[] = [
     },
     `[he|has|ha|hemos|han lo|la|le|me|te|se|nos] ?PART → $2 $1
     [VERB&@indicative&@first lo|le|te|les] @stop|todos → $2 $1
-    [me|te|le|nos|les no] VERB → no $1`,
+    [me|te|le|nos|les no] VERB → no $1
+    [~estar&VERB me|te|le|nos|se|lo] =GER → $2 $1
+    @subject|NAME|@person @aside* [@personObject&VERB&-@enclitic|@telling&VERB&-@enclitic me|nos] !VERB|CLITIC|INF → $2 $1`,
   ),
   patternRule(
     {
@@ -128,7 +135,7 @@ export const PRONOUN_RULES: Rule[] = [
         es: '{cue} no funciona como «gustar»: la persona es el sujeto y sobra {from}.',
       },
     },
-    '[me] amo|odio|adoro|prefiero|disfruto INF|@possessive|=NOUN|~el → ∅',
+    '[me] amo|odio|adoro|prefiero|disfruto INF|@possessive|NOUN|~el → ∅',
   ),
   patternRule(
     {

@@ -92,9 +92,10 @@ export const PUNCTUATION_RULES: Rule[] = [
     fix(pero) {
       const { prev } = pero;
       const joinsClauses =
-        pero.before('!VERB|@pause').is('VERB') &&
+        pero.before('!VERB|@stop|¿|¡').is('VERB') &&
         !(follows(pero, 'que') && !follows(pero.before('!que'), 'VERB')) &&
-        pero.after('!VERB|@pause|SUB|CONJ').is('VERB|cuando|si');
+        (pero.after('!VERB|@pause|SUB').is('VERB|cuando|si|porque|como') ||
+          pero.next.is('no|también|solo'));
       const isContrast = prev.is('ADJ|PART|ADV') && pero.after('ADV').is('ADJ|PART');
       return joinsClauses && !isContrast && prev.is('!PUNCT|muy')
         ? { first: prev, last: prev, text: `${prev.text},` }
@@ -114,7 +115,21 @@ export const PUNCTUATION_RULES: Rule[] = [
     `ADJ , @degree* ADJ [,] y|e|o @degree* ADJ @stop → ∅
     NOUN , DET* NOUN [,] y|e|o DET* NOUN @stop → ∅
     NAME , NAME [,] y|e|o NAME @stop → ∅
-    INF , INF [,] y|e|o INF @stop → ∅`,
+    INF , INF [,] y|e|o INF @stop → ∅
+    NOUN ADJ* , DET* NOUN ADJ* [,] y|e|o DET* NOUN ADJ* @stop → ∅
+    INF DET|NOUN|PREP|ADJ* , INF DET|NOUN|PREP|ADJ* [,] y|e|o INF !VERB|@pause* @stop → ∅`,
+  ),
+  patternRule(
+    {
+      id: 'stray-comma',
+      kind: 'punctuation',
+      reason: {
+        zh: '主语和动词 {next} 之间不加逗号。',
+        en: 'No comma goes between the subject and its verb, {next}.',
+        es: 'No se escribe coma entre el sujeto y su verbo, {next}.',
+      },
+    },
+    `EDGE @definite NOUN&-@time ADJ* [,] es|son|era|fue|tiene|está !PUNCT* . → ∅`,
   ),
   patternRule(
     {
@@ -130,6 +145,10 @@ export const PUNCTUATION_RULES: Rule[] = [
     `EDGE [sin embargo] !PUNCT|EDGE → $1 $2,
     EDGE [por ejemplo|último|desgracia] !PUNCT|EDGE|para → $1 $2,
     EDGE [en conclusión|resumen|cambio] !PUNCT|EDGE|de → $1 $2,
-    EDGE [además] !PUNCT|EDGE|de|del → $1,`,
+    EDGE [además] !PUNCT|EDGE|de|del → $1,
+    EDGE [por otro|otra lado|parte] DET|@subject → $1 $2 $3,
+    EDGE [por lo tanto] !PUNCT|EDGE|que → $1 $2 $3,
+    EDGE [de hecho] !PUNCT|EDGE → $1 $2,
+    EDGE [hola] NAME|me|soy|mi → $1,`,
   ),
 ];

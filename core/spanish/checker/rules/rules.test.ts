@@ -13,9 +13,9 @@ word-division: [Aveces>A veces] ceno fuera. | Ven [con migo>conmigo].
 english-word: Compré pan [and>y] leche.
 repeated-word: Vivo [con con>con] mis tíos.
 place-name: Quiero conocer [Spain>España].
-misconjugated: Yo no [sabo>sé] nadar. | [Tení>Tuve] un problema. | He [rompido>roto] el vaso. | Nosotros [quieremos>queremos] ir. | Nosotros [vivemos>vivimos] aquí. | Ayer [tocé>toqué] el piano.
-misspelled: Es muy [intelligente>inteligente]. | Mi [ermano>hermano] vive lejos. | [Simpre>Siempre] llego tarde. | Hablo con [lagente>la gente].
-sound-alike: Ya [e>he] comido. | Voy [ha>a] salir.
+misconjugated: Yo no [sabo>sé] nadar. | [Tení>Tuve] un problema. | He [rompido>roto] el vaso. | Nosotros [quieremos>queremos] ir. | Nosotros [vivemos>vivimos] aquí. | Ayer [tocé>toqué] el piano. | Ayer Ana [escribó>escribió] una carta.
+misspelled: Es muy [intelligente>inteligente]. | Mi [ermano>hermano] vive lejos. | [Simpre>Siempre] llego tarde. | Hablo con [lagente>la gente]. | Me habló de su [trabaja>trabajo]. | [Anque>Aunque] tengo sueño, leo.
+sound-alike: Ya [e>he] comido. | Voy [ha>a] salir. | Vimos una [seria>serie] de médicos. | Hay muchas [cuidades>ciudades]. | Yo [iva>iba] en bici.
 enye: Tengo veinte [anos>años].
 accent: Me gusta la [musica>música]. | Ella [tenia>tenía] un gato. | Tengo un [exámen>examen].
 other-mark: Hablo [espanol>español].
@@ -46,7 +46,7 @@ single-negative: Yo [también no>tampoco] lo sé. | [Nadie no>Nadie] vino.
 missing-copula: Mi hermano [muy>es muy] alto. | Hoy yo [muy>estoy muy] cansada.
 missing-reflexive: [Levanto>Me levanto] a las siete. | Ella siempre [queja>se queja].
 missing-auxiliary: Ahora [yo>estoy] estudiando español.
-missing-relative: Tengo un gato [se>que se] llama Mimi.
+missing-relative: Tengo un gato [se>que se] llama Mimi. | Tengo un primo [vive>que vive] en Lima. | Es la ciudad [que>donde] nací.
 place-before-hay: [Mi>En mi] ciudad hay muchos parques.
 age: [Soy>Tengo] veinte años. | Mi hermana [es>tiene] 15 años.
 sensation: [Estoy>Tengo] hambre.
@@ -64,7 +64,7 @@ numeral: Cuesta tres [miles>mil] euros.
 singular-noun: Corro cada [días>día].
 muy: Estoy [mucho>muy] cansado.
 mucho: Es [muy>mucho] más caro. | [Muy me gusta>Me gusta mucho]. | Tengo [muy>mucha] hambre.
-invariable-adverb: Están [demasiados>demasiado] cansados.
+invariable-adverb: Están [demasiados>demasiado] cansados. | Mi abuela camina [mucha>mucho].
 bien-bueno: Mi padre cocina muy [bueno>bien]. | Es una película muy [bien>buena].
 irregular-comparative: Este es [más mejor>mejor].
 comparison-link: Soy tan alto [que>como] tú. | Tengo más [que>de] veinte libros.
@@ -75,7 +75,7 @@ y-e: Padres [y>e] hijos. | Siete [o>u] ocho.
 e-y: Es alto [e>y] fuerte.
 sino: No quiero té, [pero>sino] café.
 paired-conjunction: Aunque es caro, [pero lo>lo] compro.
-missing-que: [A pesar de>A pesar de que] llueve, salgo.
+missing-que: [A pesar de>A pesar de que] llueve, salgo. | Vivo aquí [desde>desde que] era niño.
 after-preposition: Gracias por [ayudándome>ayudarme]. | Voy a [estudiamos>estudiar].
 after-verb: Quiero [voy>ir] a casa. | Me gusta [leyendo>leer].
 same-subject: Quiero [que yo viaje>viajar].
@@ -84,7 +84,7 @@ after-haber: Ana ha [llegada>llegado].
 after-estar: Estoy [estudiar>estudiando]. | Sigo [a trabajar>trabajando] aquí.
 infinitive-link: Voy [estudiar>a estudiar]. | Tengo [salir>que salir].
 needless-link: Puedo [a ayudarte>ayudarte].
-governed-preposition: Anoche soñé [de>con] mi abuela. | Gracias [para>por] venir.
+governed-preposition: Anoche soñé [de>con] mi abuela. | Gracias [para>por] venir. | Participé [al>en el] concurso.
 needless-preposition: Busco [por mis>mis] llaves. | Pienso [de que>que] es verdad.
 todo-de: Todos [de mis>mis] amigos vienen.
 missing-de: Vivo cerca [la>de la] escuela.
@@ -98,13 +98,13 @@ date-preposition: Llego [en el>el] cinco de junio.
 time-of-day: Ceno a las ocho [en>de] la noche.
 state-with-estar: [Soy>Estoy] muy bien. | Mi madre [es>está] muy contenta.
 progressive-with-estar: [Soy>Estoy] estudiando.
-place-with-estar: Pekín [es>está] en el norte. | El libro [es>está] en la mesa.
+place-with-estar: Pekín [es>está] en el norte. | El libro [es>está] en la mesa. | La biblioteca [es>está] al lado del comedor.
 identity-with-ser: [Estoy>Soy] estudiante. | Ella [está>es] muy inteligente.
 hay-estar: ¿Dónde [hay>está] el baño?
 impersonal-haber: [Habían>Había] muchos niños.
 clock-time: [Son>Es] la una.
 un-otro: Quiero [un otro>otro] café.
-bare-count-noun: Ayer vi [película>una película] muy buena.
+bare-count-noun: Ayer vi [película>una película] muy buena. | Chengdú es [ciudad>una ciudad] grande.
 todos-los: Corro todos [días>los días]. | Todos [estudiantes>los estudiantes] leen.
 bare-subject: [Español>El español] es difícil.
 bare-place: Voy [a parque>al parque].
@@ -113,7 +113,7 @@ neuter-article: [El>Lo] importante es aprender.
 doubled-word: Es [la mi>mi] casa.
 contraction: Voy [a el>al] parque. | Vengo [de el>del] cine. | Hablo [de la>del] problema.
 predicate-noun: Mi madre es [profesor>profesora].
-plural-noun: Tengo tres [libro>libros].
+plural-noun: Tengo tres [libro>libros]. | Somos [estudiante>estudiantes].
 before-noun-gender: Es [una>un] problema. | Bebo [mucho>mucha] agua. | Hay [doscientos>doscientas] personas.
 before-noun-number: [Mi>Mis] amigos vienen.
 one-of-gender: Es [uno>una] de las ciudades más grandes.
@@ -148,20 +148,20 @@ subject-verb: Nosotros [tiene>tenemos] un perro. | Yo [compró>compré] pan. | M
 se-agreement: Se me [olvidé>olvidó] el libro.
 second-verb: Los sábados estudio y [trabajar>trabajo].
 unconjugated: Ella [hablar>habla] chino.
-predicate-gender: Mi madre es [alto>alta]. | María está [cansado>cansada].
+predicate-gender: Mi madre es [alto>alta]. | María está [cansado>cansada]. | La vida en el campo es más [tranquilo>tranquila]. | Mi tía canta y es muy [simpático>simpática].
 predicate-number: Somos muy [feliz>felices].
 presenting-gender: [Este>Esta] es mi madre.
 presenting-number: [Este>Estos] son mis libros.
 mixed-adjectives: Soy alta y [delgado>delgada].
-missing-personal-a: Visito [mis>a mis] abuelos. | No conozco [María>a María].
+missing-personal-a: Visito [mis>a mis] abuelos. | No conozco [María>a María]. | Ayer llamé [Wang>a Wang] Lei.
 needless-personal-a: Visité [a Madrid>Madrid].
-past-time: Ayer [voy>fui] al cine. | Ayer fui al cine y [veo>vi] una película.
+past-time: Ayer [voy>fui] al cine. | Ayer fui al cine y [veo>vi] una película. | El mes pasado, mi tía y yo [vamos>fuimos] a Lima.
 coming-time: Mañana [compré>compraré] pan. | Mañana [fui>iré] al médico.
 age-in-past: Cuando [tuve>tenía] diez años, vivía en Nankín.
 past-frame: Cuando era niño, [vivo>vivía] en el campo.
 past-when: Me caí mientras [corro>corría].
 past-belief: Pensaba que [eres>eras] mayor.
-wish: Quiero que [vienes>vengas]. | Ojalá [hace>haga] sol.
+wish: Quiero que [vienes>vengas]. | Ojalá [hace>haga] sol. | Te recomiendo que [visitas>visites] Guilin.
 judgement: Es posible que [viene>venga]. | Me gustaría que [vienes>vinieras].
 feeling: Me alegro de que [estás>estés] aquí.
 doubt: No creo que [es>sea] verdad.
@@ -171,12 +171,28 @@ unreal-condition: Si [tendría>tuviera] dinero, viajaría.
 real-condition: Si [tendré>tengo] tiempo, iré. | Si [tenga>tengo] tiempo, voy.
 assertion: Creo que [sea>es] buena idea.
 no-antecedent: No conozco a nadie que [habla>hable] ruso.
-needless-subjunctive: Ella [tenga>tiene] dos hijos.
+needless-subjunctive: Ella [tenga>tiene] dos hijos. | Los gatos [duerman>duermen] mucho.
 negative-command: No [preocúpate>te preocupes].
 opening-mark: [Dónde>¿Dónde] vives? | Hola, [cómo>¿cómo] estás? | [Qué>¡Qué] bonito!
 comma-before-pero: Quiero [ir>ir,] pero no puedo.
 comma-in-list: Compré pan, [leche,>leche] y fruta.
 connector-comma: [Sin embargo>Sin embargo,] no vino.
+english-spelling: Mi tío toca la [guitar>guitarra].
+common-word-capital: Hoy habla el [Presidente>presidente]. | Por la tarde, [Mi>mi] tía descansa.
+command-for-past: Ayer yo [comé>comí] en casa.
+plural-predicate: Mi fruta favorita [es>son] las uvas.
+unconjugated-clause: Escucho la radio cuando [cocinar>cocino].
+missing-ser: Ella [una>es una] buena vecina.
+needless-mended-el: [El vive>Vive] en Xian. | Mi tío no viene porque [el tiene>tiene] fiebre.
+stray-comma: Mi hermana [mayor,>mayor] es dentista.
+bare-superlative: Fue [peor>el peor] día del año. | Es [ciudad>la ciudad] más antigua del país.
+bare-unique: Vivo en [sur>el sur] de China.
+missing-clitic: Mi tía [ayuda a mí>me ayuda]. | Quiero [invitar ella>invitarla]. | [Dije a ella>Le dije] la verdad.
+interested: Estoy [interesante>interesado] en el cine.
+obligation: Yo [hay>tengo] que salir.
+unreal-result: Si tuviera alas, [volaré>volaría].
+noun-like-verb: Estudio para [habla>hablar] mejor.
+dated-preterite: En 2019, [viaje>viajé] a Cuba.
 needless-yo: [Yo tengo>Tengo] un perro.
 own-body: Me duele [mi>la] cabeza.
 profession-article: Mi padre es [un médico>médico].

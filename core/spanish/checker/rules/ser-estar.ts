@@ -24,7 +24,12 @@ export const SER_ESTAR_RULES: Rule[] = [
     yo|tú|nosotros|@kin [${SER}] muy* bien|mal @pause|CONJ → ~estar
     [${SER}] de acuerdo|vacaciones|pie → ~estar
     [soy|somos|eres] ${GRADED} ~cansado|~ocupado @pause|CONJ|ADV → ~estar
-    puerta|ventana|tienda|banco|museo [es] ~abierto|~cerrado @stop → ~estar`,
+    puerta|ventana|tienda|banco|museo [es] ~abierto|~cerrado @stop → ~estar
+    puerta|ventana|tienda|banco|museo|biblioteca [es] ~abierto|~cerrado hoy|ahora → ~estar
+    [soy|somos|eres] ${GRADED} ~cansado|~ocupado @demonstrative @time → ~estar
+    @gustar [ser] afuera|con|en → ~estar
+    @gustar [ser] al aire libre → ~estar
+    NOUN [es|son] muy bien @stop → ~estar`,
   ),
   patternRule(
     {
@@ -55,7 +60,11 @@ export const SER_ESTAR_RULES: Rule[] = [
     @subject|@person|@place|NAME|casa|que @aside* [${SER}] ${GRADED} cerca|lejos → ~estar
     @thing|~gato|~perro|~llave|móvil [es|son] en DET mesa|cama|bolso|mochila|silla|caja → ~estar
     @person|~libro|~gato|~perro|@subject [es|son] debajo|encima|detrás|delante|dentro de|del → ~estar
-    [soy|eres|somos|ser] aquí|allí|afuera @pause → ~estar`,
+    [soy|eres|somos|ser] aquí|allí|afuera @pause → ~estar
+    @subject|@person|@place|casa [${SER}] al lado de|del → ~estar
+    @place|casa [es|son] enfrente|detrás|delante|debajo de|del → ~estar
+    @subject|@kin @aside* [era|eran] en DET|NUM NOUN&-@time&-fondo → ~estar
+    EDGE|@subject|NAME|@person|cuando|mientras @aside* [era|eran] en @place → ~estar`,
   ),
   patternRule(
     {
@@ -76,7 +85,15 @@ export const SER_ESTAR_RULES: Rule[] = [
     EDGE NAME [está] la capital → ~ser
     [estoy|estás|estamos] de @placeName @stop → ~ser
     [estoy|estás] @language @stop → ~ser
-    [${ESTAR}] médico|médica|@weekday @stop → ~ser`,
+    [${ESTAR}] médico|médica|@weekday @stop → ~ser
+    EDGE|porque|pero [está|estaba] un|una ADJ* @profession|persona muy* ADJ&-@state&-@withEstar → ~ser
+    @subject|NAME|@kin [${ESTAR}] uno|una de DET → ~ser
+    @subject|NAME|@kin [está|están] de @placeName → ~ser
+    ~favorito [está|están] el|la|los|las|INF → ~ser
+    cuando yo* [estaba] niño|niña|adolescente → ~ser
+    [estaba|estaban|están] las NUM de la mañana|tarde|noche → ~ser
+    no|NOUN [estaba|está] @possessive NOUN ~favorito → ~ser
+    @subject|NAME|@kin @aside* [está|estaba] @role&NOUN&@sg&-?ADJ&-?PART → ~ser`,
   ),
   patternRule(
     {
@@ -91,7 +108,8 @@ export const SER_ESTAR_RULES: Rule[] = [
     },
     `EDGE|aquí|allí|dónde [hay] el|la|mi|tu|su @place&@sg|@person&@sg|@thing&@sg en|?|. → está
     EDGE en mi|~nuestro ciudad|país|universidad|escuela|pueblo|familia [tiene] NUM|~mucho → hay
-    EDGE en DET* NOUN|NAME [están|son] muchos|muchas NOUN&-@time ADJ* @stop → hay`,
+    EDGE en DET* NOUN|NAME [están|son] muchos|muchas NOUN&-@time ADJ* @stop → hay
+    EDGE en DET NOUN [son] NUM NOUN&-@time&-@person&-@sexed&-@measure&-euros&-dólares&-yuanes&-pesos @stop → hay`,
   ),
   patternRule(
     {

@@ -4,11 +4,14 @@ import { fold } from '../../text';
 import type { Reading } from '../lexicon/reading';
 import type { Respelling } from '../lexicon/respellings';
 import { patternRule } from '../patterns';
+import { HELPER_VERBS } from '../rule';
 import type { Fix, Rule } from '../rule';
+import { capitalise } from '../syntax/inflect';
 import { span } from '../syntax/token';
 import type { Token } from '../syntax/token';
 import { transitionCost } from '../syntax/transitions';
-import { TOLERATED, PLACE_NAMES } from '../words/english';
+import { ENGLISH_COGNATES, TOLERATED, PLACE_NAMES } from '../words/english';
+import { SOUND_ALIKE } from './sound-alikes';
 
 /** How much likelier than the next a respelling must be, on the tagger's scale. */
 const MARGIN = 0.7;
@@ -29,8 +32,14 @@ function isQuoted(token: Token): boolean {
   );
 }
 
+function isAmongForeign(token: Token): boolean {
+  const isForeign = (other: Token): boolean =>
+    other.is('@english&-my&-and|@unknown&-NAME&@foreign');
+  return isForeign(token.prev) || isForeign(token.next) || isQuoted(token);
+}
+
 export function mayBeMisspelled(token: Token): boolean {
-  const { word, entry, prev, next } = token;
+  const { word, entry } = token;
   if (
     token.is('PUNCT|NUM|FOREIGN|@english|@capitalised&-@opening|@givenName') ||
     word.length < SHORTEST ||
@@ -40,9 +49,21 @@ export function mayBeMisspelled(token: Token): boolean {
   if (entry.readings.some(({ source }) => source === 'core') || FREE_AFFIX.test(word)) return false;
   // A noun that only lacks its accent is plain to see, but a verb form that near may be chance.
   if (entry.variants.some(({ tag, source }) => tag !== 'VERB' && source === 'core')) return false;
-  const isForeign = (other: Token): boolean =>
-    other.is('@english&-my&-and|@unknown&-NAME&@foreign');
-  return !isForeign(prev) && !isForeign(next) && !isQuoted(token);
+  return !isAmongForeign(token);
+}
+
+/** Whether a word that is only ever a verb follows one that only a noun can: su trabaja. */
+export function isVerbInNounPlace({ entry, prev, text, word }: Token): boolean {
+  const readings = [...entry.readings, ...entry.variants];
+  return (
+    (prev.is('un|su|sus|mis|tus|del|al|nuestro|nuestra') ||
+      (prev.is('una|la|las|los|mi|muchos|muchas') && prev.prev.is('~ser|~tener|hay|en|con'))) &&
+    text === word &&
+    // Any verb may have a noun in -o that the core lacks: un recargo.
+    !word.endsWith('o') &&
+    entry.readings.some(({ source }) => source === 'core') &&
+    readings.every(({ tag, lemma }) => tag === 'VERB' && !HELPER_VERBS.includes(lemma))
+  );
 }
 
 /** An unknown word that opens a sentence is most often a name, unless no name could stand there. */
@@ -51,9 +72,12 @@ export function fitsPlace(token: Token, { misconjugated, tag }: Respelling): boo
     return tag !== 'VERB' || token.prev.is('!PREP|el|un|una|@possessive');
   if (token.next.is('NAME') || token.entry.variants.some((variant) => variant.tag === 'NAME'))
     return false;
+  if (tag === 'SUB' || tag === 'PREP')
+    return token.word.length > SHORTEST + 1 && token.next.is('DET|@subject|@first&-@third');
   const isLong = token.word.length >= SHORTEST_OPENING;
   return tag === 'VERB'
-    ? (misconjugated || isLong) && token.next.is('DET|NUM|INF|PART|NOUN|PREP&-de&-del|que|mucho')
+    ? (misconjugated || isLong) &&
+        token.next.is('?DET|NUM|INF|PART|GER|ADJ|NOUN|PREP&-de&-del|que|muy')
     : isLong && (tag === 'ADV' || tag === 'PRON') && token.next.is('!@third');
 }
 
@@ -89,6 +113,12 @@ function articleOnForm({ word, reading }: Token): string | undefined {
   return ARTICLES_BY_SLOT.find(([slot]) => slot.test(reading.slots[0] ?? ''))?.[1];
 }
 
+const IS_ENGLISH = {
+  zh: '{from} 是英语，西班牙语写作 {to}。',
+  en: '{from} is English. The Spanish is {to}.',
+  es: '{from} es inglés; en español se escribe {to}.',
+};
+
 export const SPELLING_RULES: Rule[] = [
   patternRule(
     {
@@ -114,17 +144,17 @@ export const SPELLING_RULES: Rule[] = [
     [con migo] → conmigo
     [con tigo] → contigo
     [video|vídeo juego|juegos] → video$2
-    [tan bien] @gustar&VERB → también`,
+    [tan bien] @gustar&VERB → también
+    !de [a fuera] !de → afuera
+    [ami] → a mi
+    [estadosunidos] → Estados Unidos
+    [=INF&-@enclitic me|se|nos|le|les] @stop|PREP|CONJ → $1$2`,
   ),
   patternRule(
     {
       id: 'english-word',
       kind: 'spelling',
-      reason: {
-        zh: '{from} 是英语，西班牙语写作 {to}。',
-        en: '{from} is English. The Spanish is {to}.',
-        es: '{from} es inglés; en español se escribe {to}.',
-      },
+      reason: IS_ENGLISH,
     },
     `@core&-NAME|, [and] @core&-NAME&-@english → y
     @core&-NAME|, [or] @core&-NAME&-@english → o
@@ -132,6 +162,16 @@ export const SPELLING_RULES: Rule[] = [
     @core&-@english|NAME [is] @core&-NAME&-@english&-a → es
     @core&-NAME&-@english [in] DET|NUM|NAME&@core → en`,
   ),
+  {
+    id: 'english-spelling',
+    kind: 'spelling',
+    reason: IS_ENGLISH,
+    on: [...ENGLISH_COGNATES.keys()].join('|'),
+    fix: (token) =>
+      token.is('@capitalised') || isAmongForeign(token)
+        ? undefined
+        : { text: ENGLISH_COGNATES.get(token.word) },
+  },
   {
     id: 'repeated-word',
     kind: 'spelling',
@@ -152,12 +192,13 @@ export const SPELLING_RULES: Rule[] = [
       en: 'In Spanish, {from} is written {to}.',
       es: 'En español, {from} se escribe {to}.',
     },
-    on: 'NAME',
+    on: 'NAME|@unknown',
     fix: (name) =>
       name.prev.is('NAME|@english|@quote') || name.next.is('NAME|@english')
         ? undefined
-        : { text: PLACE_NAMES.get(name.text) },
+        : { text: PLACE_NAMES.get(capitalise(name.text)) },
   },
+  SOUND_ALIKE,
   {
     id: 'misconjugated',
     kind: 'irregularForm',
@@ -183,30 +224,4 @@ export const SPELLING_RULES: Rule[] = [
     on: '@doubted',
     fix: (token) => respelled(token, false),
   },
-  patternRule(
-    {
-      id: 'sound-alike',
-      kind: 'spelling',
-      reason: {
-        zh: '{from} 和 {to} 拼写或读音相近，却是两个不同的词，这里要用 {to}。',
-        en: '{from} and {to} look or sound alike, but are different words. Here it is {to}.',
-        es: '{from} y {to} se parecen, pero son palabras distintas; aquí va {to}.',
-      },
-    },
-    `EDGE|ya|no|yo|CLITIC|nunca [e] ?PART&@m&@sg → he
-    se|le|me|te|nos|les [a] ?PART&@m&@sg → ha
-    que CLITIC|no* [halla] =PART&@m&@sg&-@state&-@withEstar → haya
-    ~ir [ha] INF → a
-    ~haber [echo] → hecho
-    [hecho] de menos → echo
-    un|mi|tu|su [pero] @pause|VERB|CLITIC|ADJ|y → perro
-    yo [jugo] → juego
-    [viente] NOUN&@pl|y → veinte
-    el|la|mi|tu|su [major] NOUN → mejor
-    la|una|mi|tu|su|esta [cuidad] → ciudad
-    ~tener|hay [cuarto] NOUN&@pl → cuatro
-    en|a mi|tu|su [cuatro] !NOUN|por → cuarto
-    se [calló] al|del suelo|agua|árbol → cayó
-    @subject|no|CLITIC&-lo [tubo] que|DET → tuvo`,
-  ),
 ];

@@ -21,7 +21,36 @@ function isNeedless(pronoun: Token): boolean {
   return pronoun.prev.is('EDGE') && describesSelf && !tokens.some((token) => token.is(','));
 }
 
+/** Whether él would point someone out, or set him against another: él es mi tío, él canta y yo bailo. */
+function isStressed(verb: Token): boolean {
+  return (
+    (verb.is('es|era|fue') && verb.next.is('@definite|NAME|quien')) ||
+    span(sentenceStart(verb)).some(
+      (token) => token.is('@subject&-él|mismo|sí') && token.prev.is('!PREP|DET'),
+    )
+  );
+}
+
 export const STYLE_RULES: Rule[] = [
+  {
+    // Never a finding by itself: it finishes the fix of an el that lacked its accent.
+    id: 'needless-mended-el',
+    kind: 'subjectPronoun',
+    reason: {
+      zh: '不强调是谁时，省去 {from}、直接用 {verb} 更地道。',
+      en: 'Unless you stress who, {verb} is more natural without {from}.',
+      es: 'Si no se destaca quién, {verb} suena más natural sin {from}.',
+    },
+    on: 'él',
+    fix(pronoun) {
+      const verb = pronoun.after('CLITIC|no|nunca|todavía|ya');
+      const first = pronoun.prev.is('a') && pronoun.prev.typed === 'el' ? pronoun.prev : pronoun;
+      const isSubject = first.prev.is('EDGE|,|y|porque') && verb.is('VERB');
+      return pronoun.typed === 'el' && isSubject && !isStressed(verb)
+        ? { first, text: '', names: { verb: verb.word } }
+        : undefined;
+    },
+  },
   {
     id: 'needless-yo',
     kind: 'subjectPronoun',

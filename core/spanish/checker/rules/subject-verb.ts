@@ -1,4 +1,5 @@
 /** A verb takes its subject's person and number. */
+import { patternRule } from '../patterns';
 import type { Fix, Rule } from '../rule';
 import { verbsAround, verbStart } from '../syntax/clause';
 import { subjectOf, subjectText } from '../syntax/subject';
@@ -60,11 +61,13 @@ function agreeing(verb: Token): Fix | undefined {
   // A lone unknown word may be no name at all, but a misspelled adverb.
   const isUnsure =
     subject.head.is('NAME&-@givenName') &&
+    subject.number !== 'pl' &&
     (subject.first === subject.head || subject.first.prev.is('!EDGE'));
   if (isUnsure || mayBeOther(subject, verb)) return undefined;
   const isHabit =
     verb.is('@stative|~llamar|~estudiar|~trabajar|~hablar') ||
-    verbsAround(verb).some((other) => other !== verb && other.is('@present'));
+    (verb.prev.is('!CLITIC') &&
+      verbsAround(verb).some((other) => other !== verb && other.is('@present')));
   const accented = isHabit && !isSetInPast(verb) ? undefined : withAccent(verb, subject);
   return {
     text: accented ?? conjugated(verb, { person: subject.persons[0] }),
@@ -112,6 +115,41 @@ export const SUBJECT_VERB_RULES: Rule[] = [
       };
     },
   },
+  patternRule(
+    {
+      id: 'plural-predicate',
+      kind: 'subjectVerb',
+      reason: {
+        zh: 'ser 连接单数名词和复数名词时，一般与复数的一方一致：{from} 应改为 {to}。',
+        en: 'Between a singular noun and a plural one, “ser” follows the plural: {to}, not {from}.',
+        es: 'Entre un sustantivo singular y otro plural, «ser» concuerda con el plural: {to}, no {from}.',
+      },
+    },
+    `~favorito|~preferido [es] los|las|mis|sus NOUN&@pl → son
+    ~favorito|~preferido [era] los|las|mis|sus NOUN&@pl → eran`,
+  ),
+  {
+    id: 'command-for-past',
+    kind: 'irregularForm',
+    article: 'preterite',
+    reason: {
+      zh: '{from} 是 vos 的命令式，不是过去时。{verb} 的简单过去时在这里是 {to}。',
+      en: '{from} is a command to “vos”. The preterite of {verb} here is {to}.',
+      es: '{from} es el imperativo de «vos»; el indefinido de {verb} es aquí {to}.',
+    },
+    on: 'VERB&@command&@core&-@enclitic',
+    fix(verb) {
+      if (!/[áé]$/.test(verb.word) || personsOf(verb).length > 0) return undefined;
+      const subject = subjectOf(verb);
+      const isStatement =
+        verb.prev.is('CLITIC|no|cuando|que') || subject?.head.is('yo|~él|NOUN&@person') === true;
+      if (!isStatement) return undefined;
+      return {
+        text: conjugated(verb, { tense: 'indicative.preterite', person: subject?.persons[0] ?? 1 }),
+        names: { verb: verb.lemma },
+      };
+    },
+  },
   {
     id: 'second-verb',
     kind: 'subjectVerb',
@@ -127,12 +165,48 @@ export const SUBJECT_VERB_RULES: Rule[] = [
       if (
         infinitive.before('@aside').is('!y') ||
         !isLast ||
-        verb.is('!VERB&@activity') ||
-        verb.prev.is('CLITIC')
+        !(
+          verb.is('VERB&@activity|VERB&@intransitive|~ir&@preterite') ||
+          (verb.is('~ser&VERB') &&
+            infinitive.prev.is('siempre') &&
+            infinitive.prev.prev.prev.is('ADJ'))
+        )
       )
         return undefined;
       const [slot] = verb.reading.slots;
       return slot && { text: infinitive.reading.formAt(slot), names: { verb: verb.word } };
+    },
+  },
+  {
+    id: 'unconjugated-clause',
+    kind: 'subjectVerb',
+    reason: {
+      zh: '{opener} 引出的是从句，动词必须变位：{from} 应改为 {to}。',
+      en: '{opener} opens a clause, whose verb must be conjugated: {to}, not {from}.',
+      es: '{opener} abre una oración, cuyo verbo se conjuga: {to}, no {from}.',
+    },
+    on: 'cuando|porque|mientras',
+    fix(opener) {
+      const [main, verb] = [opener.before('!VERB'), opener.after('no')];
+      // The infinitive may be the subject of a later verb: porque fumar mata.
+      if (
+        main.is('!VERB') ||
+        verb.is('!=INF&@core&-@enclitic&-@liking') ||
+        verb.after('!VERB').is('VERB')
+      )
+        return undefined;
+      const person = span(main.prev, opener).some((token) => token.is('me|mí'))
+        ? 1
+        : personsOf(main)[0];
+      if (person !== 1 && person !== 4 && subjectOf(main)?.head.is('@subject|@person') !== true)
+        return undefined;
+      const tense = main.is('@past') ? 'indicative.preterite' : 'indicative.present';
+      return {
+        first: verb,
+        last: verb,
+        text: conjugated(verb, { tense, person }),
+        names: { opener: opener.word },
+      };
     },
   },
   {

@@ -1,8 +1,15 @@
 /** Words that settle the mood of the clause that they open. */
 import type { Tense } from '../../slots';
 import type { Rule } from '../rule';
-import { isMainVerb, isNegated, isQuestion, mainVerbBeside, verbStart } from '../syntax/clause';
-import { conjugated } from '../syntax/inflect';
+import {
+  follows,
+  isMainVerb,
+  isNegated,
+  isQuestion,
+  mainVerbBeside,
+  verbStart,
+} from '../syntax/clause';
+import { conjugated, personsOf } from '../syntax/inflect';
 import { subjectOf } from '../syntax/subject';
 import { isSetInPast } from '../syntax/time';
 import type { Token } from '../syntax/token';
@@ -130,6 +137,9 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
       const main = mainVerbBeside(verb);
       const isAhead =
         main?.is('@future&-~ser') === true ||
+        (main?.is('quiero|espero|gustaría') === true &&
+          (verb.is('~graduar') ||
+            (verb.is('soy') && verb.after('más').is('mayor|grande|~viejo')))) ||
         (main?.is('~ir&@present') === true && main.next.is('a') && main.next.next.is('INF'));
       const isRelative = opener.prev.is(',|~ser|~saber');
       return !isRelative && (verb.is('@future') || (verb.is('@present') && isAhead))
@@ -186,19 +196,41 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
       en: '{from} is a subjunctive, but this states a fact: {to}.',
       es: '{from} es subjuntivo, pero aquí se afirma un hecho: {to}.',
     },
-    on: '@subjunctive&@presentSubjunctive&@core',
+    on: '@subjunctive&@presentSubjunctive&@core&-@enclitic',
     fix(verb) {
       const subject = subjectOf(verb);
-      if (!isMainVerb(verb) || verb.next.is('lo|o|como|quien') || verb.is('~perdonar|~bendecir'))
+      const link = (subject?.first ?? verbStart(verb)).prev;
+      const earlier = link.before('!VERB');
+      // It goes on from a statement, or gives the cause of one that is not denied.
+      const goesOn =
+        link.is('y|pero|porque') &&
+        earlier.is('@indicative') &&
+        isMainVerb(earlier) &&
+        (link.is('porque')
+          ? !follows(link, 'no|nunca|ni|solo|o|¿') && earlier.is('@stative')
+          : subjectOf(earlier)?.head.is('!usted|ustedes') === true &&
+            personsOf(verb).some((person) => personsOf(earlier).includes(person)) &&
+            subjectOf(earlier)?.head.is('@subject|@person') === true &&
+            verb.prev.is('!no|CLITIC'));
+      if (
+        (!isMainVerb(verb) && !goesOn) ||
+        verb.next.is('lo|o|como|quien') ||
+        verb.is('~perdonar|~bendecir|~devenir')
+      )
         return undefined;
       if (subject === undefined && verbStart(verb).prev.is('ayer|anoche'))
         return { text: conjugated(verb, { tense: 'indicative.preterite', person: 1 }) };
-      if (subject?.head.is('yo|~él|@kin') !== true) return undefined;
-      const isPast = isSetInPast(verb) || (subject.head.is('yo') && verb.word.endsWith('e'));
+      if (!goesOn && subject?.head.is('yo|~él|NOUN&-@time') !== true) return undefined;
+      if (subject?.head.is('PRON|@kin') !== true && verb.prev.is('lo|la|los|las')) return undefined;
+      const past = verb.is('@stative') ? 'indicative.imperfect' : 'indicative.preterite';
+      const isPast =
+        isSetInPast(verb) || (subject?.head.is('yo') === true && verb.word.endsWith('e'));
       return {
         text: conjugated(verb, {
-          tense: isPast ? 'indicative.preterite' : 'indicative.present',
-          person: subject.persons[0],
+          tense: isPast ? past : 'indicative.present',
+          person: (subject ?? subjectOf(earlier))?.persons.find((each) =>
+            personsOf(verb).includes(each),
+          ),
         }),
       };
     },

@@ -118,7 +118,7 @@ export const TENSE_RULES: Rule[] = [
     fix(opener) {
       const frame = verbAfter(opener);
       const comma = frame?.after('!VERB|SUB|PUNCT');
-      const verb = comma?.is(',') === true ? verbAfter(comma) : undefined;
+      const verb = frame && verbAfter(comma?.is(',') === true ? comma : frame);
       if (
         frame === undefined ||
         verb === undefined ||

@@ -4,6 +4,7 @@ import type { Slot } from '../../slots';
 import type { Fix, Rule } from '../rule';
 import { isMainVerb, sentenceStart, verbStart } from '../syntax/clause';
 import type { Token } from '../syntax/token';
+import { VERB_CLASSES } from '../words/verbs';
 
 const COMMON_VERB_COST = 10;
 
@@ -64,7 +65,9 @@ export const VERB_FORM_RULES: Rule[] = [
       // Estudio may be a noun, but not after tengo que or puedo.
       const isVerb =
         verb.is('=VERB|=GER') ||
-        (verb.is('estudio|trabajo|cocino|juego|camino') && prev.is('que|~poder|~deber'));
+        (verb.is('estudio|trabajo|cocino|juego|camino') && prev.is('que|~poder|~deber')) ||
+        verb.is('habla|escucha|mira|espera|busca') ||
+        (verb.is('NOUN') && prev.is('~poder|~soler'));
       if (!isVerb) return undefined;
       if (prev.is('que') && prev.prev.is('~tener') && !closesClause(prev.prev))
         return inSlot(verb, 'base', prev.prev);
@@ -78,6 +81,26 @@ export const VERB_FORM_RULES: Rule[] = [
       return verb.is('GER') && prev.is('~lograr|~decidir|~intentar')
         ? undefined
         : inSlot(verb, 'base', prev);
+    },
+  },
+  {
+    id: 'noun-like-verb',
+    kind: 'verbForm',
+    reason: {
+      zh: '{from} 在这里是动词，在 {cue} 后面要用原形 {to}。',
+      en: '{from} is a verb here, and after {cue} an infinitive: {to}.',
+      es: '{from} es aquí un verbo, y tras {cue} va en infinitivo: {to}.',
+    },
+    on: 'a|para',
+    fix(cue) {
+      const verb = cue.next;
+      return (cue.is('para') || cue.prev.is('~ir|@aInfinitive')) &&
+        verb.is('NOUN&?VERB&-casa&-cena&-visita&-consulta&-práctica&-@pl') &&
+        verb.next.is('@language|mejor|un|una|@possessive') &&
+        verb.next.next.is('!@time') &&
+        verb.options.some(({ lemma }) => VERB_CLASSES.activity.has(lemma))
+        ? { ...inSlot(verb, 'base', cue), first: verb, last: verb }
+        : undefined;
     },
   },
   {

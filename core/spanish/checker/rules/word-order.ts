@@ -15,7 +15,10 @@ export const WORD_ORDER_RULES: Rule[] = [
       },
     },
     `DET [@postposed =NOUN&@core&-@language&-clase] → $2 $1
-    ~ser DET [@postposed NOUN&-?ADJ] @pause → $2 $1`,
+    ~ser DET [@postposed NOUN&-?ADJ] @pause → $2 $1
+    @possessive [favorito|favorita|favoritos|favoritas ?NOUN&-@copula&-?PREP&-?ADV&-SUB] @copula|de → $2 $1
+    [primaria|secundaria escuela] → $2 $1
+    @possessive [~perfecto plan|día|viaje|vacación|vacaciones|trabajo|casa|lugar] → $2 $1`,
   ),
   patternRule(
     {
@@ -31,7 +34,10 @@ export const WORD_ORDER_RULES: Rule[] = [
     ~tener [NUM más NOUN&@pl] @pause → $1 $3 $2
     ¿ [dónde ~ser|~venir de] ? → de $1 $2
     DET [@language&@m&@sg clase|examen] → $2 de $1
-    [gracias muy mucho] → muchas gracias`,
+    [gracias muy mucho] → muchas gracias
+    ~el|somos|son|éramos [~amigo ~mejor] @pause|de|CONJ → $2 $1
+    @verbal|PREP [NUM&-uno&-una más =NOUN&@pl] → $1 $3 $2
+    [unidos estados] → Estados Unidos`,
   ),
   patternRule(
     {
@@ -44,7 +50,9 @@ export const WORD_ORDER_RULES: Rule[] = [
       },
     },
     `!no [hay|tengo|tiene no] NOUN|~mucho → no $1
-    !no|que [es|soy|está|estoy no] muy|un|una → no $1`,
+    !no|que [es|soy|está|estoy no] muy|un|una → no $1
+    !no|que [es|soy|era|son|está|estoy no] ADJ&-@linking&-@postposed @pause|CONJ|porque|para → no $1
+    !no [hay|tengo|tiene no] un|una NOUN !,|sino → no $1`,
   ),
   patternRule(
     {

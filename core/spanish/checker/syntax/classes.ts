@@ -102,6 +102,7 @@ const TESTS: Record<string, Test> = {
   first: inSlot(/\/1/),
   third: inSlot(/^(?!imp).*\/3/),
   command: inSlot(/^imperative/),
+  we: inSlot(/\/4/),
   they: inSlot(/\/6/),
   present: onlyInSlot(/^(?:indicative\.present|imperative)/),
   preterite: inSlot(/preterite/),

@@ -20,7 +20,10 @@ export function follows(token: Token, description: string): boolean {
 
 /** The conjugated verb of the clause that a word such as que opens, past any subject. */
 export function verbAfter(opener: Token): Token | undefined {
-  const verb = opener.after('CLITIC|ADV|DET|NOUN|NAME|PRON|ADJ|NUM|de|del');
+  const subjectWords = 'CLITIC|ADV|DET|NOUN|NAME|PRON|ADJ|NUM|de|del|en';
+  const next = opener.after(subjectWords);
+  const verb =
+    next.is('y') && (next.next.is('yo') || next.prev.is('yo')) ? next.after(subjectWords) : next;
   return verb.is('VERB') && !span(opener.next, verb).some((token) => token.is('@question'))
     ? verb
     : undefined;

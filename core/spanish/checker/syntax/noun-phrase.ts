@@ -43,10 +43,11 @@ export function phraseEnd(head: Token): Token {
 export function nounFeatures(noun: Token): Features {
   // El parte, a report, is never said in these ways.
   if (
-    noun.is('parte') &&
-    (noun.prev.is('gran|mayor|mejor') || noun.after('@degree').is('~importante|~favorito'))
+    noun.is('parte|partes') &&
+    (noun.prev.is('gran|mayor|mejor|~otro|~algún|~mucho|~ningún|~todo') ||
+      noun.after('@degree').is('~importante|~favorito'))
   )
-    return { gender: 'f', number: 'sg' };
+    return { gender: 'f', number: noun.number };
   const nouns = noun.options.filter(
     ({ tag, form, source }) =>
       tag === 'NOUN' && form === noun.word && source === noun.reading.source,

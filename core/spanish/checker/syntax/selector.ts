@@ -32,7 +32,8 @@ function atom(text: string): Test {
       return ({ options, word, tag: chosen }) =>
         chosen === rest &&
         options.every(
-          ({ tag, form, source }) => tag === rest || form !== word || source !== 'core',
+          ({ tag, form, source }) =>
+            tag === rest || tag === 'INTERJ' || form !== word || source !== 'core',
         );
     case '@': {
       const test = CLASSES.get(rest);

@@ -28,7 +28,9 @@ function phraseEndingAt(last: Token): Phrase | undefined {
   if (head.is('!NOUN|NAME')) return undefined;
   const first = phraseStart(head);
   const isApposed = first.is('NAME') && first.prev.is('NOUN&@person');
-  if (!isApposed && first.prev.is('!de|del')) return { first, head, last };
+  const isPlaced =
+    first.prev.is('en') && first.prev.before('ADJ').is('NOUN&-@time|vida|vacaciones');
+  if (!isApposed && !isPlaced && first.prev.is('!de|del')) return { first, head, last };
   const outer = phraseEndingAt(isApposed ? first.prev : first.prev.prev);
   return outer && { ...outer, last };
 }
@@ -43,18 +45,24 @@ function endsLeadIn(comma: Token): boolean {
 
 function opensClause(first: Token): boolean {
   const before = first.before('ADV&-@relational&-@degree');
+  if (before.is('pasado|pasada') && before.prev.is('@time') && before.prev.prev.is('@opening'))
+    return true;
   if (before.is(',')) return endsLeadIn(before);
   if (before.is('que'))
     return (
       before.prev.is('!yo') && !follows(before, 'más|menos|~mejor|~peor|~mayor|~menor|igual|~mismo')
     );
-  return before.is('EDGE|¡|¿|;|pero|porque|aunque|cuando|si|mientras');
+  return (
+    before.is('EDGE|¡|¿|(|;|pero|porque|aunque|cuando|si|mientras') ||
+    (before.is('eso|@year') && before.prev.is('por|en') && before.prev.prev.is('EDGE|y|,'))
+  );
 }
 
 function simpleSubject(phrase: Phrase): Subject | undefined {
   const { first, head } = phrase;
   if (head.is('dos|todos|ambos'))
     return { ...phrase, persons: [6, 4, 5], gender: null, number: 'pl' };
+  if (head.is('nadie|alguien')) return { ...phrase, persons: [3], gender: null, number: 'sg' };
   if (head.is('PRON')) {
     const persons = SUBJECT_PERSONS.get(head.word);
     return persons && { ...phrase, persons, gender: head.gender, number: head.number };
@@ -73,11 +81,14 @@ function subjectAfterAnd(phrase: Phrase, and: Token): Subject | undefined {
   const partner = phraseEndingAt(and.prev);
   const isPair =
     partner?.first.is('!NOUN|cada') === true &&
+    partner.head.is('!?VERB&-@core') &&
     phrase.first.is('DET|PRON|NAME|@person') &&
     phraseEnd(partner.head).next === and &&
     opensClause(partner.first) &&
     !(partner.first.prev.is(',') && follows(partner.first, 'VERB') && phrase.head.is('!yo'));
   if (isPair) {
+    // With one determiner, both nouns may name one person: mi amigo y vecino.
+    if (phrase.first.is('NOUN&-@kin&@sg')) return undefined;
     const hasSpeaker = phrase.head.is('yo') || partner.head.is('yo');
     return {
       ...phrase,

@@ -44,7 +44,16 @@ function accentSlips({ word, entry: { readings, variants } }: Token): Reading[] 
         source === 'core' ? tag !== variant.tag : !(isNominal(tag) && isNominal(variant.tag)),
       ),
     )
-    .map((variant) => ({ ...variant, cost: variant.cost + cost }));
+    .map((variant) => {
+      // A stressed ending shows that a past was meant: escribó is escribió, not escribo.
+      const dropsPast =
+        typed === undefined &&
+        variant.tag === 'VERB' &&
+        /[éó]$/.test(word) &&
+        /[eo]$/.test(variant.form) &&
+        word.length > 3;
+      return { ...variant, cost: variant.cost + cost + (dropsPast ? TYPED_ACCENT_COST : 0) };
+    });
 }
 
 function nameReading(token: Token): Reading {

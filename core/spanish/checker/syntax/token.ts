@@ -15,6 +15,8 @@ export class Token implements Features {
   next: Token = this;
   /** In lower case. */
   readonly word: string;
+  /** The word that the writer had in this place, before any fix. */
+  typed: string;
   entry = NO_ENTRY;
   /** The readings that the tagger chooses among, and its choice. */
   options: Reading[];
@@ -28,6 +30,7 @@ export class Token implements Features {
     readonly end: number,
   ) {
     this.word = text.normalize('NFC').toLowerCase();
+    this.typed = this.word;
     this.reading = text === '' ? EDGE : UNREAD;
     this.options = [this.reading];
   }

@@ -56,6 +56,7 @@ const AFTER_WORDS: [string, Row][] = [
   ['el tu mi', { VERB: -2 }],
   ['esta estas', { ADJ: -0.5, GER: -1 }],
   ['ojalá', { SUB: -4, VERB: -4, CLITIC: -4, ADV: -3 }],
+  ['que', { NOUN: 1.5 }],
   ['yo', { VERB: -1, SUB: 2 }],
   ['siempre nunca ayer anoche', { VERB: -1.2 }],
   ['muchos muchas', { INTERJ: 3 }],

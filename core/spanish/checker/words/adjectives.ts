@@ -22,11 +22,20 @@ export const ADJECTIVE_CLASSES = {
   /** Said with estar, never ser. */
   withEstar: list(`contento enfermo enojado enfadado emocionado preocupado enamorado lleno vacío
     embarazado sentado dormido asustado estresado deprimido ubicado situado muerto entusiasmado
-    agotado despierto acostumbrado disponible frustrado roto furioso mojado hinchado decepcionado`),
+    agotado despierto acostumbrado disponible frustrado roto furioso mojado hinchado decepcionado
+    acostado aterrorizado avergonzado harto desnudo descalzo`),
   /** Said with ser, never estar. */
   withSer: list(`inteligente importante famoso necesario posible imposible favorito popular
     responsable honesto extrovertido introvertido talentoso trabajador atlético generoso obvio
-    estudioso ambicioso creativo común único afortunado alérgico`),
+    estudioso ambicioso creativo común único afortunado alérgico inseparable
+    bilingüe vegetariano leal sabio carismático inolvidable útil capaz`),
+  /** Said of people far more often than of things. */
+  trait: list(`delgado gordo flaco guapo rubio moreno simpático antipático tímido cariñoso generoso
+    perezoso trabajador talentoso extrovertido introvertido honesto estudioso atlético casado soltero
+    contento cansado enfermo orgulloso`),
+  /** Give an opinion of one thing, and name no class of things. */
+  praising: list(`interesante bonito hermoso precioso simpático amable inteligente divertido famoso
+    maravilloso increíble inolvidable fantástico excelente terrible horrible grande`),
   /** Classify, and so follow the noun. */
   postposed: list(`favorito chino español inglés francés alemán italiano japonés mexicano americano
     coreano europeo asiático nacional internacional primario secundario político social familiar

@@ -18,7 +18,9 @@ export const NOUN_CLASSES = {
   /** People who are not kin. */
   role: list(`persona hombre mujer señor señorita chico niño muchacho bebé amigo compañero vecino
     profesor maestro alumno estudiante jefe médico doctor cliente paciente rey príncipe presidente
-    dueño invitado turista víctima anciano adolescente adulto enemigo ladrón héroe entrenador`),
+    dueño invitado turista víctima anciano adolescente adulto enemigo ladrón héroe entrenador
+    colega conocido ciudadano pasajero huésped princesa reina líder ídolo fan admirador inmigrante
+    refugiado huérfano gemelo empleado trabajador soldado conductor tutor autor`),
   profession:
     list(`actor cantante escritor profesor maestro médico doctor abogado ingeniero enfermero
     estudiante cocinero camarero periodista arquitecto dentista veterinario bombero pintor músico
@@ -30,7 +32,7 @@ export const NOUN_CLASSES = {
     millón porcentaje ciento multitud infinidad total conjunto tipo clase decena centenar minoría
     totalidad puñado`),
   countable: list(
-    'ciudad país lugar película libro historia casa restaurante universidad idioma canción',
+    'ciudad país lugar película libro historia casa restaurante universidad idioma canción novela viaje regalo',
   ),
   /** Not counted, so a plural determiner is the mistake. */
   mass: list(`gente ropa dinero agua tiempo música tarea comida información trabajo amor suerte

@@ -15,7 +15,11 @@ export const VERB_CLASSES = {
   /** Take no infinitive, so one that is joined to them by y is a second verb. */
   activity:
     list(`estudiar trabajar bailar cantar comer beber caminar correr nadar jugar leer escuchar
-    hablar cocinar visitar usar vivir dormir escribir viajar comprar tomar`),
+    hablar cocinar visitar usar vivir dormir escribir viajar comprar tomar levantar despertar duchar
+    desayunar almorzar cenar limpiar lavar montar tocar practicar llegar regresar abrir cerrar`),
+  /** Seldom have an object. */
+  intransitive: list(`viajar caminar trabajar sonreír reír llorar dormir nadar correr llover nevar
+    crecer descansar gritar pasear charlar sufrir`),
   /** Never used without their pronoun. */
   reflexive: list('quejar arrepentir atrever suicidar abstener jactar'),
   /** Que after these takes the subjunctive. */
@@ -28,14 +32,16 @@ export const VERB_CLASSES = {
   personObject: list(`visitar conocer ayudar amar ver llamar invitar admirar respetar abrazar
     besar extrañar apoyar cuidar escuchar mirar matar salvar acompañar odiar proteger saludar
     adorar inspirar convencer engañar rescatar educar criar entrevistar perdonar echar consolar
-    telefonear`),
+    telefonear adoptar animar asustar atacar castigar complacer contratar felicitar insultar motivar`),
   /** Take a before a known person, but have other uses too. */
   definiteObject: list(`buscar encontrar esperar llevar querer recordar describir entender
-    despertar recoger oír decir preguntar`),
+    despertar recoger oír decir preguntar dar contar enseñar presentar pedir dejar`),
   /** Their object is nearly always a person, so a name after them is a person's. */
   onlyPersonObject: list(
-    'ayudar invitar abrazar besar matar saludar convencer engañar entrevistar',
+    'ayudar invitar abrazar besar matar saludar convencer engañar entrevistar felicitar insultar complacer',
   ),
+  /** The person is their indirect object. */
+  telling: list('decir preguntar contar explicar dar regalar enseñar mostrar pedir'),
   /** Their object takes no preposition when it is a thing. */
   thingObject: list('visitar escuchar ver explorar conocer'),
   /** Go on for a time, which para cannot give. */
