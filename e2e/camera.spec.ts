@@ -5,9 +5,10 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { findChromium } from '../tools/web/chromium';
+import { expectAccessible } from './accessibility';
 import { signInAsMember } from './account';
 import { expect, shown, test } from './app';
-import { button, expectAccessible } from './assistants';
+import { button } from './assistants';
 
 /** Chromium plays this file as its camera. One JPEG is a Motion JPEG film of one frame. */
 const FILM = path.join(tmpdir(), `spanish-dictionary-camera-${process.pid}.mjpeg`);

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { opinionOf } from '../testing/opinion';
+import { expectAccessible } from './accessibility';
 import { signInAsMember, submitCredentials } from './account';
 import { expect, goOffline, installVoices, shown, test, testWithModel } from './app';
-import { button, expectAccessible } from './assistants';
+import { button } from './assistants';
 
 const FLAWED = 'Voy a el cine con mi amigos.';
 const MENDED = 'Voy al cine con mis amigos.';

@@ -14,13 +14,19 @@ beforeEach(async () => {
   refreshes = 0;
   [anonymous, client] = [0, 1].map(() => axios.create({ baseURL: backend.address, proxy: false }));
   anonymous.interceptors.request.use((config) => (refreshes++, config));
-  authorize(client, anonymous, { read: async () => session, write: async (next) => void (session = next) });
+  authorize(client, anonymous, {
+    read: async () => session,
+    write: async (next) => void (session = next),
+  });
 });
 
-const outcome = (config = {}) => client.get('/membership', config).then(({ status }) => status, failureOf);
+const outcome = (config = {}) =>
+  client.get('/membership', config).then(({ status }) => status, failureOf);
 
 test('many requests that meet a 401 share one refresh', async () => {
-  expect(await Promise.all(Array.from({ length: 12 }, () => outcome()))).toEqual(Array(12).fill(200));
+  expect(await Promise.all(Array.from({ length: 12 }, () => outcome()))).toEqual(
+    Array(12).fill(200),
+  );
   expect(refreshes).toBe(1);
 });
 
@@ -31,7 +37,9 @@ test('a rejected refresh signs the user out', async () => {
 });
 
 test('a refresh whose reply is lost does not', async () => {
-  const loss = anonymous.interceptors.response.use(() => Promise.reject(new axios.AxiosError('Network Error')));
+  const loss = anonymous.interceptors.response.use(() =>
+    Promise.reject(new axios.AxiosError('Network Error')),
+  );
   expect(await outcome()).toBe('offline');
   anonymous.interceptors.response.eject(loss);
   expect(await outcome()).toBe(200);

@@ -19,7 +19,7 @@ import { subjectOf } from '../words/describe-form';
 import { FormCell } from './form-cell';
 
 /** The six persons, with vos in the place of tú on request. */
-export function personsFor(showsVos: boolean): Person[] {
+function personsFor(showsVos: boolean): Person[] {
   return SIX_PERSONS.map((person) => (person === 2 && showsVos ? 'vos' : person));
 }
 

@@ -47,7 +47,10 @@ export function usePackQuery<Args extends unknown[], Value>(
   const [query, setQuery] = useState<Query<Value>>(first);
   // Before the paint, so that the database works while the screen draws.
   useLayoutEffect(() => {
-    if (shallow(question, known?.question)) { setQuery(first); return; }
+    if (shallow(question, known?.question)) {
+      setQuery(first);
+      return;
+    }
     let isCurrent = true;
     read(packs, ...args).then(
       (value) => {

@@ -14,14 +14,22 @@ onEachDatabase((database) => {
 
   test('an email is one account however it is typed, and no secret is stored as it is', async () => {
     const password = 'contraseña larga';
-    const { data: first } = await http.post('/auth/sign-up', { email: ' Li.Na@Example.com ', password });
+    const { data: first } = await http.post('/auth/sign-up', {
+      email: ' Li.Na@Example.com ',
+      password,
+    });
     const again = { email: 'li.na＠example.com', password: password.normalize('NFD') };
     expect((await http.post('/auth/sign-up', again)).status).toBe(409);
     expect((await http.post('/auth/sign-in', again)).data.account).toEqual(first.account);
 
     const db = await database.connect();
-    const stored = JSON.stringify(await Promise.all(['account', 'token'].map((table) => db.selectFrom(table).selectAll().execute())));
-    for (const secret of [password, first.accessToken, first.refreshToken]) expect(stored).not.toContain(secret);
+    const stored = JSON.stringify(
+      await Promise.all(
+        ['account', 'token'].map((table) => db.selectFrom(table).selectAll().execute()),
+      ),
+    );
+    for (const secret of [password, first.accessToken, first.refreshToken])
+      expect(stored).not.toContain(secret);
   });
 
   test.each([
@@ -31,12 +39,19 @@ onEachDatabase((database) => {
     [{ email: 'a@example.com', password: 'x'.repeat(201) }],
     [[]],
   ])('bad credentials get a 400 (%#)', async (body) => {
-    expect(await http.post('/auth/sign-up', body)).toMatchObject({ status: 400, data: { error: 'invalid' } });
+    expect(await http.post('/auth/sign-up', body)).toMatchObject({
+      status: 400,
+      data: { error: 'invalid' },
+    });
   });
 
   test('a wrong password and an unknown email look the same', async () => {
     const { email } = await backend.signUp();
-    const [wrong, unknown] = await Promise.all([email, 'nobody@example.com'].map((each) => http.post('/auth/sign-in', { email: each, password: 'not the one' })));
+    const [wrong, unknown] = await Promise.all(
+      [email, 'nobody@example.com'].map((each) =>
+        http.post('/auth/sign-in', { email: each, password: 'not the one' }),
+      ),
+    );
     expect(wrong.status).toBe(401);
     expect(unknown.data).toEqual(wrong.data);
   });
@@ -44,7 +59,11 @@ onEachDatabase((database) => {
   test('guesses stop at ten, across servers, for a quarter of an hour', async () => {
     const { email, password } = await backend.signUp();
     const servers = [http, (await database.start()).http];
-    const guesses = await Promise.all(Array.from({ length: 13 }, (_, i) => servers[i % 2].post('/auth/sign-in', { email, password: `guess number ${i}` })));
+    const guesses = await Promise.all(
+      Array.from({ length: 13 }, (_, i) =>
+        servers[i % 2].post('/auth/sign-in', { email, password: `guess number ${i}` }),
+      ),
+    );
     expect(guesses.filter(({ status }) => status === 401)).toHaveLength(10);
     const refused = await http.post('/auth/sign-in', { email, password });
     expect(refused.status).toBe(429);

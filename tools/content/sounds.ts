@@ -8,7 +8,7 @@ import type { SoundGuide } from '@/core/reference/model';
 import { CONTENT_DIR } from '../paths';
 import { parseYaml, text, trilingual } from './yaml';
 
-export const SOUNDS_FILE = path.join(CONTENT_DIR, 'reference', 'sounds.yaml');
+const SOUNDS_FILE = path.join(CONTENT_DIR, 'reference', 'sounds.yaml');
 
 const sound = z.strictObject({
   ipa: text,
