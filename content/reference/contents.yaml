@@ -34,7 +34,7 @@
 - id: verbs
   part: grammar
   title: { zh: 常用动词与动词短语, en: Key verbs and periphrases, es: Verbos clave y perífrasis }
-  articles: [ser-estar, hay-estar, tener-expressions, gustar, infinitive-periphrases, gerund-periphrases, verbs-of-change, saber-conocer, pedir-preguntar, llevar-traer]
+  articles: [ser-estar, hay-estar, tener-expressions, gustar, infinitive-periphrases, gerund-periphrases, verbs-of-change, saber-conocer, pedir-preguntar, llevar-traer, verb-collocations]
 - id: prepositions
   part: grammar
   title: { zh: 前置词, en: Prepositions, es: Preposiciones }

@@ -47,6 +47,8 @@ test('what only looks like a mistake is left alone', async () => {
     Mi amigo y vecino se llama Chen Hao. | ¿Cuando eras niño vivías aquí? | Asere, ¿qué bolá?
     Era demasiado tarde. | Miles de personas están aquí. | Es hijo único. | Te quiero ver a ti.
     Es mejor persona de lo que crees. | Lo supe al llegar ella. | Son madre e hija.
+    La suerte te acompañe. | Sentó en la silla al niño. | Fuentes del gobierno están preocupadas.
+    Le gusta a la empresa. | Conozco Machu Picchu. | Pero dinero no tiene. | Es difícil para empezar.
     Vimos «The Lord of the Rings». | Escribe a ana.li@example.com. | El Sr. Wang dijo 你好。`);
   expect(await flagged(nearMisses)).toEqual([]);
 });

@@ -17,14 +17,6 @@ function withArticle(noun: Token): Fix | undefined {
     : { text: `${article} ${noun.word}`, names };
 }
 
-/** The word after a noun phrase and any complement with de: gente de aquí es. */
-function verbPastComplement(noun: Token): Token {
-  const last = phraseEnd(noun);
-  return last.after(
-    last.next.is('de|del') ? 'de|del|DET|NOUN|NAME|ADJ|aquí|allí|@aside' : '@aside',
-  );
-}
-
 const missingArticle = (
   explanation: Omit<Explanation, 'kind'>,
   on: string,
@@ -76,14 +68,14 @@ export const ARTICLE_RULES: Rule[] = [
     },
     'vida|=NOUN&@common&-@time&-@kin&-@course&-dios|=NOUN&@core&@pl&-@time&-@course|@language&@m&@sg',
     (noun) =>
-      (noun.prev.is('EDGE|porque|pero|cuando|aunque') ||
-        (noun.prev.is('que') && noun.prev.prev.is('@believing'))) &&
+      (noun.prev.is('EDGE|porque') || (noun.prev.is('que') && noun.prev.prev.is('@believing'))) &&
       noun.next.is('!NAME') &&
       noun.is('!@partitive|miles|cientos') &&
-      (noun.is('@pl|@mass|@countable') || noun.after('de|del|la|los|las').is('!NAME')) &&
-      (verbPastComplement(noun).is(
-        'es|son|era|eran|fue|fueron|está|están|estaba|estaban|tiene|tienen|puede|pueden|necesitan|deben|quieren',
-      ) ||
+      (phraseEnd(noun)
+        .after(noun.next.next.is('aquí|allí') ? 'de|aquí|allí|@aside' : '@aside')
+        .is(
+          'es|son|era|eran|fue|fueron|está|están|estaba|estaban|tiene|tienen|puede|pueden|necesitan|deben|quieren',
+        ) ||
         (noun.is('@mass|@thing') &&
           noun.next.is('me|nos') &&
           noun.next.next.is('~ayudar|~hacer|~permitir|~enseñar'))),

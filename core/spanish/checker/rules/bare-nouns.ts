@@ -28,7 +28,7 @@ export const BARE_NOUN_RULES: Rule[] = [
       en: 'A singular noun that can be counted, such as {from}, needs an article here: {to}.',
       es: 'Un sustantivo contable en singular, como {from}, lleva aquí artículo: {to}.',
     },
-    on: 'NOUN&@countable&@sg|NOUN&@place&@sg|persona|chico|chica|experiencia',
+    on: 'NOUN&@countable&@sg|NOUN&@place&@sg|chico|chica|experiencia',
     fix: (noun) =>
       needsIndefinite(noun)
         ? { text: `${noun.gender === 'f' ? 'una' : 'un'} ${noun.word}` }
@@ -50,7 +50,7 @@ export const BARE_NOUN_RULES: Rule[] = [
       const isSuperlative =
         noun.is('NOUN&@countable|NOUN&@person|día|momento|parte|experiencia|cosa') &&
         (noun !== first || (noun.next.is('más') && rest !== noun.next.next)) &&
-        rest.is('de|del|en') &&
+        (rest.is('de|del') || (rest.is('en') && rest.next.is('@possessive'))) &&
         rest.after('!que').is('EDGE') &&
         rest.next.is('!lo');
       const article = isSuperlative ? definiteArticle(noun) : undefined;

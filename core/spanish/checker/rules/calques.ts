@@ -92,13 +92,13 @@ export const CALQUE_RULES: Rule[] = [
   ),
   calque(
     'play',
-    'verb-prepositions',
+    'verb-collocations',
     ['演奏乐器用 tocar', 'Instruments are played with “tocar”', 'Los instrumentos se tocan'],
     `[~jugar&@verbal] el|la|un|una* @instrument → ~tocar`,
   ),
   calque(
     'collocation',
-    'verb-prepositions',
+    'verb-collocations',
     [
       '与 {cue} 搭配的动词不能照字面翻译',
       'The verb that goes with {cue} is not the literal one',

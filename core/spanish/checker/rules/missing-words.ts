@@ -36,11 +36,14 @@ function mustBeReflexive(verb: Token): boolean {
     return (
       next.is('en') &&
       next.next.is('un|una|@person') &&
-      span(next).filter((token) => token.is('DET|a')).length < 2
+      span(next).filter((token) => token.is('DET|a|al')).length < 2
     );
   if (verb.is('~casar'))
     return next.is('con') && verb.is('@past') && next.next.is('NAME|@subject|@possessive');
-  if (verb.is('~sentar')) return next.is('en') && next.next.is('~el|~un');
+  if (verb.is('~sentar'))
+    return (
+      next.is('en') && next.next.is('~el|~un') && next.next.after('!a|al|DET|@pause').is('@pause')
+    );
   if (verb.is('~preocupar')) return next.is('por') && next.next.is('@possessive|@subject|mí|ti');
   if (verb.is('!~sentir')) return false;
   const feeling = verb.after('@degree');
@@ -92,7 +95,7 @@ export const MISSING_WORD_RULES: Rule[] = [
         es: 'A la oración le falta el verbo; tras {prev} va «ser»: {to}.',
       },
     },
-    `EDGE él|ella|este|esto|eso [un|una|@possessive] !VERB|INF|@pause* . → es $1
+    `EDGE él|ella|este|esto|eso [un|una|@possessive] !poco|poquito !VERB|INF|@pause* . → es $1
     EDGE yo [un|una] @person !VERB|INF|@pause* . → soy $1`,
   ),
   {

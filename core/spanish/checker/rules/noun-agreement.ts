@@ -23,14 +23,16 @@ function isSureNoun(noun: Token): boolean {
 function isOneOfMany(first: Token, noun: Token): boolean {
   const { prev } = first;
   if (prev.is('somos|éramos|son|eran'))
-    return first.is('!DET') && noun.is('@person') && noun.next.is('!y|e|,');
+    return (
+      first.is('!DET') && noun.is('@person&-víctima&-cliente&-líder') && noun.next.is('!y|e|,')
+    );
   return (
     prev.is('de') &&
     prev.prev.is('uno|una') &&
     prev.prev.prev.is('EDGE|~ser') &&
     first.is('@definite') &&
     (noun.prev.is('mejor|mejores') ||
-      noun.next.is('más|~favorito') ||
+      noun.next.is('~favorito') ||
       (noun.is('~amigo|~compañero') && prev.prev.prev.is('EDGE')))
   );
 }

@@ -46,7 +46,7 @@ function missingA(verb: Token): Fix | undefined {
     : object.is('NAME')
       ? verb.is('@onlyPersonObject') ||
         (object.is('@givenName') && verb.is('@personObject&-~llamar')) ||
-        (isFullName && verb.is('~conocer|~admirar|~amar|~respetar|~apoyar|~odiar|llamé'))
+        (isFullName && verb.is('admiro|respeto|llamé'))
       : object.is('alguien|nadie') ||
         (object.is('otros|otras|todos') &&
           verb.is('@onlyPersonObject|~amar|~respetar|~inspirar|~apoyar') &&

@@ -50,7 +50,7 @@ export const PREPOSITION_RULES: Rule[] = [
     EDGE es|era|fue @degree* @evaluating [de] INF ?NOUN → ∅
     ~olvidar&VERB|~evitar&VERB|~prometer&VERB|~odiar&VERB [a] =INF&-partir → ∅
     sueño|meta|objetivo|plan|deseo es|era [a] =INF&-partir → ∅
-    EDGE|porque|pero|y es|era @degree* difícil|fácil|imposible|posible [para] =INF → ∅`,
+    EDGE|porque|pero|y es|era @degree* difícil|fácil|imposible|posible [para] =INF&-empezar&-comenzar&-ser DET → ∅`,
   ),
   patternRule(
     {
@@ -90,7 +90,7 @@ export const PREPOSITION_RULES: Rule[] = [
     ~tratar&@verbal [a] =INF → de
     ~consistir [de|a] INF → en
     ~pensar&@verbal [a] =INF → en
-    ${IR} [a] compras|vacaciones → de
+    ${IR} [a] compras|vacaciones !ADJ|PART → de
     ~casado|~casar&PART [a] NAME|@subject|un|una → con
     !demasiado|tan|bastante ~emocionado|~emocionar&PART|~entusiasmado [para] INF|@definite|mí|ti → por
     ~orgulloso|~harto|capaz|capaces [a] INF → de
@@ -128,8 +128,8 @@ export const PREPOSITION_RULES: Rule[] = [
     VERB|INF sobre&PREP [de] → ∅
     ~solicitar&@verbal [para|por] un|una ~trabajo|~beca|~puesto → ∅
     durante [en|de] DET → ∅
-    para|de [a] @possessive NOUN → ∅
-    me|te|le|nos|les @gustar&VERB [a] la|los|las|el NOUN&@core&-@person&-@sexed&-@time&-@group&-plancha&-parrilla&-brasa → ∅
+    para|de [a] @possessive NOUN&-lado&-vez&-alrededor !INF → ∅
+    me|te|le|nos|les @gustar&VERB [a] la|los|las|el @thing|@place&-@institution → ∅
     ~tener ~el* pelo|cabello|ojos [de] @colour @pause|CONJ → ∅
     comida|música|~película|~libro|cultura [de] =ADJ&@core&-@preposed @stop|porque → ∅`,
   ),
@@ -207,7 +207,7 @@ export const PREPOSITION_RULES: Rule[] = [
     me|te|se|nos ~parecer&VERB&-@third&-@they mucho* [@possessive] @kin → a $1
     se ~parecer&VERB mucho* [@possessive] @kin .|porque → a $1
     me|nos ~casar&VERB&-@third&-@they [NAME|él|ella] → con $1
-    EDGE [@possessive] casa|escuela|ciudad tenemos|tengo → en $1
+    EDGE [@possessive] casa|escuela|ciudad tenemos|tengo DET|NUM → en $1
     ~nacer&VERB|~morir&VERB&@third [@year] → en $1
     hablo|hablé|hablamos [@possessive] @kin|~amigo !VERB → con $1
     ~estar [acuerdo] → de $1`,
@@ -235,8 +235,7 @@ export const PREPOSITION_RULES: Rule[] = [
     [al|a la mismo tiempo] → al mismo tiempo
     [en el mismo tiempo] !que → al mismo tiempo
     [porque de] @possessive|eso|esto|~el|@demonstrative !@verbal|@pause* @pause → por
-    EDGE|, [a mí] , DET|es !@liking|me|@stop* @stop → para mí
     [por la|el otro|otra mano] → por otro lado
-    [para esta|esa razón] → por $2 $3`,
+    [para esta|esa razón] !ADJ → por $2 $3`,
   ),
 ];

@@ -171,7 +171,7 @@ unreal-condition: Si [tendría>tuviera] dinero, viajaría.
 real-condition: Si [tendré>tengo] tiempo, iré. | Si [tenga>tengo] tiempo, voy.
 assertion: Creo que [sea>es] buena idea.
 no-antecedent: No conozco a nadie que [habla>hable] ruso.
-needless-subjunctive: Ella [tenga>tiene] dos hijos. | Los gatos [duerman>duermen] mucho.
+needless-subjunctive: Ella [tenga>tiene] dos hijos. | Mis gatos [duerman>duermen] mucho.
 negative-command: No [preocúpate>te preocupes].
 opening-mark: [Dónde>¿Dónde] vives? | Hola, [cómo>¿cómo] estás? | [Qué>¡Qué] bonito!
 comma-before-pero: Quiero [ir>ir,] pero no puedo.

@@ -221,7 +221,9 @@ export const SUBJUNCTIVE_RULES: Rule[] = [
       if (subject === undefined && verbStart(verb).prev.is('ayer|anoche'))
         return { text: conjugated(verb, { tense: 'indicative.preterite', person: 1 }) };
       if (!goesOn && subject?.head.is('yo|~él|NOUN&-@time') !== true) return undefined;
-      if (subject?.head.is('PRON|@kin') !== true && verb.prev.is('lo|la|los|las')) return undefined;
+      // With another subject it may be a wish or a notice: la suerte te acompañe, los socios pasen.
+      const mayBeWish = verb.prev.is('CLITIC') || (!goesOn && subject?.first.is('!@possessive'));
+      if (subject?.head.is('PRON|@kin') !== true && mayBeWish === true) return undefined;
       const past = verb.is('@stative') ? 'indicative.imperfect' : 'indicative.preterite';
       const isPast =
         isSetInPast(verb) || (subject?.head.is('yo') === true && verb.word.endsWith('e'));

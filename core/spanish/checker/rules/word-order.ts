@@ -51,7 +51,7 @@ export const WORD_ORDER_RULES: Rule[] = [
     },
     `!no [hay|tengo|tiene no] NOUN|~mucho → no $1
     !no|que [es|soy|está|estoy no] muy|un|una → no $1
-    !no|que [es|soy|era|son|está|estoy no] ADJ&-@linking&-@postposed @pause|CONJ|porque|para → no $1
+    !no|que [es|soy|era|son|está|estoy no] @praising|@trait|@evaluating|~alto|~malo @pause|CONJ|porque|para → no $1
     !no [hay|tengo|tiene no] un|una NOUN !,|sino → no $1`,
   ),
   patternRule(

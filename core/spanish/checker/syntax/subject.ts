@@ -62,7 +62,7 @@ function simpleSubject(phrase: Phrase): Subject | undefined {
   const { first, head } = phrase;
   if (head.is('dos|todos|ambos'))
     return { ...phrase, persons: [6, 4, 5], gender: null, number: 'pl' };
-  if (head.is('nadie|alguien')) return { ...phrase, persons: [3], gender: null, number: 'sg' };
+  if (head.is('nadie|alguien')) return { ...phrase, persons: [3, 4], gender: null, number: 'sg' };
   if (head.is('PRON')) {
     const persons = SUBJECT_PERSONS.get(head.word);
     return persons && { ...phrase, persons, gender: head.gender, number: head.number };

@@ -35,7 +35,7 @@ export const VERB_CLASSES = {
     telefonear adoptar animar asustar atacar castigar complacer contratar felicitar insultar motivar`),
   /** Take a before a known person, but have other uses too. */
   definiteObject: list(`buscar encontrar esperar llevar querer recordar describir entender
-    despertar recoger oír decir preguntar dar contar enseñar presentar pedir dejar`),
+    despertar recoger oír decir preguntar dar contar enseñar pedir dejar`),
   /** Their object is nearly always a person, so a name after them is a person's. */
   onlyPersonObject: list(
     'ayudar invitar abrazar besar matar saludar convencer engañar entrevistar felicitar insultar complacer',
