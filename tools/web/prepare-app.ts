@@ -1,5 +1,5 @@
 /** Writes what the app's bundler needs beside the source: the core pack, credits, the web worker and pdf.js. */
-import { copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildSync } from 'esbuild';
@@ -49,6 +49,7 @@ export function writeLibraryCredits(): void {
   const libraries = Object.keys(readManifest(path.join(ROOT, 'package.json')).dependencies).map(
     creditOf,
   );
+  mkdirSync(BUILD_DIR, { recursive: true });
   writeFileSync(path.join(BUILD_DIR, 'libraries.json'), JSON.stringify(libraries));
 }
 
