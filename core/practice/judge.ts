@@ -1,7 +1,6 @@
 /** All that can be said of a practice sentence with no model. */
 import { unique } from '../collections';
 import { checkerCorrections } from '../corrections/merge';
-import { readEntry } from '../dictionary/entry';
 import type { Entry } from '../dictionary/entry';
 import type { Pack } from '../dictionary/pack';
 import { correctedText } from '../protocol/ai/corrections';
@@ -13,7 +12,7 @@ import { checkSentence } from './closing-mark';
 import type { Judgement } from './score';
 import { foreignWords, isForeign, shapeFault } from './shape';
 import { usesTense } from './tense-use';
-import { findUse } from './word-use';
+import { findUses, readTarget } from './word-use';
 import { readWords } from './words';
 import type { Word } from './words';
 
@@ -42,7 +41,7 @@ async function meets(
 ): Promise<boolean | null> {
   if (challenge?.type === 'tense') return usesTense(words, challenge.tense);
   if (challenge?.type !== 'phrase') return null;
-  return findUse(await readWords(packs, challenge.phrase), words) !== null;
+  return findUses(await readWords(packs, challenge.phrase), words).length > 0;
 }
 
 export async function judgeByRules(
@@ -52,8 +51,7 @@ export async function judgeByRules(
 ): Promise<RuleJudgement> {
   const sentence = tidy(input.sentence);
   const findings = await checkSentence(packs, sentence);
-  const entry = await readEntry(packs, input.word);
-  const target = await readWords(packs, entry?.headword ?? input.word);
+  const { entry, target } = await readTarget(packs, input.word);
   const typed = await readWords(packs, sentence);
   const wordsOf = async (text: string): Promise<Word[]> =>
     text === sentence ? typed : readWords(packs, text);
@@ -66,7 +64,7 @@ export async function judgeByRules(
   const mendedText = correctedText(sentence, findings);
   const mended = await wordsOf(mendedText);
 
-  const use = findUse(target, meant) ?? findUse(target, typed);
+  const use = findUses(target, meant)[0] ?? findUses(target, typed)[0] ?? null;
   const isSpanish = !isForeign(
     mendedText,
     mended,

@@ -1,7 +1,10 @@
 /** Whether a sentence uses a word or phrase, in any of its forms. */
+import { readEntry } from '../dictionary/entry';
+import type { Entry } from '../dictionary/entry';
+import type { Pack } from '../dictionary/pack';
 import { list } from '../spanish/checker/words/list';
 import { mayBeMainVerb } from './completeness';
-import { canFill } from './words';
+import { canFill, readWords } from './words';
 import type { Word } from './words';
 
 /** What a dictionary writes for whatever the learner puts there. */
@@ -13,7 +16,6 @@ const SEPARATE_FORMS = new Map(
   Object.entries({
     a: 'al',
     de: 'del',
-
     el: 'al del',
     con: 'conmigo contigo consigo',
     él: 'ellos',
@@ -84,30 +86,45 @@ function requiredWords(phrase: Word[], startsWithVerb: boolean): Word[] {
   });
 }
 
-/** The words of the sentence that make up the target, or null. */
-export function findUse(target: Word[], sentence: Word[]): Word[] | null {
+/** Each place where the sentence uses the target, as the words that make it up there. */
+export function findUses(target: Word[], sentence: Word[]): Word[][] {
   const startsWithVerb =
     target[0]?.pos === 'verb' && /r(?:se)?(?:l[aeo]s?)?$/.test(target[0].spelling);
-  const gap = startsWithVerb ? LONGEST_GAP.afterVerb : LONGEST_GAP.otherwise;
   const headwords = sentence.map(headwordsAt);
+  const gapBefore = (place: number): number => {
+    if (startsWithVerb) return LONGEST_GAP.afterVerb;
+    // An article starts a phrase of its own: de un nuevo libro has no de nuevo.
+    return FREE_DETERMINERS.has(sentence[place - 1]?.spelling ?? '') ? 0 : LONGEST_GAP.otherwise;
+  };
   /** Extends, word by word, a match that ends at each place of the sentence. */
-  const follow = (wanted: Word[]): Word[] | null => {
+  const follow = (wanted: Word[]): Word[][] => {
     let matches: (Word[] | null)[] = [];
     wanted.forEach((next, step) => {
       const earlier = matches;
       matches = sentence.map((word, place) => {
-        const reachable = earlier.slice(Math.max(0, place - gap - 1), place);
-        const before = step === 0 ? [] : reachable.find((match) => match !== null);
+        const nearestFirst = earlier
+          .slice(Math.max(0, place - gapBefore(place) - 1), place)
+          .reverse();
+        const before = step === 0 ? [] : nearestFirst.find((match) => match !== null);
         return before !== undefined && fits(next, target.length > 1, headwords[place] ?? [])
           ? [...before, word]
           : null;
       });
     });
-    return matches.find((match) => match !== null) ?? null;
+    return matches.filter((match) => match !== null);
   };
   const wanted = requiredWords(target, startsWithVerb);
   const inOrder = follow(wanted);
-  if (inOrder !== null || !startsWithVerb || wanted.at(-1)?.pos !== 'noun') return inOrder;
+  if (inOrder.length > 0 || !startsWithVerb || wanted.at(-1)?.pos !== 'noun') return inOrder;
   // A verb's object can also come before it: ¡qué frío hace!
   return follow([...wanted.slice(1), ...wanted.slice(0, 1)]);
+}
+
+/** The words of a target, which may be given in any form: levantarse stands for levantar. */
+export async function readTarget(
+  packs: readonly Pack[],
+  word: string,
+): Promise<{ entry: Entry | null; target: Word[] }> {
+  const entry = await readEntry(packs, word);
+  return { entry, target: await readWords(packs, entry?.headword ?? word) };
 }

@@ -16,18 +16,27 @@ export interface Word extends TaggedWord {
   marks: string;
 }
 
-export async function readWords(packs: readonly Pack[], text: string): Promise<Word[]> {
-  const tagged = (await tagText(packs, text)).flat();
+export async function readSentences(packs: readonly Pack[], text: string): Promise<Word[][]> {
+  const sentences = (await tagText(packs, text)).filter(({ length }) => length > 0);
   const readingsOf = await readEachWord(
     packs,
-    tagged.map((word) => word.text),
+    sentences.flat().map((word) => word.text),
   );
-  return tagged.map((word, place) => ({
-    ...word,
-    spelling: word.text.toLowerCase(),
-    readings: readingsOf(word.text).filter(({ exact }) => exact),
-    marks: text.slice(word.end, tagged[place + 1]?.start).trim(),
-  }));
+  return sentences.map((words, number) =>
+    words.map((word, place) => {
+      const next = words[place + 1] ?? sentences[number + 1]?.[0];
+      return {
+        ...word,
+        spelling: word.text.toLowerCase(),
+        readings: readingsOf(word.text).filter(({ exact }) => exact),
+        marks: text.slice(word.end, next?.start).trim(),
+      };
+    }),
+  );
+}
+
+export async function readWords(packs: readonly Pack[], text: string): Promise<Word[]> {
+  return (await readSentences(packs, text)).flat();
 }
 
 export function canFill(word: Word | undefined, fits: (slot: Slot) => boolean): boolean {

@@ -1,4 +1,4 @@
-import { findUses } from '@/core/dictionary/word-uses';
+import { markUses } from '@/core/practice/text-uses';
 import { shortText } from '@/core/protocol/ai/short-text';
 import type { ShortTextInput, ShortTextOutput } from '@/core/protocol/ai/short-text';
 import type { Language } from '@/core/protocol/languages';
@@ -24,7 +24,7 @@ const LEVELS: Record<ShortTextInput['level'], string> = {
 
 const instructionsFor = ({ style, level }: ShortTextInput, language: Language): string =>
   `Write ${STYLES[style]} in Spanish for a learner at level ${level}: ${LEVELS[level]}.
-Use every item of "words" at least once, inflected as its sentence needs, where the context shows its meaning. Keep the words of a phrase together. Run longer if that takes it.
+Use every item of "words" at least once, inflected as its sentence needs, where the context shows its meaning. Run longer if that takes it.
 "title": a few Spanish words. "text": plain text with no Markdown and no marks round the words; a line break ends a paragraph.
 "translation": ${translationRule(language)}`;
 
@@ -40,7 +40,7 @@ export const shortTextHandler: AiHandler<ShortTextInput, ShortTextOutput> = {
     });
     // Models mark the words in Markdown even when told not to.
     const text = written.text.replace(/\*\*(\S[^*\n]*)\*\*/g, '$1').normalize();
-    const { uses, missing } = await findUses(packs, text, input.words);
-    return { engine: 'model', output: { ...written, text, bold: uses, missing } };
+    const marks = await markUses(packs, text, input.words);
+    return { engine: 'model', output: { ...written, text, ...marks } };
   },
 };
