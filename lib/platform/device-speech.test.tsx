@@ -1,4 +1,4 @@
-/** The phone's adapters as iOS runs them, against stand-ins written from the libraries' types. */
+/** The phone's adapters against stand-ins written from the libraries' types. */
 import { ExpoSpeechRecognitionModule as native } from 'expo-speech-recognition';
 import { onPrepareTranslation } from 'expo-translate-text';
 
@@ -17,7 +17,9 @@ jest.mock('expo-speech-recognition', () => {
       },
       isRecognitionAvailable: () => true,
       requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-      start: jest.fn(),
+      getSupportedLocales: async () => ({ installedLocales: ['cmn-Hans-CN'] }),
+      start: jest.fn(() => events.emit('end')),
+      stop: jest.fn(() => events.emit('end')),
     },
   };
 });
@@ -54,6 +56,36 @@ test('silence is no fault, and a refused microphone is never started', async () 
   native.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
   expect((await listenTo()).fault).toBe('denied');
   expect(native.start).not.toHaveBeenCalled();
+});
+
+test('a release before the recogniser has started stops it once it has', async () => {
+  const release = new AbortController();
+  native.start.mockImplementation(() => {
+    release.abort();
+    expect(native.stop).not.toHaveBeenCalled();
+    native.events.emit('start');
+  });
+  await recogniser.listen({ locale: 'es-ES', stop: release.signal });
+  expect(native.stop).toHaveBeenCalledTimes(1);
+});
+
+test('a failure to start ends the listening, though no end is reported', async () => {
+  native.start.mockImplementation(() => native.events.emit('error', { error: 'not-allowed' }));
+  const { signal: stop } = new AbortController();
+  expect((await recogniser.listen({ locale: 'es-ES', stop })).fault).toBe('denied');
+});
+
+test("Android recognises Chinese on the device with Mandarin's pack", async () => {
+  let android, module;
+  jest.isolateModules(() => {
+    jest.doMock('react-native', () => ({ Platform: { OS: 'android', Version: 34 } }));
+    android = require('./recogniser').recogniser;
+    module = require('expo-speech-recognition').ExpoSpeechRecognitionModule;
+    jest.dontMock('react-native');
+  });
+  expect(await android.placeFor('zh-CN')).toBe('onDevice');
+  await android.listen({ locale: 'zh-CN', stop: new AbortController().signal });
+  expect(module.start).toHaveBeenLastCalledWith(expect.objectContaining({ lang: 'cmn-Hans-CN' }));
 });
 
 test('a translation pack is ready, both ways, only after a download that was not cancelled', async () => {

@@ -7,12 +7,25 @@ import type { Heard, Listening, Recogniser } from './recognition';
 /** Android 13 brought on-device packs and listening through pauses. */
 const isNewAndroid = Platform.OS === 'android' && Platform.Version >= 33;
 
+/** Android's on-device packs name Mandarin by its own code. */
+const androidPackOf = (locale: string): string => (locale === 'zh-CN' ? 'cmn-Hans-CN' : locale);
+
 function hear({ locale, mayLeaveDevice, throughPauses, stop, onHeard }: Listening): Promise<Heard> {
   return new Promise((resolve) => {
     const heard: Heard = { text: '', fault: null };
     const finished: string[] = [];
     const halt = (): void => Native.stop();
+    const end = (): void => {
+      for (const subscription of subscriptions) subscription.remove();
+      stop.removeEventListener('abort', halt);
+      resolve(heard);
+    };
     const subscriptions = [
+      // On iOS an earlier stop can overtake the start, and leave the microphone open.
+      Native.addListener('start', () => {
+        if (stop.aborted) halt();
+        else stop.addEventListener('abort', halt);
+      }),
       Native.addListener('result', ({ isFinal, results: [best] }) => {
         if (best === undefined) return;
         heard.text = joinHeard([...finished, best.transcript], locale);
@@ -21,16 +34,13 @@ function hear({ locale, mayLeaveDevice, throughPauses, stop, onHeard }: Listenin
       }),
       Native.addListener('error', ({ error }) => {
         heard.fault = faultOf(error);
+        // A failure to start is not always followed by an end.
+        if (heard.fault !== null) end();
       }),
-      Native.addListener('end', () => {
-        for (const subscription of subscriptions) subscription.remove();
-        stop.removeEventListener('abort', halt);
-        resolve(heard);
-      }),
+      Native.addListener('end', end),
     ];
-    stop.addEventListener('abort', halt);
     Native.start({
-      lang: locale,
+      lang: isNewAndroid && !mayLeaveDevice ? androidPackOf(locale) : locale,
       interimResults: true,
       maxAlternatives: 1,
       addsPunctuation: true,
@@ -49,7 +59,7 @@ function hear({ locale, mayLeaveDevice, throughPauses, stop, onHeard }: Listenin
 /** Some makers' recognisers work, but fail when asked for their packs. */
 function hasAndroidPack(locale: string): Promise<boolean> {
   return Native.getSupportedLocales({}).then(
-    ({ installedLocales }) => installedLocales.includes(locale),
+    ({ installedLocales }) => installedLocales.includes(androidPackOf(locale)),
     () => false,
   );
 }
@@ -63,7 +73,7 @@ export const recogniser: Recogniser = {
   },
   async install(locale) {
     if (isNewAndroid && Native.supportsOnDeviceRecognition())
-      await Native.androidTriggerOfflineModelDownload({ locale });
+      await Native.androidTriggerOfflineModelDownload({ locale: androidPackOf(locale) });
   },
   async listen(listening) {
     const { granted } = await Native.requestPermissionsAsync();
