@@ -59,6 +59,12 @@ test('the fixes add up to a consistent text, sentence by sentence', async () => 
   );
 });
 
+test('Chinese marks leave the spaces that they had built in', async () => {
+  expect(await corrected('Hola，¿qué tal？Soy Ana。Vivo aquí。 Adiós。')).toBe(
+    'Hola, ¿qué tal? Soy Ana. Vivo aquí. Adiós.',
+  );
+});
+
 test('capitals and loose accents are read as they are meant', async () => {
   expect(await corrected('VIVO EN UN CASA.')).toBe('VIVO EN UNA CASA.');
   expect(await checkText(packs, 'Mi mamá está aquí.'.normalize('NFD'))).toEqual([]);

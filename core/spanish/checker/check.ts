@@ -108,6 +108,14 @@ async function checkSentence(
   return draft.findings();
 }
 
+/** A Chinese stop has its space built in, and no rule sees the next sentence to put one before it. */
+function withSpaceAfterStop(text: string, finding: TracedFinding): TracedFinding {
+  const { end, replacement } = finding;
+  const runsOn =
+    /^[。！？][\p{L}\d¿¡]/u.test(text.slice(end - 1, end + 1)) && /[.!?]$/.test(replacement);
+  return runsOn ? { ...finding, replacement: `${replacement} ` } : finding;
+}
+
 /** As `checkText`, with the rules behind each finding, for tests and the benchmark. */
 export async function traceText(packs: readonly Pack[], text: string): Promise<TracedFinding[]> {
   if (text.length > LONGEST_CHECKED_TEXT) {
@@ -118,7 +126,9 @@ export async function traceText(packs: readonly Pack[], text: string): Promise<T
   const findings: TracedFinding[] = [];
   for (const edge of await tagSentences(lexicon, text))
     findings.push(...(await checkSentence(lexicon, edge, conjugate)));
-  return findings.filter(({ start, end, replacement }) => replacement !== text.slice(start, end));
+  return findings
+    .filter(({ start, end, replacement }) => replacement !== text.slice(start, end))
+    .map((finding) => withSpaceAfterStop(text, finding));
 }
 
 /** The mistakes in a text, in order and without overlaps. */

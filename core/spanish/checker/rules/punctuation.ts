@@ -21,7 +21,7 @@ function spanishMark(mark: Token): Fix | undefined {
       ? { first: prev, text: `${prev.text} ${text}`, names: { from: mark.text, to: text } }
       : { text };
   }
-  const needsSpace = next.gap === '' && next.is('!PUNCT|EDGE');
+  const needsSpace = next.gap === '' && next.is('-PUNCT&-EDGE|¿|¡');
   return needsSpace
     ? { last: next, text: `${text} ${next.text}`, names: { from: mark.text, to: text } }
     : { text };
