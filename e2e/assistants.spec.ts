@@ -55,6 +55,30 @@ test('Write corrects in place with reasons, and writes an essay', async ({
   await expect(shown(page, '看电影用 ver。')).toBeVisible();
 });
 
+test('Write keeps an unsent text after going back, and no result outlives a failure', async ({
+  page,
+  backend,
+  model,
+}) => {
+  const open = () => page.getByRole('link', { name: '写作' }).click();
+  await openAsMember(page, backend, '/ai');
+  await open();
+  await field(page).fill('Mi pueblo es');
+  await button(page, '返回').click();
+  await open();
+  await expect(field(page)).toHaveValue('Mi pueblo es');
+
+  model.answer({ text: 'Mi pueblo es precioso.', notes: [] });
+  await choose(page, '扩写');
+  await button(page, '开始扩写').click();
+  await expect(shown(page, '扩写后')).toBeVisible();
+  model.respond = () => ({ status: 500, body: {} });
+  await field(page).fill('Mi perro es');
+  await button(page, '开始扩写').click();
+  await expect(button(page, '再试一次')).toBeVisible();
+  await expect(shown(page, '扩写后')).toHaveCount(0);
+});
+
 test('Short Text bolds each form, names missing words and joins the library', async ({
   page,
   backend,

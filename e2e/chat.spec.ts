@@ -83,3 +83,24 @@ test('with no recogniser, Chat goes on by typing', async ({ page, backend, model
   await send(page, 'Al centro.');
   await expect(shown(page, '目标已完成')).toBeVisible();
 });
+
+test('Enter leaves the field ready, and an earlier line is translated in place', async ({
+  page,
+  backend,
+  model,
+}) => {
+  await page.setViewportSize({ width: 360, height: 500 });
+  await openAsMember(page, backend, '/chat/taxi?partner=AR');
+  await field(page).focus();
+  for (const reply of ['Primero.', 'Segundo.', 'Tercero.', 'Cuarto.']) {
+    model.answer({ ...REPLY, reply });
+    await page.keyboard.type('Sí.');
+    await expect(button(page, '发送')).toBeEnabled();
+    await page.keyboard.press('Enter');
+    await expect(shown(page, reply)).toBeInViewport();
+  }
+  await button(page, '显示译文').nth(1).click();
+  await expect(shown(page, REPLY.translation)).toBeInViewport();
+  await expectAccessible(page);
+  await expect(shown(page, 'Cuarto.')).not.toBeInViewport();
+});

@@ -102,7 +102,9 @@ testWithModel(
 );
 
 test('the keys insert at the caret, and skipping can be undone', async ({ page, backend }) => {
+  await page.setViewportSize({ width: 360, height: 740 });
   await practise(page, backend);
+  expect((await button(page, 'é').boundingBox()).width).toBeGreaterThanOrEqual(44);
   await button(page, '¿').click();
   await button(page, 'é').click();
   await page.keyboard.type('l viene maana?');

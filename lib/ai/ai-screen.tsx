@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { hasAccess } from '@/core/protocol/membership';
 
 import { useConnection } from '../api/connection';
 import { Banner } from '../components/banner';
 import { Dock, Screen } from '../components/screen';
+import { useText } from '../i18n/text-context';
 import { checkMembership, useMembership } from '../membership/membership';
 import { PaywallScreen } from '../membership/paywall-screen';
 
@@ -25,7 +25,7 @@ export function AiScreen({
   worksOffline = false,
   children,
 }: AiScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { isOnline } = useConnection();
   const isMember = hasAccess(useMembership());
   // A membership that ends while the screen is open must not take away what has been typed.

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import type { Engine } from '@/core/protocol/ai/kind';
@@ -9,6 +8,7 @@ import { FailureBanner } from '../api/failure-banner';
 import { Banner } from '../components/banner';
 import type { BannerProps } from '../components/banner';
 import type { Task } from '../hooks/use-task';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { linkTo } from '../shell/links';
 import { usePalette } from '../theme/theme';
@@ -23,7 +23,7 @@ export function AiStatus({
   task: { isBusy, failure },
   onRetry,
 }: AiStatusProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const { link } = usePalette();
   if (isBusy) {
     return (
@@ -50,6 +50,6 @@ export function AiStatus({
 
 /** Goes above every reply, so that a canned one is never taken for a model's. */
 export function SampleBanner({ engine }: { engine: Engine }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   return engine === 'standIn' ? <Banner icon="flask-outline" text={t('ai.sample')} /> : null;
 }

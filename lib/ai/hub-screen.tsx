@@ -1,6 +1,5 @@
 import { useFocusEffect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AiKindName } from '@/core/protocol/ai/kind';
 import { hasAccess } from '@/core/protocol/membership';
@@ -11,6 +10,7 @@ import type { IconName } from '../components/icon';
 import { Screen, Scroller } from '../components/screen';
 import { Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { checkMembership, useMembership } from '../membership/membership';
 import { MembershipRow } from '../membership/membership-row';
 import { Text, View } from '../platform/primitives';
@@ -35,7 +35,7 @@ const FEATURES: Feature[] = [
 ];
 
 function FeatureTile({ kind, icon, screen }: Feature): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { isOnline } = useConnection();
   const isLocked = !hasAccess(useMembership());
   return (
@@ -61,7 +61,7 @@ function FeatureTile({ kind, icon, screen }: Feature): ReactElement {
 }
 
 export function HubScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   useFocusEffect(checkMembership);
   return (
     <Screen isTab title={t('ai.title')}>

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { Href } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AiKindName } from '@/core/protocol/ai/kind';
 
@@ -10,6 +9,7 @@ import { IconButton } from '../components/buttons';
 import { Dialog } from '../components/dialog';
 import { Notice } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
+import { useText } from '../i18n/text-context';
 import { useHushOnLeaving } from '../speech/use-hush';
 import { saveRecords, useRecords } from '../storage/user-database';
 import { SampleBanner } from './ai-status';
@@ -29,7 +29,7 @@ export function SavedFrame<Input, Output>({
   list,
   children,
 }: SavedFrameProps<Input, Output>): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { id } = useLocalSearchParams<{ id: string }>();
   const saved = useRecords(readOutput<Input, Output>, kind, id);
   const [isDeleting, setDeleting] = useState(false);

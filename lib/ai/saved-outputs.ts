@@ -1,6 +1,4 @@
 /** AI replies kept on the device, to read offline and after a membership ends. */
-import uuid from 'react-native-uuid';
-
 import type { AiKindName, AiReply } from '@/core/protocol/ai/kind';
 import type { SqlDatabase } from '@/core/sql';
 
@@ -16,7 +14,7 @@ export interface SavedOutput<Input, Output> extends AiReply<Output> {
 export function saveOutput(
   db: SqlDatabase,
   kind: AiKindName,
-  { id = uuid.v4(), engine, input, output }: AiReply<unknown> & { id?: string; input: unknown },
+  { id, engine, input, output }: Omit<SavedOutput<unknown, unknown>, 'createdAt'>,
 ): Promise<unknown> {
   return db.all(
     `INSERT OR REPLACE INTO ai_output VALUES (${CURRENT_OWNER}, :id, :kind, :engine, :input, :output, :now)`,
@@ -31,8 +29,9 @@ export function saveOutput(
   );
 }
 
-const OUTPUTS_SQL = `SELECT id, engine, input, output, createdAt FROM ai_output
-  WHERE owner = ${CURRENT_OWNER} AND kind = :kind`;
+const OF_KIND = `FROM ai_output WHERE owner = ${CURRENT_OWNER} AND kind = :kind`;
+const OUTPUTS_SQL = `SELECT id, engine, input, output, createdAt ${OF_KIND}`;
+const NEWEST = 'ORDER BY createdAt DESC LIMIT :limit';
 
 type Row = SavedOutput<string, string>;
 
@@ -48,13 +47,24 @@ function fromRow<Input, Output>(row: Row): SavedOutput<Input, Output> {
 export async function readOutputs<Input, Output>(
   db: SqlDatabase,
   kind: AiKindName,
-  limit = -1,
+  limit: number,
 ): Promise<SavedOutput<Input, Output>[]> {
-  const rows = await db.all<Row>(`${OUTPUTS_SQL} ORDER BY createdAt DESC LIMIT :limit`, {
+  const rows = await db.all<Row>(`${OUTPUTS_SQL} ${NEWEST}`, {
     kind,
     limit,
   });
   return rows.map(fromRow<Input, Output>);
+}
+
+/** What was asked, the newest first, without the much longer outputs. */
+export async function readInputs(
+  db: SqlDatabase,
+  kind: AiKindName,
+  limit: number,
+): Promise<{ id: string; input: unknown; createdAt: string }[]> {
+  const sql = `SELECT id, input, createdAt ${OF_KIND} ${NEWEST}`;
+  const rows = await db.all<Omit<Row, 'engine' | 'output'>>(sql, { kind, limit });
+  return rows.map((row) => ({ ...row, input: JSON.parse(row.input) as unknown }));
 }
 
 export async function readOutput<Input, Output>(

@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 
 import type { AskOutput } from '@/core/protocol/ai/ask';
@@ -22,9 +22,9 @@ export function passagesOf({ answer, examples, language }: Answer): Passage[] {
   ];
 }
 
-export function AnswersView({ output: exchanges }: { output: Exchange<Answer>[] }): ReactElement[] {
-  return exchanges.map(({ said, output }, place) => (
-    <Fragment key={place}>
+const AnswerView = memo(function AnswerView({ said, output }: Exchange<Answer>): ReactElement {
+  return (
+    <>
       <LearnerBubble text={said} />
       <ReplyBubble actions={<ReadAloudButton passages={passagesOf(output)} />}>
         <Text className="text-base text-ink">{output.answer}</Text>
@@ -32,6 +32,10 @@ export function AnswersView({ output: exchanges }: { output: Exchange<Answer>[] 
           <ExampleLine key={i} es={es} translation={translation === '' ? undefined : translation} />
         ))}
       </ReplyBubble>
-    </Fragment>
-  ));
+    </>
+  );
+});
+
+export function AnswersView({ output: exchanges }: { output: Exchange<Answer>[] }): ReactElement[] {
+  return exchanges.map((exchange, place) => <AnswerView key={place} {...exchange} />);
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ask } from '@/core/protocol/ai/ask';
 import { trimThread } from '@/core/protocol/ai/thread';
@@ -9,13 +8,14 @@ import { AssistantScreen } from '../assistant/assistant-screen';
 import { Notice } from '../components/notice';
 import { Dock } from '../components/screen';
 import { Card, Row } from '../components/surfaces';
-import { RollingScroller } from '../conversation/bubbles';
 import { Composer } from '../conversation/composer';
+import { RollingScroller } from '../conversation/rolling-scroller';
 import { SpokenRepliesSwitch, useSpokenReplies } from '../conversation/spoken-replies';
 import { ThreadEnd } from '../conversation/thread-end';
 import { turnsOf, useThread } from '../conversation/use-thread';
 import { engineOf, useThreadSaver } from '../conversation/use-thread-saver';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { AnswersView, passagesOf } from './answers-view';
 import type { Answer } from './answers-view';
 
@@ -24,7 +24,7 @@ const STARTERS = ['contrast', 'grammar', 'region'] as const;
 const textOf = ({ answer }: Answer): string => answer;
 
 function Starters({ onAsk }: { onAsk: (question: string) => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <>
       <Notice icon="chat-question-outline" title={t('ask.empty')} />
@@ -38,7 +38,7 @@ function Starters({ onAsk }: { onAsk: (question: string) => void }): ReactElemen
 }
 
 export function AskScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
   const say = useSpokenReplies();
   const save = useThreadSaver('ask');
@@ -55,7 +55,7 @@ export function AskScreen(): ReactElement {
   );
   return (
     <AssistantScreen kind="ask">
-      <RollingScroller>
+      <RollingScroller cue={thread.task.isBusy}>
         {thread.exchanges.length === 0 && thread.pending === null && (
           <Starters onAsk={thread.send} />
         )}

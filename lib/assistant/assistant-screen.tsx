@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AiKindName } from '@/core/protocol/ai/kind';
 
 import { AiScreen } from '../ai/ai-screen';
 import { IconButton } from '../components/buttons';
+import { useText } from '../i18n/text-context';
 
 export type AssistantKind = Exclude<AiKindName, 'sentence'>;
 
@@ -16,7 +16,7 @@ type AssistantScreenProps = Omit<ComponentProps<typeof AiScreen>, 'title' | 'act
 
 /** An AI feature's frame, with the way to what it has saved. */
 export function AssistantScreen({ kind, title, ...screen }: AssistantScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const openSaved = (): void => router.push({ pathname: '/saved/[kind]', params: { kind } });
   return (
     <AiScreen

@@ -8,7 +8,7 @@ import { InlineCorrections } from '../corrections/inline-corrections';
 export function CorrectionsCard(corrected: ComponentProps<typeof CorrectionList>): ReactElement {
   return (
     <Card>
-      <InlineCorrections {...corrected} className="px-4 py-3 text-lg" />
+      <InlineCorrections {...corrected} />
       <CorrectionList {...corrected} />
     </Card>
   );

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { AiKind } from '@/core/protocol/ai/kind';
 
@@ -26,7 +25,6 @@ export function Submit<Input, Output>({
 }: SubmitProps<Input, Output>): ReactElement {
   const parsed = kind.input.safeParse(input);
   const submit = (): void => {
-    Keyboard.dismiss();
     if (parsed.success) ai.ask(parsed.data, onAnswer);
   };
   return (

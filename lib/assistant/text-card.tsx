@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SpanishText } from '../bubble/spanish-text';
 import { IconButton } from '../components/buttons';
 import { copyText } from '../components/copy';
 import { Card } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import type { Passage } from '../speech/passages';
 import { ReadAloudButton } from '../speech/read-aloud-button';
@@ -19,7 +19,7 @@ export function TextCard({
   children,
   ...passage
 }: Passage & { children?: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Card>
       <Text className="px-4 pt-3 text-lg text-ink">{children ?? <PassageText {...passage} />}</Text>

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { castOf } from '@/core/chat/cast';
 import type { CastIds, ChatReply, ChatReport } from '@/core/protocol/ai/chat';
 
 import { SampleBanner } from '../ai/ai-status';
 import { CorrectionsCard } from '../assistant/corrections-card';
 import { Points } from '../assistant/points';
-import { Banner } from '../components/banner';
+import { RulesOnlyNotice } from '../assistant/rules-only-notice';
 import { Heading } from '../components/surfaces';
 import type { Exchange } from '../conversation/use-thread';
 import { engineOf } from '../conversation/use-thread-saver';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { Transcript } from './transcript';
 
@@ -20,12 +19,12 @@ export interface ChatRecord {
   report: ChatReport | null;
 }
 
-function Report({ assessment, messages }: ChatReport): ReactElement {
-  const { t } = useTranslation();
+function Report({ assessment, messages, unchecked }: ChatReport): ReactElement {
+  const t = useText();
   return (
     <>
       {assessment === null ? (
-        <Banner icon="spellcheck" text={t('output.rulesOnly')} />
+        <RulesOnlyNotice unchecked={unchecked} />
       ) : (
         <>
           <Points
@@ -36,11 +35,10 @@ function Report({ assessment, messages }: ChatReport): ReactElement {
           <Points title={t('chat.advice')} points={assessment.advice} />
         </>
       )}
-      {messages.length === 0 ? (
+      {messages.length === 0 && unchecked.length === 0 && (
         <Points title={t('chat.corrections')} points={[t('output.noErrors')]} />
-      ) : (
-        <Heading>{t('chat.corrections')}</Heading>
       )}
+      {messages.length > 0 && <Heading>{t('chat.corrections')}</Heading>}
       <View className="gap-2">
         {messages.map((corrected, place) => (
           <CorrectionsCard key={place} {...corrected} />
@@ -67,7 +65,7 @@ export function ChatRecordView({
           <SampleBanner engine={engineOf(output.exchanges)} />
         </>
       )}
-      <Transcript cast={castOf(input)} exchanges={output.exchanges} />
+      <Transcript ids={input} exchanges={output.exchanges} />
     </>
   );
 }

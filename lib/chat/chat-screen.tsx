@@ -1,7 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { castOf } from '@/core/chat/cast';
 import { castIds } from '@/core/protocol/ai/chat';
@@ -12,13 +11,14 @@ import { AssistantScreen } from '../assistant/assistant-screen';
 import { Banner } from '../components/banner';
 import { Chip, IconButton } from '../components/buttons';
 import { Dock, Scroller } from '../components/screen';
-import { RollingScroller } from '../conversation/bubbles';
 import { Composer } from '../conversation/composer';
 import { DictationNotices } from '../conversation/dictation-notices';
+import { RollingScroller } from '../conversation/rolling-scroller';
 import { SpokenRepliesSwitch } from '../conversation/spoken-replies';
 import { ThreadEnd } from '../conversation/thread-end';
 import { useDictation } from '../conversation/use-dictation';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { localeOf } from '../speech/voices';
 import { ChatRecordView } from './chat-record-view';
@@ -28,9 +28,10 @@ import type { Chat } from './use-chat';
 
 /** Speech goes into the field first, so that the report does not blame the learner for mishearings. */
 function ChatComposer({ thread, finishing }: Chat): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const dictation = useDictation();
   const isListening = dictation.heard !== null;
+  const isWaiting = thread.task.isBusy || finishing.isBusy;
   const dictate = async (): Promise<void> => {
     const heard = await dictation.listen({ locale: localeOf('es'), throughPauses: true });
     thread.setDraft((typed) => `${typed} ${heard?.text ?? ''}`.trim());
@@ -41,7 +42,7 @@ function ChatComposer({ thread, finishing }: Chat): ReactElement {
       <Composer
         label={t('chat.message')}
         draft={thread.draft}
-        isBusy={isListening || thread.task.isBusy || finishing.isBusy}
+        isBusy={isListening || isWaiting}
         onChange={thread.setDraft}
         onSend={thread.send}
       >
@@ -49,7 +50,7 @@ function ChatComposer({ thread, finishing }: Chat): ReactElement {
           icon={isListening ? 'stop-circle' : 'microphone'}
           color={isListening ? 'wrong' : 'link'}
           label={t(isListening ? 'conversation.stopListening' : 'conversation.dictate')}
-          disabled={thread.task.isBusy || finishing.isBusy}
+          disabled={isWaiting && !isListening}
           onPress={isListening ? dictation.stop : () => void dictate()}
         />
       </Composer>
@@ -58,7 +59,7 @@ function ChatComposer({ thread, finishing }: Chat): ReactElement {
 }
 
 function Conversation({ ids }: { ids: CastIds }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const chat = useChat(ids);
   const { thread, turns, finish, finishing, finished } = chat;
   const latest = thread.exchanges.at(-1)?.output;
@@ -74,8 +75,8 @@ function Conversation({ ids }: { ids: CastIds }): ReactElement {
   const isLearnersTurn = latest !== undefined && !thread.task.isBusy && !finishing.isBusy;
   return (
     <>
-      <RollingScroller>
-        <Transcript cast={castOf(ids)} exchanges={thread.exchanges} />
+      <RollingScroller cue={thread.task.isBusy || finishing.isBusy}>
+        <Transcript ids={ids} exchanges={thread.exchanges} />
         {latest?.goalReached && (
           <Text role="status" className="pt-2 text-center text-sm font-semibold text-correct">
             {t('chat.goalReached')}

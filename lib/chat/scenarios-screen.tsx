@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { Fragment, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PARTNERS, SCENARIO_GROUPS, SCENARIOS } from '@/core/chat/cast';
 import type { Scenario } from '@/core/chat/cast';
@@ -14,6 +13,7 @@ import { Sheet } from '../components/sheet';
 import { Heading, Row } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 
 function PartnerSheet({
@@ -23,7 +23,7 @@ function PartnerSheet({
   scenario: Scenario;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
   const start = (partner: string): void => {
     onClose();
@@ -66,7 +66,7 @@ function ScenarioTile({
 }
 
 export function ScenariosScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [chosen, setChosen] = useState<Scenario | null>(null);
   return (
     <AssistantScreen kind="chat">

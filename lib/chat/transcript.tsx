@@ -1,9 +1,9 @@
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { castOf } from '@/core/chat/cast';
 import type { Cast, Partner } from '@/core/chat/cast';
-import type { ChatReply } from '@/core/protocol/ai/chat';
+import type { CastIds, ChatReply } from '@/core/protocol/ai/chat';
 
 import { SpanishText } from '../bubble/spanish-text';
 import { IconButton } from '../components/buttons';
@@ -11,6 +11,7 @@ import { Card } from '../components/surfaces';
 import { LearnerBubble, ReplyBubble } from '../conversation/bubbles';
 import type { Exchange } from '../conversation/use-thread';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import type { Passage } from '../speech/passages';
 import { ReadAloudButton } from '../speech/read-aloud-button';
@@ -20,7 +21,7 @@ export const inVoiceOf = ({ country }: Partner, text: string): Passage[] => [
 ];
 
 function Briefing({ scenario, partner }: Cast): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
   const words = partner.words
     .map(({ word, means }) => `${word} = ${means}`)
@@ -37,7 +38,7 @@ function Briefing({ scenario, partner }: Cast): ReactElement {
 }
 
 /** The translation waits to be asked for, so that the learner tries the Spanish first. */
-function PartnerLine({
+const PartnerLine = memo(function PartnerLine({
   partner,
   reply,
   translation,
@@ -46,7 +47,7 @@ function PartnerLine({
   reply: string;
   translation: string;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isTranslated, setTranslated] = useState(false);
   const actions = (
     <>
@@ -69,20 +70,20 @@ function PartnerLine({
       {isTranslated && <Text className="text-sm text-muted">{translation}</Text>}
     </ReplyBubble>
   );
-}
+});
 
-export function Transcript({
-  cast,
+export const Transcript = memo(function Transcript({
+  ids,
   exchanges,
 }: {
-  cast: Cast;
+  ids: CastIds;
   exchanges: Exchange<ChatReply>[];
 }): ReactElement {
   const language = useLanguage();
-  const { partner, scenario } = cast;
+  const { partner, scenario } = castOf(ids);
   return (
     <>
-      <Briefing {...cast} />
+      <Briefing partner={partner} scenario={scenario} />
       <PartnerLine
         partner={partner}
         reply={scenario.opening.es}
@@ -96,4 +97,4 @@ export function Transcript({
       ))}
     </>
   );
-}
+});

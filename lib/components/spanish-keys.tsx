@@ -1,22 +1,34 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { Touchable } from './touchable';
 
-/** What a Chinese phone's keyboard hides. */
-const KEYS = ['á', 'é', 'í', 'ó', 'ú', 'ñ', 'ü', '¿', '¡'];
+/** What a Chinese phone's keyboard hides. Where nine thumb-wide keys do not fit, each group has a row. */
+const KEY_GROUPS = [
+  ['á', 'é', 'í', 'ó', 'ú'],
+  ['ñ', 'ü', '¿', '¡'],
+];
+const KEY_WIDTH = 44;
 
 export function SpanishKeys({ onKey }: { onKey: (key: string) => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
-    <View role="group" aria-label={t('practice.keys')} className="-mx-0.5 flex-row">
-      {KEYS.map((key) => (
-        <Touchable key={key} className="flex-1 px-0.5" onPress={() => onKey(key)}>
-          <View className="flex-1 items-center justify-center rounded-chip border-b border-rule bg-card">
-            <Text className="text-xl text-link">{key}</Text>
-          </View>
-        </Touchable>
+    <View role="group" aria-label={t('practice.keys')} className="-m-0.5 flex-row flex-wrap">
+      {KEY_GROUPS.map((keys) => (
+        <View
+          key={keys[0]}
+          className="flex-row"
+          style={{ flexGrow: keys.length, flexBasis: keys.length * KEY_WIDTH }}
+        >
+          {keys.map((key) => (
+            <Touchable key={key} className="flex-1 p-0.5" onPress={() => onKey(key)}>
+              <View className="grow items-center justify-center rounded-chip border border-rule bg-card">
+                <Text className="text-xl text-link">{key}</Text>
+              </View>
+            </Touchable>
+          ))}
+        </View>
       ))}
     </View>
   );

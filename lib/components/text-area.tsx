@@ -1,38 +1,55 @@
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput, TextInputProps } from 'react-native';
 
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { TextField } from './text-field';
 
-interface TextAreaProps extends TextInputProps {
+interface TextBoxProps extends TextInputProps {
   label: string;
   value: string;
-  /** Only shown, since cutting the text would lose it or break pinyin. The caller holds back longer text. */
-  limit: number;
   ref?: Ref<TextInput>;
 }
 
-export function TextArea({ limit, className = 'min-h-28', ...input }: TextAreaProps): ReactElement {
-  const { t } = useTranslation();
-  const { length } = input.value;
-  const isOver = length > limit;
+/** Grows with its text, then scrolls, so that a long text leaves its button within reach. */
+export function TextBox({
+  isWrong,
+  className = 'min-h-28',
+  children: footer,
+  ...input
+}: TextBoxProps & { isWrong: boolean }): ReactElement {
   return (
     <View
-      className={`rounded-card border bg-card ${isOver ? 'border-wrong' : 'border-rule web:focus-within:border-link'}`}
+      className={`rounded-card border bg-card ${isWrong ? 'border-wrong' : 'border-rule web:focus-within:border-link'}`}
     >
       <View className={`flex-row ${className}`}>
         <TextField
           multiline
           textAlignVertical="top"
-          className="px-3 pt-2 text-base web:outline-none"
+          className="max-h-64 px-3 pt-2 text-base web:outline-none web:[field-sizing:content]"
           {...input}
         />
       </View>
+      {footer}
+    </View>
+  );
+}
+
+interface TextAreaProps extends TextBoxProps {
+  /** Only shown, since cutting the text would lose it or break pinyin. The caller holds back longer text. */
+  limit: number;
+}
+
+export function TextArea({ limit, ...input }: TextAreaProps): ReactElement {
+  const t = useText();
+  const { length } = input.value;
+  const isOver = length > limit;
+  return (
+    <TextBox {...input} isWrong={isOver}>
       <Text className={`px-3 pb-1.5 text-right text-xs ${isOver ? 'text-wrong' : 'text-muted'}`}>
         {isOver && `${t('common.tooLong')} `}
         {length} / {limit}
       </Text>
-    </View>
+    </TextBox>
   );
 }

@@ -1,8 +1,5 @@
-import { useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
 
-import { Scroller } from '../components/screen';
 import { Text, View } from '../platform/primitives';
 
 export function LearnerBubble({ text }: { text: string }): ReactElement {
@@ -25,16 +22,5 @@ export function ReplyBubble({
       <View className="gap-1 px-3 pt-2">{children}</View>
       <View className="-mt-1 flex-row">{actions}</View>
     </View>
-  );
-}
-
-/** Keeps the latest line in view. */
-export function RollingScroller({ children }: { children: ReactNode }): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const roll = (): void => scroller.current?.scrollToEnd({ animated: false });
-  return (
-    <Scroller ref={scroller} onLayout={roll} onContentSizeChange={roll}>
-      {children}
-    </Scroller>
   );
 }

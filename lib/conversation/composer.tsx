@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LONGEST_MESSAGE, message } from '@/core/protocol/ai/text';
 
 import { IconButton } from '../components/buttons';
 import { TextField } from '../components/text-field';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 
 interface ComposerProps {
@@ -25,7 +25,7 @@ export function Composer({
   onSend,
   children,
 }: ComposerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const text = isBusy ? undefined : message.safeParse(draft).data;
   const send = (): void => {
     if (text !== undefined) onSend(text);
@@ -44,6 +44,8 @@ export function Composer({
           className="text-[16px] web:outline-none"
           autoCapitalize="sentences"
           enterKeyHint="send"
+          // eslint-disable-next-line @typescript-eslint/no-deprecated -- react-native-web has no submitBehavior
+          blurOnSubmit={false}
           value={draft}
           onChangeText={onChange}
           onSubmitEditing={send}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../components/banner';
 import { Dialog } from '../components/dialog';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import type { Dictation } from './use-dictation';
 
@@ -10,7 +10,7 @@ const HEARD_SHOWN = 120;
 
 /** What is being heard, the question before speech leaves the device, or why the user has to type. */
 export function DictationNotices({ heard, fault, answerConsent }: Dictation): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   if (heard !== null) {
     return (
       <Text className="px-2 py-1 text-center text-base text-link">

@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../components/buttons';
+import { useText } from '../i18n/text-context';
 import { useSetting } from '../settings/setting-controls';
 import { useSettings } from '../settings/settings';
 import type { Passage } from '../speech/passages';
@@ -28,7 +28,7 @@ export function useSpokenReplies(): (passages: Passage[]) => Promise<void> {
 }
 
 export function SpokenRepliesSwitch(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [setting, setSetting] = useSetting('spokenReplies');
   const isOn = setting === 'on';
   return (

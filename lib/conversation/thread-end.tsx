@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { THREAD_LIMITS, trimThread } from '@/core/protocol/ai/thread';
 import type { Turn } from '@/core/protocol/ai/thread';
 
 import { AiStatus, SampleBanner } from '../ai/ai-status';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { LearnerBubble } from './bubbles';
 import type { Thread } from './use-thread';
@@ -18,7 +18,7 @@ export function ThreadEnd({
   thread: Thread<unknown>;
   turns: Turn[];
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View className="pt-1">
       <SampleBanner engine={engineOf(thread.exchanges)} />

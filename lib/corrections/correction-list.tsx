@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Correction } from '@/core/protocol/ai/corrections';
 
 import { Icon } from '../components/icon';
 import { Badge } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { ArticleLink } from './article-link';
 import { ChangeText } from './inline-corrections';
@@ -17,7 +17,7 @@ function CorrectionRow({
   text: string;
   correction: Correction;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const kindName = useKindName();
   const { severity, kind, reason, article, source } = correction;
   return (

@@ -34,17 +34,12 @@ export function ChangeText({
 interface InlineCorrectionsProps {
   text: string;
   corrections: readonly Correction[];
-  className?: string;
 }
 
 /** The learner's text with its errors corrected in place. Advice on style is only underlined. */
-export function InlineCorrections({
-  text,
-  corrections,
-  className = 'text-lg',
-}: InlineCorrectionsProps): ReactElement {
+export function InlineCorrections({ text, corrections }: InlineCorrectionsProps): ReactElement {
   return (
-    <Text className={`text-ink ${className}`}>
+    <Text className="px-4 py-3 text-lg text-ink">
       {corrections.map((correction, place) => (
         <Fragment key={correction.start}>
           <SpanishText text={text.slice(corrections[place - 1]?.end, correction.start)} />

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { explain } from '@/core/protocol/ai/explain';
 
@@ -12,12 +11,13 @@ import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Dock, Scroller } from '../components/screen';
 import { SearchField } from '../components/search-field';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { ExplanationView } from './explanation-view';
 
 /** Mounted only for a member, so the word that it was opened with is explained after a purchase too. */
 function Explainer(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [word, setWord] = useState(String(useLocalSearchParams().word ?? ''));
   const ai = useAi(explain);
   const { data: input } = explain.input.safeParse({ word });

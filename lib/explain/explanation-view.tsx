@@ -1,18 +1,19 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ExplainOutput, Glossed } from '@/core/protocol/ai/explain';
 
 import { Points } from '../assistant/points';
 import { Banner } from '../components/banner';
 import { Card, Heading, Row } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SpeakButton } from '../speech/speak-button';
 import { ExampleLine } from '../words/example';
 
 function Roots({ parts, account }: { parts: Glossed[]; account: string }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   if (parts.length === 0 && account === '') return null;
   return (
     <>
@@ -45,8 +46,12 @@ function Words({ title, words }: { title: string; words: Glossed[] }): ReactElem
   );
 }
 
-export function ExplanationView({ output }: { output: ExplainOutput }): ReactElement {
-  const { t } = useTranslation();
+export const ExplanationView = memo(function ExplanationView({
+  output,
+}: {
+  output: ExplainOutput;
+}): ReactElement {
+  const t = useText();
   const { headword, parts, family, synonyms, commentary } = output;
   const { memoryAids = [], roots = '', alternatives = [] } = commentary ?? {};
   const hasFacts = [parts, family, synonyms].some(({ length }) => length > 0);
@@ -78,4 +83,4 @@ export function ExplanationView({ output }: { output: ExplainOutput }): ReactEle
       <Words title={t('explain.synonyms')} words={synonyms} />
     </>
   );
-}
+});

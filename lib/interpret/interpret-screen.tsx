@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TEXT_LANGUAGES } from '@/core/protocol/ai/text';
 import type { LanguagePair } from '@/core/protocol/ai/text';
@@ -12,10 +11,11 @@ import { Banner } from '../components/banner';
 import { Chip } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Dock } from '../components/screen';
-import { RollingScroller } from '../conversation/bubbles';
+import { RollingScroller } from '../conversation/rolling-scroller';
 import { useDictation } from '../conversation/use-dictation';
 import { engineOf } from '../conversation/use-thread-saver';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { ownLanguage } from '../translate/direction';
 import { DirectionBar } from '../translate/direction-bar';
@@ -26,7 +26,7 @@ import { useTranscript } from './use-transcript';
 import { UtterancesView } from './utterances-view';
 
 function PackNotice({ state, download }: OfflinePack): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   if (state === null || state === 'ready') return null;
   const canDownload = state === 'downloadable' || state === 'failed';
   return (
@@ -41,7 +41,7 @@ function PackNotice({ state, download }: OfflinePack): ReactElement | null {
 }
 
 export function InterpretScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [pair, setPair] = useState<LanguagePair>({ from: ownLanguage(useLanguage()), to: 'es' });
   const [offline, setOffline] = useState(!useConnection().isOnline);
   const pack = useOfflinePack(pair, offline);
@@ -64,7 +64,7 @@ export function InterpretScreen(): ReactElement {
           />
         </View>
       </Dock>
-      <RollingScroller>
+      <RollingScroller cue={utterances.length}>
         {utterances.length === 0 && (
           <Notice icon="headset" title={t('interpret.empty')} detail={t('interpret.emptyHint')} />
         )}

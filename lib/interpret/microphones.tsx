@@ -1,7 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import type { LanguagePair } from '@/core/protocol/ai/text';
@@ -10,6 +9,7 @@ import { Button } from '../components/buttons';
 import { Icon } from '../components/icon';
 import { areRepliesSpoken } from '../conversation/spoken-replies';
 import type { Dictation } from '../conversation/use-dictation';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { localeOf } from '../speech/voices';
 
@@ -24,7 +24,7 @@ export interface MicrophoneProps {
 }
 
 export function HoldToTalk({ dictation, pair, offline, onSaid }: MicrophoneProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const talk = async (): Promise<void> => {
     const heard = await dictation.listen({
       locale: localeOf(pair.from),
@@ -58,7 +58,7 @@ export function ContinuousListening({
   offline,
   onSaid,
 }: MicrophoneProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isOn, setOn] = useState(false);
   const current = useRef<symbol>(null);
   const { listen, stop: stopListening } = dictation;

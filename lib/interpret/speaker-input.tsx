@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Choices } from '../assistant/choices';
 import { Composer } from '../conversation/composer';
 import { DictationNotices } from '../conversation/dictation-notices';
 import { SpokenRepliesSwitch } from '../conversation/spoken-replies';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { ContinuousListening, HoldToTalk } from './microphones';
 import type { MicrophoneProps } from './microphones';
@@ -17,7 +17,7 @@ export function SpeakerInput({
   blocker,
   ...microphone
 }: MicrophoneProps & { blocker: ReactElement | null }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { dictation, pair, offline, onSaid } = microphone;
   const [chosen, setChosen] = useState<(typeof MODES)[number]>('hold');
   const [draft, setDraft] = useState('');

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { sortBy, uniqueBy } from '@/core/collections';
 import { readEntry, readSpellings } from '@/core/dictionary/entry';
@@ -11,6 +10,7 @@ import type { Attempt } from '@/core/practice/mistakes';
 
 import { Card, Heading } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { SentenceList } from '../words/sentence-list';
 
@@ -37,7 +37,7 @@ async function readExamples(
 
 /** The dictionary's own wording of a translation, and its examples of the word. */
 export function DictionaryExamples({ input: { word, challenge }, output }: Attempt): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { sentences = [], forms = [] } =
     usePackQuery(readExamples, word, output.review?.sense ?? null).value ?? {};
   const isReference = ({ zh }: Sentence): boolean =>

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SentenceInput, SentenceOutput } from '@/core/protocol/ai/sentence';
 
@@ -11,6 +10,7 @@ import { Notice } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
 import { Card, Heading } from '../components/surfaces';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { useRecords } from '../storage/user-database';
 import { AttemptRow } from './attempt-row';
@@ -22,7 +22,7 @@ const PAGE_SIZE = 30;
 const RECENT = 200;
 
 export function HistoryScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const dates = new Intl.DateTimeFormat(useLanguage(), { dateStyle: 'medium' });
   const [shown, setShown] = useState(PAGE_SIZE);
   const saved = useRecords(

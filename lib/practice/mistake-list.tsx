@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { tallyMistakes } from '@/core/practice/mistakes';
 import type { Attempt, MistakeTally } from '@/core/practice/mistakes';
@@ -9,12 +8,13 @@ import { Card, Heading } from '../components/surfaces';
 import { ArticleLink } from '../corrections/article-link';
 import { ChangeText } from '../corrections/inline-corrections';
 import { useKindName } from '../corrections/kind-name';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 
 const KINDS_SHOWN = 5;
 
 function MistakeRow({ count, example: { sentence, correction } }: MistakeTally): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const kindName = useKindName();
   const before = /\S+\s*$/.exec(sentence.slice(0, correction.start))?.[0];
   const after = /^\s*\S+/.exec(sentence.slice(correction.end))?.[0];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PickerChip } from '../components/pickers';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { useSetting } from '../settings/setting-controls';
 import { CHOICES } from '../settings/settings';
@@ -9,7 +9,7 @@ import { setWord, useRound } from './round';
 
 /** Where the words come from, and the challenge. */
 export function PracticeOptions(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [source, setSource] = useSetting('practiceSource');
   const [challenge, setChallenge] = useSetting('practiceChallenge');
   return (

@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useLayoutEffect } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../account/session';
 import { AiScreen } from '../ai/ai-screen';
 import { SampleBanner } from '../ai/ai-status';
 import { Button, IconButton } from '../components/buttons';
 import { Dock, Scroller } from '../components/screen';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { ResultView } from './result-view';
 import { claimRound, endRound, resultsOf, revise, ROUND_LENGTH, setWord, useRound } from './round';
@@ -17,7 +17,7 @@ import { RoundSummary } from './round-summary';
 import { TurnView } from './turn-view';
 
 function Outcome({ answer }: { answer: Answer }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const isLast = useRound(({ answers }) => resultsOf(answers).length >= ROUND_LENGTH);
   return (
     <>
@@ -63,7 +63,7 @@ function Practice(): ReactElement {
 }
 
 export function PracticeScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const history = (
     <IconButton
       icon="history"

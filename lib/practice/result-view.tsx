@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Attempt } from '@/core/practice/mistakes';
 import { correctedText, errorsOf } from '@/core/protocol/ai/corrections';
 
+import { CorrectionsCard } from '../assistant/corrections-card';
+import { Points } from '../assistant/points';
 import { TextCard } from '../assistant/text-card';
 import { SpanishText } from '../bubble/spanish-text';
 import { Banner } from '../components/banner';
-import { Card, Heading } from '../components/surfaces';
-import { CorrectionList } from '../corrections/correction-list';
-import { InlineCorrections } from '../corrections/inline-corrections';
+import { Heading } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { challengeText } from './challenge-text';
 import { DictionaryExamples } from './dictionary-examples';
 import { ScoreCard } from './score-card';
 
 function Cautions({ input: { word, challenge }, output }: Attempt): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { faults, challengeMet, unknownWords } = output;
   return (
     <View className="pt-1">
@@ -65,7 +65,7 @@ function Wording({ title, text, chinese }: WordingProps): ReactElement {
 
 /** Everything said of one sentence, just now or in the history. */
 export function ResultView(attempt: Attempt): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { sentence, corrections, faults, review } = attempt.output;
   // Mending a word or two does not make a jumble a sentence worth hearing.
   const isSound = faults.every(
@@ -80,14 +80,7 @@ export function ResultView(attempt: Attempt): ReactElement {
       {!isAsWritten && (
         <View role="group" aria-label={marked}>
           <Heading>{marked}</Heading>
-          <Card>
-            <InlineCorrections
-              className="px-4 py-3 text-lg"
-              text={sentence}
-              corrections={corrections}
-            />
-            <CorrectionList text={sentence} corrections={corrections} />
-          </Card>
+          <CorrectionsCard text={sentence} corrections={corrections} />
         </View>
       )}
       {isSound && (
@@ -103,12 +96,7 @@ export function ResultView(attempt: Attempt): ReactElement {
         <Wording title={t('practice.natural')} text={review.natural} />
       )}
       {review !== null && review.explanation !== '' && (
-        <>
-          <Heading>{t('practice.comment')}</Heading>
-          <Card className="px-4 py-3">
-            <Text className="text-base text-ink">{review.explanation}</Text>
-          </Card>
-        </>
+        <Points title={t('practice.comment')} points={[review.explanation]} />
       )}
       <DictionaryExamples {...attempt} />
     </>

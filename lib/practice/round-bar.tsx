@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { resultsOf, ROUND_LENGTH, useRound } from './round';
 import { scoreLook } from './score-look';
 
 /** One segment a sentence, in the colour of its score. */
 export function RoundBar(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const results = resultsOf(useRound(({ answers }) => answers));
   return (
     <View

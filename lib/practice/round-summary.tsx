@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/buttons';
 import { Icon } from '../components/icon';
 import { Dock, Scroller } from '../components/screen';
 import { Card, Heading } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { AttemptRow } from './attempt-row';
 import { MistakeList } from './mistake-list';
@@ -12,7 +12,7 @@ import { resultsOf, startRound, useRound } from './round';
 import { ScoreFigures } from './score-figures';
 
 export function RoundSummary(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const answers = useRound((round) => round.answers);
   const results = resultsOf(answers);
   return (

@@ -2,15 +2,15 @@
 import { create } from 'zustand';
 
 import { groupBy } from '@/core/collections';
-import type { Attempt } from '@/core/practice/mistakes';
-import type { Engine } from '@/core/protocol/ai/kind';
+import type { SentenceInput, SentenceOutput } from '@/core/protocol/ai/sentence';
+
+import type { AiAnswer } from '../ai/use-ai';
 
 export const ROUND_LENGTH = 5;
 /** This many of the latest words are not drawn again. */
 const REMEMBERED_WORDS = 200;
 
-/** `id` is that of its saved copy. */
-export type Answer = Attempt & { id: string; engine: Engine };
+export type Answer = AiAnswer<SentenceInput, SentenceOutput>;
 
 interface Turn {
   /** Null until a word is drawn. */

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Attempt } from '@/core/practice/mistakes';
 import type { ScorePart } from '@/core/protocol/ai/sentence';
 
 import { Card } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { gradeOf, scoreLook } from './score-look';
 
 function PartBar({ name, points, outOf }: ScorePart): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const percent = (100 * points) / outOf;
   return (
     <View role="listitem" className="shrink grow basis-[28%] justify-end gap-1">
@@ -27,7 +27,7 @@ function PartBar({ name, points, outOf }: ScorePart): ReactElement {
 
 /** The score and its parts, and what it leaves unjudged. */
 export function ScoreCard({ input, output }: Attempt): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { score, parts, review, usedAs, challengeMet, modelFailed } = output;
   const flawless = review === null ? 'noErrors' : 'perfect';
   const caveats = [

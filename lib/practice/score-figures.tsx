@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Attempt } from '@/core/practice/mistakes';
 
+import { useText } from '../i18n/text-context';
 import { Figures } from '../review/figures';
 
 export function ScoreFigures({ attempts }: { attempts: Attempt[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const scores = attempts.map(({ output }) => output.score);
   const total = scores.reduce((sum, score) => sum + score, 0);
   return (

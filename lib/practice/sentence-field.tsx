@@ -1,11 +1,11 @@
 import { useLayoutEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LONGEST_SENTENCE } from '@/core/protocol/ai/sentence';
 
 import { SpanishKeys } from '../components/spanish-keys';
 import { TextArea } from '../components/text-area';
+import { useText } from '../i18n/text-context';
 import { useCaret } from '../platform/caret';
 import { View } from '../platform/primitives';
 
@@ -26,7 +26,7 @@ export function SentenceField({
   onChange,
   onSubmit,
 }: SentenceFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const caret = useCaret();
   // The caret can be placed only once the field holds the new text. A revision starts at its end.
   const nextCaret = useRef(text === '' ? null : text.length);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readEntry } from '@/core/dictionary/entry';
 import type { Entry } from '@/core/dictionary/entry';
@@ -9,6 +8,7 @@ import { Button } from '../components/buttons';
 import { Notice, ReadError } from '../components/notice';
 import { Scroller } from '../components/screen';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { useSetting } from '../settings/setting-controls';
 import { PracticeOptions } from './practice-options';
 import { setWord, useRound } from './round';
@@ -24,14 +24,15 @@ async function readTarget(
 
 /** The word to write about, or why there is none. */
 export function TurnView(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [, setSource] = useSetting('practiceSource');
   const word = useRound((round) => round.word);
   const drawing = useDrawing();
   const { value, error } = usePackQuery(readTarget, word);
   const target = value?.word === word ? value : null;
   return (
-    <Scroller>
+    // The field lies where the keyboard opens, and iOS scrolls to it only when asked.
+    <Scroller automaticallyAdjustKeyboardInsets>
       <PracticeOptions />
       <ReadError error={error ?? drawing.error} />
       {word === null && drawing.isBookEmpty && (

@@ -12,8 +12,12 @@ import { setWord, useRound } from './round';
 
 /** Any word not seen yet, and after that the one seen longest ago. */
 async function drawSavedWord(seen: string[]): Promise<string | null> {
-  const words = (await readWords(userDatabase())).map(({ lemmaId }) => headwordOf(lemmaId));
-  return sortBy(words, (word) => seen.lastIndexOf(word) + Math.random())[0] ?? null;
+  const rows = await userDatabase().all<{ lemmaId: string }>(
+    'SELECT lemmaId FROM word ORDER BY random() LIMIT :count',
+    { count: seen.length + 1 },
+  );
+  const words = rows.map(({ lemmaId }) => headwordOf(lemmaId));
+  return sortBy(words, (word) => seen.lastIndexOf(word))[0] ?? null;
 }
 
 /** Draws a word from the chosen source whenever the round has none. */

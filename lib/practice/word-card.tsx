@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Entry } from '@/core/dictionary/entry';
 import { everydaySenses, meaningIn } from '@/core/practice/exercise';
@@ -9,6 +8,7 @@ import type { Challenge } from '@/core/protocol/ai/sentence';
 import { IconButton } from '../components/buttons';
 import { Card } from '../components/surfaces';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SpeakButton } from '../speech/speak-button';
@@ -25,7 +25,7 @@ interface WordCardProps {
 }
 
 function ChallengeStrip({ entry, challenge }: WordCardProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
   if (challenge === undefined) return null;
   const text = challengeText(challenge, t);
@@ -45,7 +45,7 @@ function ChallengeStrip({ entry, challenge }: WordCardProps): ReactElement | nul
 
 /** The target word with its meanings, and what else the sentence must do. */
 export const WordCard = memo(function WordCard({ entry, challenge }: WordCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
   const lead = entry.sections[0]?.lemma;
   const word = lead === undefined ? entry.headword : citationForm(lead);

@@ -1,37 +1,26 @@
 import { useMemo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import uuid from 'react-native-uuid';
 
 import type { Entry } from '@/core/dictionary/entry';
 import { challengesFor } from '@/core/practice/exercise';
 import { sentence } from '@/core/protocol/ai/sentence';
-import type { SentenceInput } from '@/core/protocol/ai/sentence';
 
 import { AiStatus } from '../ai/ai-status';
-import { callAi } from '../ai/call-ai';
-import { saveOutput } from '../ai/saved-outputs';
+import { useAi } from '../ai/use-ai';
 import { RoundButton } from '../components/buttons';
 import { Card, Heading } from '../components/surfaces';
 import { showToast } from '../components/toast';
 import { CorrectionList } from '../corrections/correction-list';
-import { useTask } from '../hooks/use-task';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { useSettings } from '../settings/settings';
-import { saveRecords } from '../storage/user-database';
 import { recordAnswer, setDraft, skipWord, useRound } from './round';
 import { SentenceField } from './sentence-field';
 import { WordCard } from './word-card';
 
-async function check(input: SentenceInput): Promise<void> {
-  const answer = { id: uuid.v4(), input, ...(await callAi(sentence, input)) };
-  saveRecords((db) => saveOutput(db, sentence.kind, answer));
-  recordAnswer(answer);
-}
-
 export function WritingView({ word, entry }: { word: string; entry: Entry }): ReactElement {
-  const { t } = useTranslation();
-  const ai = useTask();
+  const t = useText();
+  const ai = useAi(sentence);
   const { draft, roll, answers } = useRound();
   const earlier = answers.filter(({ input }) => input.word === word).at(-1)?.output;
   const type = useSettings(({ practiceChallenge }) => practiceChallenge);
@@ -40,7 +29,7 @@ export function WritingView({ word, entry }: { word: string; entry: Entry }): Re
   const { data: input } = sentence.input.safeParse({ word, sentence: draft, challenge });
 
   const submit = (): void => {
-    if (input !== undefined) ai.run(() => check(input));
+    if (input !== undefined) ai.ask(input, recordAnswer);
   };
   const offerUndo = (message: string, onPress: () => void): void => {
     if (draft.trim() !== '') showToast(message, { label: t('practice.undo'), onPress });

@@ -1,9 +1,8 @@
 import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { readOutputs } from '../ai/saved-outputs';
+import { readInputs } from '../ai/saved-outputs';
 import type { AssistantKind } from '../assistant/assistant-screen';
 import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
@@ -11,6 +10,7 @@ import { Screen, Scroller } from '../components/screen';
 import { Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { useRecords } from '../storage/user-database';
 import { SAVED_KINDS, useKindParam } from './saved-kinds';
@@ -18,10 +18,11 @@ import { SAVED_KINDS, useKindParam } from './saved-kinds';
 const PAGE_SIZE = 30;
 
 function SavedList({ kind }: { kind: AssistantKind }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
+  const dates = new Intl.DateTimeFormat(language, { dateStyle: 'medium', timeStyle: 'short' });
   const [shown, setShown] = useState(PAGE_SIZE);
-  const saved = useRecords(readOutputs<never, never>, kind, shown + 1);
+  const saved = useRecords(readInputs, kind, shown + 1);
   return (
     <Screen title={t('saved.title', { name: t(`ai.names.${kind}`) })}>
       <Scroller>
@@ -37,14 +38,9 @@ function SavedList({ kind }: { kind: AssistantKind }): ReactElement {
               onPress={() => router.push({ pathname: '/saved/[kind]/[id]', params: { kind, id } })}
             >
               <Text numberOfLines={2} className="text-base text-ink">
-                {SAVED_KINDS[kind].titleOf(input, language)}
+                {SAVED_KINDS[kind].titleOf(input as never, language)}
               </Text>
-              <Text className="text-sm text-muted">
-                {new Date(createdAt).toLocaleString(language, {
-                  dateStyle: 'medium',
-                  timeStyle: 'short',
-                })}
-              </Text>
+              <Text className="text-sm text-muted">{dates.format(new Date(createdAt))}</Text>
             </Touchable>
           ))}
         </Card>

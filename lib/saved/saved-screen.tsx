@@ -1,14 +1,14 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SavedFrame } from '../ai/saved-frame';
 import { Points } from '../assistant/points';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { SAVED_KINDS, useKindParam } from './saved-kinds';
 
 export function SavedScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
   const kind = useKindParam();
   if (kind === undefined) return <Redirect href="/ai" />;

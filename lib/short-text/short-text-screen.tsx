@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MOST_WORDS, shortText, TEXT_LEVELS, TEXT_STYLES } from '@/core/protocol/ai/short-text';
 import type { ShortTextInput } from '@/core/protocol/ai/short-text';
@@ -14,9 +13,9 @@ import { Submit } from '../assistant/submit';
 import { Banner } from '../components/banner';
 import { Chip } from '../components/buttons';
 import { Scroller } from '../components/screen';
-import { Card } from '../components/surfaces';
-import { TextField } from '../components/text-field';
+import { TextBox } from '../components/text-area';
 import { showToast } from '../components/toast';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { shelve } from './shelve';
 import { ShortTextView } from './short-text-view';
@@ -24,7 +23,7 @@ import { WordBookSheet } from './word-book-sheet';
 import { formatWordList, parseWordList } from './word-list';
 
 export function ShortTextScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const given = String(useLocalSearchParams().words ?? '');
   const [typed, setTyped] = useState(formatWordList(parseWordList(given)));
   const [style, setStyle] = useState<ShortTextInput['style']>('story');
@@ -32,22 +31,20 @@ export function ShortTextScreen(): ReactElement {
   const [isPicking, setPicking] = useState(false);
   const ai = useAi(shortText);
   const words = parseWordList(typed);
+  const isTooMany = words.length > MOST_WORDS;
+  const isTooLong = words.some(({ length }) => length > LONGEST_WORD);
   return (
     <AssistantScreen kind="shortText">
       <Scroller>
-        <Card className="border border-rule web:focus-within:border-link">
-          <View className="min-h-24 flex-row">
-            <TextField
-              multiline
-              textAlignVertical="top"
-              label={t('shortText.words')}
-              placeholder={t('shortText.wordsHint')}
-              className="px-3 pt-2 text-base web:outline-none"
-              value={typed}
-              onChangeText={setTyped}
-            />
-          </View>
-          <View className="flex-row items-center justify-between px-3">
+        <TextBox
+          label={t('shortText.words')}
+          placeholder={t('shortText.wordsHint')}
+          className="min-h-24"
+          isWrong={isTooMany || isTooLong}
+          value={typed}
+          onChangeText={setTyped}
+        >
+          <View className="flex-row flex-wrap items-center justify-between px-3">
             <Chip
               icon="star-outline"
               label={t('shortText.fromWordBook')}
@@ -57,15 +54,15 @@ export function ShortTextScreen(): ReactElement {
               {t('shortText.wordCount', { count: words.length, most: MOST_WORDS })}
             </Text>
           </View>
-        </Card>
-        {words.length > MOST_WORDS && (
+        </TextBox>
+        {isTooMany && (
           <Banner
             tone="wrong"
             icon="alert-circle-outline"
             text={t('shortText.tooMany', { most: MOST_WORDS })}
           />
         )}
-        {words.some(({ length }) => length > LONGEST_WORD) && (
+        {isTooLong && (
           <Banner tone="wrong" icon="alert-circle-outline" text={t('shortText.tooLong')} />
         )}
         <Choices

@@ -1,6 +1,5 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ShortTextOutput } from '@/core/protocol/ai/short-text';
 
@@ -10,13 +9,18 @@ import { SpanishText } from '../bubble/spanish-text';
 import { Banner } from '../components/banner';
 import { Chip } from '../components/buttons';
 import { Heading } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { openDocument } from '../reader/library';
 import { shelve } from './shelve';
 import { formatWordList } from './word-list';
 
-export function ShortTextView({ output }: { output: ShortTextOutput }): ReactElement {
-  const { t } = useTranslation();
+export const ShortTextView = memo(function ShortTextView({
+  output,
+}: {
+  output: ShortTextOutput;
+}): ReactElement {
+  const t = useText();
   const { title, text, translation, bold, missing } = output;
   const open = (
     <Chip
@@ -48,4 +52,4 @@ export function ShortTextView({ output }: { output: ShortTextOutput }): ReactEle
       {translation !== '' && <Points title={t('translate.result')} points={[translation]} />}
     </>
   );
-}
+});

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MOST_WORDS } from '@/core/protocol/ai/short-text';
 
 import { Button, Chip } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Sheet } from '../components/sheet';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { useRecords } from '../storage/user-database';
 import { ALL_WORDS, readWords } from '../word-book/word-book';
@@ -20,7 +20,7 @@ interface WordBookSheetProps {
 }
 
 export function WordBookSheet({ chosen, onChange, onClose }: WordBookSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const saved = useRecords(readWords, ALL_WORDS, NEWEST_SHOWN);
   return (
     <Sheet title={t('shortText.newestWords')} onClose={onClose}>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TEXT_LANGUAGES } from '@/core/protocol/ai/text';
 import type { TextLanguage } from '@/core/protocol/ai/text';
 
 import { IconButton } from '../components/buttons';
 import { PickerChip } from '../components/pickers';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 
 type Source = TextLanguage | 'auto';
@@ -26,7 +26,7 @@ export function DirectionBar<From extends Source>({
   onChange,
   onSwap,
 }: DirectionBarProps<From>): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const nameOf = (language: Source): string => t(`textLanguages.${language}`);
   const change: typeof onChange = (next) => (next.from === next.to ? onSwap() : onChange(next));
   return (

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LONGEST_TEXT, TEXT_LANGUAGES } from '@/core/protocol/ai/text';
 import { translate, TRANSLATION_ENGINES, TRANSLATION_STYLES } from '@/core/protocol/ai/translate';
@@ -11,10 +10,12 @@ import { useAi } from '../ai/use-ai';
 import { AssistantScreen } from '../assistant/assistant-screen';
 import { Choices } from '../assistant/choices';
 import { Submit } from '../assistant/submit';
+import { useDraft } from '../assistant/use-draft';
 import { PickerChip } from '../components/pickers';
 import { Scroller } from '../components/screen';
 import { TextArea } from '../components/text-area';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { useSetting } from '../settings/setting-controls';
 import { DictionaryGloss } from './dictionary-gloss';
@@ -24,13 +25,16 @@ import { DirectionBar } from './direction-bar';
 import { TranslationView } from './translation-view';
 
 export function TranslateScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
-  const [text, setText] = useState(String(useLocalSearchParams().text ?? ''));
   const [chosen, setChosen] = useState<Direction>();
   const [style, setStyle] = useState<TranslateInput['style']>('casual');
   const [engine, setEngine] = useSetting('translationEngine');
   const ai = useAi(translate);
+  const [text, setText] = useDraft('translate', {
+    given: useLocalSearchParams().text?.toString(),
+    answered: ai.answer?.input.text,
+  });
   const direction = chosen ?? guessDirection(text, language);
   return (
     <AssistantScreen kind="translate">

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LONGEST_TEXT } from '@/core/protocol/ai/text';
 import { write, WRITE_MODES } from '@/core/protocol/ai/write';
@@ -10,15 +9,17 @@ import { useAi } from '../ai/use-ai';
 import { AssistantScreen } from '../assistant/assistant-screen';
 import { Choices } from '../assistant/choices';
 import { Submit } from '../assistant/submit';
+import { useDraft } from '../assistant/use-draft';
 import { Scroller } from '../components/screen';
 import { TextArea } from '../components/text-area';
+import { useText } from '../i18n/text-context';
 import { WritingView } from './writing-view';
 
 export function WriteScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [mode, setMode] = useState<WriteMode>('correct');
-  const [text, setText] = useState('');
   const ai = useAi(write);
+  const [text, setText] = useDraft('write', { answered: ai.answer?.input.text });
   return (
     <AssistantScreen kind="write">
       <Scroller>

@@ -7,13 +7,14 @@ import { DAILY_AI_REQUESTS } from '@/core/protocol/ai/kind';
 
 import type { Database } from '../database/database';
 import { ApiFailure } from '../failures';
+import { timeZoneOf } from './time-zone';
 
 function midnightAfter(time: number, timeZone: string): number {
   return startOfDay(addDays(time, 1, { in: tz(timeZone) })).getTime();
 }
 
 /** Starts the user's next day if the last has ended, and answers when the current one ends. */
-async function currentDayEnd(db: Database, userId: string, timeZone: string): Promise<number> {
+async function currentDayEnd(db: Database, userId: string, zoneName: string): Promise<number> {
   const now = Date.now();
   const last = await db
     .selectFrom('aiUsage')
@@ -21,6 +22,7 @@ async function currentDayEnd(db: Database, userId: string, timeZone: string): Pr
     .where('userId', '=', userId)
     .executeTakeFirst();
   if (last !== undefined && last.resetsAt > now) return last.resetsAt;
+  const timeZone = timeZoneOf(zoneName);
   // A new zone never shortens a day, or hopping between zones would bring a midnight each hour.
   const hasMoved = last !== undefined && last.timeZone !== timeZone;
   const earliest = hasMoved ? Math.max(now, last.resetsAt + millisecondsInDay - 1) : now;

@@ -25,10 +25,3 @@ export interface AiHandler<Input = unknown, Output = unknown> {
   /** Null when the engine that it needs is not configured. */
   answer(input: Input, context: AiContext): Promise<AiReply<Output> | null>;
 }
-
-/** For prompts. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
-  zh: 'Simplified Chinese',
-  en: 'English',
-  es: 'Spanish',
-};

@@ -1,11 +1,10 @@
 import type { TextLanguage } from '@/core/protocol/ai/text';
 import type { Language } from '@/core/protocol/languages';
 
-import { LANGUAGE_NAMES } from './handler';
-
-/** For prompts. */
-export const TEXT_LANGUAGE_NAMES: Record<TextLanguage | 'auto', string> = {
-  ...LANGUAGE_NAMES,
+export const LANGUAGE_NAMES: Record<TextLanguage | 'auto', string> = {
+  zh: 'Simplified Chinese',
+  en: 'English',
+  es: 'Spanish',
   fr: 'French',
   de: 'German',
   ru: 'Russian',

@@ -33,6 +33,7 @@ const CHAT_STEPS: Record<ChatInput['step'], ChatOutput> = {
     step: 'report',
     assessment: { summary: '这是示例点评。', strengths: [], advice: [], goalReached: false },
     messages: [],
+    unchecked: [],
   },
 };
 
@@ -61,6 +62,7 @@ export const SAMPLE_REPLIES: Record<AiKindName, (input: never) => unknown> = {
   write: (): WriteOutput => ({
     text: 'Aprender un idioma lleva tiempo; sin embargo, cada palabra nueva abre una puerta.',
     corrections: [],
+    unchecked: [],
     notes: ['sin embargo 表示转折，比 pero 更书面。'],
   }),
   sentence: (): SentenceOutput => ({

@@ -37,6 +37,8 @@ const report = z.object({
   assessment: assessment.nullable(),
   /** The learner's messages that have something to correct. */
   messages: z.array(z.object({ text: z.string(), corrections: z.array(correctionSchema) })),
+  /** With no model, the first words that the checker could not read. */
+  unchecked: z.array(z.string()),
 });
 export type ChatReport = z.infer<typeof report>;
 

@@ -33,22 +33,13 @@ export interface AiReply<Output> {
   output: Output;
 }
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 export function requestSchemaOf<Input>({
   input,
 }: AiKind<Input, unknown>): z.ZodType<AiRequest<Input>> {
   return z.object({
     input,
     language: z.enum(LANGUAGES).default('zh'),
-    timeZone: z.string().max(64).refine(isTimeZone, 'Not an IANA time zone').default('UTC'),
+    timeZone: z.string().max(64).default('UTC'),
   });
 }
 

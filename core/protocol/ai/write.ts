@@ -14,6 +14,8 @@ const output = z.object({
   text: z.string(),
   /** Of the learner's own text, where the mode takes one. */
   corrections: z.array(correctionSchema),
+  /** With no model, the first words that the checker could not read. */
+  unchecked: z.array(z.string()),
   notes: z.array(z.string()),
 });
 export type WriteOutput = z.infer<typeof output>;

@@ -10,9 +10,8 @@ import type { Language } from '@/core/protocol/languages';
 import { wordsOf } from '@/core/spanish/text';
 
 import { groundingOf } from '../grounding';
-import { LANGUAGE_NAMES } from '../handler';
 import type { AiHandler } from '../handler';
-import { translationRule } from '../prompt-languages';
+import { LANGUAGE_NAMES, translationRule } from '../prompt-languages';
 
 const WORDS_LOOKED_UP = 40;
 const ENTRIES_SENT = 4;

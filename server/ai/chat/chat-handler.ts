@@ -5,12 +5,14 @@ import { checkerCorrections, mergeRevision } from '@/core/corrections/merge';
 import { findingsForModel, revisionSchema } from '@/core/corrections/revision';
 import { assessment, chat, partnerReply } from '@/core/protocol/ai/chat';
 import type { ChatInput, ChatOutput } from '@/core/protocol/ai/chat';
+import { correctedText } from '@/core/protocol/ai/corrections';
 import type { AiReply } from '@/core/protocol/ai/kind';
 import { learnerTexts } from '@/core/protocol/ai/thread';
 import { checkText } from '@/core/spanish/checker/check';
 
 import { askIfAble } from '../ask-if-able';
 import type { AiContext, AiHandler } from '../handler';
+import { uncheckedWords } from '../unchecked-words';
 import { replyInstructions, reportInstructions } from './chat-prompts';
 
 const review = assessment.extend({
@@ -48,12 +50,14 @@ async function report(input: ChatInput, context: AiContext): Promise<AiReply<Cha
       return { text, corrections };
     }),
   );
+  const mended = messages.map(({ text, corrections }) => correctedText(text, corrections));
   return {
     engine: reviewed === null ? 'rules' : 'model',
     output: {
       step: 'report',
       assessment: reviewed,
       messages: messages.filter(({ corrections }) => corrections.length > 0),
+      unchecked: reviewed === null ? await uncheckedWords(packs, mended.join('\n')) : [],
     },
   };
 }

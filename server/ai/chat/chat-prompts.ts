@@ -2,8 +2,7 @@ import type { Cast } from '@/core/chat/cast';
 import { REVISION_INSTRUCTIONS } from '@/core/corrections/revision';
 import type { Language } from '@/core/protocol/languages';
 
-import { LANGUAGE_NAMES } from '../handler';
-import { translationRule } from '../prompt-languages';
+import { LANGUAGE_NAMES, translationRule } from '../prompt-languages';
 
 export function replyInstructions({ scenario, partner }: Cast, language: Language): string {
   const words = partner.words.map(({ word, means }) => `${word} (${means})`).join(', ');

@@ -4,6 +4,7 @@ const turns = [
   { speaker: 'assistant', text: '¿Vamos a el centro?' },
   { speaker: 'learner', text: 'Buenas tardes.' },
   { speaker: 'learner', text: 'Vamos a el hotel.' },
+  { speaker: 'learner', text: '多少钱？' },
 ];
 const input = { step: 'report', scenario: 'taxi', partner: 'AR', turns };
 const rig = aiBackend();
@@ -14,6 +15,7 @@ test("with no model, the report has the checker's findings in the learner's turn
     output: {
       assessment: null,
       messages: [{ text: 'Vamos a el hotel.', corrections: [{ replacement: 'al' }] }],
+      unchecked: ['多少钱'],
     },
   });
 });

@@ -3,10 +3,10 @@ import { commentary, explain } from '@/core/protocol/ai/explain';
 import type { ExplainInput, ExplainOutput } from '@/core/protocol/ai/explain';
 import type { Language } from '@/core/protocol/languages';
 
-import { groundingOf } from '../grounding';
-import { LANGUAGE_NAMES } from '../handler';
-import type { AiHandler } from '../handler';
 import { askIfAble } from '../ask-if-able';
+import { groundingOf } from '../grounding';
+import type { AiHandler } from '../handler';
+import { LANGUAGE_NAMES } from '../prompt-languages';
 import { readWordFacts } from './word-facts';
 
 const instructionsFor = (language: Language): string =>

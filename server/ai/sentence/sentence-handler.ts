@@ -57,12 +57,8 @@ export async function answerSentence(
 ): Promise<AiReply<SentenceOutput>> {
   const byRules = await judgeByRules(context.packs, input, context.language);
   const model = byRules.judgement.faults.includes('notSpanish') ? null : context.model;
-  const patience = new AbortController();
-  const timer = setTimeout(() => patience.abort(), patienceMs);
-  const opinion = await askIfAble(
-    { ...context, model, signal: AbortSignal.any([context.signal, patience.signal]) },
-    sentenceQuestion(input, byRules, context.language),
-  ).finally(() => clearTimeout(timer));
+  const question = sentenceQuestion(input, byRules, context.language);
+  const opinion = await askIfAble({ ...context, model }, question, patienceMs);
   const judgement =
     opinion === null ? byRules.judgement : await withOpinion(input, byRules, opinion, context);
   return {

@@ -13,8 +13,8 @@ import { LONGEST_SENTENCE } from '@/core/protocol/ai/sentence';
 import type { SentenceInput } from '@/core/protocol/ai/sentence';
 import type { Language } from '@/core/protocol/languages';
 
-import { LANGUAGE_NAMES } from '../handler';
 import type { Question } from '../model';
+import { LANGUAGE_NAMES } from '../prompt-languages';
 
 const SENSES_SENT = 20;
 

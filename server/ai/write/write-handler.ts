@@ -10,6 +10,7 @@ import { checkText } from '@/core/spanish/checker/check';
 
 import { askIfAble } from '../ask-if-able';
 import type { AiContext, AiHandler } from '../handler';
+import { uncheckedWords } from '../unchecked-words';
 import { writeInstructions } from './write-prompts';
 
 const { notes } = write.output.shape;
@@ -28,9 +29,11 @@ async function correct(text: string, context: AiContext): Promise<AiReply<WriteO
     revision === null
       ? checkerCorrections(findings, language)
       : await mergeRevision(packs, { text, findings, language }, revision);
+  const mended = correctedText(text, corrections);
+  const unchecked = revision === null ? await uncheckedWords(packs, mended) : [];
   return {
     engine: revision === null ? 'rules' : 'model',
-    output: { text: correctedText(text, corrections), corrections, notes: revision?.notes ?? [] },
+    output: { text: mended, corrections, unchecked, notes: revision?.notes ?? [] },
   };
 }
 
@@ -52,6 +55,6 @@ export const writeHandler: AiHandler<WriteInput, WriteOutput> = {
       signal,
     });
     const corrections = checkerCorrections(findings, language);
-    return { engine: 'model', output: { ...written, corrections } };
+    return { engine: 'model', output: { ...written, corrections, unchecked: [] } };
   },
 };

@@ -2,7 +2,7 @@ import { REVISION_INSTRUCTIONS } from '@/core/corrections/revision';
 import type { WriteMode } from '@/core/protocol/ai/write';
 import type { Language } from '@/core/protocol/languages';
 
-import { LANGUAGE_NAMES } from '../handler';
+import { LANGUAGE_NAMES } from '../prompt-languages';
 
 const TASKS: Record<WriteMode, string> = {
   correct: `Correct the learner's "text".

@@ -1,4 +1,9 @@
+import { AI_TIMEOUT_MS } from '@/core/protocol/ai/kind';
 import { aiBackend } from '@/testing/ai-backend';
+import { corePacks } from '@/testing/helpers';
+
+import { ApiFailure } from '../../failures';
+import { writeHandler } from './write-handler';
 
 const text = 'Voy a el cine y tomo una película.';
 
@@ -11,6 +16,15 @@ describe('with no model', () => {
       engine: 'rules',
       output: { text: 'Voy al cine y tomo una película.', corrections: [{ replacement: 'al' }] },
     });
+  });
+
+  test.each([
+    ['我的家乡很美。', ['我的家乡很美']],
+    ['I went there yesterday.', expect.arrayContaining(['went', 'yesterday'])],
+    ['Xiaoming tiene un zxqwv y una cancion.', ['zxqwv']],
+  ])('what the checker cannot read in "%s" is named', async (typed, unchecked) => {
+    const { data } = await rig.post('write', { mode: 'correct', text: typed });
+    expect(data.output.unchecked).toEqual(unchecked);
   });
 
   test.each(['polish', 'expand', 'essay', 'summary'])(
@@ -51,5 +65,24 @@ describe('with a model', () => {
     const { instructions, data } = rig.model.lastQuestion();
     expect(instructions).toContain('reasons in Spanish');
     expect(data.checkerFindings ?? []).toHaveLength(count);
+  });
+});
+
+describe('with a slow model', () => {
+  const packs = corePacks();
+  afterEach(() => jest.useRealTimers());
+
+  test("the checker's corrections arrive before the app gives up", async () => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+    const ask = async ({ signal }) => {
+      jest.advanceTimersByTime(AI_TIMEOUT_MS - 1000);
+      throw signal.aborted ? new ApiFailure('timeout', 'Slow') : new Error('Still waiting');
+    };
+    const { signal } = new AbortController();
+    const context = { packs, model: { ask }, language: 'zh', signal, logFailure: jest.fn() };
+    expect(await writeHandler.answer({ mode: 'correct', text }, context)).toMatchObject({
+      engine: 'rules',
+      output: { corrections: [{ replacement: 'al' }] },
+    });
   });
 });
