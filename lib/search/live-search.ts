@@ -1,23 +1,22 @@
 /** The search screen's state, kept outside React so that a keystroke redraws only what changes. */
 import { create } from 'zustand';
 
-import { isSpelled } from '@/core/dictionary/search/ranking';
-import { searchWords } from '@/core/dictionary/search/search';
-import type { SearchResult } from '@/core/dictionary/search/search';
-
 import { REST_DELAY_MS } from '../hooks/use-gradual';
 import { packManager } from '../packs/packs';
+import { runRead } from '../platform/run-read';
+import { beginAnswer, finishAnswer } from './answers';
+import type { Answer } from './answers';
 
 interface LiveSearch {
   query: string;
   /** The pack filter. Undefined for all packs. */
   only: string | undefined;
-  /** The last answer, which stays until the next arrives. Null for an empty field. */
-  result: SearchResult | null;
+  /** The start of the last answer, which stays until the next arrives. Null for an empty field. */
+  result: Answer | null;
   /** The text that `result` answers. */
   answered: string;
-  /** The answer with its extras, once the typing has paused. */
-  settled: SearchResult | null;
+  /** The whole answer, once the typing has paused. */
+  settled: Answer | null;
   /** The place of the hit that the arrow keys or a tap chose. */
   chosen: number | null;
   /** The place that the arrow keys last went to, which the list scrolls to. */
@@ -36,21 +35,9 @@ export const useLiveSearch = create<LiveSearch>(() => ({
   ...NO_ANSWER,
 }));
 
-/** A few letters spell some rare word on the way to most common ones. */
-const FEW_LETTERS = 3;
-
-/** Whether words lead the list. A rare word typed whole is as likely to be slang or a slip. */
-export function leadsWithWords({ hits, gloss }: SearchResult): boolean {
-  const [best] = hits;
-  if (best === undefined || gloss.length > 0 || best.match === 'equivalentPrefix') return false;
-  const isShort = (best.via?.form ?? best.lemma.headword).length <= FEW_LETTERS;
-  return !isSpelled(best) || (isShort ? hits : [best]).some(({ lemma }) => lemma.band !== null);
-}
-
 let searches = 0;
 let answering = Promise.resolve();
 
-/** Nothing comes later above what is shown first, so that no row moves under a finger. */
 async function answer(query: string, only: string | undefined): Promise<void> {
   const own = ++searches;
   const show = (state: Partial<LiveSearch>): void => {
@@ -62,16 +49,11 @@ async function answer(query: string, only: string | undefined): Promise<void> {
     return;
   }
   try {
-    const { result, withExtras } = await searchWords(
-      packManager.store.getState().packs,
-      query,
-      only,
-    );
-    if (own !== searches) return;
-    const whole = leadsWithWords(result) ? null : withExtras();
-    show({ ...NO_ANSWER, result: (await whole) ?? result, answered: query });
+    const question = [packManager.store.getState().packs, query, only] as const;
+    show({ ...NO_ANSWER, result: await runRead(beginAnswer, ...question), answered: query });
     setTimeout(() => {
-      if (own === searches) (whole ?? withExtras()).then((settled) => show({ settled }), fail);
+      if (own === searches)
+        runRead(finishAnswer, ...question).then((settled) => show({ settled }), fail);
     }, REST_DELAY_MS);
   } catch (error) {
     fail(error);
@@ -102,9 +84,10 @@ export function startNewSearch(): void {
 
 /** Beside a pane, the first hit counts as chosen already. */
 export function moveChoice(step: number, hasPane: boolean): void {
-  const { result, chosen } = useLiveSearch.getState();
+  const { result, settled, chosen } = useLiveSearch.getState();
   const next = (chosen ?? (hasPane ? 0 : -1)) + step;
-  if (result?.hits[next] !== undefined) useLiveSearch.setState({ chosen: next, keyedTo: next });
+  if ((settled ?? result)?.hits[next] !== undefined)
+    useLiveSearch.setState({ chosen: next, keyedTo: next });
 }
 
 packManager.store.subscribe(({ packs }, before) => {

@@ -15,7 +15,9 @@ export function ResultPane(): ReactElement {
   const t = useText();
   const [hit, setHit] = useState<Hit>();
   const wanted = useLiveSearch(({ result, settled, chosen }) =>
-    result !== null && settled === null && chosen === null ? hit : result?.hits[chosen ?? 0],
+    result !== null && settled === null && chosen === null
+      ? hit
+      : (settled ?? result)?.hits[chosen ?? 0],
   );
   if (wanted !== hit) setHit(wanted);
   return (

@@ -12,13 +12,11 @@ import { Text } from '../platform/primitives';
 import { ArticleLinks } from '../reference/article-links';
 import { linkTo, openTranslation } from '../shell/links';
 import { SentenceList } from '../words/sentence-list';
+import type { Answer } from './answers';
 import { HitRow, remember } from './hit-row';
-import { leadsWithWords, useLiveSearch } from './live-search';
+import { useLiveSearch } from './live-search';
 import { LeadingSuggestions } from './suggestions';
 import { WordByWord } from './word-by-word';
-
-/** The rows that fit above a keyboard, with some to spare. */
-const FIRST_ROWS = 7;
 
 interface ResultProps {
   result: SearchResult;
@@ -82,15 +80,14 @@ function isEmpty({ hits, gloss, sentences, articles, terms }: SearchResult): boo
 }
 
 /** `hasPane`: a tap shows the entry beside the list. */
-export function Results({ result, hasPane }: ResultProps & { hasPane: boolean }): ReactElement {
+export function Results({ start, hasPane }: { start: Answer; hasPane: boolean }): ReactElement {
   const t = useText();
-  const { hits, gloss, truncated } = result;
+  const whole = useLiveSearch((state) => state.settled);
   // The rest is drawn in the background, where the next keystroke can interrupt it.
-  const deferred = useDeferredValue(useLiveSearch((state) => state.settled));
-  const settled = deferred?.hits === hits ? deferred : null;
+  const settled = useDeferredValue(whole) === whole ? whole : null;
+  const result = settled ?? start;
+  const { hits, gloss, truncated, wordsLead } = result;
   const chosen = useLiveSearch((state) => state.chosen) ?? (hasPane ? 0 : null);
-  const shown = settled === null ? FIRST_ROWS : Infinity;
-  const wordsLead = leadsWithWords(result);
   const isForeignFirst = hits[0]?.match === 'equivalent';
   return (
     <>
@@ -108,10 +105,10 @@ export function Results({ result, hasPane }: ResultProps & { hasPane: boolean })
         />
       )}
       {!wordsLead && <ReadingLinks result={result} />}
-      {gloss.length > 0 && <WordByWord segments={gloss.slice(0, shown)} />}
+      {gloss.length > 0 && <WordByWord segments={gloss} />}
       {isForeignFirst && <HeadwordRow result={result} />}
-      <Card className="mb-2">
-        {hits.slice(0, shown).map((hit, place) => (
+      <Card className="flow mb-2">
+        {hits.map((hit, place) => (
           // Rows are keyed by place so that a keystroke rewrites them, which is faster than replacing them.
           <HitRow
             key={place}

@@ -18,9 +18,9 @@ import { DockedSuggestions } from './suggestions';
 
 /** The chosen hit, or else the first if it is the word that was typed. */
 async function openChosen(hasPane: boolean): Promise<void> {
-  const { result, chosen } = await latestAnswer();
+  const { result, settled, chosen } = await latestAnswer();
   const place = chosen ?? 0;
-  const hit = result?.hits[place];
+  const hit = (settled ?? result)?.hits[place];
   if (hit !== undefined && (chosen !== null || isSpelled(hit))) openHit({ hit, place, hasPane });
 }
 

@@ -30,8 +30,8 @@ function Answer({ home, hasPane }: { home: ReactNode; hasPane: boolean }): React
   return (
     <>
       {result !== null && (
-        <View role="region" aria-label={answered}>
-          <Results result={result} hasPane={hasPane} />
+        <View role="region" className="flow" aria-label={answered}>
+          <Results start={result} hasPane={hasPane} />
         </View>
       )}
       <View className={result === null ? 'flex' : 'hidden'}>{home}</View>

@@ -5,7 +5,7 @@ import type { SearchResult } from '@/core/dictionary/search/search';
 import { Touchable } from '../components/touchable';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
-import { leadsWithWords, setQuery, useLiveSearch } from './live-search';
+import { setQuery, useLiveSearch } from './live-search';
 
 const DOCKED = 3;
 
@@ -40,7 +40,7 @@ export function LeadingSuggestions({ result }: { result: SearchResult }): ReactE
 /** When words were found, suggestions come later and above the field, where they move no row. */
 export function DockedSuggestions(): ReactElement | null {
   const settled = useLiveSearch((state) => state.settled);
-  if (settled === null || !leadsWithWords(settled)) return null;
+  if (settled === null || !settled.wordsLead) return null;
   const [best] = settled.hits;
   // Most likely the word is still being typed.
   if (best?.match === 'prefix' && best.lemma.headword === settled.suggestions[0]) return null;

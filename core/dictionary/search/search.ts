@@ -180,7 +180,11 @@ export async function searchWords(
     ? await searchChinese(packs, await foldHanzi(allPacks, text))
     : await searchLatin(packs, text);
   const result = { ...NOTHING, ...words, truncated: query.trimEnd().length > LONGEST_QUERY };
-  return { result, withExtras: async () => ({ ...result, ...(await findExtras?.()) }) };
+  let extras: Promise<Partial<Extras>> | undefined;
+  return {
+    result,
+    withExtras: async () => ({ ...result, ...(await (extras ??= findExtras?.())) }),
+  };
 }
 
 export async function search(...query: Parameters<typeof searchWords>): Promise<SearchResult> {

@@ -2,11 +2,15 @@
 import type { Database, PreparedStatement, SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 
 import { groupBy } from '@/core/collections';
+import { openPack } from '@/core/dictionary/pack';
+import type { Pack } from '@/core/dictionary/pack';
 import { withColons } from '@/core/sql';
 import type { SqlParams } from '@/core/sql';
 
 import { bodyOf, unpack } from '../../packs/unpack';
-import type { Reply, Request } from './protocol';
+import { databaseThrough } from './protocol';
+import type { Operation, Reply, Request } from './protocol';
+import { WORKER_READS } from './reads';
 import { sharePool } from './shared-pool';
 
 interface Connection {
@@ -49,8 +53,11 @@ function selectAll({ db, statements }: Connection, sql: string, params: SqlParam
   try {
     if (statement.parameterCount > 0) statement.bind(withColons(params));
     const names = statement.columnCount > 0 ? statement.getColumnNames() : [];
-    while (statement.step())
-      rows.push(Object.fromEntries(names.map((name, i) => [name, statement.get(i)])));
+    while (statement.step()) {
+      const row: Record<string, unknown> = {};
+      names.forEach((name, i) => (row[name] = statement.get(i)));
+      rows.push(row);
+    }
   } finally {
     statement.reset(true);
   }
@@ -82,12 +89,30 @@ async function install(
   });
 }
 
+const packs = new Map<string, Pack>();
+
+/** A file is named by its checksum, so what it says of itself holds for good. */
+async function packIn(file: string): Promise<Pack> {
+  const here = (operation: Operation): Promise<unknown> =>
+    withPool((pool) =>
+      // Connecting to a pack that was removed meanwhile would leave an empty file in its name.
+      pool.getFileNames().includes(`/${file}`) ? perform(pool, { ...operation, id: 0 }) : [],
+    );
+  const pack = packs.get(file) ?? (await openPack(databaseThrough(here, file)));
+  packs.set(file, pack);
+  return pack;
+}
+
 function perform(pool: SAHPoolUtil, request: Request): unknown {
   switch (request.type) {
     case 'list':
       return pool.getFileNames().map((name) => name.slice(1));
     case 'all':
       return selectAll(connect(pool, request.name), request.sql, request.params);
+    case 'read':
+      return Promise.all(request.files.map(packIn)).then((opened) =>
+        WORKER_READS[request.place]?.(opened, ...request.args),
+      );
     case 'transact':
       return void connect(pool, request.name).db.transaction((db) => db.exec(request.script));
     case 'install':
