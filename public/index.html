@@ -30,9 +30,18 @@
         display: flex;
         flex-direction: column;
         flex-shrink: 0;
-        position: relative;
         min-width: 0;
         min-height: 0;
+      }
+      /* Only where it matters: a positioned box is a layer, which each frame has to walk. */
+      :where(.box:has(> .absolute)),
+      :where(.absolute) ~ :where(.box) {
+        position: relative;
+      }
+      /* A plain column, which the browser lays out in one pass where flex takes two. */
+      :where(.flow),
+      :where(.flow) > :where(.run) {
+        display: block;
       }
       :where(.run) {
         white-space: pre-wrap;
@@ -51,7 +60,7 @@
       }
       :where(.one-line) {
         max-width: 100%;
-        overflow: hidden;
+        overflow: clip;
         text-overflow: ellipsis;
         white-space: pre;
         max-height: 1lh;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { lemmaId } from '@/core/dictionary/model';
@@ -8,6 +7,7 @@ import { lookUp } from '@/core/dictionary/search/search';
 import { Overlay } from '../components/overlay';
 import { Touchable } from '../components/touchable';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SpeakButton } from '../speech/speak-button';
@@ -23,7 +23,7 @@ const GAP = 20;
 const READINGS = 3;
 
 function Bubble({ word, x, y }: BubbleTarget): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const screen = useWindowDimensions();
   const { value: hits, error } = usePackQuery(lookUp, word);
   if (hits === undefined && error === undefined) return null;

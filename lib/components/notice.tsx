@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { Icon } from './icon';
 import type { IconName } from './icon';
@@ -25,7 +25,7 @@ export function Notice({ icon, title, detail, children }: NoticeProps): ReactEle
 }
 
 export function ReadError({ error }: { error: Error | undefined }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   if (error === undefined) return null;
   return (
     <Notice icon="alert-circle-outline" title={t('common.readFailed')} detail={error.message} />

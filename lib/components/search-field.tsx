@@ -40,16 +40,18 @@ export function SearchField({
   return (
     <View className="min-h-12 flex-row items-center gap-2 rounded-full border border-rule bg-card pl-4 pr-1 web:focus-within:border-link">
       {MAGNIFIER}
-      <TextField
-        ref={input}
-        role="searchbox"
-        label={label}
-        className="text-[17px] web:outline-none"
-        value={value}
-        onChangeText={onChange}
-        onSubmitEditing={onSubmit}
-        enterKeyHint="search"
-      />
+      <View className="flex-1 flex-row web:block">
+        <TextField
+          ref={input}
+          role="searchbox"
+          label={label}
+          className="text-[17px] web:h-11 web:w-full web:outline-none web:[contain:strict] web:block"
+          value={value}
+          onChangeText={onChange}
+          onSubmitEditing={onSubmit}
+          enterKeyHint="search"
+        />
+      </View>
       {value !== '' && clearButton}
     </View>
   );

@@ -13,7 +13,11 @@ export function Card({
   children: ReactNode;
   className?: string;
 }): ReactElement {
-  return <View className={`overflow-hidden rounded-card bg-card ${className}`}>{children}</View>;
+  return (
+    <View className={`overflow-hidden rounded-card bg-card web:overflow-clip ${className}`}>
+      {children}
+    </View>
+  );
 }
 
 export function Heading({
@@ -49,14 +53,15 @@ interface RowProps {
   /** Takes the place of the chevron. */
   end?: ReactNode;
   onPress: () => void;
+  onPressIn?: () => void;
 }
 
 /** A ruled row of a card. Its rule is pulled up by a pixel, so that the card clips the first. */
-export function Row({ title, detail, value, icon, end, onPress }: RowProps): ReactElement {
+export function Row({ title, detail, value, icon, end, ...press }: RowProps): ReactElement {
   return (
     <Touchable
       className="-mt-px flex-row items-center gap-3 border-t border-rule px-4 py-3"
-      onPress={onPress}
+      {...press}
     >
       {icon !== undefined && <Icon name={icon} color="link" />}
       <View className="flex-1">

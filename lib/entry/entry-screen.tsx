@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { readPage } from '@/core/dictionary/entry-page';
@@ -78,18 +78,29 @@ function EntryBody({
   );
 }
 
-export function EntryScreen(): ReactElement {
-  const { word, typed } = useLocalSearchParams<{ word: string; typed?: string }>();
+interface EntryProps {
+  word: string;
+  typed?: string;
+}
+
+// The router renders a screen again when it comes to the front, and when another opens above it.
+const FramedEntry = memo(function FramedEntry({ word, typed }: EntryProps): ReactElement {
   const query = usePackQuery(readPage, word, typed);
   return (
     <Screen ground="card" actions={query.value && <EntryActions {...query.value} />}>
       <EntryBody word={word} {...query} />
     </Screen>
   );
+});
+
+export function EntryScreen(): ReactElement {
+  const { word, typed } = useLocalSearchParams<{ word: string; typed?: string }>();
+  // The router may reuse a page that was prepared for another word.
+  return <FramedEntry key={word} word={word} typed={typed} />;
 }
 
 /** An entry beside a list, on a wide screen. */
-export function EntryPane({ word, typed }: { word: string; typed?: string }): ReactElement {
+export function EntryPane({ word, typed }: EntryProps): ReactElement {
   const query = usePackQuery(readPage, word, typed);
   return (
     <View className="flex-1">

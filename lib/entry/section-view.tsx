@@ -79,7 +79,7 @@ export function SectionView({ section, language, forms, limit }: SectionViewProp
   const firstAdded = senses.findIndex(({ source }) => source !== senses[0]?.source);
   const isWhole = limit >= senses.length;
   return (
-    <View className="border-b border-rule pb-3 pt-1">
+    <View className="flow border-b border-rule pb-3 pt-1">
       <ClassLine section={section} />
       {senses.slice(0, limit).map((sense, place) => (
         <Fragment key={place}>

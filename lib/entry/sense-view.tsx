@@ -62,7 +62,7 @@ export const SenseView = memo(function SenseView({
           </Text>
         )}
         {examples.length > 0 && (
-          <View className="my-1 border-l-2 border-rule pl-3">
+          <View className="flow my-1 border-l-2 border-rule pl-3">
             {examples.map((example) => (
               <ExampleLine
                 key={example.es}

@@ -4,6 +4,7 @@ import { shallow } from 'zustand/shallow';
 import type { Pack } from '@/core/dictionary/pack';
 
 import { packManager, usePacks } from '../packs/packs';
+import { runRead } from '../platform/run-read';
 
 export interface Query<Value> {
   /** Undefined until the first answer. */
@@ -16,20 +17,27 @@ type Read<Args extends unknown[], Value> = (packs: Pack[], ...args: Args) => Pro
 /** A tap is answered by then, even if the packs are busy. */
 const LONGEST_WAIT_MS = 100;
 
+let asked: { question: unknown[]; ready: Promise<unknown> } | undefined;
 let ahead: { question: unknown[]; value: unknown } | undefined;
 
-/** Reads for a screen that is about to open, so that it is drawn once and is never blank. */
+/**
+ * Reads for a screen that is about to open, so that it is drawn once and is never blank.
+ * Asking twice reads once, so a link may ask as soon as a finger is on it.
+ */
 export function readAhead<Args extends unknown[]>(
   read: Read<Args, unknown>,
   ...args: Args
 ): Promise<unknown> {
   const { packs } = packManager.store.getState();
-  const reading = read(packs, ...args).then((value) => {
-    ahead = { question: [read, packs, ...args], value };
+  const question = [read, packs, ...args];
+  if (asked !== undefined && shallow(question, asked.question)) return asked.ready;
+  const reading = runRead(read, packs, ...args).then((value) => {
+    ahead = { question, value };
   });
   const waiting = new Promise((resolve) => setTimeout(resolve, LONGEST_WAIT_MS));
   // After a failure the screen reads for itself, and shows the error.
-  return Promise.race([Promise.allSettled([reading]), waiting]);
+  asked = { question, ready: Promise.race([Promise.allSettled([reading]), waiting]) };
+  return asked.ready;
 }
 
 /**
@@ -52,7 +60,7 @@ export function usePackQuery<Args extends unknown[], Value>(
       return;
     }
     let isCurrent = true;
-    read(packs, ...args).then(
+    runRead(read, packs, ...args).then(
       (value) => {
         if (isCurrent) setQuery({ value, error: undefined });
       },

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/core/protocol/languages';
 import { MESSAGES } from '@/locales/messages';
@@ -8,6 +8,7 @@ import type { Messages } from '@/locales/messages';
 
 import { announceLanguage } from '../platform/host';
 import { useSettings } from '../settings/settings';
+import { useText } from './text-context';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -27,7 +28,9 @@ export function applyLanguage(): void {
 }
 
 export function useLanguage(): Language {
-  return useTranslation().i18n.language as Language;
+  // The text changes with the language, and so draws the caller again.
+  useText();
+  return i18next.language as Language;
 }
 
 void i18next.use(initReactI18next).init({

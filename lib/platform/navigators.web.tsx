@@ -3,35 +3,56 @@
  * animations that the web never shows, for every open page, on every navigation.
  */
 import { Navigator, TabRouter } from 'expo-router';
+import type { ParamListBase, StackNavigationState } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { PageTabsProps } from './navigators';
 
-/** Drawn once it has been in front. Behind another it keeps its layout, so going back is quick. */
-function Page({ isInFront, children }: { isInFront: boolean; children: ReactNode }): ReactElement {
-  const [wasShown, setShown] = useState(isInFront);
-  if (isInFront && !wasShown) setShown(true);
-  const look = isInFront ? 'bg-page' : '-z-10 [content-visibility:hidden]';
+/** Measuring what is inside a hidden page makes the browser lay it out. */
+function layOut(page: HTMLElement | null): void {
+  page?.firstElementChild?.getBoundingClientRect();
+}
+
+interface PageProps {
+  place: 'front' | 'behind' | 'coming';
+  children: ReactNode;
+}
+
+/** A tab is drawn once it has been in front. A hidden page keeps its layout, and so shows quickly. */
+function Page({ place, children }: PageProps): ReactElement {
+  const [isDrawn, setDrawn] = useState(place !== 'behind');
+  if (place === 'front' && !isDrawn) setDrawn(true);
+  const look = place === 'front' ? 'bg-page' : '-z-10 [content-visibility:hidden]';
   return (
-    <div aria-hidden={!isInFront} className={`box absolute inset-0 ${look}`}>
-      {wasShown && children}
+    <div
+      ref={place === 'coming' ? layOut : undefined}
+      aria-hidden={place !== 'front'}
+      className={`box absolute inset-0 [contain:strict] ${look}`}
+    >
+      {isDrawn && children}
     </div>
   );
 }
 
 function Pages({ Bar }: Partial<PageTabsProps>): ReactElement {
-  const { state, descriptors, NavigationContent } = Navigator.useContext();
+  const { state, descriptors, describe, NavigationContent } = Navigator.useContext();
+  const { routes, index } = state;
+  const { preloadedRoutes = [] } = state as Partial<StackNavigationState<ParamListBase>>;
+  const open = routes.map(({ key }, place) => (
+    <Page key={key} place={place === index ? 'front' : 'behind'}>
+      {descriptors[key]?.render()}
+    </Page>
+  ));
+  const coming = preloadedRoutes.map((route) => (
+    <Page key={route.key} place="coming">
+      {describe(route, true).render()}
+    </Page>
+  ));
   return (
     <NavigationContent>
-      <div className="box isolate flex-1">
-        {state.routes.map(({ key }, place) => (
-          <Page key={key} isInFront={place === state.index}>
-            {descriptors[key]?.render()}
-          </Page>
-        ))}
-      </div>
-      {Bar !== undefined && <Bar route={state.routes[state.index]?.name} />}
+      <div className="box isolate flex-1">{[...open, ...coming]}</div>
+      {Bar !== undefined && <Bar route={routes[index]?.name} />}
     </NavigationContent>
   );
 }

@@ -16,7 +16,8 @@ import type { PressableProps, ScrollViewProps, TextProps, ViewProps } from 'reac
 type OnPress = (event: MouseEvent) => void;
 type Props = HTMLAttributes<HTMLElement> & { onPress?: OnPress };
 
-const PLAIN_PROP = /^(?:className|children|role|aria-.*|style|onPress|numberOfLines|disabled)$/;
+const PLAIN_PROP =
+  /^(?:className|children|role|aria-.*|style|onPress(?:In)?|numberOfLines|disabled)$/;
 const PLAIN_SCROLL_PROP =
   /^(?:className|children|contentContainerClassName|keyboardShouldPersistTaps|stickyHeaderIndices)$/;
 const PLAIN_STYLE =
@@ -91,10 +92,14 @@ export function Text(all: Props & { numberOfLines?: number }): ReactElement {
   );
 }
 
-export function Pressable(all: Props & Pick<PressableProps, 'disabled'>): ReactElement {
+export function Pressable(
+  all: Props & { disabled?: boolean; onPressIn?: () => void },
+): ReactElement {
   if (!isPlain(all)) return <FullPressable {...(all as PressableProps)} />;
-  const { className = '', onPress, disabled, ...props } = all;
+  const { className = '', onPress, onPressIn, disabled, ...props } = all;
   const state =
-    disabled === true ? { 'aria-disabled': true } : { onClick: onClickFor(onPress), ...KEYBOARD };
+    disabled === true
+      ? { 'aria-disabled': true }
+      : { onClick: onClickFor(onPress), onPointerDown: onPressIn, ...KEYBOARD };
   return <div className={`box pressable ${className}`} {...state} {...props} />;
 }

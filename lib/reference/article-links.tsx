@@ -7,7 +7,7 @@ import { Badge, Card, Heading, Row } from '../components/surfaces';
 import { useLanguage } from '../i18n/i18n';
 import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
-import { openArticle } from '../shell/links';
+import { openArticle, prepare } from '../shell/links';
 
 export function ArticleRow({
   article,
@@ -33,6 +33,7 @@ export function ArticleRow({
       title={article.title[language]}
       detail={article.summary[language]}
       end={end}
+      onPressIn={() => openArticle(article.id, prepare)}
       onPress={() => {
         openArticle(article.id);
       }}

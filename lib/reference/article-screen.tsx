@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 
 import { readArticle, readContents } from '@/core/reference/articles';
@@ -108,9 +109,8 @@ function ReadSwitch({ id }: { id: string }): ReactElement {
   );
 }
 
-export function ArticleScreen(): ReactElement {
+const FramedArticle = memo(function FramedArticle({ id }: { id: string }): ReactElement {
   const t = useText();
-  const { id } = useLocalSearchParams<{ id: string }>();
   const { value: article, error } = usePackQuery(readArticle, id);
   return (
     <Screen ground="card" actions={article !== null && <ReadSwitch id={id} />}>
@@ -122,4 +122,9 @@ export function ArticleScreen(): ReactElement {
       )}
     </Screen>
   );
+});
+
+export function ArticleScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <FramedArticle key={id} id={id} />;
 }

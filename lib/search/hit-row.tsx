@@ -6,7 +6,7 @@ import type { Hit } from '@/core/dictionary/search/ranking';
 
 import { REST_DELAY_MS } from '../hooks/use-gradual';
 import { useText } from '../i18n/text-context';
-import { openConjugation, openEntry } from '../shell/links';
+import { openConjugation, openEntry, prepare } from '../shell/links';
 import { saveRecords } from '../storage/user-database';
 import { WordRow } from '../words/word-row';
 import { addToHistory } from './history';
@@ -40,7 +40,7 @@ export function openHit({ hit, place, hasPane }: PlacedHit): void {
 
 export const HitRow = memo(function HitRow(props: PlacedHit & { isChosen: boolean }): ReactElement {
   const t = useText();
-  const { hit, isChosen } = props;
+  const { hit, isChosen, hasPane } = props;
   const { lemma, via, equivalent, participleOf } = hit;
   const english = equivalent?.language === 'en' ? equivalent.text : undefined;
   const conjugate = (): void => {
@@ -56,6 +56,7 @@ export const HitRow = memo(function HitRow(props: PlacedHit & { isChosen: boolea
         participleOf === undefined ? english : t('search.participleOf', { verb: participleOf })
       }
       isChosen={isChosen}
+      onPressIn={hasPane ? undefined : () => openEntry(pageOf(hit), via?.form, prepare)}
       onPress={() => openHit(props)}
       action={
         isSpelled(hit) && lemma.pos === 'verb' && !lemma.headword.includes(' ')

@@ -17,13 +17,13 @@ export function WordByWord({ segments }: { segments: GlossedSegment[] }): ReactE
   return (
     <>
       <Heading>{t('search.wordByWord')}</Heading>
-      <Card className="mb-2">
+      <Card className="flow mb-2">
         {segments.map(({ text, readings }, place) => (
           <View key={place} className="-mt-px flex-row flex-wrap gap-x-3 border-t border-rule px-4">
             <Text className="min-w-[30%] max-w-full py-2 text-base font-semibold text-link">
               {text}
             </Text>
-            <View className="grow basis-1/2">
+            <View className="flow grow basis-1/2">
               {readings.length === 0 && (
                 <Text className="py-2.5 text-sm text-muted">{t('search.unknownWord')}</Text>
               )}
@@ -31,7 +31,7 @@ export function WordByWord({ segments }: { segments: GlossedSegment[] }): ReactE
                 <Touchable
                   key={lemmaId(lemma)}
                   role="link"
-                  className="py-2"
+                  className="flow py-2"
                   onPress={() => {
                     openEntry(lemma.headword, via?.form);
                   }}

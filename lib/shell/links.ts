@@ -1,7 +1,8 @@
 /** The address of each screen. Each one also opens from outside the app. */
 import { router, useNavigationContainerRef } from 'expo-router';
-import { StackActions } from 'expo-router/react-navigation';
+import { CommonActions, StackActions } from 'expo-router/react-navigation';
 import { useLayoutEffect } from 'react';
+import { Platform } from 'react-native';
 
 import { readPage } from '@/core/dictionary/entry-page';
 import type { Analysis } from '@/core/dictionary/search/readings';
@@ -28,6 +29,14 @@ function push(route: string, params: Params): void {
   navigation?.dispatch(StackActions.push(route, params));
 }
 
+/**
+ * In place of `push`, while a finger is on a link. A phone only reads the page, since mounting
+ * native views would jolt a list that the finger goes on to scroll.
+ */
+export function prepare(route: string, params: Params): void {
+  if (Platform.OS === 'web') navigation?.dispatch(CommonActions.preload(route, params));
+}
+
 /** Closes the pages above the tab bar, too. */
 export function openTab(name: TabName, params?: Params): void {
   if (router.canDismiss()) router.dismissAll();
@@ -40,9 +49,9 @@ export function goBack(): void {
 }
 
 /** `typed` is the form that led here, which the entry explains. */
-export function openEntry(word: string, typed?: string): void {
+export function openEntry(word: string, typed?: string, go = push): void {
   const params = { word, ...(typed !== undefined && { typed }) };
-  void readAhead(readPage, word, typed).then(() => push('entry/[word]', params));
+  void readAhead(readPage, word, typed).then(() => go('entry/[word]', params));
 }
 
 export function openTranslation(word: string): void {
@@ -56,8 +65,8 @@ export function openConjugation(infinitive: string, via: Analysis | null = null)
   push('conjugation/[verb]', params);
 }
 
-export function openArticle(id: string): void {
-  void readAhead(readArticle, id).then(() => push('reference/[id]', { id }));
+export function openArticle(id: string, go = push): void {
+  void readAhead(readArticle, id).then(() => go('reference/[id]', { id }));
 }
 
 export function openSpeaking(word: string): void {

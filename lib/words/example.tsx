@@ -24,7 +24,7 @@ export function ExampleLine({
 }: ExampleProps): ReactElement {
   return (
     <View className="flex-row items-start">
-      <View className="flex-1 py-1">
+      <View className="flow flex-1 py-1">
         <Text className="text-base text-ink">
           {children ?? <SpanishText text={es} bold={bold} />}
         </Text>

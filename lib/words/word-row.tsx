@@ -10,7 +10,7 @@ import { describeForm } from './describe-form';
 import { citationForm, classMark, feminineMark } from './notation';
 
 /** A headword with its feminine and its class. */
-export function WordTitle({ lemma }: { lemma: Lemma }): ReactElement {
+export function WordTitle({ lemma, aside }: { lemma: Lemma; aside?: string }): ReactElement {
   return (
     <Text className="shrink text-lg font-semibold text-ink">
       {citationForm(lemma)}
@@ -18,6 +18,9 @@ export function WordTitle({ lemma }: { lemma: Lemma }): ReactElement {
         <Text className="font-normal text-muted">{feminineMark(lemma)}</Text>
       )}
       <Text className="text-sm font-normal italic text-muted">{`  ${classMark(lemma)}`}</Text>
+      {aside !== undefined && (
+        <Text className="text-xs font-normal text-muted">{`  · ${aside}`}</Text>
+      )}
     </Text>
   );
 }
@@ -48,6 +51,7 @@ interface WordRowProps {
   aside?: string;
   isChosen?: boolean;
   onPress: () => void;
+  onPressIn?: () => void;
   /** A second way on, at the row's end. */
   action?: { label: string; onPress: () => void };
 }
@@ -58,27 +62,18 @@ export function WordRow({
   collocation = null,
   aside,
   isChosen = false,
-  onPress,
   action,
+  ...press
 }: WordRowProps): ReactElement {
-  const title =
-    collocation === null ? (
-      <WordTitle lemma={lemma} />
-    ) : (
-      <Text className="shrink text-lg text-ink">{collocation}</Text>
-    );
   return (
     <View
-      className={`-mt-px flex-row items-center border-t border-rule ${isChosen ? 'bg-tint' : 'bg-card'}`}
+      className={`-mt-px flex-row items-center border-t border-rule ${isChosen ? 'bg-tint' : ''}`}
     >
-      <Touchable role="link" className="flex-1 px-4 py-2" onPress={onPress}>
-        {aside === undefined ? (
-          title
+      <Touchable role="link" className="flow flex-1 px-4 py-2" {...press}>
+        {collocation === null ? (
+          <WordTitle lemma={lemma} aside={aside} />
         ) : (
-          <View className="flex-row items-center justify-between gap-2">
-            {title}
-            <Text className="max-w-[40%] text-xs text-muted">{aside}</Text>
-          </View>
+          <Text className="text-lg text-ink">{collocation}</Text>
         )}
         <Gloss lemma={lemma} lines={1} />
         {via !== null && <FormLine lemma={lemma} via={via} />}
