@@ -1,10 +1,16 @@
 /** Servers on loopback that stand in for services, and record what they are sent. */
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import type { IncomingMessage } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-/** `respond` gives `{ status?, body }`, or a promise of it. It can be replaced between requests. */
-export async function startLoopback(respond = (request) => ({ status: 404, body: request.url })) {
+export type Request = Pick<IncomingMessage, 'method' | 'url' | 'headers'> & { body: unknown };
+export type Reply = { status?: number; body: unknown };
+type Respond = (request: Request) => Reply | Promise<Reply>;
+
+/** `respond` can be replaced between requests. */
+export async function startLoopback(respond: Respond = ({ url }) => ({ status: 404, body: url })) {
   const server = createServer(async (incoming, response) => {
     const { method, url, headers } = incoming;
     const sent = await text(incoming);
@@ -17,8 +23,8 @@ export async function startLoopback(respond = (request) => ({ status: 404, body:
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const loopback = {
-    url: `http://127.0.0.1:${server.address().port}`,
-    requests: [],
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    requests: [] as Request[],
     respond,
     stop: () => server.close().closeAllConnections(),
   };
@@ -28,7 +34,7 @@ export async function startLoopback(respond = (request) => ({ status: 404, body:
 export const never = () => new Promise(() => undefined);
 
 /** A chat completion, as OpenAI's API reference gives it. */
-export function completion(message, finishReason = 'stop') {
+export function completion(message: object, finishReason = 'stop') {
   const choice = {
     index: 0,
     message: { role: 'assistant', content: null, refusal: null, ...message },
@@ -46,18 +52,20 @@ export function completion(message, finishReason = 'stop') {
   };
 }
 
+export function questionIn({ body }: Request) {
+  const [system, user] = (body as { messages: { content: string }[] }).messages;
+  return { instructions: system?.content, data: JSON.parse(user?.content ?? '') as unknown };
+}
+
 /** An OpenAI-compatible server. Give its `env` to the backend. */
-export async function startModel() {
-  const server = await startLoopback();
+export async function startModel(respond?: Respond) {
+  const server = await startLoopback(respond);
   return Object.assign(server, {
     env: { MODEL_URL: `${server.url}/v1`, MODEL_NAME: 'tutor' },
     /** Answers each later request with this JSON. */
-    answer(output) {
+    answer(output: unknown) {
       server.respond = () => completion({ content: JSON.stringify(output) });
     },
-    lastQuestion() {
-      const [system, user] = server.requests.at(-1).body.messages;
-      return { instructions: system.content, data: JSON.parse(user.content) };
-    },
+    lastQuestion: () => questionIn(server.requests.at(-1) as Request),
   });
 }

@@ -1,21 +1,28 @@
 import { randomBytes } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
+import type { RequestListener, Server } from 'node:http';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
 import { PACK_FORMAT } from '../core/dictionary/pack';
 import { writeMadeUpWords } from '../tools/bench/made-up-words';
 import { writeMeta, writePack } from '../tools/packs/pack-writer';
+import type { PackDatabase } from '../tools/packs/pack-writer';
 import { sha256Of } from '../tools/sources/pins';
 
 /** Fills a pack with one made-up noun, and enough noise to take many pieces to download. */
-export const withWord = (headword: string, gloss: string) => (db) => {
+export const withWord = (headword: string, gloss: string) => (db: PackDatabase) => {
   writeMadeUpWords(db, [headword], gloss);
   writeMeta(db, 'noise', randomBytes(200_000).toString('base64'));
 };
 
 /** Builds a pack, and makes it the only one in the folder's catalogue. */
-export async function publishPack(folder: string, id: string, fill, changes = {}) {
+export async function publishPack(
+  folder: string,
+  id: string,
+  fill: (db: PackDatabase) => unknown,
+  changes = {},
+) {
   const file = path.join(folder, `${id}.sqlite`);
   await writePack(file, id, async (db) => (await fill(db), []));
   const content = readFileSync(file);
@@ -39,11 +46,11 @@ export async function publishPack(folder: string, id: string, fill, changes = {}
  * Makes the server's next download stop half-way, with its connection left open. `ranges` gets the
  * Range header of that download and of each later one.
  */
-export function stallNextDownload(server, bytes: Uint8Array) {
-  const [handle] = server.listeners('request');
-  const stalled = { ranges: [], cut: () => undefined };
+export function stallNextDownload(server: Server, bytes: Uint8Array) {
+  const [handle] = server.listeners('request') as [RequestListener];
+  const stalled = { ranges: [] as unknown[], cut: (): unknown => undefined };
   server.removeAllListeners('request').on('request', (request, response) => {
-    if (!request.url.startsWith('/packs/') || stalled.ranges.push(request.headers.range) > 1)
+    if (!request.url?.startsWith('/packs/') || stalled.ranges.push(request.headers.range) > 1)
       return handle(request, response);
     response.writeHead(200, { 'content-length': bytes.length });
     response.write(bytes.subarray(0, bytes.length / 2));
