@@ -5,6 +5,7 @@ import { testDatabase } from '@/testing/backend';
 import { authorize } from './authorize';
 import { failureOf } from './failure';
 
+const onSignedOut = jest.fn();
 const database = testDatabase();
 let backend, anonymous, client, session, refreshes;
 
@@ -14,10 +15,15 @@ beforeEach(async () => {
   refreshes = 0;
   [anonymous, client] = [0, 1].map(() => axios.create({ baseURL: backend.address, proxy: false }));
   anonymous.interceptors.request.use((config) => (refreshes++, config));
-  authorize(client, anonymous, {
-    read: async () => session,
-    write: async (next) => void (session = next),
-  });
+  authorize(
+    client,
+    anonymous,
+    {
+      read: async () => session,
+      write: async (next) => void (session = next),
+    },
+    onSignedOut.mockClear(),
+  );
 });
 
 const outcome = (config = {}) =>
@@ -30,10 +36,18 @@ test('many requests that meet a 401 share one refresh', async () => {
   expect(refreshes).toBe(1);
 });
 
-test('a rejected refresh signs the user out', async () => {
+test('a download refreshes the token too, and a wrong password does not', async () => {
+  expect(await outcome({ responseType: 'arraybuffer' })).toBe(200);
+  const deleting = client.post('/auth/delete-account', { password: 'not the one' });
+  expect(await deleting.catch(failureOf)).toBe('wrongPassword');
+  expect(refreshes).toBe(1);
+});
+
+test('a rejected refresh signs the user out, and says so', async () => {
   session.refreshToken = 'revoked';
   expect(await outcome()).toBe('signedOut');
   expect(session).toBeNull();
+  expect(onSignedOut).toHaveBeenCalledTimes(1);
 });
 
 test('a refresh whose reply is lost does not', async () => {

@@ -1,4 +1,4 @@
-import type { AxiosInstance, InternalAxiosRequestConfig } from 'axios';
+import type { AxiosError, AxiosInstance, InternalAxiosRequestConfig } from 'axios';
 import { isAxiosError } from 'axios';
 
 import { sessionSchema } from '@/core/protocol/accounts';
@@ -21,11 +21,17 @@ export interface SessionKeeper {
 
 const bearer = ({ accessToken }: Session): string => `Bearer ${accessToken}`;
 
+/** By the status, since the body of a reply to a download is bytes. */
+function isTokenRefused(error: AxiosError): boolean {
+  return error.response?.status === 401 && failureOf(error) !== 'wrongPassword';
+}
+
 /** Makes `client` send the session's token, and refresh it once however many requests meet a 401. */
 export function authorize(
   client: AxiosInstance,
   anonymous: AxiosInstance,
   keeper: SessionKeeper,
+  onSignedOut: () => void,
 ): void {
   let refreshing: Promise<void> | undefined;
 
@@ -42,7 +48,9 @@ export function authorize(
       },
     );
     // The user may have signed out meanwhile.
-    if ((await keeper.read())?.refreshToken === refreshToken) await keeper.write(next);
+    if ((await keeper.read())?.refreshToken !== refreshToken) return;
+    await keeper.write(next);
+    if (next === null) onSignedOut();
   }
 
   client.interceptors.request.use(async (config) => {
@@ -54,8 +62,8 @@ export function authorize(
   });
 
   client.interceptors.response.use(undefined, async (error: unknown) => {
-    const config = isAxiosError(error) ? error.config : undefined;
-    if (config === undefined || config.isRepeat || failureOf(error) !== 'signedOut') throw error;
+    const config = isAxiosError(error) && isTokenRefused(error) ? error.config : undefined;
+    if (config === undefined || config.isRepeat) throw error;
     await (refreshing ??= refresh(config).finally(() => (refreshing = undefined)));
     return client.request({ ...config, isRepeat: true });
   });

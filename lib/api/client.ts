@@ -1,7 +1,9 @@
 import axios from 'axios';
 import type { AxiosInstance } from 'axios';
+import { t } from 'i18next';
 
 import { sessionKeeper } from '../account/session';
+import { showToast } from '../components/toast';
 import { API_URL } from '../platform/host';
 import { authorize } from './authorize';
 import { setOnline } from './connection';
@@ -34,4 +36,4 @@ export const openApi = createClient();
 
 /** For requests as the signed-in user. */
 export const api = createClient();
-authorize(api, openApi, sessionKeeper);
+authorize(api, openApi, sessionKeeper, () => showToast(t('account.lapsed')));

@@ -80,14 +80,36 @@ onEachDatabase((database) => {
     expect(await statusWith((await refresh(user)).data)).toBe(200);
   });
 
-  test('a replaced refresh token works briefly, and after that its use ends the session', async () => {
+  test('a device that lost the reply to a refresh is still signed in the next day', async () => {
     const user = await backend.signUp();
     await refresh(user);
+    setClock(Date.now() + 24 * 60 * MINUTE);
+    expect(await statusWith((await refresh(user)).data)).toBe(200);
+  });
+
+  test.each([0, 1])('of two refreshes at once, reply %i can be the one kept', async (kept) => {
+    const user = await backend.signUp();
+    const replies = [await refresh(user), await refresh(user)];
+    setClock(Date.now() + 31 * MINUTE);
+    expect(await statusWith((await refresh(replies[kept].data)).data)).toBe(200);
+  });
+
+  test('a refresh token used after its successor ends the session', async () => {
+    const user = await backend.signUp();
     const { data: second } = await refresh(user);
-    expect(await statusWith(second)).toBe(200);
-    setClock(Date.now() + 6 * MINUTE);
+    setClock(Date.now() + 31 * MINUTE);
+    const { data: third } = await refresh(second);
     expect((await refresh(user)).status).toBe(401);
-    expect((await refresh(second)).status).toBe(401);
+    expect((await refresh(third)).status).toBe(401);
+  });
+
+  test('two holders of one refresh token cannot both go on', async () => {
+    const user = await backend.signUp();
+    const { data: one } = await refresh(user);
+    setClock(Date.now() + 31 * MINUTE);
+    const { data: other } = await refresh(user);
+    expect((await refresh(one)).status).toBe(401);
+    expect(await statusWith(other)).toBe(401);
   });
 
   test('signing out ends that session alone', async () => {

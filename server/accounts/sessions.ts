@@ -10,7 +10,7 @@ import { digestOf } from '../digest';
 import { ApiFailure } from '../failures';
 
 const LIFETIME_MS = { access: milliseconds({ minutes: 30 }), refresh: milliseconds({ days: 180 }) };
-/** A replaced refresh token works for this long, since the reply with its successor can be lost. */
+/** Two tabs can refresh at once and keep either reply, so a token this new is not retired. */
 const OVERLAP_MS = milliseconds({ minutes: 5 });
 
 const newToken = (): string => randomBytes(32).toString('base64url');
@@ -57,21 +57,32 @@ export async function endSession(db: Database, refreshToken: string): Promise<vo
       .execute();
 }
 
+/**
+ * A token is retired only by the use of another. The reply with its successor can be lost, and the
+ * device may not be online again for days.
+ */
 export async function refreshSession(db: Database, refreshToken: string): Promise<Session> {
   const now = Date.now();
-  const { userId, session, replacedAt } = await db
-    .updateTable('token')
-    .set((row) => ({ replacedAt: row.fn.coalesce('replacedAt', row.val(now)) }))
+  const { hash, userId, session, replacedAt } = await db
+    .selectFrom('token')
+    .selectAll()
     .where('hash', '=', digestOf(refreshToken))
     .where('use', '=', 'refresh')
     .where('expiresAt', '>', now)
-    .returningAll()
     .executeTakeFirstOrThrow(signedOut);
-  if (now - (replacedAt ?? now) > OVERLAP_MS) {
+  if (replacedAt !== null) {
     // Two parties hold this session, and there is no telling which is its owner.
     await endSession(db, refreshToken);
     throw signedOut();
   }
+  await db
+    .updateTable('token')
+    .set({ replacedAt: now })
+    .where((row) => row.and({ userId, session, use: 'refresh' }))
+    .where('hash', '!=', hash)
+    .where('replacedAt', 'is', null)
+    .where('expiresAt', '<', now + LIFETIME_MS.refresh - OVERLAP_MS)
+    .execute();
   const account = await db
     .selectFrom('account')
     .select(['id', 'email'])
