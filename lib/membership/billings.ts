@@ -7,7 +7,7 @@ import { storeBilling } from './store-billing';
 export const BILLINGS: [Billing, ...Billing[]] =
   appStore === null ? [sandboxBilling] : [storeBilling(appStore), sandboxBilling];
 
-/** At launch, at sign-in and on return: asks the server, after handing it any purchase that it missed. */
+/** At launch, sign-in and reconnection: asks the server, after handing it any purchase that it missed. */
 export function confirmMembership(): void {
   void Promise.allSettled([BILLINGS[0].currentEntitlement()]);
 }

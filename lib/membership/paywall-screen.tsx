@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import { DAILY_AI_REQUESTS } from '@/core/protocol/ai/kind';
 
@@ -9,6 +10,7 @@ import { Icon } from '../components/icon';
 import { Screen, Scroller } from '../components/screen';
 import { Card } from '../components/surfaces';
 import { Text, View } from '../platform/primitives';
+import { usePalette } from '../theme/theme';
 import { Checkout } from './checkout';
 import { useMembershipLine } from './membership-row';
 import { useShop } from './use-shop';
@@ -22,6 +24,7 @@ const BENEFITS = [
 
 export function PaywallScreen({ actions }: { actions?: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const { link } = usePalette();
   const [shop, reload] = useShop();
   return (
     <Screen title={t('membership.title')} actions={actions}>
@@ -48,6 +51,7 @@ export function PaywallScreen({ actions }: { actions?: ReactNode }): ReactElemen
             </Text>
           </View>
         </Card>
+        {shop.status === 'loading' && <ActivityIndicator aria-hidden color={link} />}
         {shop.status === 'open' && <Checkout {...shop} />}
         {shop.status === 'closed' && (
           <Banner icon="store-off-outline" text={t('membership.noStore')} />

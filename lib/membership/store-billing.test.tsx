@@ -2,7 +2,7 @@ import * as iap from 'expo-iap';
 
 import { useSession } from '../account/session';
 import { BILLINGS } from './billings';
-import { claimPurchase } from './membership';
+import { claimPurchase, fetchMembership } from './membership';
 
 jest.mock('./membership', () => ({ claimPurchase: jest.fn(), fetchMembership: jest.fn() }));
 // A store built from expo-iap's types: the outcome of a purchase comes as an event.
@@ -14,7 +14,7 @@ jest.mock('expo-iap', () => {
     ErrorCode: { UserCancelled: 'user-cancelled' },
     initConnection: async () => true,
     fetchProducts: async () => [{ type: 'subs', displayPrice: '¥18.00' }],
-    getAvailablePurchases: async () => store.owned,
+    getAvailablePurchases: jest.fn(async () => store.owned),
     finishTransaction: jest.fn(async () => undefined),
     purchaseUpdatedListener: listen('onPurchase'),
     purchaseErrorListener: listen('onError'),
@@ -56,4 +56,20 @@ test('a purchase that the server missed stays unfinished, until its own buyer is
   await billing.currentEntitlement();
   expect(claimPurchase.mock.calls).toEqual(Array(2).fill([{ store: 'apple', receipt: 'signed' }]));
   expect(iap.finishTransaction).toHaveBeenCalledTimes(1);
+});
+
+test('a purchase that the store fails to finish still counts, and is finished later', async () => {
+  fetchMembership.mockResolvedValueOnce({ state: 'active' });
+  iap.finishTransaction.mockRejectedValueOnce(new Error('service-disconnected'));
+  expect(await billing.purchase()).toEqual({ state: 'active' });
+  await billing.currentEntitlement();
+  expect(iap.finishTransaction).toHaveBeenCalledTimes(2);
+});
+
+test('after a try at a store that is out of reach, the server is still asked', async () => {
+  iap.store.refusal = 'billing-unavailable';
+  await expect(billing.purchase()).rejects.toThrow('storeFailed');
+  iap.getAvailablePurchases.mockRejectedValueOnce(new Error('billing-unavailable'));
+  fetchMembership.mockResolvedValueOnce({ state: 'active' });
+  expect(await billing.currentEntitlement()).toEqual({ state: 'active' });
 });

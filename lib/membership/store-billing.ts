@@ -5,6 +5,7 @@ import type { Entitlement, StoreName } from '@/core/protocol/membership';
 
 import { useSession } from '../account/session';
 import { Failure } from '../api/failure';
+import { logError } from '../diagnostics/error-log';
 import type { Billing } from './billing';
 import { claimPurchase, fetchMembership } from './membership';
 
@@ -32,8 +33,8 @@ export function storeBilling(store: AppStore): Billing {
     for (const { receipt, finish } of await store.owned().catch(storeFailed)) {
       await claimPurchase({ store: store.name, receipt });
       // Only now, so that the store refunds or redelivers a purchase that unlocked nothing.
-      await finish().catch(storeFailed);
-      await AsyncStorage.removeItem(BUYER_KEY);
+      // If this fails the user is a member all the same, and the next check tries again.
+      await finish().then(() => AsyncStorage.removeItem(BUYER_KEY), logError);
     }
     return fetchMembership();
   }
@@ -49,6 +50,8 @@ export function storeBilling(store: AppStore): Billing {
     restore: () => store.refresh().then(claimOwned, storeFailed),
     // A payment can clear, or the app be killed, before the server hears of it.
     currentEntitlement: async () =>
-      (await AsyncStorage.getItem(BUYER_KEY)) === accountId() ? claimOwned() : fetchMembership(),
+      (await AsyncStorage.getItem(BUYER_KEY)) === accountId()
+        ? claimOwned().catch(fetchMembership)
+        : fetchMembership(),
   };
 }

@@ -28,6 +28,7 @@ async function findShop(): Promise<Shop> {
 export function useShop(): [Shop, reload: () => void] {
   const [shop, setShop] = useState<Shop>({ status: 'loading' });
   const reload = useCallback(() => {
+    setShop({ status: 'loading' });
     findShop().then(setShop, (error: unknown) =>
       setShop({ status: 'failed', failure: failureOf(error) }),
     );
