@@ -54,7 +54,9 @@ async function emptyQueue(): Promise<void> {
   }
 }
 
-/** What cannot be sent now waits for the next try. */
+let sending: Promise<unknown> = Promise.resolve();
+
+/** One try at a time, so that no screenshot is uploaded twice. What fails waits for the next. */
 export function sendQueuedFeedback(): void {
-  void Promise.allSettled([emptyQueue()]);
+  sending = Promise.allSettled([sending.then(emptyQueue)]);
 }

@@ -5,7 +5,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { sessionKeeper, useSession } from '../account/session';
-import { useConnection } from '../api/connection';
+import { onReconnect } from '../api/connection';
 import { logError } from '../diagnostics/error-log';
 import { sendQueuedFeedback } from '../feedback/outbox';
 import { applyLanguage } from '../i18n/i18n';
@@ -36,17 +36,15 @@ async function start(): Promise<void> {
   sendQueuedFeedback();
 }
 
-/** The device's language, the membership or another tab's records may have changed while the app was away. */
+/** The device's language or another tab's records may have changed while the app was away. */
 function catchUp(): void {
   applyLanguage();
   refreshRecords();
-  confirmMembership();
 }
 
 useSession.subscribe(confirmMembership);
-useConnection.subscribe(({ isOnline }) => {
-  if (isOnline) sendQueuedFeedback();
-});
+onReconnect(confirmMembership);
+onReconnect(sendQueuedFeedback);
 
 export function useStartup(): Startup {
   const [state, setState] = useState<Omit<Startup, 'retry'>>({ isReady: false, error: null });

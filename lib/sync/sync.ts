@@ -3,11 +3,11 @@ import { AppState } from 'react-native';
 
 import { useSession } from '../account/session';
 import { api } from '../api/client';
+import { onReconnect } from '../api/connection';
 import { failureOf } from '../api/failure';
 import { logError } from '../diagnostics/error-log';
 import { exclusively } from '../platform/exclusively';
 import { userFiles } from '../platform/files';
-import { watchNetwork } from '../platform/network';
 import { switchOwner } from '../storage/owner';
 import { onEdit, refreshRecords, reportFailedSave, userDatabase } from '../storage/user-database';
 import { removeUnusedAttachments, uploadAttachments } from './attachments';
@@ -85,11 +85,8 @@ async function followSession(): Promise<void> {
   syncNow();
 }
 
-/** Called once, when the database is open and the session read, and before any screen shows. */
-export async function startSync(): Promise<void> {
-  await followSession();
+function watchForChanges(): void {
   useSession.subscribe(() => reportFailedSave(followSession()));
-
   let debounce: ReturnType<typeof setTimeout> | undefined;
   onEdit(() => {
     const accountId = signedInId();
@@ -98,11 +95,23 @@ export async function startSync(): Promise<void> {
     clearTimeout(debounce);
     debounce = setTimeout(sync, AFTER_EDIT_MS);
   });
+  onReconnect(sync);
   // On leaving too, since the user may be about to pick up another device.
-  AppState.addEventListener('change', sync);
-  watchNetwork(sync);
+  AppState.addEventListener('change', (status) => {
+    if (status !== 'active') sync();
+  });
   setInterval(() => {
     if (AppState.currentState === 'active') sync();
   }, POLL_MS);
-  void Promise.allSettled([removeUnusedAttachments(userDatabase(), userFiles)]);
+}
+
+let hasStarted = false;
+
+/** Called when the database is open and the session read, and again if start-up is retried. */
+export async function startSync(): Promise<void> {
+  if (hasStarted) return;
+  await followSession();
+  hasStarted = true;
+  watchForChanges();
+  removeUnusedAttachments(userDatabase(), userFiles).catch(logError);
 }
