@@ -56,6 +56,23 @@ test('each grade is saved at once, and a forgotten card comes again', async ({ p
   await expect(shown(page, '今天的卡片都完成了')).toBeVisible();
 });
 
+test('a mis-tapped grade is undone, also from the summary', async ({ page }) => {
+  const undo = page.getByRole('button', { name: '撤销上一次评分' });
+  await importList(page, 'a.txt', 'casa\nperro');
+  await startReview(page);
+  await expect(undo).toBeDisabled();
+  await grade(page, 'casa', '忘记');
+  await undo.click();
+  await expect(undo).toBeDisabled();
+  await grade(page, 'casa', '认识');
+  await grade(page, 'perro', '认识');
+  await expect(shown(page, '复习了 2 个词')).toBeVisible();
+  await undo.click();
+  await expect(shown(page, '1 / 2')).toBeVisible();
+  await page.getByRole('button', { name: '返回' }).click();
+  await expect(shown(page, '今天有 1 张卡片')).toBeVisible();
+});
+
 test('a vocabulary book deals as many new cards as the cap allows', async ({ page }) => {
   await page.goto('/review');
   await page.getByRole('button', { name: '每日新词上限' }).click();

@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 
 import { dayOf } from './days';
-import { gradeCard, newCard, planDay, queueAfter } from './schedule';
+import { gradeCard, GRADES, newCard, planDay, queueAfter, queueBefore } from './schedule';
 
 const TODAY = '2027-01-01';
 const cardAt = (stage) => ({ ...newCard('casa|noun|f', '2026-06-01'), stage, lapses: 1 });
@@ -37,6 +37,11 @@ test('Forgot starts over, counts a lapse and comes round again', () => {
     dueAt: TODAY,
   });
   expect(queueAfter(['a', 'b'], 'forgot')).toEqual(['b', 'a']);
+});
+
+test.each(GRADES)('undoing %s puts the queue back', (grade) => {
+  for (const queue of [['a'], ['a', 'b', 'c']])
+    expect(queueBefore(queueAfter(queue, grade), 'a', grade)).toEqual(queue);
 });
 
 test('the cap limits new words, never reviews, and counts those started today', () => {

@@ -42,6 +42,11 @@ export function queueAfter([first, ...rest]: readonly string[], grade: Grade): s
   return grade === 'forgot' && first !== undefined ? [...rest, first] : rest;
 }
 
+/** The queue as it was before `lemmaId` got its grade. */
+export function queueBefore(queue: readonly string[], lemmaId: string, grade: Grade): string[] {
+  return [lemmaId, ...(grade === 'forgot' ? queue.slice(0, -1) : queue)];
+}
+
 export interface Progress {
   today: Day;
   /** When each card is due, by lemma id. */

@@ -3,7 +3,6 @@ import { lazy, Suspense, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { dayOf } from '@/core/study/days';
 import { GRADES, intervalAfter } from '@/core/study/schedule';
 import type { Grade } from '@/core/study/schedule';
 
@@ -12,8 +11,8 @@ import { Touchable } from '../components/touchable';
 import { useShortcuts } from '../keyboard/use-shortcuts';
 import { usePacks } from '../packs/packs';
 import { Text, View } from '../platform/primitives';
-import { saveRecords, useRecords } from '../storage/user-database';
-import { readFace, saveGrade } from './cards';
+import { useRecords } from '../storage/user-database';
+import { readFace } from './cards';
 import { waitName } from './next-due';
 
 // Reanimated is large, and nothing at start-up needs it.
@@ -30,29 +29,23 @@ const KEY = 'min-h-16 flex-1 items-center justify-center rounded-card px-1';
 
 interface CardTurnProps {
   lemmaId: string;
-  /** Called once the grade is saved. If that fails, the card stays. */
-  onGraded: (grade: Grade) => void;
+  onGrade: (grade: Grade) => void;
 }
 
 /** One showing of a card: its front, then its back and the three grades. */
-export function CardTurn({ lemmaId, onGraded }: CardTurnProps): ReactElement {
+export function CardTurn({ lemmaId, onGrade }: CardTurnProps): ReactElement {
   const { t } = useTranslation();
   const face = useRecords(readFace, usePacks(), lemmaId);
   const [isRevealed, setRevealed] = useState(false);
-  const [isSaving, setSaving] = useState(false);
   const give = (grade: Grade): void => {
-    setSaving(true);
     void impactAsync(LOOKS[grade].impact);
-    saveRecords(async (db) => {
-      await saveGrade(db, lemmaId, grade, dayOf(new Date())).finally(() => setSaving(false));
-      onGraded(grade);
-    });
+    onGrade(grade);
   };
   useShortcuts({
     turnCard: () => setRevealed(true),
     gradeCard(place) {
       const grade = GRADES[place];
-      if (isRevealed && !isSaving && grade !== undefined) give(grade);
+      if (isRevealed && grade !== undefined) give(grade);
     },
   });
   return (
@@ -66,12 +59,7 @@ export function CardTurn({ lemmaId, onGraded }: CardTurnProps): ReactElement {
         <View className="flex-row gap-2">
           {isRevealed ? (
             GRADES.map((grade) => (
-              <Touchable
-                key={grade}
-                className={`${KEY} bg-card`}
-                disabled={isSaving}
-                onPress={() => give(grade)}
-              >
+              <Touchable key={grade} className={`${KEY} bg-card`} onPress={() => give(grade)}>
                 <Text className={`text-base font-semibold ${LOOKS[grade].color}`}>
                   {t(`review.grades.${grade}`)}
                 </Text>

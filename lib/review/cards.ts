@@ -10,7 +10,7 @@ import { gradeCard, newCard } from '@/core/study/schedule';
 import type { Grade, ReviewCard } from '@/core/study/schedule';
 
 import { nameId } from '../storage/ids';
-import { putRecords } from '../storage/records';
+import { writeRecords } from '../storage/records';
 import { readWordsOf } from '../word-book/word-book';
 import type { SavedWord } from '../word-book/word-book';
 import { citationForm, classMark } from '../words/notation';
@@ -22,14 +22,31 @@ async function readCard(db: SqlDatabase, lemmaId: string): Promise<ReviewCard | 
   return card;
 }
 
+/** A grade that was given, with what it takes to undo it. */
+export interface Turn {
+  lemmaId: string;
+  grade: Grade;
+  /** Null if the word was new. */
+  before: ReviewCard | null;
+}
+
+function writeCard(db: SqlDatabase, lemmaId: string, data: ReviewCard | null): Promise<void> {
+  return writeRecords(db, [{ kind: 'card', id: nameId(lemmaId), data }]);
+}
+
 export async function saveGrade(
   db: SqlDatabase,
   lemmaId: string,
   grade: Grade,
   today: Day,
-): Promise<void> {
-  const card = (await readCard(db, lemmaId)) ?? newCard(lemmaId, today);
-  await putRecords(db, 'card', [{ ...gradeCard(card, grade, today), id: nameId(lemmaId) }]);
+): Promise<Turn> {
+  const before = (await readCard(db, lemmaId)) ?? null;
+  await writeCard(db, lemmaId, gradeCard(before ?? newCard(lemmaId, today), grade, today));
+  return { lemmaId, grade, before };
+}
+
+export function undoGrade(db: SqlDatabase, { lemmaId, before }: Turn): Promise<void> {
+  return writeCard(db, lemmaId, before);
 }
 
 export interface CardFace extends Pick<SavedWord, 'lemmaId' | 'word' | 'mark' | 'gloss'> {

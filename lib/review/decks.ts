@@ -1,4 +1,5 @@
 /** What can be reviewed: the whole word book, each of its folders, and each vocabulary book. */
+import { groupBy } from '@/core/collections';
 import type { Pack } from '@/core/dictionary/pack';
 import type { SqlDatabase } from '@/core/sql';
 import type { Day } from '@/core/study/days';
@@ -6,6 +7,7 @@ import { planDay } from '@/core/study/schedule';
 import type { DayPlan, Progress } from '@/core/study/schedule';
 import { vocabularyBooks } from '@/core/study/vocabulary-books';
 
+import { untilChanged } from '../storage/editions';
 import { nameId } from '../storage/ids';
 
 /** A null folder is the whole word book, and a null band a whole pack. */
@@ -19,18 +21,34 @@ export interface Deck extends DayPlan {
 }
 
 // Ids are read as JSON, which crosses to JavaScript several times faster than a row each.
-async function readProgress(db: SqlDatabase, today: Day): Promise<Progress> {
-  const [row] = await db.all<{ dueDays: string; startedToday: number }>(
-    `SELECT json_group_array(json_array(lemmaId, dueAt)) AS dueDays,
-       total(firstDay = :today) AS startedToday FROM card`,
-    { today },
+async function readJson<Row>(db: SqlDatabase, columns: string, from: string): Promise<Row[]> {
+  const [row] = await db.all<{ json: string }>(
+    `SELECT json_group_array(json_array(${columns})) AS json FROM (SELECT ${columns} FROM ${from})`,
   );
-  const dueDays = new Map(JSON.parse(row?.dueDays ?? '[]') as [string, Day][]);
-  return { today, dueDays, startedToday: row?.startedToday ?? 0 };
+  return JSON.parse(row?.json ?? '[]') as Row[];
 }
 
-const FOLDERS_SQL = `SELECT NULL AS folder, json_group_array(lemmaId ORDER BY addedAt) AS lemmaIds FROM word
-  UNION ALL SELECT folder, json_group_array(lemmaId ORDER BY addedAt) FROM word GROUP BY folder`;
+const readCardDays = untilChanged('card', async (db) => {
+  const cards = await readJson<[string, Day, Day]>(db, 'lemmaId, dueAt, firstDay', 'card');
+  return {
+    dueDays: new Map(cards.map(([lemmaId, dueAt]) => [lemmaId, dueAt])),
+    firstDays: cards.map(([, , firstDay]) => firstDay),
+  };
+});
+
+async function readProgress(db: SqlDatabase, today: Day): Promise<Progress> {
+  const { dueDays, firstDays } = await readCardDays(db);
+  return { today, dueDays, startedToday: firstDays.filter((day) => day === today).length };
+}
+
+const readFolderWords = untilChanged('word', async (db) => {
+  const words = await readJson<[string, string]>(db, 'lemmaId, folder', 'word ORDER BY addedAt');
+  const byFolder = groupBy(words, ([, folder]) => folder);
+  return [null, ...[...byFolder.keys()].sort()].map((folder) => ({
+    folder,
+    lemmaIds: (folder === null ? words : (byFolder.get(folder) ?? [])).map(([lemmaId]) => lemmaId),
+  }));
+});
 
 /** The whole word book comes first, also when it is empty. */
 export async function readDecks(
@@ -41,7 +59,7 @@ export async function readDecks(
 ): Promise<Deck[]> {
   const [progress, folders, books] = await Promise.all([
     readProgress(db, today),
-    db.all<{ folder: string | null; lemmaIds: string }>(FOLDERS_SQL),
+    readFolderWords(db),
     vocabularyBooks(packs),
   ]);
   const deckOf = (source: DeckSource, lemmaIds: string[]): Deck => ({
@@ -51,7 +69,7 @@ export async function readDecks(
     ...planDay(lemmaIds, progress, newCardCap),
   });
   return [
-    ...folders.map(({ folder, lemmaIds }) => deckOf({ folder }, JSON.parse(lemmaIds) as string[])),
+    ...folders.map(({ folder, lemmaIds }) => deckOf({ folder }, lemmaIds)),
     ...books.map(({ lemmaIds, ...source }) => deckOf(source, lemmaIds)),
   ];
 }

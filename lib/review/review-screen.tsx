@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -96,11 +96,9 @@ function Decks(): ReactElement | null {
 
 export function ReviewScreen(): ReactElement {
   const { t } = useTranslation();
-  // A hidden tab stays mounted, and would count every deck again after each save elsewhere.
-  const isFocused = useIsFocused();
   return (
     <Screen isTab title={t('tabBar.names.review')}>
-      {isFocused && <Decks />}
+      <Decks />
     </Screen>
   );
 }

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { uniqueBy } from '@/core/collections';
-import { queueAfter } from '@/core/study/schedule';
-import type { Grade } from '@/core/study/schedule';
 
+import { IconButton } from '../components/buttons';
 import { Dock, Screen } from '../components/screen';
 import { ProgressBar } from '../components/surfaces';
 import { Text } from '../platform/primitives';
@@ -16,39 +15,41 @@ import { dueToday } from './decks';
 import type { Deck } from './decks';
 import { Summary } from './summary';
 import { useDecks } from './use-decks';
+import { useTurns } from './use-turns';
 
 function Session({ deck }: { deck: Deck }): ReactElement {
   const { t } = useTranslation();
-  const [queue, setQueue] = useState(() => dueToday(deck));
-  const [turns, setTurns] = useState<{ lemmaId: string; grade: Grade }[]>([]);
-  const title = deckName(deck.source);
+  const cards = dueToday(deck);
+  const { queue, turns, grade, undo } = useTurns(cards);
   const [lemmaId] = queue;
-  if (lemmaId === undefined) {
-    const grades = uniqueBy(turns, (turn) => turn.lemmaId).map(({ grade }) => grade);
-    return (
-      <Screen title={title}>
-        <Summary deckId={deck.id} grades={grades} />
-      </Screen>
-    );
-  }
-  const total = dueToday(deck).length;
-  const done = total - queue.length;
-  return (
-    <Screen
-      title={title}
-      actions={<Text className="px-3 text-base text-muted">{`${done} / ${total}`}</Text>}
-    >
-      <Dock>
-        <ProgressBar fraction={done / total} label={t('tabBar.names.review')} />
-      </Dock>
-      <CardTurn
-        key={turns.length}
-        lemmaId={lemmaId}
-        onGraded={(grade) => {
-          setQueue(queueAfter(queue, grade));
-          setTurns([...turns, { lemmaId, grade }]);
-        }}
+  const done = cards.length - queue.length;
+  const actions = (
+    <>
+      <Text className="px-2 text-base text-muted">{`${done} / ${cards.length}`}</Text>
+      <IconButton
+        icon="undo-variant"
+        color="ink"
+        label={t('review.undo')}
+        disabled={turns.length === 0}
+        onPress={undo}
       />
+    </>
+  );
+  return (
+    <Screen title={deckName(deck.source)} actions={cards.length > 0 && actions}>
+      {lemmaId === undefined ? (
+        <Summary
+          deckId={deck.id}
+          grades={uniqueBy(turns, (turn) => turn.lemmaId).map((turn) => turn.grade)}
+        />
+      ) : (
+        <>
+          <Dock>
+            <ProgressBar fraction={done / cards.length} label={t('tabBar.names.review')} />
+          </Dock>
+          <CardTurn key={turns.length} lemmaId={lemmaId} onGrade={grade} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import type { Day } from '@/core/study/days';
 import { MASTERED_STAGE } from '@/core/study/schedule';
 
 import { Card } from '../components/surfaces';
-import { useRecords } from '../storage/user-database';
+import { useRecordsInFront } from '../storage/user-database';
 import { Figures } from './figures';
 import { useToday } from './use-today';
 
@@ -29,7 +29,7 @@ async function readCounts(db: SqlDatabase, today: Day): Promise<Counts | undefin
 
 export function Statistics(): ReactElement {
   const { t } = useTranslation();
-  const counts = useRecords(readCounts, useToday());
+  const counts = useRecordsInFront(readCounts, useToday());
   return (
     <Card className="gap-3 py-3">
       {ROWS.map((names) => (

@@ -1,4 +1,5 @@
 /** The user's own records, and a hook that keeps a screen in step with them. */
+import { useIsFocused } from 'expo-router';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { create } from 'zustand';
@@ -31,12 +32,20 @@ export function refreshRecords(): void {
   useUserDatabase.setState(({ revision }) => ({ revision: revision + 1 }));
 }
 
+function reportFailure(work: Promise<unknown>, message: 'saveFailed' | 'readFailed'): void {
+  work.catch((error: unknown) => {
+    logError(error);
+    showToast(t(`common.${message}`));
+  });
+}
+
 /** Tells the user if a save fails. */
 export function reportFailedSave(saving: Promise<unknown>): void {
-  saving.catch((error: unknown) => {
-    logError(error);
-    showToast(t('common.saveFailed'));
-  });
+  reportFailure(saving, 'saveFailed');
+}
+
+export function reportFailedRead(reading: Promise<unknown>): void {
+  reportFailure(reading, 'readFailed');
 }
 
 const editListeners = new Set<() => void>();
@@ -60,24 +69,22 @@ export function saveRecords(write: (db: SqlDatabase) => Promise<unknown>): void 
   reportFailedSave(changeRecords(write));
 }
 
-/** Undefined until the records are read. The last answer stays until the next arrives. */
-export function useRecords<Args extends unknown[], Value>(
-  read: (db: SqlDatabase, ...args: Args) => Promise<Value>,
-  ...args: Args
+type Read<Args extends unknown[], Value> = (db: SqlDatabase, ...args: Args) => Promise<Value>;
+
+function useReading<Args extends unknown[], Value>(
+  isWanted: boolean,
+  read: Read<Args, Value>,
+  args: Args,
 ): Value | undefined {
-  const { db, revision } = useUserDatabase();
+  const { db, revision } = useUserDatabase((state) => (isWanted ? state : undefined)) ?? {};
   const [value, setValue] = useState<Value>();
   useEffect(() => {
     if (db === undefined) return;
     let isCurrent = true;
-    read(db, ...args).then(
-      (answer) => {
+    reportFailedRead(
+      read(db, ...args).then((answer) => {
         if (isCurrent) setValue(answer);
-      },
-      (error: unknown) => {
-        logError(error);
-        showToast(t('common.readFailed'));
-      },
+      }),
     );
     return () => {
       isCurrent = false;
@@ -85,4 +92,20 @@ export function useRecords<Args extends unknown[], Value>(
     // eslint-disable-next-line react-hooks/exhaustive-deps -- each argument is a dependency
   }, [db, revision, read, ...args]);
   return value;
+}
+
+/** Undefined until the records are read. The last answer stays until the next arrives. */
+export function useRecords<Args extends unknown[], Value>(
+  read: Read<Args, Value>,
+  ...args: Args
+): Value | undefined {
+  return useReading(true, read, args);
+}
+
+/** For a long read on a screen that stays mounted behind others: it waits to be in front again. */
+export function useRecordsInFront<Args extends unknown[], Value>(
+  read: Read<Args, Value>,
+  ...args: Args
+): Value | undefined {
+  return useReading(useIsFocused(), read, args);
 }

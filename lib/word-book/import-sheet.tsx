@@ -2,16 +2,20 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LARGEST_LIST_MB, MOST_LISTED_WORDS } from '@/core/study/word-list';
+
 import { Button, IconButton } from '../components/buttons';
 import { copyText } from '../components/copy';
 import { Sheet } from '../components/sheet';
 import { Heading } from '../components/surfaces';
+import { logError } from '../diagnostics/error-log';
 import { pickFile } from '../platform/pick-file';
 import { Text, View } from '../platform/primitives';
 import { folderName } from './folder-name';
 import { importWords } from './word-files';
-import type { ImportReport } from './word-files';
+import type { ImportRefusal, ImportReport } from './word-files';
 
+const LIST_TYPES = ['text/*', 'application/csv'];
 /** The rest can be copied. */
 const MISSING_SHOWN = 200;
 
@@ -53,29 +57,32 @@ function Report({ folder, added, present, missing }: ImportReport): ReactElement
 export function ImportSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [isBusy, setBusy] = useState(false);
-  const [report, setReport] = useState<ImportReport>();
-  const [error, setError] = useState<Error>();
+  const [outcome, setOutcome] = useState<ImportReport | ImportRefusal | 'failed'>();
   const choose = async (): Promise<void> => {
     try {
-      const file = await pickFile(['text/*', 'application/csv']);
+      const file = await pickFile(LIST_TYPES);
       if (file === null) return;
-      setError(undefined);
+      setOutcome(undefined);
       setBusy(true);
-      setReport(await importWords(file));
-    } catch (failure) {
-      setError(failure as Error);
+      setOutcome(await importWords(file));
+    } catch (error) {
+      logError(error);
+      setOutcome('failed');
     }
     setBusy(false);
   };
   return (
     <Sheet title={t('wordBook.import.title')} onClose={onClose}>
       <View className="gap-3 px-4">
-        {report === undefined ? (
+        {typeof outcome !== 'object' ? (
           <>
             <Text className="text-sm text-muted">{t('wordBook.import.hint')}</Text>
-            {error !== undefined && (
+            {outcome !== undefined && (
               <Text role="alert" className="text-sm text-wrong">
-                {error.message}
+                {t(`wordBook.import.${outcome}`, {
+                  size: LARGEST_LIST_MB,
+                  number: MOST_LISTED_WORDS,
+                })}
               </Text>
             )}
             <Button
@@ -86,7 +93,7 @@ export function ImportSheet({ onClose }: { onClose: () => void }): ReactElement 
           </>
         ) : (
           <>
-            <Report {...report} />
+            <Report {...outcome} />
             <Button label={t('wordBook.import.done')} onPress={onClose} />
           </>
         )}

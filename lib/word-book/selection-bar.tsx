@@ -7,9 +7,9 @@ import { MOST_WORDS } from '@/core/protocol/ai/short-text';
 import { Tiles } from '../components/tiles';
 import { showToast } from '../components/toast';
 import { linkTo } from '../shell/links';
-import { saveRecords, userDatabase } from '../storage/user-database';
+import { reportFailedRead, saveRecords, userDatabase } from '../storage/user-database';
 import { folderName } from './folder-name';
-import { MoveSheet } from './move-sheet';
+import { MoveDialog } from './move-dialog';
 import { removeWithUndo } from './remove-with-undo';
 import { moveWords, readWordsOf } from './word-book';
 import type { Folder } from './word-book';
@@ -40,9 +40,10 @@ export function SelectionBar({ lemmaIds, folders, onDone }: SelectionBarProps): 
       showToast(t('wordBook.tooManyForText', { number: MOST_WORDS }));
       return;
     }
-    readWordsOf(userDatabase(), lemmaIds).then(
-      (words) => linkTo('/short-text', { words: words.map(({ word }) => word).join() })(),
-      () => showToast(t('common.readFailed')),
+    reportFailedRead(
+      readWordsOf(userDatabase(), lemmaIds).then((words) =>
+        linkTo('/short-text', { words: words.map(({ word }) => word).join() })(),
+      ),
     );
   };
   return (
@@ -58,7 +59,7 @@ export function SelectionBar({ lemmaIds, folders, onDone }: SelectionBarProps): 
           { icon: 'delete-outline', label: t('wordBook.delete'), onPress: remove },
         ]}
       />
-      {isMoving && <MoveSheet folders={folders} onMove={move} onClose={() => setMoving(false)} />}
+      {isMoving && <MoveDialog folders={folders} onMove={move} onClose={() => setMoving(false)} />}
     </>
   );
 }

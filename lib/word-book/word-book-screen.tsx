@@ -7,7 +7,8 @@ import { Button, IconButton } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Dock, Screen } from '../components/screen';
 import { showToast } from '../components/toast';
-import { useRecords, userDatabase } from '../storage/user-database';
+import { logError } from '../diagnostics/error-log';
+import { reportFailedRead, useRecordsInFront, userDatabase } from '../storage/user-database';
 import { FilterBar } from './filter-bar';
 import { ImportSheet } from './import-sheet';
 import { SavedWordList } from './saved-word-list';
@@ -26,8 +27,8 @@ export function WordBookScreen(): ReactElement {
   const [limit, setLimit] = useState(FIRST_PAGE);
   const [selected, setSelected] = useState(NONE);
   const [isImporting, setImporting] = useState(false);
-  const words = useRecords(readWords, query, limit);
-  const folders = useRecords(readFolders);
+  const words = useRecordsInFront(readWords, query, limit);
+  const folders = useRecordsInFront(readFolders);
 
   const changeQuery = (change: Partial<WordQuery>): void => {
     setQuery({ ...query, ...change });
@@ -44,14 +45,15 @@ export function WordBookScreen(): ReactElement {
       return next;
     });
   }, []);
-  const selectAll = (): void => {
-    readWords(userDatabase(), query).then(
-      (all) => setSelected(new Set(all.map(({ lemmaId }) => lemmaId))),
-      () => showToast(t('common.readFailed')),
-    );
+  const selectAll = async (): Promise<void> => {
+    const all = await readWords(userDatabase(), query);
+    setSelected(new Set(all.map(({ lemmaId }) => lemmaId)));
   };
   const share = (): void => {
-    exportWords(query).catch(() => showToast(t('wordBook.exportFailed')));
+    exportWords(query).catch((error: unknown) => {
+      logError(error);
+      showToast(t('wordBook.exportFailed'));
+    });
   };
   const startImport = (): void => setImporting(true);
 
@@ -59,7 +61,11 @@ export function WordBookScreen(): ReactElement {
   const isSelecting = selected.size > 0;
   const actions = isSelecting ? (
     <>
-      <IconButton icon="check-all" label={t('wordBook.selectAll')} onPress={selectAll} />
+      <IconButton
+        icon="check-all"
+        label={t('wordBook.selectAll')}
+        onPress={() => reportFailedRead(selectAll())}
+      />
       <IconButton icon="close" label={t('common.cancel')} onPress={() => setSelected(NONE)} />
     </>
   ) : (

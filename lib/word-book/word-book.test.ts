@@ -2,9 +2,11 @@ import { findListed } from '@/core/study/word-list';
 import { corePacks } from '@/testing/helpers';
 import { openNodeDatabase } from '@/tools/sqlite/node-database';
 
-import { readFace, saveGrade } from '../review/cards';
+import { readFace, saveGrade, undoGrade } from '../review/cards';
 import { readDecks } from '../review/decks';
 import { migrate } from '../storage/migrate';
+import { switchOwner } from '../storage/owner';
+import { Replica } from '../sync/replica';
 import {
   addWords,
   ALL_WORDS,
@@ -82,4 +84,37 @@ test('decks share their cards and one daily cap', async () => {
   expect(today).toMatchObject({ reviews: [], fresh: ['casa|noun|f', 'sol|noun'], started: 1 });
   const [tomorrow] = await readDecks(db, packs, '2027-01-02', 5);
   expect([tomorrow.reviews, tomorrow.fresh.length]).toEqual([['ser|verb'], 4]);
+});
+
+test("undoing a grade restores the card, and a new word's place under the cap", async () => {
+  await add(['sol', 'luz']);
+  const cards = () => db.all('SELECT stage, lapses, dueAt, firstDay, lastDay FROM card');
+  const first = await saveGrade(db, 'sol|noun', 'known', TODAY);
+  const learnt = await cards();
+  await undoGrade(db, await saveGrade(db, 'sol|noun', 'forgot', '2027-01-02'));
+  expect(await cards()).toEqual(learnt);
+  expect((await readDecks(db, packs, TODAY, 1))[0].fresh).toEqual([]);
+  await undoGrade(db, first);
+  expect((await readDecks(db, packs, TODAY, 1))[0].fresh).toEqual(['sol|noun']);
+});
+
+test('decks read the words again only when an edit, sync or another account changes them', async () => {
+  const size = async () => (await readDecks(db, packs, TODAY, 5))[0].size;
+  await switchOwner(db, 'first');
+  await add(['sol', 'luz', 'mar']);
+  expect(await size()).toBe(3);
+  const queries = jest.spyOn(db, 'all');
+  await saveGrade(db, 'sol|noun', 'known', TODAY);
+  expect(await size()).toBe(3);
+  expect(queries.mock.calls.join()).not.toContain('FROM word');
+
+  await removeWords(db, ['sol|noun']);
+  expect(await size()).toBe(2);
+  await switchOwner(db, 'second');
+  expect(await size()).toBe(0);
+  await switchOwner(db, 'first');
+  expect(await size()).toBe(2);
+  await db.all("UPDATE record SET state = 'unconfirmed'");
+  await new Replica(db, 'first').dropUnconfirmed();
+  expect(await size()).toBe(0);
 });

@@ -1,6 +1,4 @@
 /** The word book to and from files. */
-import { t } from 'i18next';
-
 import { decodeText } from '@/core/files/decode-text';
 import { LONGEST_FOLDER_NAME } from '@/core/protocol/records/study';
 import {
@@ -29,17 +27,16 @@ export interface ImportReport {
   missing: string[];
 }
 
-/** The new words go into a folder named after the file. An error's message is for the user. */
-export async function importWords(file: PickedFile): Promise<ImportReport> {
-  const tooLong = t('wordBook.import.tooLong', {
-    size: LARGEST_LIST_MB,
-    number: MOST_LISTED_WORDS,
-  });
-  if (file.size > LARGEST_LIST_MB * 1e6) throw new Error(tooLong);
+export type ImportRefusal = 'tooLong' | 'notText' | 'empty';
+
+/** The new words go into a folder named after the file. */
+export async function importWords(file: PickedFile): Promise<ImportReport | ImportRefusal> {
+  if (file.size > LARGEST_LIST_MB * 1e6) return 'tooLong';
   const text = await decodeText(new Uint8Array(await file.arrayBuffer()));
-  if (text.includes('\0')) throw new Error(t('wordBook.import.notText'));
+  if (text.includes('\0')) return 'notText';
   const items = parseWordList(text);
-  if (items.length > MOST_LISTED_WORDS) throw new Error(tooLong);
+  if (items.length === 0) return 'empty';
+  if (items.length > MOST_LISTED_WORDS) return 'tooLong';
   const { lemmas, missing } = await findListed(packManager.store.getState().packs, items);
   const folder = file.name
     .replace(/\.\w+$/, '')
