@@ -1,5 +1,8 @@
+import { readFileSync } from 'node:fs';
+
 import { signIn, signInAsMember, submitCredentials } from './account';
 import { expect, goOffline, shown, test } from './app';
+import { chooseImage, saveNote, startNote } from './study';
 
 const button = (page, name) => page.getByRole('button', { name });
 const locks = (page) => page.getByRole('img', { name: '会员功能' });
@@ -53,13 +56,36 @@ test('a wrong password is explained, and a user signs out', async ({ page, backe
   await expect(button(page, '登录 / 注册')).toBeVisible();
 });
 
-test('a user deletes their account, and its books with it', async ({ page, backend }) => {
+test('the sign-in form closes once, and only while it is in front', async ({ page, backend }) => {
+  const user = await backend.signUp();
+  const { promise: held, resolve: hold } = Promise.withResolvers();
+  await page.context().route('**/auth/sign-in', hold);
+  await page.goto('/me');
+  await button(page, '登录 / 注册').click();
+  await submitCredentials(page, user);
+  await button(page, '返回').click();
+  await button(page, '生词本').click();
+  await Promise.all([page.waitForResponse('**/membership'), (await held).continue()]);
+  await expect(page).toHaveURL(/word-book/);
+
+  await page.goto('/sign-in');
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
+test('a user deletes their account, and its books and pictures with it', async ({
+  page,
+  backend,
+}) => {
   const user = await backend.signUp();
   await signIn(page, user);
   const files = () =>
     page.evaluate(async () => (await (await caches.open('user-files')).keys()).length);
   await page.goto('/reader');
   await expect.poll(files).toBe(1);
+  await startNote(page);
+  await chooseImage(page, readFileSync('assets/icon.png'));
+  await saveNote(page, '');
+  expect(await files()).toBe(2);
   await page.goto('/account');
   await button(page, '注销账号').click();
   await page.getByLabel('密码').fill(user.password);

@@ -5,6 +5,7 @@ import { MAX_MEDIA_BYTES } from '../core/protocol/media';
 import { expectAccessible } from './accessibility';
 import { signIn } from './account';
 import { expect, shown, test as base } from './app';
+import { chooseImage, saveNote, startNote } from './study';
 
 /** `page` is one device, and `other` a second one. */
 const test = base.extend<{ other: Page }>({
@@ -20,27 +21,22 @@ const WITHIN_30_SECONDS = { timeout: 30_000 };
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const syncRow = (page: Page) => page.getByRole('button', { name: '云同步' });
 
-async function startNote(page: Page) {
-  await page.goto('/entry/hablar');
-  await button(page, '高亮并写笔记').click();
-}
-
-async function saveNote(page: Page, text: string) {
-  await page.getByLabel('笔记内容').fill(text);
-  await button(page, '保存').click();
-  await expect(page.getByLabel('笔记内容')).toBeHidden();
-}
-
 /** Launching the app syncs it. */
 async function relaunchUntilSynced(page: Page) {
   await page.goto('/me');
   await expect(syncRow(page)).toContainText('已同步');
 }
 
-async function chooseImage(page: Page, buffer: Buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, '添加图片').click();
-  await (await chooser).setFiles({ name: 'foto.jpg', mimeType: 'image/jpeg', buffer });
+async function signInOnBoth(page: Page, other: Page, backend) {
+  const user = await backend.signUp();
+  await Promise.all([signIn(page, user), signIn(other, user)]);
+  return user;
+}
+
+async function startVoiceNote(page: Page) {
+  await startNote(page);
+  await button(page, '录音').click();
+  await expect(page.getByRole('timer')).not.toContainText(/0:0[01] /);
 }
 
 /** A 3000 × 1500 photo whose Exif data says to turn it upright, and names a place. */
@@ -65,10 +61,9 @@ test('acceptance 5: a note edited offline reaches the other device within 30 sec
   other,
   backend,
 }) => {
-  const user = await backend.signUp();
   await startNote(page);
   await saveNote(page, '登录前写的');
-  await Promise.all([signIn(page, user), signIn(other, user)]);
+  await signInOnBoth(page, other, backend);
   await relaunchUntilSynced(page);
   await other.goto('/entry/hablar');
   await expect(shown(other, '登录前写的')).toBeVisible();
@@ -91,8 +86,7 @@ test('acceptance 6: a deleted highlight disappears on the other device', async (
   other,
   backend,
 }) => {
-  const user = await backend.signUp();
-  await Promise.all([signIn(page, user), signIn(other, user)]);
+  await signInOnBoth(page, other, backend);
   await startNote(page);
   await page.getByRole('radio', { name: '绿色' }).click();
   await saveNote(page, '');
@@ -113,9 +107,7 @@ test.describe('with the microphone allowed', () => {
 
   test('a recording ends by itself after five minutes, and is kept', async ({ page }) => {
     await page.clock.install();
-    await startNote(page);
-    await button(page, '录音').click();
-    await expect(page.getByRole('timer')).not.toContainText(/0:0[01] /);
+    await startVoiceNote(page);
     await page.clock.fastForward('05:00');
     await expect(button(page, '播放语音')).toBeVisible();
   });
@@ -125,12 +117,9 @@ test.describe('with the microphone allowed', () => {
     other,
     backend,
   }) => {
-    const user = await backend.signUp();
-    await Promise.all([signIn(page, user), signIn(other, user)]);
+    const user = await signInOnBoth(page, other, backend);
     await page.context().route('**/media', (route) => route.abort());
-    await startNote(page);
-    await button(page, '录音').click();
-    await expect(page.getByRole('timer')).not.toContainText(/0:0[01] /);
+    await startVoiceNote(page);
     await button(page, '完成录音').click();
     await chooseImage(page, await photoWithExif(page));
     await expect(page.getByAltText('笔记图片')).toBeVisible();

@@ -2,9 +2,11 @@ import { sessionSchema } from '@/core/protocol/accounts';
 import type { Credentials } from '@/core/protocol/accounts';
 
 import { api, openApi } from '../api/client';
+import { userFiles } from '../platform/files';
 import { removeUnlistedFiles } from '../reader/documents';
 import { forgetOwner } from '../storage/owner';
-import { changeRecords } from '../storage/user-database';
+import { changeRecords, userDatabase } from '../storage/user-database';
+import { removeUnusedAttachments } from '../sync/attachments';
 import { sessionKeeper } from './session';
 
 export type Entrance = 'sign-in' | 'sign-up';
@@ -27,5 +29,6 @@ export async function deleteAccount(accountId: string, password: string): Promis
   await api.post('/auth/delete-account', { password }, { accountId });
   await sessionKeeper.write(null);
   await changeRecords((db) => forgetOwner(db, accountId));
+  await removeUnusedAttachments(userDatabase(), userFiles);
   await changeRecords(removeUnlistedFiles);
 }

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { PASSWORD_LENGTH, passwordSchema } from '@/core/protocol/accounts';
+import { passwordSchema } from '@/core/protocol/accounts';
 
 import { FailureBanner } from '../api/failure-banner';
 import { Dialog } from '../components/dialog';
-import { FormField } from '../components/form-field';
 import { showToast } from '../components/toast';
 import { useTask } from '../hooks/use-task';
 import { deleteAccount } from './account-actions';
+import { PasswordField } from './password-field';
 
 export function DeleteAccountDialog({
   accountId,
@@ -41,15 +41,7 @@ export function DeleteAccountDialog({
       onConfirm={submit}
       onClose={onClose}
     >
-      <FormField
-        secureTextEntry
-        control={control}
-        name="password"
-        label={t('account.password')}
-        rule={t('account.passwordRule', PASSWORD_LENGTH)}
-        autoComplete="current-password"
-        onSubmitEditing={submit}
-      />
+      <PasswordField control={control} name="password" onSubmitEditing={submit} />
       <FailureBanner failure={failure} />
     </Dialog>
   );

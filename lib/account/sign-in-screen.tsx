@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,26 +15,30 @@ import { Card } from '../components/surfaces';
 import { TabStrip } from '../components/tab-strip';
 import { useTask } from '../hooks/use-task';
 import { Text, View } from '../platform/primitives';
+import { goBack } from '../shell/links';
 import { enter } from './account-actions';
 import type { Entrance } from './account-actions';
+import { PasswordField } from './password-field';
+import { useSession } from './session';
 
 const ENTRANCES = ['sign-in', 'sign-up'] as const;
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
+  const { account } = useSession();
   const [entrance, setEntrance] = useState<Entrance>('sign-in');
   const { isBusy, failure, run } = useTask();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
   });
-  const submit = (): void =>
-    run(
-      handleSubmit(async (credentials) => {
-        await enter(entrance, credentials);
-        router.back();
-      }),
-    );
+  const submit = (): void => run(handleSubmit((credentials) => enter(entrance, credentials)));
+  // Not when the reply arrives, since by then the user may be on another screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (account !== null) goBack();
+    }, [account]),
+  );
   return (
     <Screen title={t('account.title')}>
       <Scroller>
@@ -55,16 +59,17 @@ export function SignInScreen(): ReactElement {
               enterKeyHint="next"
               onSubmitEditing={() => setFocus('password')}
             />
-            <FormField
-              secureTextEntry
+            <PasswordField
               control={control}
               name="password"
-              label={t('account.password')}
-              rule={t('account.passwordRule', PASSWORD_LENGTH)}
-              autoComplete={entrance === 'sign-up' ? 'new-password' : 'current-password'}
-              enterKeyHint="done"
+              isNew={entrance === 'sign-up'}
               onSubmitEditing={submit}
             />
+            {entrance === 'sign-up' && (
+              <Text className="text-sm text-muted">
+                {t('account.keepPassword', PASSWORD_LENGTH)}
+              </Text>
+            )}
             <FailureBanner failure={failure} />
             <Button label={t(`account.${entrance}`)} disabled={isBusy} onPress={submit} />
           </View>

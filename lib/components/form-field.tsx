@@ -9,7 +9,7 @@ import { Text, View } from '../platform/primitives';
 import { IconButton } from './buttons';
 import { TextField } from './text-field';
 
-interface FormFieldProps<Values extends FieldValues> extends TextInputProps {
+export interface FormFieldProps<Values extends FieldValues> extends TextInputProps {
   control: Control<Values>;
   name: FieldPathByValue<Values, string>;
   label: string;

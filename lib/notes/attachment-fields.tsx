@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_MEDIA_MB } from '@/core/protocol/media';
 
 import { Button, IconButton } from '../components/buttons';
+import { logError } from '../diagnostics/error-log';
 import { portableClip } from '../platform/portable-clip';
 import { Text, View } from '../platform/primitives';
 import { useTake } from '../pronunciation/use-take';
@@ -59,7 +60,12 @@ export function AttachmentFields({
   const prepare = (work: Promise<void>, failure: Problem): void => {
     setFileProblem(undefined);
     setPreparing(true);
-    void work.catch(() => setFileProblem(failure)).then(() => setPreparing(false));
+    void work
+      .catch((error: unknown) => {
+        logError(error);
+        setFileProblem(failure);
+      })
+      .then(() => setPreparing(false));
   };
   const addClip = async (uri: string): Promise<void> => {
     onChange({ audioKey: await addAttachment(await portableClip(uri)) });

@@ -7,7 +7,7 @@ import type { LemmaName } from '@/core/dictionary/model';
 
 import { IconButton } from '../components/buttons';
 import { Text } from '../platform/primitives';
-import { reportFailedSave, userDatabase, useRecords } from '../storage/user-database';
+import { reportFailedRead, userDatabase, useRecords } from '../storage/user-database';
 import { markerGround } from './colors';
 import { hasNote, newLemmaHighlight, readEntryHighlights } from './highlights';
 import type { Highlight } from './highlights';
@@ -28,7 +28,7 @@ export function HighlightButton({ lemma }: { lemma: LemmaName }): ReactElement {
         icon="marker"
         color="ink"
         label={t('notes.add')}
-        onPress={() => reportFailedSave(open())}
+        onPress={() => reportFailedRead(open())}
       />
       {draft !== undefined && <NoteEditor highlight={draft} onClose={() => setDraft(undefined)} />}
     </>

@@ -13,6 +13,7 @@ import { Button, IconButton } from '../components/buttons';
 import { Dialog } from '../components/dialog';
 import { Overlay } from '../components/overlay';
 import { TextArea } from '../components/text-area';
+import { logError } from '../diagnostics/error-log';
 import { Text, View } from '../platform/primitives';
 import { changeRecords, useRecords } from '../storage/user-database';
 import { AttachmentFields } from './attachment-fields';
@@ -40,7 +41,8 @@ export function NoteEditor({ highlight, onClose }: NoteEditorProps): ReactElemen
 
   const change = (fields: Partial<Highlight>): void => setDraft((last) => ({ ...last, ...fields }));
   const finish = (write: (db: SqlDatabase) => Promise<void>): void => {
-    changeRecords(write).then(onClose, () => {
+    changeRecords(write).then(onClose, (error: unknown) => {
+      logError(error);
       setQuestion(undefined);
       setFailed(true);
     });
