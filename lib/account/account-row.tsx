@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../components/icon';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { linkTo } from '../shell/links';
 import { useSession } from './session';
 
 export function AccountRow(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { account } = useSession();
   return (
     <Touchable

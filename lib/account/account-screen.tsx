@@ -1,17 +1,17 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen, Scroller } from '../components/screen';
 import { Card, Heading, Row } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { reportFailedSave } from '../storage/user-database';
 import { signOut } from './account-actions';
 import { DeleteAccountDialog } from './delete-account-dialog';
 import { useSession } from './session';
 
 export function AccountScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { account } = useSession();
   const [isDeleting, setDeleting] = useState(false);
   useFocusEffect(

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { passwordSchema } from '@/core/protocol/accounts';
 
@@ -9,6 +8,7 @@ import { FailureBanner } from '../api/failure-banner';
 import { Dialog } from '../components/dialog';
 import { showToast } from '../components/toast';
 import { useTask } from '../hooks/use-task';
+import { useText } from '../i18n/text-context';
 import { deleteAccount } from './account-actions';
 import { PasswordField } from './password-field';
 
@@ -19,7 +19,7 @@ export function DeleteAccountDialog({
   accountId: string;
   onClose: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { isBusy, failure, run } = useTask();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(passwordSchema),

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { PASSWORD_LENGTH } from '@/core/protocol/accounts';
 
 import { FormField } from '../components/form-field';
 import type { FormFieldProps } from '../components/form-field';
+import { useText } from '../i18n/text-context';
 
 /** A form's last field. */
 export function PasswordField<Values extends FieldValues>({
@@ -14,7 +14,7 @@ export function PasswordField<Values extends FieldValues>({
 }: Pick<FormFieldProps<Values>, 'control' | 'name' | 'onSubmitEditing'> & {
   isNew?: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <FormField
       secureTextEntry

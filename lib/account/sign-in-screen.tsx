@@ -3,7 +3,6 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { credentialsSchema, PASSWORD_LENGTH } from '@/core/protocol/accounts';
 
@@ -14,6 +13,7 @@ import { Screen, Scroller } from '../components/screen';
 import { Card } from '../components/surfaces';
 import { TabStrip } from '../components/tab-strip';
 import { useTask } from '../hooks/use-task';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { goBack } from '../shell/links';
 import { enter } from './account-actions';
@@ -24,7 +24,7 @@ import { useSession } from './session';
 const ENTRANCES = ['sign-in', 'sign-up'] as const;
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { account } = useSession();
   const [entrance, setEntrance] = useState<Entrance>('sign-in');
   const { isBusy, failure, run } = useTask();

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DAILY_AI_REQUESTS } from '@/core/protocol/ai/kind';
 
 import { Banner } from '../components/banner';
 import type { BannerProps } from '../components/banner';
+import { useText } from '../i18n/text-context';
 import type { FailureCode } from './failure';
 
 export function FailureBanner({
   failure,
   action,
 }: { failure: FailureCode | null } & Pick<BannerProps, 'action'>): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   if (failure === null) return null;
   return (
     <Banner

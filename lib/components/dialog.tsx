@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { Button } from './buttons';
 import { Overlay } from './overlay';
@@ -27,7 +27,7 @@ export function Dialog({
   onClose,
   children,
 }: DialogProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Overlay dimmed label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="m-auto max-h-[90%] w-[88%] max-w-sm">

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { IconButton } from './buttons';
 import { TextField } from './text-field';
@@ -26,7 +26,7 @@ export function FormField<Values extends FieldValues>({
   secureTextEntry = false,
   ...input
 }: FormFieldProps<Values>): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { field, fieldState } = useController({ control, name });
   const [isHidden, setHidden] = useState(secureTextEntry);
   return (

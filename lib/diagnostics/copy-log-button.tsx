@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/buttons';
 import { copyText } from '../components/copy';
+import { useText } from '../i18n/text-context';
 import { APP_RELEASE, useErrorLog } from './error-log';
 
 export function CopyLogButton(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { lines } = useErrorLog();
   return (
     <Button

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../components/notice';
 import { Dock, Screen, Scroller } from '../components/screen';
 import { Card } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { CopyLogButton } from './copy-log-button';
 import { useErrorLog } from './error-log';
 
 export function LogScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { lines } = useErrorLog();
   return (
     <Screen title={t('log.title')}>

@@ -1,6 +1,5 @@
 import { Buffer } from 'buffer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
 import {
@@ -17,6 +16,7 @@ import { Screen, Scroller } from '../components/screen';
 import { TextArea } from '../components/text-area';
 import { showToast } from '../components/toast';
 import { useTask } from '../hooks/use-task';
+import { useText } from '../i18n/text-context';
 import { pickFile } from '../platform/pick-file';
 import type { PickedFile } from '../platform/picked-file';
 import { View } from '../platform/primitives';
@@ -30,7 +30,7 @@ const useDraft = create<Pick<Feedback, 'category' | 'text'> & { image: PickedFil
 }));
 
 export function FeedbackScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { category, text, image } = useDraft();
   const { isBusy, failure, run } = useTask();
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { hasAccess } from '@/core/protocol/membership';
 
@@ -9,6 +8,7 @@ import { Button, Chip } from '../components/buttons';
 import { Heading } from '../components/surfaces';
 import { showToast } from '../components/toast';
 import { useTask } from '../hooks/use-task';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { linkTo } from '../shell/links';
 import { useMembership } from './membership';
@@ -16,7 +16,7 @@ import { SANDBOX_STATES, switchSandbox } from './sandbox-billing';
 import type { OpenShop } from './use-shop';
 
 export function Checkout({ billing, offer: { price } }: OpenShop): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { account } = useSession();
   const membership = useMembership();
   const { isBusy, failure, run } = useTask();

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { linkTo } from '../shell/links';
 import { useMembership } from './membership';
 
@@ -13,7 +14,7 @@ export function useMembershipLine(): string {
 }
 
 export function MembershipRow(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Row
       icon="crown-outline"

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { DAILY_AI_REQUESTS } from '@/core/protocol/ai/kind';
@@ -9,6 +8,7 @@ import { Banner } from '../components/banner';
 import { Icon } from '../components/icon';
 import { Screen, Scroller } from '../components/screen';
 import { Card } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { usePalette } from '../theme/theme';
 import { Checkout } from './checkout';
@@ -23,7 +23,7 @@ const BENEFITS = [
 ] as const;
 
 export function PaywallScreen({ actions }: { actions?: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { link } = usePalette();
   const [shop, reload] = useShop();
   return (

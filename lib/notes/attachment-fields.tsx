@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MAX_MEDIA_MB } from '@/core/protocol/media';
 
 import { Button, IconButton } from '../components/buttons';
 import { logError } from '../diagnostics/error-log';
+import { useText } from '../i18n/text-context';
 import { portableClip } from '../platform/portable-clip';
 import { Text, View } from '../platform/primitives';
 import { useTake } from '../pronunciation/use-take';
@@ -53,7 +53,7 @@ export function AttachmentFields({
   onChange,
   onBusy,
 }: AttachmentFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isPreparing, setPreparing] = useState(false);
   const [fileProblem, setFileProblem] = useState<Problem>();
 

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { usePalette } from '../theme/theme';
 import { useAttachmentUri } from './attachment-files';
@@ -12,7 +12,7 @@ import { VoicePlayer } from './voice-clip';
 const THUMBNAIL = { width: 72, height: 72 };
 
 function NoteImage({ uri, isThumbnail }: { uri: string; isThumbnail: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [aspectRatio, setAspectRatio] = useState(4 / 3);
   return (
     <Image
@@ -30,7 +30,7 @@ interface AttachmentViewProps {
 }
 
 export function AttachmentView({ mediaKey, as }: AttachmentViewProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { link } = usePalette();
   const uri = useAttachmentUri(mediaKey);
   if (typeof uri === 'string')

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HIGHLIGHT_COLORS } from '@/core/protocol/records/highlight';
 import type { HighlightColor } from '@/core/protocol/records/highlight';
 
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { MARKERS } from './colors';
 
@@ -14,7 +14,7 @@ interface ColorPickerProps {
 }
 
 export function ColorPicker({ selected, onSelect }: ColorPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View role="radiogroup" aria-label={t('notes.color')} className="flex-row gap-1">
       {HIGHLIGHT_COLORS.map((color) => (

@@ -1,11 +1,11 @@
 /** What an entry shows of its highlights. */
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { LemmaName } from '@/core/dictionary/model';
 
 import { IconButton } from '../components/buttons';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { reportFailedRead, userDatabase, useRecords } from '../storage/user-database';
 import { markerGround } from './colors';
@@ -15,7 +15,7 @@ import { NoteCard } from './note-card';
 import { NoteEditor } from './note-editor';
 
 export function HighlightButton({ lemma }: { lemma: LemmaName }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [draft, setDraft] = useState<Highlight>();
   // A word can have many notes, but a second bare highlight would add nothing.
   const open = async (): Promise<void> => {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../components/icon';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { AttachmentView } from './attachment-view';
 import { markerGround, MARKERS } from './colors';
@@ -28,7 +28,7 @@ export function NoteCard({
   highlight: Highlight;
   onPress: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { color, quote, noteText, audioKey, imageKey } = highlight;
   return (
     <Touchable className="flex-row gap-3 py-2" onPress={onPress}>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallow } from 'zustand/shallow';
@@ -14,6 +13,7 @@ import { Dialog } from '../components/dialog';
 import { Overlay } from '../components/overlay';
 import { TextArea } from '../components/text-area';
 import { logError } from '../diagnostics/error-log';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { changeRecords, useRecords } from '../storage/user-database';
 import { AttachmentFields } from './attachment-fields';
@@ -29,7 +29,7 @@ interface NoteEditorProps {
 }
 
 export function NoteEditor({ highlight, onClose }: NoteEditorProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { top, bottom } = useSafeAreaInsets();
   const [original] = useState(highlight);
   const [draft, setDraft] = useState(highlight);

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { fold } from '@/core/spanish/text';
@@ -12,6 +11,7 @@ import { Dock, Screen } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { useRecords } from '../storage/user-database';
@@ -55,7 +55,7 @@ function NoteRow({
 }
 
 export function NotesScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const all = useRecords(readHighlights);
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<Highlight>();

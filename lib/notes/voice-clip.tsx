@@ -2,11 +2,11 @@ import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../components/buttons';
 import { Icon } from '../components/icon';
 import { ProgressBar } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { startPlaying, takeSpeaker } from '../speech/player';
 
@@ -18,7 +18,7 @@ function clockTime(seconds: number): string {
 }
 
 export function VoicePlayer({ uri }: { uri: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const player = useAudioPlayer(uri);
   const { playing, currentTime, duration } = useAudioPlayerStatus(player);
   const play = async (): Promise<void> => {
@@ -49,7 +49,7 @@ export function VoicePlayer({ uri }: { uri: string }): ReactElement {
 
 /** Shown while the microphone is on. */
 export function RecordingBar({ onStop }: { onStop: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [seconds, setSeconds] = useState(0);
   // A screen that locks would cut the clip short.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });

@@ -1,13 +1,13 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { lazy, Suspense, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GRADES, intervalAfter } from '@/core/study/schedule';
 import type { Grade } from '@/core/study/schedule';
 
 import { Dock, Scroller } from '../components/screen';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { useShortcuts } from '../keyboard/use-shortcuts';
 import { usePacks } from '../packs/packs';
 import { Text, View } from '../platform/primitives';
@@ -34,7 +34,7 @@ interface CardTurnProps {
 
 /** One showing of a card: its front, then its back and the three grades. */
 export function CardTurn({ lemmaId, onGrade }: CardTurnProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const face = useRecords(readFace, usePacks(), lemmaId);
   const [isRevealed, setRevealed] = useState(false);
   const give = (grade: Grade): void => {

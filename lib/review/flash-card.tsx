@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { headwordOf } from '@/core/study/lemma-ids';
 
 import { Chip } from '../components/buttons';
 import { Badge, Card } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SpeakButton } from '../speech/speak-button';
@@ -37,7 +37,7 @@ function SlideIn({
 }
 
 function Back({ lemmaId, word, mark, gloss, example }: CardFace): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View className="gap-3 border-t border-rule pt-4">
       <Text className="text-center text-lg text-ink">
@@ -71,7 +71,7 @@ export function FlashCard({
   face: CardFace;
   isRevealed: boolean;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <SlideIn x={48}>
       <Card className="min-h-96 px-4 pb-2 pt-3">

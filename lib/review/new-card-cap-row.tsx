@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { sortBy, unique } from '@/core/collections';
 
 import { PickerRow } from '../components/pickers';
+import { useText } from '../i18n/text-context';
 import { useSetting } from '../settings/setting-controls';
 import { CHOICES } from '../settings/settings';
 
 export function NewCardCapRow(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [cap, setCap] = useSetting('newCardCap');
   return (
     <PickerRow

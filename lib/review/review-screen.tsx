@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
 import { Card, Heading, Row } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { linkTo } from '../shell/links';
 import { deckName } from './deck-name';
@@ -21,7 +21,7 @@ function openDeck({ id }: Deck): void {
 }
 
 function Today({ deck }: { deck: Deck }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   if (deck.size === 0)
     return (
       <Notice icon="star-plus-outline" title={t('wordBook.empty')} detail={t('review.emptyHint')} />
@@ -49,7 +49,7 @@ function Today({ deck }: { deck: Deck }): ReactElement {
 }
 
 function DeckList({ title, decks }: { title: string; decks: Deck[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <>
       <Heading>{title}</Heading>
@@ -72,7 +72,7 @@ function DeckList({ title, decks }: { title: string; decks: Deck[] }): ReactElem
 }
 
 function Decks(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const [wordBook, ...decks] = useDecks() ?? [];
   if (wordBook === undefined) return null;
   const folders = decks.filter(({ source }) => 'folder' in source);
@@ -95,7 +95,7 @@ function Decks(): ReactElement | null {
 }
 
 export function ReviewScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Screen isTab title={t('tabBar.names.review')}>
       <Decks />

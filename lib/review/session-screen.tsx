@@ -1,13 +1,13 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { uniqueBy } from '@/core/collections';
 
 import { IconButton } from '../components/buttons';
 import { Dock, Screen } from '../components/screen';
 import { ProgressBar } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { CardTurn } from './card-turn';
 import { deckName } from './deck-name';
@@ -18,7 +18,7 @@ import { useDecks } from './use-decks';
 import { useTurns } from './use-turns';
 
 function Session({ deck }: { deck: Deck }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const cards = dueToday(deck);
   const { queue, turns, grade, undo } = useTurns(cards);
   const [lemmaId] = queue;

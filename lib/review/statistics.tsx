@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SqlDatabase } from '@/core/sql';
 import type { Day } from '@/core/study/days';
 import { MASTERED_STAGE } from '@/core/study/schedule';
 
 import { Card } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { useRecordsInFront } from '../storage/user-database';
 import { Figures } from './figures';
 import { useToday } from './use-today';
@@ -28,7 +28,7 @@ async function readCounts(db: SqlDatabase, today: Day): Promise<Counts | undefin
 }
 
 export function Statistics(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const counts = useRecordsInFront(readCounts, useToday());
   return (
     <Card className="gap-3 py-3">

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { GRADES } from '@/core/study/schedule';
 import type { Grade } from '@/core/study/schedule';
@@ -9,6 +8,7 @@ import { Button } from '../components/buttons';
 import { Icon } from '../components/icon';
 import { Scroller } from '../components/screen';
 import { Card } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { Figures } from './figures';
 import { NextDue } from './next-due';
@@ -21,7 +21,7 @@ interface SummaryProps {
 }
 
 export function Summary({ deckId, grades }: SummaryProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const deck = useDecks()?.find(({ id }) => id === deckId);
   const isCapped = deck !== undefined && deck.started < deck.size && deck.fresh.length === 0;
   return (

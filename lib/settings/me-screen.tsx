@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccountRow } from '../account/account-row';
 import type { IconName } from '../components/icon';
 import { PickerRow } from '../components/pickers';
 import { Screen, Scroller } from '../components/screen';
 import { Card, Heading, Row } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { MembershipRow } from '../membership/membership-row';
 import { Text } from '../platform/primitives';
 import { NewCardCapRow } from '../review/new-card-cap-row';
@@ -31,7 +31,7 @@ function SettingRow<Name extends Listed>({
   icon,
   labelOf,
 }: SettingRowProps<Name>): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [value, setValue] = useSetting(name);
   const choices = CHOICES[name] as readonly string[] as Settings[Name][];
   return (
@@ -50,7 +50,7 @@ function SettingRow<Name extends Listed>({
 const LANGUAGE_NAMES = { zh: '简体中文', en: 'English', es: 'Español' };
 
 export function MeScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Screen isTab title={t('tabBar.names.me')}>
       <Scroller>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../components/buttons';
+import { useText } from '../i18n/text-context';
 import { reportFailedSave } from '../storage/user-database';
 import { saveSetting, useSettings } from './settings';
 import type { SettingName, Settings } from './settings';
@@ -19,7 +19,7 @@ export function useSetting<Name extends SettingName>(
 }
 
 export function SlowSwitch(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [speed, setSpeed] = useSetting('speed');
   return (
     <Chip

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card, Heading, Row } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { openTab } from '../shell/links';
 import { useTabConfig } from './tab-store';
 import { TABS } from './tabs';
 
 /** The way to the tabs that the bar leaves out. */
 export function HiddenTabs(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const { hidden } = useTabConfig();
   if (hidden.length === 0) return null;
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 
@@ -7,6 +6,7 @@ import { Button, IconButton } from '../components/buttons';
 import { Icon } from '../components/icon';
 import { Screen } from '../components/screen';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Pressable, Text, View } from '../platform/primitives';
 import { canToggle, DEFAULT_TABS, moveTab, toggleTab } from './tab-config';
 import { changeTabs, useTabConfig } from './tab-store';
@@ -16,7 +16,7 @@ import type { TabName } from './tabs';
 const move = (from: number, to: number): void => changeTabs((config) => moveTab(config, from, to));
 
 function TabRow({ name }: { name: TabName }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const drag = useReorderableDrag();
   const config = useTabConfig();
   const place = config.order.indexOf(name);
@@ -62,7 +62,7 @@ function TabRow({ name }: { name: TabName }): ReactElement {
 }
 
 function Footer(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View className="gap-4 pb-6">
       <Text className="px-1 text-sm text-muted">{t('tabBar.hint')}</Text>
@@ -72,7 +72,7 @@ function Footer(): ReactElement {
 }
 
 export function TabBarScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { order } = useTabConfig();
   return (
     <Screen title={t('tabBar.title')}>

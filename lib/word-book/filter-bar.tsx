@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PickerChip } from '../components/pickers';
 import { SearchField } from '../components/search-field';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { folderName } from './folder-name';
 import { WORD_ORDERS } from './word-book';
@@ -15,7 +15,7 @@ interface FilterBarProps {
 }
 
 export function FilterBar({ folders, query, onChange }: FilterBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const sizeOf = (folder: string | null): number =>
     folders.reduce(
       (sum, { name, size }) => sum + (folder === null || folder === name ? size : 0),

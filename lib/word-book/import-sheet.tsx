@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LARGEST_LIST_MB, MOST_LISTED_WORDS } from '@/core/study/word-list';
 
@@ -9,6 +8,7 @@ import { copyText } from '../components/copy';
 import { Sheet } from '../components/sheet';
 import { Heading } from '../components/surfaces';
 import { logError } from '../diagnostics/error-log';
+import { useText } from '../i18n/text-context';
 import { pickFile } from '../platform/pick-file';
 import { Text, View } from '../platform/primitives';
 import { folderName } from './folder-name';
@@ -20,7 +20,7 @@ const LIST_TYPES = ['text/*', 'application/csv'];
 const MISSING_SHOWN = 200;
 
 function Report({ folder, added, present, missing }: ImportReport): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const copyButton = (
     <IconButton
       icon="content-copy"
@@ -55,7 +55,7 @@ function Report({ folder, added, present, missing }: ImportReport): ReactElement
 }
 
 export function ImportSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isBusy, setBusy] = useState(false);
   const [outcome, setOutcome] = useState<ImportReport | ImportRefusal | 'failed'>();
   const choose = async (): Promise<void> => {

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { unique } from '@/core/collections';
@@ -10,6 +9,7 @@ import { LONGEST_FOLDER_NAME, wordSchema } from '@/core/protocol/records/study';
 import { Chip } from '../components/buttons';
 import { Dialog } from '../components/dialog';
 import { FormField } from '../components/form-field';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { folderName } from './folder-name';
 import { DEFAULT_FOLDER } from './word-book';
@@ -25,7 +25,7 @@ interface MoveDialogProps {
 
 /** Old and new folders share a dialog: iOS may not show a modal that opens as another closes. */
 export function MoveDialog({ folders, onMove, onClose }: MoveDialogProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(newFolderSchema),
     defaultValues: { name: '' },

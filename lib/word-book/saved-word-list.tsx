@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { headwordOf } from '@/core/study/lemma-ids';
@@ -8,6 +7,7 @@ import { headwordOf } from '@/core/study/lemma-ids';
 import { Icon } from '../components/icon';
 import { Notice } from '../components/notice';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import type { SavedWord } from './word-book';
@@ -69,7 +69,7 @@ export function SavedWordList({
   onToggle,
   onEndReached,
 }: SavedWordListProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <FlatList
       className="flex-1"

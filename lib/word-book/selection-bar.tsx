@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MOST_WORDS } from '@/core/protocol/ai/short-text';
 
 import { Tiles } from '../components/tiles';
 import { showToast } from '../components/toast';
+import { useText } from '../i18n/text-context';
 import { linkTo } from '../shell/links';
 import { reportFailedRead, saveRecords, userDatabase } from '../storage/user-database';
 import { folderName } from './folder-name';
@@ -22,7 +22,7 @@ interface SelectionBarProps {
 
 /** What can be done with the selected words. */
 export function SelectionBar({ lemmaIds, folders, onDone }: SelectionBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isMoving, setMoving] = useState(false);
   const move = (folder: string): void => {
     saveRecords(async (db) => {

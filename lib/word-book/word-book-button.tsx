@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { lemmaId } from '@/core/dictionary/model';
 import type { Lemma } from '@/core/dictionary/model';
@@ -7,6 +6,7 @@ import type { SqlDatabase } from '@/core/sql';
 
 import { IconButton } from '../components/buttons';
 import { showToast } from '../components/toast';
+import { useText } from '../i18n/text-context';
 import { saveRecords, useRecords } from '../storage/user-database';
 import { removeWithUndo } from './remove-with-undo';
 import { addWords, readWordsOf } from './word-book';
@@ -18,7 +18,7 @@ async function hasAny(db: SqlDatabase, lemmaIds: string): Promise<boolean> {
 
 /** A star for the lemmas of one spelling. It adds the first, and is lit if any is saved. */
 export function WordBookButton({ lemmas }: { lemmas: readonly Lemma[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const lemmaIds = lemmas.map(lemmaId);
   const isSaved = useRecords(hasAny, lemmaIds.join('\n')) === true;
   const add = (): void => {

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Dock, Screen } from '../components/screen';
 import { showToast } from '../components/toast';
 import { logError } from '../diagnostics/error-log';
+import { useText } from '../i18n/text-context';
 import { reportFailedRead, useRecordsInFront, userDatabase } from '../storage/user-database';
 import { FilterBar } from './filter-bar';
 import { ImportSheet } from './import-sheet';
@@ -22,7 +22,7 @@ const FIRST_PAGE = 50;
 const NONE: ReadonlySet<string> = new Set();
 
 export function WordBookScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [query, setQuery] = useState(ALL_WORDS);
   const [limit, setLimit] = useState(FIRST_PAGE);
   const [selected, setSelected] = useState(NONE);
