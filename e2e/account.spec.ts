@@ -58,14 +58,15 @@ test('a wrong password is explained, and a user signs out', async ({ page, backe
 
 test('the sign-in form closes once, and only while it is in front', async ({ page, backend }) => {
   const user = await backend.signUp();
-  const { promise: held, resolve: hold } = Promise.withResolvers();
-  await page.context().route('**/auth/sign-in', hold);
+  const held = [];
+  await page.context().route('**/auth/sign-in', (route) => held.push(route));
   await page.goto('/me');
   await button(page, '登录 / 注册').click();
   await submitCredentials(page, user);
   await button(page, '返回').click();
-  await button(page, '生词本').click();
-  await Promise.all([page.waitForResponse('**/membership'), (await held).continue()]);
+  await shown(page, '生词本').click();
+  await expect.poll(() => held.length).toBe(1);
+  await Promise.all([page.waitForResponse('**/membership'), held[0].continue()]);
   await expect(page).toHaveURL(/word-book/);
 
   await page.goto('/sign-in');
