@@ -1,22 +1,21 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CORE_PACK } from '@/core/dictionary/pack';
 import type { Pack } from '@/core/dictionary/pack';
+import { describeSize } from '@/core/files/size';
 
 import { Button } from '../components/buttons';
 import { Dialog } from '../components/dialog';
 import { Badge, Card, ProgressBar } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { reportFailedSave } from '../storage/user-database';
 import { packName } from './pack-name';
 import { packManager, usePacks, usePackState } from './packs';
 
 const COUNTED = ['words', 'sentences', 'recordings', 'articles', 'terms', 'papers'] as const;
-
-const megabytes = (bytes: number): string => `${Math.max(0.1, bytes / 1e6).toFixed(1)} MB`;
 
 async function sizeOnDisk(packs: Pack[], id: string): Promise<number | undefined> {
   const rows = await packs
@@ -28,7 +27,7 @@ async function sizeOnDisk(packs: Pack[], id: string): Promise<number | undefined
 }
 
 function RemoveButton({ id, name }: { id: string; name: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isAsking, setAsking] = useState(false);
   return (
     <>
@@ -47,7 +46,7 @@ function RemoveButton({ id, name }: { id: string; name: string }): ReactElement 
 }
 
 export function PackCard({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const pack = usePacks().find((each) => each.id === id);
   const listing = usePackState(({ catalogue }) => catalogue.find((each) => each.id === id));
   const transfer = usePackState(({ transfers }) => transfers[id]);
@@ -59,8 +58,8 @@ export function PackCard({ id }: { id: string }): ReactElement {
     ...COUNTED.filter((kind) => (pack?.counts[kind] ?? 0) > 0).map((kind) =>
       t(`packs.counts.${kind}`, { number: pack?.counts[kind].toLocaleString() }),
     ),
-    ...(isOffered ? [t('packs.downloadSize', { size: megabytes(listing.downloadSize) })] : []),
-    ...(size === undefined ? [] : [t('packs.size', { size: megabytes(size) })]),
+    ...(isOffered ? [t('packs.downloadSize', { size: describeSize(listing.downloadSize) })] : []),
+    ...(size === undefined ? [] : [t('packs.size', { size: describeSize(size) })]),
   ];
   const action = pack === undefined ? 'packs.install' : 'packs.update';
   return (

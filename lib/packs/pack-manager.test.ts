@@ -160,6 +160,13 @@ describe('a pack from a file', () => {
     expect(downloadUrl).not.toHaveBeenCalled();
   });
 
+  test('is asked for again once it is damaged', async () => {
+    await (await launch(OFFLINE)).installFile(asFile(published.bytes));
+    truncateSync(fileOf('imported'), 5000);
+    await launch(OFFLINE);
+    expect([damaged, readdirSync(device).length]).toEqual([[null], 1]);
+  });
+
   test.each([
     ['is empty', () => ''],
     ['is not compressed', () => 'hola, ¿qué tal?'],

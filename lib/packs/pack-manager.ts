@@ -39,13 +39,16 @@ export interface PackEnvironment {
   downloadUrl(id: string): string;
   readChoice(id: string): Promise<string | null>;
   saveChoice(id: string, choice: Choice): Promise<void>;
-  onDamage(id: string): void;
+  /** Null for a pack that came as a file, which only the user can bring again. */
+  onDamage(id: string | null): void;
 }
 
 /** Larger packs, and their updates, wait until the user asks for them. */
 const LARGEST_AUTOMATIC_DOWNLOAD = 80_000_000;
 /** The part of the progress bar that is left for unpacking. */
 const UNPACKING_SHARE = 0.3;
+/** Names the file of a pack that the user brought, whose own id is not known until it is unpacked. */
+const IMPORTED = 'imported';
 
 export class PackManager {
   readonly store: StoreApi<PackState> = createStore<PackState>(() => ({
@@ -60,7 +63,7 @@ export class PackManager {
   constructor(private readonly env: PackEnvironment) {
     this.shelf = new Shelf(env.files, {
       onChange: (packs) => this.store.setState({ packs }),
-      onDamage: (id) => void this.repair(id),
+      onDamage: (id, file) => void this.repair(id, file),
     });
   }
 
@@ -123,8 +126,7 @@ export class PackManager {
     const sha256 = await checksumOf(source.stream());
     const installed = this.shelf.withChecksum(sha256);
     if (installed !== undefined) return installed;
-    // The pack's own id is not known until it is unpacked.
-    const file = fileOf({ id: 'imported', sha256 });
+    const file = fileOf({ id: IMPORTED, sha256 });
     await this.env.files.install(file, source.stream(), { sha256, downloadSize: source.size });
     const pack = await this.shelf.open(file, (opened) =>
       checkForeignPack(opened, this.store.getState().packs[0]),
@@ -227,20 +229,21 @@ export class PackManager {
       return true;
     } catch (error) {
       if (!(error instanceof DamagedPackError)) throw error;
-      await this.noteDamage(idOfFile(file) ?? file);
+      await this.noteDamage(idOfFile(file) ?? file, file);
       return false;
     }
   }
 
-  private async noteDamage(id: string): Promise<void> {
+  private async noteDamage(id: string, file: string): Promise<void> {
     // In a browser, a pack that another tab has removed looks damaged to this one.
     if ((await this.env.readChoice(id)) === 'removed') return;
-    this.env.onDamage(id);
-    await this.env.saveChoice(id, 'requested');
+    const wasImported = idOfFile(file) === IMPORTED;
+    this.env.onDamage(wasImported ? null : id);
+    if (!wasImported) await this.env.saveChoice(id, 'requested');
   }
 
-  private async repair(id: string): Promise<void> {
-    await this.noteDamage(id);
+  private async repair(id: string, file: string): Promise<void> {
+    await this.noteDamage(id, file);
     await (id === CORE_PACK ? this.installCore().catch(() => undefined) : this.update());
   }
 }

@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { unique } from '@/core/collections';
 import { CORE_PACK } from '@/core/dictionary/pack';
@@ -8,13 +7,14 @@ import { CORE_PACK } from '@/core/dictionary/pack';
 import { Banner } from '../components/banner';
 import { IconButton } from '../components/buttons';
 import { Screen, Scroller } from '../components/screen';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { linkTo } from '../shell/links';
 import { PackCard } from './pack-card';
 import { packManager, usePacks, usePackState } from './packs';
 
 export function PacksScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const packs = usePacks();
   const catalogue = usePackState((state) => state.catalogue);
   const isOffline = usePackState((state) => state.isOffline);

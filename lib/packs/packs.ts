@@ -36,7 +36,7 @@ export const packManager = new PackManager({
   readChoice: (id) => AsyncStorage.getItem(`pack.${id}`),
   saveChoice: (id, choice) => AsyncStorage.setItem(`pack.${id}`, choice),
   onDamage(id) {
-    showToast(t('packs.damaged', { name: packName(id) }));
+    showToast(id === null ? t('packs.importDamaged') : t('packs.damaged', { name: packName(id) }));
   },
 });
 

@@ -32,7 +32,7 @@ function placeOf({ id, counts, credits }: Pack): number {
 interface ShelfEvents {
   onChange(packs: Pack[]): void;
   /** The pack is off the shelf by then, and its file removed. */
-  onDamage(id: string): void;
+  onDamage(id: string, file: string): void;
 }
 
 export class Shelf {
@@ -98,7 +98,7 @@ export class Shelf {
           return isHeld() ? await db.all<Row>(...query) : [];
         } catch (error) {
           if (DAMAGE.test(String(error)) && isHeld())
-            void this.remove(id).then(() => this.events.onDamage(id));
+            void this.remove(id).then(() => this.events.onDamage(id, file));
           throw error;
         }
       },

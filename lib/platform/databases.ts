@@ -7,8 +7,10 @@ import corePack from '@/build/core.sqlite';
 import { withColons } from '@/core/sql';
 import type { SqlParams } from '@/core/sql';
 
+import { logError } from '../diagnostics/error-log';
 import { unpack } from '../packs/unpack';
 import type { DatabaseFiles } from './database-files';
+import { keepOutOfBackups, removeFile, writeWhole } from './phone-file';
 import { takingTurns } from './taking-turns';
 
 function folder(): Directory {
@@ -17,21 +19,10 @@ function folder(): Directory {
   return directory;
 }
 
-function removeFile(file: File): void {
-  if (file.exists) file.delete();
-}
-
-async function writeWhole(name: string, write: (partial: File) => Promise<void>): Promise<void> {
-  // The system clears what an interrupted install leaves in the cache.
-  const partial = new File(Paths.cache, name);
-  removeFile(partial);
-  try {
-    await write(partial);
-  } catch (error) {
-    removeFile(partial);
-    throw error;
-  }
-  await partial.move(new File(folder(), name), { overwrite: true });
+async function writePack(name: string, write: (partial: File) => Promise<void>): Promise<void> {
+  const file = new File(folder(), name);
+  await writeWhole(file, write);
+  await keepOutOfBackups(file).catch(logError);
 }
 
 export const databaseFiles: DatabaseFiles = {
@@ -61,13 +52,13 @@ export const databaseFiles: DatabaseFiles = {
 
   // The core pack is bundled as it is: Hermes would take seconds to inflate it.
   installBundled: (name) =>
-    writeWhole(name, async (partial) => {
+    writePack(name, async (partial) => {
       const asset = await Asset.fromModule(corePack).downloadAsync();
       await new File(asset.localUri ?? asset.uri).copy(partial);
     }),
 
   install: (name, download, expected, onProgress) =>
-    writeWhole(name, async (partial) => {
+    writePack(name, async (partial) => {
       const next = unpack(download, expected, onProgress);
       partial.create();
       const handle = partial.open();

@@ -1,19 +1,10 @@
 /** Lasting files on phones, in the app's documents folder. */
 import { Directory, File, Paths } from 'expo-file-system';
-import uuid from 'react-native-uuid';
 
 import type { FileStore } from './file-store';
+import { removeFile, writeWhole } from './phone-file';
 
 const fileAt = (path: string): File => new File(Paths.document, path);
-
-async function writeWhole(path: string, bytes: Uint8Array): Promise<void> {
-  const file = fileAt(path);
-  file.parentDirectory.create({ idempotent: true, intermediates: true });
-  // The system clears what an interrupted write leaves in the cache.
-  const partial = new File(Paths.cache, uuid.v4());
-  partial.write(bytes);
-  await partial.move(file, { overwrite: true });
-}
 
 /** The bytes at an address that a picker, a recorder or a camera gave. */
 export function readUri(uri: string): Promise<Uint8Array<ArrayBuffer>> {
@@ -21,7 +12,7 @@ export function readUri(uri: string): Promise<Uint8Array<ArrayBuffer>> {
 }
 
 export const userFiles: FileStore = {
-  write: writeWhole,
+  write: (path, bytes) => writeWhole(fileAt(path), (partial) => partial.write(bytes)),
   read: (path) => fileAt(path).bytes(),
   exists: (path) => Promise.resolve(fileAt(path).exists),
   uri: (path) => Promise.resolve(fileAt(path).uri),
@@ -35,8 +26,7 @@ export const userFiles: FileStore = {
     return Promise.resolve(directory.exists ? directory.list().map(({ name }) => name) : []);
   },
   remove(path) {
-    const file = fileAt(path);
-    if (file.exists) file.delete();
+    removeFile(fileAt(path));
     return Promise.resolve();
   },
 };

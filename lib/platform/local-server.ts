@@ -1,10 +1,9 @@
 /** What a phone needs to take uploads from the local network. */
 import { useNetInfo } from '@react-native-community/netinfo';
-import { File, Paths } from 'expo-file-system';
 import TcpSocket from 'react-native-tcp-socket';
-import uuid from 'react-native-uuid';
 
 import type { LocalServer } from '../transfer/use-transfer-server';
+import { contentOf, temporaryFile } from './phone-file';
 
 export const localServer: LocalServer | null = {
   // Never the mobile network, on which strangers could reach the port.
@@ -17,16 +16,12 @@ export const localServer: LocalServer | null = {
   createServer: (onConnection) => TcpSocket.createServer(onConnection),
 
   createSpool() {
-    const file = new File(Paths.cache, uuid.v4());
+    const file = temporaryFile();
     file.create();
     const handle = file.open();
     return {
       write: (bytes) => handle.writeBytes(bytes),
-      finish: () => ({
-        size: file.size,
-        arrayBuffer: () => file.arrayBuffer(),
-        stream: () => file.stream(),
-      }),
+      finish: () => contentOf(file),
       remove() {
         handle.close();
         file.delete();

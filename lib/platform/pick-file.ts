@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
+import { contentOf } from './phone-file';
 import type { PickedFile } from './picked-file';
 
 /** Opens the system's file picker. Null when the user cancels. Nothing is read until asked for. */
@@ -8,11 +9,5 @@ export async function pickFile(mimeTypes?: string[]): Promise<PickedFile | null>
   const asset = (await getDocumentAsync({ type: mimeTypes })).assets?.[0];
   if (asset === undefined) return null;
   // The picker's copy in the cache has a made-up name.
-  const copy = new File(asset.uri);
-  return {
-    name: asset.name,
-    size: copy.size,
-    arrayBuffer: () => copy.arrayBuffer(),
-    stream: () => copy.stream(),
-  };
+  return { name: asset.name, ...contentOf(new File(asset.uri)) };
 }

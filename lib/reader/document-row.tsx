@@ -1,24 +1,20 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { MEGABYTE } from '@/core/reader/limits';
+import { describeSize } from '@/core/files/size';
 
 import { IconButton } from '../components/buttons';
 import { Dialog } from '../components/dialog';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { saveRecords } from '../storage/user-database';
 import { removeDocument } from './documents';
 import type { LibraryDocument } from './documents';
 import { openDocument } from './library';
 
-function describeSize(bytes: number): string {
-  return bytes < MEGABYTE ? `${Math.ceil(bytes / 1024)} KB` : `${(bytes / MEGABYTE).toFixed(1)} MB`;
-}
-
 export function DocumentRow({ document }: { document: LibraryDocument }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isAsking, setAsking] = useState(false);
   const { id, title, type, size, position, progress } = document;
   const state =
