@@ -92,10 +92,27 @@ test('a region of a photo is glossed, and opens in Translate', async ({ page, ba
   await expect(text).toHaveValue(SPANISH[2]);
   await expect(page.getByRole('link', { name: /comprar.*买/ })).toBeVisible();
   await expectAccessible(page);
+  for (const [key, line] of [
+    ['上一行', 1],
+    ['下一行', 2],
+  ] as const) {
+    await button(page, key).press('Enter');
+    await expect(text).toHaveValue(SPANISH[line]);
+  }
 
   await button(page, '翻译').click();
   await expect(page).toHaveURL(/translate/);
   await expect(text).toHaveValue(SPANISH[2]);
+});
+
+test('a photo is read again when its language is put right', async ({ page }) => {
+  await holdUp(page, ['我去图书馆看书']);
+  await page.goto('/camera');
+  await takePhoto(page);
+  await page.getByRole('textbox').waitFor();
+  await button(page, '西班牙语').click();
+  await page.getByRole('radio', { name: /中文|汉语/ }).click();
+  await expect(page.getByRole('textbox')).toHaveValue('我去图书馆看书');
 });
 
 test('Chinese is read too, and a photo that could not be sent is kept', async ({

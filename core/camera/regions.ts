@@ -1,13 +1,13 @@
 /** Which recognised words a user means, by a region or by aiming. */
 import { sortBy } from '../collections';
 import type { Box, OcrLines, OcrWord } from '../protocol/ocr';
+import { joinLines } from '../reader/join-lines';
 
 export interface Point {
   x: number;
   y: number;
 }
 
-export const WHOLE_IMAGE: Box = { left: 0, top: 0, right: 1, bottom: 1 };
 const CENTRE: Point = { x: 0.5, y: 0.5 };
 /** How far from the centre a word may lie and still be aimed at. */
 const REACH: Point = { x: 0.05, y: 0.2 };
@@ -15,7 +15,6 @@ const REACH: Point = { x: 0.05, y: 0.2 };
 /** Tesseract parts Chinese into "words" by spaces, which Chinese does not have. */
 const SPACE_IN_CHINESE =
   /(?<=[\p{Script=Han}\u3000-\u303f\uff00-\uffef])\s+|\s+(?=[\p{Script=Han}\u3000-\u303f\uff00-\uffef])/gu;
-const BROKEN_WORD = /(?<=\p{L})-\n(?=\p{Ll})/gu;
 
 export function boxBetween(a: Point, b: Point): Box {
   return {
@@ -35,12 +34,8 @@ export function linesWithin(lines: OcrLines, { left, top, right, bottom }: Box):
 
 /** Running text, with words that were hyphenated at a line's end made whole. */
 export function textOf(lines: OcrLines): string {
-  return lines
-    .map((words) => words.map(({ text }) => text).join(' '))
-    .join('\n')
-    .replace(BROKEN_WORD, '')
-    .replace(SPACE_IN_CHINESE, '')
-    .replaceAll('\n', ' ');
+  const texts = lines.map((words) => words.map(({ text }) => text).join(' '));
+  return joinLines(texts).replace(SPACE_IN_CHINESE, '');
 }
 
 export interface Aim {

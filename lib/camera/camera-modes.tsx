@@ -1,7 +1,6 @@
 import { PermissionStatus, useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import type { OcrLanguage } from '@/core/protocol/ocr';
@@ -9,6 +8,7 @@ import type { OcrLanguage } from '@/core/protocol/ocr';
 import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { TabStrip } from '../components/tab-strip';
+import { useText } from '../i18n/text-context';
 import { openPermissionSettings } from '../platform/permission-settings';
 import { View } from '../platform/primitives';
 import { LiveCapture } from './live-capture';
@@ -18,7 +18,7 @@ const MODES = ['live', 'photo'] as const;
 
 /** Live capture or a photo, once the camera is allowed. */
 export function CameraModes({ language }: { language: OcrLanguage }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [permission, request, reread] = useCameraPermissions({ request: true });
   const [mode, setMode] = useState<(typeof MODES)[number]>('live');
   const isDenied = permission?.status === PermissionStatus.DENIED;

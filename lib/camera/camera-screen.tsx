@@ -1,19 +1,19 @@
 import { lazy, Suspense, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OCR_LANGUAGES } from '@/core/protocol/ocr';
 import type { OcrLanguage } from '@/core/protocol/ocr';
 
 import { PickerChip } from '../components/pickers';
 import { Screen } from '../components/screen';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 
 // Nothing at start-up needs the camera's libraries.
 const CameraModes = lazy(async () => ({ default: (await import('./camera-modes')).CameraModes }));
 
 export function CameraScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [language, setLanguage] = useState<OcrLanguage>('es');
   const picker = (
     <View className="pr-2">

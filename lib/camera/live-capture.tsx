@@ -1,15 +1,16 @@
 import type { CameraView } from 'expo-camera';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { lemmaId } from '@/core/dictionary/model';
 import type { OcrLanguage } from '@/core/protocol/ocr';
+import { hasChinese } from '@/core/spanish/text';
 
 import { FailureBanner } from '../api/failure-banner';
 import { Button } from '../components/buttons';
 import { Dock, Scroller } from '../components/screen';
 import { Card } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { WordRow } from '../words/word-row';
@@ -43,7 +44,7 @@ function Reticle(): ReactElement {
 }
 
 export function LiveCapture({ language }: { language: OcrLanguage }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [camera, setCamera] = useState<CameraView | null>(null);
   const { word, failure, isPaused, setPaused } = useLiveWord(camera, language);
   return (
@@ -64,7 +65,7 @@ export function LiveCapture({ language }: { language: OcrLanguage }): ReactEleme
                     key={`${lemmaId(lemma)} ${place}`}
                     lemma={lemma}
                     via={via}
-                    aside={language === 'zh' ? word.text : undefined}
+                    aside={hasChinese(word.text) ? word.text : undefined}
                     onPress={() => openEntry(lemma.headword, via?.form)}
                   />
                 ))}

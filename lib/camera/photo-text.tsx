@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { meaningsOf } from '@/core/camera/meanings';
-import { linesWithin, textOf, WHOLE_IMAGE } from '@/core/camera/regions';
+import { textOf } from '@/core/camera/regions';
 import { LONGEST_QUERY } from '@/core/dictionary/search/search';
 import { LONGEST_TEXT } from '@/core/protocol/ai/text';
 import type { OcrLines } from '@/core/protocol/ocr';
 
-import { Button } from '../components/buttons';
+import { Button, IconButton } from '../components/buttons';
 import { ReadError } from '../components/notice';
 import { Dock, Scroller } from '../components/screen';
 import { TextArea } from '../components/text-area';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { WordByWord } from '../search/word-by-word';
 import { linkTo } from '../shell/links';
@@ -29,30 +29,49 @@ export function PhotoText({
   lines,
   onRetake,
 }: Photo & { onRetake: () => void }): ReactElement {
-  const { t } = useTranslation();
-  const [region, setRegion] = useState(WHOLE_IMAGE);
+  const t = useText();
+  const [chosen, setChosen] = useState(lines);
   const [text, setText] = useState(() => textOf(lines));
   const [isDrawing, setDrawing] = useState(false);
   const { value: segments = [], error } = usePackQuery(meaningsOf, text);
+  /** Choosing nothing goes back to all the words. */
+  const choose = (some: OcrLines): void => {
+    const next = some.length > 0 ? some : lines;
+    if (next === chosen) return;
+    setChosen(next);
+    setText(textOf(next));
+  };
+  // For a keyboard or a screen reader, which cannot draw.
+  const line =
+    chosen === lines
+      ? -1
+      : lines.findIndex((words) => words.some((word) => word === chosen[0]?.[0]));
+  const stepButton = (way: 'up' | 'down', target: number): ReactElement | false =>
+    lines.length > 1 && (
+      <IconButton
+        icon={`chevron-${way}`}
+        color="link"
+        label={t(`camera.line.${way}`)}
+        onPress={() => choose(lines.filter((_, place) => place === target))}
+      />
+    );
   return (
     <>
       <Scroller scrollEnabled={!isDrawing}>
         <RegionPicker
           image={image}
           lines={lines}
-          region={region}
+          chosen={chosen}
           onDrawing={setDrawing}
-          onSelect={(drawn) => {
-            // A tap beside the words goes back to all of them.
-            const next = linesWithin(lines, drawn).length > 0 ? drawn : WHOLE_IMAGE;
-            if (next === region) return;
-            setRegion(next);
-            setText(textOf(linesWithin(lines, next)));
-          }}
+          onSelect={choose}
         />
-        <Text className="py-2 text-center text-sm text-muted">
-          {t(lines.length === 0 ? 'camera.noText' : 'camera.select')}
-        </Text>
+        <View className="w-full max-w-md flex-row items-center self-center">
+          {stepButton('up', (line < 0 ? lines.length : line) - 1)}
+          <Text className="flex-1 py-2 text-center text-sm text-muted">
+            {t(lines.length === 0 ? 'camera.noText' : 'camera.select')}
+          </Text>
+          {stepButton('down', line + 1)}
+        </View>
         <TextArea
           label={t('camera.text')}
           className="min-h-20"

@@ -1,6 +1,5 @@
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 import type { GestureResponderEvent, ViewStyle } from 'react-native';
 
@@ -8,6 +7,7 @@ import { boxBetween, linesWithin } from '@/core/camera/regions';
 import type { Point } from '@/core/camera/regions';
 import type { Box, OcrLines } from '@/core/protocol/ocr';
 
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { SQUARE } from './viewfinder';
 
@@ -22,8 +22,8 @@ interface RegionPickerProps {
   /** A square JPEG in base64. */
   image: string;
   lines: OcrLines;
-  region: Box;
-  onSelect: (region: Box) => void;
+  chosen: OcrLines;
+  onSelect: (chosen: OcrLines) => void;
   /** A list around the picker must not scroll under a stroke. */
   onDrawing: (isDrawing: boolean) => void;
 }
@@ -32,11 +32,11 @@ interface RegionPickerProps {
 export function RegionPicker({
   image,
   lines,
-  region,
+  chosen,
   onSelect,
   onDrawing,
 }: RegionPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const side = useRef(1);
   const start = useRef({ locationX: 0, locationY: 0, pageX: 0, pageY: 0 });
   const [drawn, setDrawn] = useState<Box | null>(null);
@@ -66,7 +66,7 @@ export function RegionPicker({
       onResponderMove={(event) => setDrawn(strokeTo(event))}
       onResponderTerminate={finish}
       onResponderRelease={(event) => {
-        onSelect(strokeTo(event));
+        onSelect(linesWithin(lines, strokeTo(event)));
         finish();
       }}
     >
@@ -75,15 +75,13 @@ export function RegionPicker({
           source={{ uri: `data:image/jpeg;base64,${image}` }}
           style={StyleSheet.absoluteFill}
         />
-        {linesWithin(lines, drawn ?? region)
-          .flat()
-          .map(({ box }, place) => (
-            <View
-              key={place}
-              className="absolute rounded-sm bg-accent opacity-30"
-              style={placed(box)}
-            />
-          ))}
+        {(drawn === null ? chosen : linesWithin(lines, drawn)).flat().map(({ box }, place) => (
+          <View
+            key={place}
+            className="absolute rounded-sm bg-accent opacity-30"
+            style={placed(box)}
+          />
+        ))}
         {drawn !== null && (
           <View className="absolute border-2 border-accent" style={placed(drawn)} />
         )}

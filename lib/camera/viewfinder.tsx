@@ -2,15 +2,15 @@ import { CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 
 export const SQUARE =
-  'aspect-square w-full max-w-md self-center overflow-hidden rounded-card bg-black';
+  'relative aspect-square w-full max-w-md self-center overflow-hidden rounded-card bg-black';
 
 interface ViewfinderProps {
   /** Called with the camera once it can take pictures, and with null when it no longer can. */
@@ -40,7 +40,7 @@ export function Viewfinder({
   onCamera,
   children,
 }: ViewfinderProps & { children?: ReactNode }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const isFocused = useIsFocused();
   const [hasFailed, setFailed] = useState(false);
   if (hasFailed) {

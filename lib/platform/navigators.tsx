@@ -4,9 +4,12 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { usePalette } from '../theme/theme';
 
+/** From iOS 26, a drag across a photo or a sentence would otherwise leave the screen. */
+const PAGE = { headerShown: false, animation: 'fade', fullScreenGestureEnabled: false } as const;
+
 export function PageStack(): ReactElement {
   const contentStyle = { backgroundColor: usePalette().page };
-  return <Stack screenOptions={{ headerShown: false, animation: 'fade', contentStyle }} />;
+  return <Stack screenOptions={{ ...PAGE, contentStyle }} />;
 }
 
 export interface PageTabsProps {
