@@ -80,3 +80,12 @@ test('the keyboard alone looks a word up, conjugates it and changes tabs', async
   await page.keyboard.up('ControlOrMeta');
   await expect(shown(page, '切换标签')).toBeHidden();
 });
+
+test('the keyboard copies a form of a conjugation', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/conjugation/tener');
+  await page.getByRole('button', { name: 'yo: tengo' }).press('Tab');
+  await page.keyboard.press('ControlOrMeta+c');
+  await expect(shown(page, '已复制')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('tienes');
+});

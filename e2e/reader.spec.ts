@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { makeEpub } from '../testing/books';
 import { expectAccessible } from './accessibility';
 import { signIn, signInAsMember } from './account';
-import { expect, goOffline, shown, test, testWithModel } from './app';
+import { expect, goOffline, installVoices, shown, test, testWithModel } from './app';
 import { book, hold, importFile, pointAt } from './reader';
 
 const PARAGRAPH = 'El faro llevaba años apagado. Nadie subía ya por la escalera.';
@@ -95,6 +95,47 @@ test('offline and signed out, the sample has a bubble for a word and a gloss for
   await expectAccessible(page);
   await press(page, '开通会员');
   await expect(page).toHaveURL('/paywall');
+});
+
+test('the keyboard alone chooses words, looks one up, translates and highlights', async ({
+  page,
+}) => {
+  const selected = book(page).locator('.selected');
+  await openNovel(page);
+  await pointAt(page, 'faro');
+  for (const word of ['La', 'llegada', 'El', 'faro', 'llevaba']) {
+    await page.keyboard.press('ArrowRight');
+    await expect(selected).toHaveText(word);
+  }
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog', { name: 'llevaba' })).toContainText('llevar');
+  await page.keyboard.press('Escape');
+  await expect(book(page)).toBeFocused();
+  await page.keyboard.press('Shift+ArrowLeft');
+  await expect(selected).toHaveText('faro llevaba');
+  await page.keyboard.press('n');
+  await page.getByRole('button', { name: '保存' }).press('Enter');
+  await expect(book(page).locator('mark')).toHaveText('faro llevaba');
+
+  await expect(book(page)).toBeFocused();
+  await page.keyboard.press('ArrowRight');
+  await expect(selected).toHaveText('La');
+  await page.keyboard.press('t');
+  await expect(book(page).getByRole('status')).toContainText('到达');
+  await page.keyboard.press('t');
+  await expect(book(page).getByRole('status')).toBeHidden();
+});
+
+test('a passage is read out in the voice of each of its languages', async ({ page }) => {
+  const spoken = await installVoices(page, ['es-ES', 'zh-CN']);
+  await page.goto('/reader');
+  await importFile(page, 'a.txt', 'Buenos días 早上好');
+  await tap(page, 'días');
+  await press(page, '朗读');
+  await expect.poll(spoken).toMatchObject([
+    { text: 'Buenos días', lang: 'es-ES' },
+    { text: '早上好', lang: 'zh-CN' },
+  ]);
 });
 
 test('contents and links lead through the book, and the place is remembered', async ({ page }) => {

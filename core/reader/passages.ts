@@ -33,6 +33,14 @@ export function wordAt(text: string, offset: number): Span | null {
   return null;
 }
 
+/** The first word from an offset on, or the last one before it. Punctuation is passed over. */
+export function wordBeside(text: string, offset: number, isForward: boolean): Span | null {
+  const step = isForward ? 1 : -1;
+  for (let at = isForward ? offset : offset - 1; 0 <= at && at < text.length; at += step)
+    if (/[\p{L}\d]/u.test(text.charAt(at))) return wordAt(text, at);
+  return null;
+}
+
 function lineAt(text: string, offset: number): Span {
   const end = text.indexOf('\n', offset);
   return { start: text.slice(0, offset).lastIndexOf('\n') + 1, end: end < 0 ? text.length : end };

@@ -6,7 +6,7 @@ import { corePacks } from '@/testing/helpers';
 import { chapterAt, progressAt } from './book';
 import { inspectFile } from './inspect';
 import { glossPassage } from './gloss';
-import { paragraphAt, quote, sentenceAt, wordAt } from './passages';
+import { paragraphAt, quote, sentenceAt, wordAt, wordBeside } from './passages';
 import { pageParagraphs } from './pdf-text';
 import { textBook } from './text-book';
 
@@ -109,6 +109,18 @@ describe('passages', () => {
   ])('the word in %s', (text, offset, word) =>
     expect(quote(text, wordAt(text, offset))).toBe(word),
   );
+
+  test('stepping by words passes over punctuation, and stops at the ends', () => {
+    const text = '\n—Ven —dijo—y 好。\n';
+    const step = (offset, isForward) => quote(text, wordBeside(text, offset, isForward));
+    expect([step(0, true), step(5, true), step(12, false), step(13, true)]).toEqual([
+      'Ven',
+      'dijo',
+      'dijo',
+      '好',
+    ]);
+    expect([wordBeside(text, 2, false), wordBeside(text, 15, true)]).toEqual([null, null]);
+  });
 
   test('a sentence or paragraph holds the tapped character, and fits one translation', () =>
     fc.assert(

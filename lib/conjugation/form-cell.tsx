@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Cell, Variant } from '@/core/spanish/conjugation/table';
@@ -5,6 +6,7 @@ import type { Cell, Variant } from '@/core/spanish/conjugation/table';
 import { copyText } from '../components/copy';
 import { Touchable } from '../components/touchable';
 import { useText } from '../i18n/text-context';
+import { useShortcuts } from '../keyboard/use-shortcuts';
 import { Text } from '../platform/primitives';
 import { speak, startPlaying } from '../speech/player';
 import { CHANGE_COLORS } from './reasons';
@@ -21,6 +23,11 @@ function marked({ text, change }: Variant): ReactNode {
   );
 }
 
+function CopyKey({ onCopy }: { onCopy: () => void }): null {
+  useShortcuts({ copyForm: onCopy });
+  return null;
+}
+
 interface FormCellProps {
   /** Who or what the form is for. */
   label: string;
@@ -30,10 +37,12 @@ interface FormCellProps {
   isCurrent?: boolean;
 }
 
-/** A tap plays the form, and a long press copies it. */
+/** A tap plays the form, and a long press or Command-C copies it. */
 export function FormCell({ label, cell, layout, isCurrent = false }: FormCellProps): ReactElement {
   const t = useText();
   const texts = cell.map(({ text }) => text);
+  const [hasFocus, setFocus] = useState(false);
+  const copy = (): void => copyText(texts.join(' / '));
   const shape =
     layout === 'row' ? 'flex-row items-center gap-2 px-4' : 'flex-1 justify-center px-2';
   return (
@@ -45,8 +54,13 @@ export function FormCell({ label, cell, layout, isCurrent = false }: FormCellPro
       onPress={() => {
         startPlaying(speak(texts.join(', ')));
       }}
-      onLongPress={() => copyText(texts.join(' / '))}
+      onLongPress={copy}
+      onFocus={() => setFocus(true)}
+      onBlur={() => setFocus(false)}
+      accessibilityActions={[{ name: 'longpress', label: t('reader.copy') }]}
+      onAccessibilityAction={copy}
     >
+      {hasFocus && <CopyKey onCopy={copy} />}
       {layout !== 'bare' && (
         <Text className={`text-muted ${layout === 'row' ? 'w-[42%] text-sm' : 'text-xs'}`}>
           {label}

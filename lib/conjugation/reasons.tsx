@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/core/collections';
 import { IRREGULARITY_ARTICLES } from '@/core/reference/links';
 import type { Reason } from '@/core/spanish/conjugation/changes';
 
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { openArticle } from '../shell/links';
 
@@ -15,7 +15,7 @@ export const CHANGE_COLORS: Record<Reason['kind'], string> = {
 
 /** Why forms change: a line for true irregularities, and one for spelling. Each reason opens its article. */
 export function ReasonLines({ reasons }: { reasons: Reason[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <>
       {Array.from(

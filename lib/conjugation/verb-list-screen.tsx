@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { commonVerbs } from '@/core/dictionary/browse';
 import type { Lemma } from '@/core/dictionary/model';
@@ -15,6 +14,7 @@ import { Card, Heading } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openConjugation } from '../shell/links';
 import { citationForm } from '../words/notation';
@@ -32,7 +32,7 @@ async function searchVerbs(packs: Pack[], query: string): Promise<Hit[] | null> 
 }
 
 function VerbGrid({ verbs }: { verbs: Lemma[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const shown = useGradualCount(verbs, 24);
   return (
     <>
@@ -58,7 +58,7 @@ function VerbGrid({ verbs }: { verbs: Lemma[] }): ReactElement {
 }
 
 export function VerbListScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [query, setQuery] = useState('');
   const { value: verbs } = usePackQuery(commonVerbs);
   const { value: hits = null, error } = usePackQuery(searchVerbs, query);

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Lemma } from '@/core/dictionary/model';
 import { cellsOf, isDefective, reasonsIn } from '@/core/spanish/conjugation/table';
@@ -8,6 +7,7 @@ import type { ConjugationTable } from '@/core/spanish/conjugation/table';
 import { Icon } from '../components/icon';
 import { Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openArticle, openEntry } from '../shell/links';
 import { Gloss } from '../words/word-row';
@@ -22,7 +22,7 @@ interface VerbSummaryProps {
 }
 
 export function VerbSummary({ lemma, table, current, children }: VerbSummaryProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const reasons = reasonsIn(cellsOf(table));
   const hasTwoStems = table.tenses['indicative.present'][2].length > 1;
   return (

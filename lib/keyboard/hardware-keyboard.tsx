@@ -47,7 +47,7 @@ export function HardwareKeyboard(): ReactElement | null {
   if (!useIsCommandHeld()) return null;
   return (
     <View className="pointer-events-none absolute inset-0 items-center justify-center bg-black/40 p-4">
-      <View className="w-full max-w-sm">
+      <View className="w-full max-w-reading">
         <ShortcutList />
       </View>
     </View>

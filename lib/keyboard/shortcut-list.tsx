@@ -1,11 +1,10 @@
-import { Fragment } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/core/collections';
 
 import { Screen, Scroller } from '../components/screen';
 import { Card } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { COMMAND_KEY } from '../platform/key-events';
 import { Text, View } from '../platform/primitives';
 import { SHORTCUTS } from './shortcuts';
@@ -28,13 +27,13 @@ function KeyCaps({ caps }: { caps: string }): ReactElement {
 }
 
 export function ShortcutList(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
-    <Card className="gap-2 px-4 pb-4 pt-2">
+    <Card className="flex-row flex-wrap gap-x-8 gap-y-2 px-4 pb-4 pt-2">
       {Array.from(
         groupBy(SHORTCUTS, ({ group }) => group),
         ([group, shortcuts]) => (
-          <Fragment key={group}>
+          <View key={group} className="max-w-full grow basis-72 gap-1.5">
             <Text role="heading" aria-level={2} className="pt-2 text-sm font-semibold text-link">
               {t(`shortcuts.groups.${group}`)}
             </Text>
@@ -44,7 +43,7 @@ export function ShortcutList(): ReactElement {
                 <KeyCaps caps={withCommand ? `${COMMAND_CAP} ${shown}` : shown} />
               </View>
             ))}
-          </Fragment>
+          </View>
         ),
       )}
     </Card>
@@ -52,7 +51,7 @@ export function ShortcutList(): ReactElement {
 }
 
 export function ShortcutsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Screen title={t('shortcuts.title')}>
       <Scroller tabIndex={0}>

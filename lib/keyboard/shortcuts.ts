@@ -15,7 +15,7 @@ export interface KeyListener {
 }
 
 export interface Shortcut {
-  group: 'anywhere' | 'search' | 'entry' | 'review';
+  group: 'anywhere' | 'search' | 'entry' | 'conjugation' | 'review' | 'reader';
   /** The handler is told which of these was pressed. */
   codes: readonly string[];
   shown: string;
@@ -40,22 +40,33 @@ const TABLE = {
   speak: { group: 'entry', codes: ['KeyP'], shown: 'P', withCommand: true },
   conjugate: { group: 'entry', codes: ['KeyJ'], shown: 'J', withCommand: true },
   nextDictionary: { group: 'entry', codes: ['KeyE'], shown: 'E', withCommand: true },
+  copyForm: { group: 'conjugation', codes: ['KeyC'], shown: 'C', withCommand: true },
   turnCard: { group: 'review', codes: ['Space'], shown: 'Space' },
   gradeCard: { group: 'review', codes: digits(3), shown: '1 2 3' },
+  chooseWord: { group: 'reader', codes: ['ArrowLeft', 'ArrowRight'], shown: '← →' },
+  lookUpWord: { group: 'reader', codes: ['Enter'], shown: 'Enter' },
+  translatePassage: { group: 'reader', codes: ['KeyT', 'KeyP'], shown: 'T P' },
+  writeNote: { group: 'reader', codes: ['KeyN'], shown: 'N' },
 } satisfies Record<string, Shortcut>;
 
-export type ShortcutName = keyof typeof TABLE;
+type ShortcutName = keyof typeof TABLE;
+
+/** `place` says which of the shortcut's keys was pressed. */
+export type Handlers = Partial<Record<ShortcutName, (place: number) => void>>;
 
 export const SHORTCUTS = Object.entries<Shortcut>(TABLE).map(([name, shortcut]) => ({
   name: name as ShortcutName,
   ...shortcut,
 }));
 
-export function shortcutFor(key: Keystroke): (typeof SHORTCUTS)[number] | undefined {
-  return SHORTCUTS.find(
-    ({ codes, withCommand = false, worksInFields = withCommand }) =>
-      codes.includes(key.code) &&
-      withCommand === key.withCommand &&
-      (worksInFields || !key.isClaimed),
-  );
+/** Runs the first handler that has a use for the key, and says whether there was one. */
+export function handleKey(key: Keystroke, candidates: Handlers[]): boolean {
+  for (const { name, codes, withCommand = false, worksInFields = withCommand } of SHORTCUTS) {
+    const fits = withCommand === key.withCommand && (worksInFields || !key.isClaimed);
+    const handler = candidates.find((each) => each[name] !== undefined)?.[name];
+    if (!fits || !codes.includes(key.code) || handler === undefined) continue;
+    handler(codes.indexOf(key.code));
+    return true;
+  }
+  return false;
 }

@@ -1,11 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
-import { shortcutFor } from './shortcuts';
-import type { Keystroke, ShortcutName } from './shortcuts';
-
-/** `place` says which of the shortcut's keys was pressed. */
-type Handlers = Partial<Record<ShortcutName, (place: number) => void>>;
+import { handleKey } from './shortcuts';
+import type { Handlers, Keystroke } from './shortcuts';
 
 const listeners = new Set<{ handlers: Handlers; screen: { isFocused: () => boolean } }>();
 
@@ -21,11 +18,9 @@ export function useShortcuts(handlers: Handlers): void {
 
 /** Says whether any screen had a use for the key. */
 export function runShortcut(key: Keystroke): boolean {
-  const shortcut = shortcutFor(key);
-  if (shortcut === undefined) return false;
-  const [handler] = [...listeners].flatMap(({ handlers, screen }) =>
-    screen.isFocused() ? (handlers[shortcut.name] ?? []) : [],
+  const inFront = [...listeners].filter(({ screen }) => screen.isFocused());
+  return handleKey(
+    key,
+    inFront.map(({ handlers }) => handlers),
   );
-  handler?.(shortcut.codes.indexOf(key.code));
-  return handler !== undefined;
 }

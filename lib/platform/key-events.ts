@@ -1,7 +1,11 @@
-/** A hardware keyboard on a phone or tablet. */
+/**
+ * A hardware keyboard on a phone or tablet. The library listens through a hidden view, and hears
+ * nothing while a text field or another control has the focus.
+ */
 import { useKeyEventListener } from 'expo-key-event';
+import { useNavigationContainerRef } from 'expo-router';
 import { useEffect } from 'react';
-import { Keyboard, Platform, TextInput } from 'react-native';
+import { AppState, Keyboard, Platform, TextInput } from 'react-native';
 
 import type { KeyListener } from '../keyboard/shortcuts';
 
@@ -9,20 +13,27 @@ export const COMMAND_KEY = Platform.OS === 'ios' ? 'Meta' : 'Control';
 
 export function useKeyEvents({ onDown, onUp }: KeyListener): void {
   const { startListening, stopListening } = useKeyEventListener(
-    ({ eventType, key, metaKey, ctrlKey }) => {
+    ({ eventType, key, metaKey, ctrlKey, altKey, shiftKey }) => {
       const withCommand = (COMMAND_KEY === 'Meta' ? metaKey : ctrlKey) === true;
-      if (eventType === 'release') onUp();
+      if (eventType === 'release' || altKey === true || shiftKey === true) onUp();
       else onDown({ code: key, withCommand, isClaimed: false });
     },
     { captureModifiers: true, listenToRelease: true, preventReload: true },
   );
-  // The library listens through a hidden view, which a text field takes the focus from.
+  const navigation = useNavigationContainerRef();
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+    const takeFocusBack = (): void => {
       if ((TextInput.State.currentlyFocusedInput() as unknown) !== null) return;
       stopListening();
       startListening();
-    });
-    return () => subscription.remove();
-  }, [startListening, stopListening]);
+    };
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidHide', takeFocusBack),
+      // Android shows no keyboard on screen beside a real one, and so never hides it.
+      { remove: navigation.addListener('state', takeFocusBack) },
+      // After Command-Tab, Command is released in another app.
+      AppState.addEventListener('change', onUp),
+    ];
+    return () => subscriptions.forEach((each) => each.remove());
+  }, [navigation, onUp, startListening, stopListening]);
 }

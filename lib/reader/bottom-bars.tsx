@@ -1,14 +1,18 @@
 /** The two bars under the text. They are equally high, so that selecting moves nothing. */
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { hasChinese } from '@/core/spanish/text';
 
 import { Chip } from '../components/buttons';
 import { copyText } from '../components/copy';
 import { Icon } from '../components/icon';
 import type { IconName } from '../components/icon';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
-import { speak, startPlaying } from '../speech/player';
+import { explanationPassages } from '../speech/passages';
+import { readAloud, startPlaying } from '../speech/player';
+import { useHushOnLeaving } from '../speech/use-hush';
 
 const BAR = 'min-h-[52px] w-full max-w-reading flex-row items-center self-center';
 
@@ -19,7 +23,7 @@ interface ProgressLineProps {
 }
 
 export function ProgressLine({ chapter, progress, onBack }: ProgressLineProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View className={`gap-3 px-5 ${BAR}`}>
       <Text numberOfLines={1} className="flex-1 text-sm text-muted">
@@ -37,10 +41,13 @@ type SelectionBarProps = { text: string } & Record<
 >;
 
 export function SelectionBar({ text, ...on }: SelectionBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
+  useHushOnLeaving();
+  const read = (): void =>
+    startPlaying(readAloud(explanationPassages(text, hasChinese(text) ? 'zh' : 'es')));
   const actions: [label: string, icon: IconName, onPress: () => void][] = [
     [t('reader.translate'), 'translate', on.onTranslate],
-    [t('reader.speak'), 'volume-high', () => startPlaying(speak(text))],
+    [t('reader.speak'), 'volume-high', read],
     [t('reader.highlight'), 'marker', on.onHighlight],
     [t('reader.note'), 'note-edit-outline', on.onNote],
     [t('reader.copy'), 'content-copy', () => copyText(text)],

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Cause } from '@/core/reader/limits';
 
 import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Screen } from '../components/screen';
+import { useText } from '../i18n/text-context';
 import { saveRecords } from '../storage/user-database';
 import { removeDocument } from './documents';
 import type { LibraryDocument } from './documents';
@@ -20,7 +20,7 @@ export function CannotOpenScreen({
   document: LibraryDocument;
   cause: Cause;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const remove = (): void => {
     router.dismissTo('/reader');
     saveRecords((db) => removeDocument(db, document));

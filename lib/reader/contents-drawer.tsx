@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +10,7 @@ import { Notice } from '../components/notice';
 import { Overlay } from '../components/overlay';
 import { TabStrip } from '../components/tab-strip';
 import { Touchable } from '../components/touchable';
+import { useText } from '../i18n/text-context';
 import type { Highlight } from '../notes/highlights';
 import { NoteCard } from '../notes/note-card';
 import { Text, View } from '../platform/primitives';
@@ -29,7 +29,7 @@ const ROW_HEIGHT = 48;
 const ROWS_ABOVE = 4;
 
 function Chapters({ contents, current, onChoose }: DrawerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const screen = useWindowDimensions();
   const height = ROW_HEIGHT * Math.max(1, screen.fontScale);
   const lastTop = contents.length - Math.floor(screen.height / height) + 1;
@@ -65,7 +65,7 @@ function Chapters({ contents, current, onChoose }: DrawerProps): ReactElement {
 }
 
 function Highlights({ highlights, onChoose }: DrawerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <FlatList
       contentContainerClassName="px-4 py-2"
@@ -85,7 +85,7 @@ function Highlights({ highlights, onChoose }: DrawerProps): ReactElement {
 }
 
 export function ContentsDrawer(props: DrawerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { top, bottom, left } = useSafeAreaInsets();
   const [tab, setTab] = useState<'contents' | 'highlights'>('contents');
   const List = tab === 'contents' ? Chapters : Highlights;

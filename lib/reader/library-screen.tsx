@@ -1,12 +1,13 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Dock, Screen, Scroller } from '../components/screen';
 import { Sheet } from '../components/sheet';
 import { Card } from '../components/surfaces';
+import { useGradualCount } from '../hooks/use-gradual';
+import { useText } from '../i18n/text-context';
 import { pickFile } from '../platform/pick-file';
 import { Text, View } from '../platform/primitives';
 import { linkTo } from '../shell/links';
@@ -16,9 +17,12 @@ import { readDocuments } from './documents';
 import { addFileToLibrary, describeFailure, openDocument } from './library';
 import { addSampleOnce } from './sample';
 
+const FIRST_ROWS = 14;
+
 export function LibraryScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const documents = useRecords(readDocuments);
+  const drawn = useGradualCount(documents === undefined ? undefined : 'library', FIRST_ROWS);
   const [isAdding, setAdding] = useState(false);
   const [failure, setFailure] = useState<string | null>(null);
   useEffect(() => reportFailedSave(addSampleOnce()), []);
@@ -50,7 +54,7 @@ export function LibraryScreen(): ReactElement {
     >
       <Scroller>
         <Card>
-          {documents?.map((document) => (
+          {documents?.slice(0, drawn).map((document) => (
             <DocumentRow key={document.id} document={document} />
           ))}
         </Card>

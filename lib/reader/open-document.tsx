@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import type { ContentsEntry } from '@/core/reader/book';
@@ -10,6 +9,7 @@ import type { Passage } from '@/core/reader/place';
 
 import { Chip, IconButton } from '../components/buttons';
 import { Screen } from '../components/screen';
+import { useText } from '../i18n/text-context';
 import { newDocumentHighlight, saveHighlight } from '../notes/highlights';
 import type { Highlight } from '../notes/highlights';
 import { NoteEditor } from '../notes/note-editor';
@@ -33,7 +33,7 @@ interface OpenDocumentProps {
 }
 
 export function OpenDocument({ document, highlights, start }: OpenDocumentProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const palette = usePalette();
   const { position, jump, onMove, goTo, goBack } = usePosition(document, start);
   const { translations, translate, dismiss, remedy } = useTranslations();
@@ -119,6 +119,7 @@ export function OpenDocument({ document, highlights, start }: OpenDocumentProps)
               dismiss(range);
             }}
             onRemedy={remedy}
+            onNote={(passage) => setNote(takeHighlight(passage))}
             onMark={(id) => setNote(highlights.find((each) => each.id === id))}
           />
         )}

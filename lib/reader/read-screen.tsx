@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Screen } from '../components/screen';
+import { useText } from '../i18n/text-context';
 import { readDocumentHighlights } from '../notes/highlights';
 import { linkTo } from '../shell/links';
 import { useRecords } from '../storage/user-database';
@@ -12,7 +12,7 @@ import { readDocument } from './documents';
 import { OpenDocument } from './open-document';
 
 export function ReadScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { id, highlight } = useLocalSearchParams<{ id: string; highlight?: string }>();
   const document = useRecords(readDocument, id);
   const highlights = useRecords(readDocumentHighlights, id);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Choices } from '../assistant/choices';
 import { Sheet } from '../components/sheet';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { useSetting } from '../settings/setting-controls';
 import { CHOICES, useSettings } from '../settings/settings';
@@ -26,7 +26,7 @@ function Choice<Name extends SettingName>({ name, ...props }: ChoiceProps<Name>)
 }
 
 export function ReaderSettings({ onClose }: { onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const hasStyles = useSettings(({ translationEngine }) => translationEngine === 'ai');
   return (
     <Sheet title={t('reader.settings')} onClose={onClose}>

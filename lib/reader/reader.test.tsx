@@ -34,7 +34,11 @@ test("a PDF's pages and its text view share one place", async () => {
   await act(() => addBytesToLibrary('Faro', 'pdf', makePdf([['Hola']])));
   fireEvent.press(await screen.findByText('Faro', {}, WAIT));
 
-  fireEvent(await screen.findByTestId('pages', {}, WAIT), 'pageChanged', 3, 4);
+  const pages = await screen.findByTestId('pages', {}, WAIT);
+  // The viewer passes on bookmarks that it could not parse.
+  fireEvent(pages, 'loadComplete', 4, '', {}, '(null)');
+  expect(screen.queryByLabelText('正在打开')).toBeNull();
+  fireEvent(pages, 'pageChanged', 3, 4);
   expect(screen.getByText('75%')).toBeOnTheScreen();
   fireEvent.press(screen.getByText('查词模式'));
   expect(await screen.findByTestId('text', {}, WAIT)).toHaveProp('place', '2:0');

@@ -1,12 +1,12 @@
 /** The app's side of the page: it supplies the file, the look and the bubble. */
 import { lazy, Suspense, useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { readRange } from '@/core/reader/place';
 
 import { openBubble } from '../bubble/bubble-store';
+import { useText } from '../i18n/text-context';
 import { markerGround } from '../notes/colors';
 import { hasNote } from '../notes/highlights';
 import type { Highlight } from '../notes/highlights';
@@ -31,7 +31,7 @@ type TextViewProps = Omit<ReadingProps, 'palette' | 'textSize' | 'labels' | 'mar
   Pick<FileProps, 'onOpen' | 'onFail'> & { document: LibraryDocument; highlights: Highlight[] };
 
 export function TextView({ document, highlights, ...props }: TextViewProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const frame = useRef<View>(null);
   const marks = useMemo(
     () =>

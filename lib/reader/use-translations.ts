@@ -1,7 +1,6 @@
 /** The translations on the page. Whenever no engine answers, the dictionary does. */
 import type { TFunction } from 'i18next';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DAILY_AI_REQUESTS } from '@/core/protocol/ai/kind';
 import type { AiReply } from '@/core/protocol/ai/kind';
@@ -17,6 +16,7 @@ import type { BookRange, Passage } from '@/core/reader/place';
 import { callAi } from '../ai/call-ai';
 import { Failure, failureOf } from '../api/failure';
 import type { FailureCode } from '../api/failure';
+import { useText } from '../i18n/text-context';
 import { useMembership } from '../membership/membership';
 import { usePacks } from '../packs/packs';
 import { useSettings } from '../settings/settings';
@@ -64,7 +64,7 @@ function present({ passage, outcome }: Request, inPlace: boolean, t: TFunction):
 }
 
 export function useTranslations(): Translations {
-  const { t } = useTranslation();
+  const t = useText();
   const packs = usePacks();
   const isMember = hasAccess(useMembership());
   const inPlace = useSettings(({ readerDisplay }) => readerDisplay === 'inPlace');

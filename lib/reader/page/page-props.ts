@@ -62,6 +62,7 @@ export interface ReadingProps {
   onDismiss: (range: BookRange) => void;
   onRemedy: (range: BookRange) => void;
   onMark: (id: string) => void;
+  onNote: (passage: Passage) => void;
 }
 
 export interface FileProps {

@@ -2,7 +2,7 @@
 .book {
   position: absolute;
   inset: 0;
-  outline: none;
+  scroll-padding: 3em 0;
   overflow: hidden scroll;
   overflow-anchor: none;
   padding: 0 max(20px, 50% - 360px) 32px;
@@ -19,6 +19,11 @@
   -webkit-touch-callout: none;
   -webkit-tap-highlight-color: transparent;
   -webkit-text-size-adjust: 100%;
+}
+.book:focus-visible,
+.book :focus-visible {
+  outline: 2px solid var(--link);
+  outline-offset: -2px;
 }
 .book > section {
   contain: layout;

@@ -1,18 +1,22 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 
 import type { Book } from '@/core/reader/book';
 import { paragraphAt, quote, sentenceAt, wordAt } from '@/core/reader/passages';
-import { overlaps } from '@/core/reader/place';
+import { overlaps, writeRange } from '@/core/reader/place';
 import type { BookRange, Passage, Place, Span } from '@/core/reader/place';
 
 import { listenForGestures } from './gestures';
 import type { Gestures } from './gestures';
+import { handleBookKey } from './keys';
+import type { KeyActions } from './keys';
 import type { ReadingProps } from './page-props';
 import { SectionView } from './section-view';
 import type { SectionActions } from './section-view';
 import { useLatest } from './use-latest';
 import { useSections } from './use-sections';
+
+const isOneWord = ({ text }: Passage): boolean => /^\p{Script=Latin}+$/u.test(text);
 
 function wordsBetween(text: string, a: number, b: number): Span {
   const [first, last] = [Math.min(a, b), Math.max(a, b)];
@@ -66,7 +70,7 @@ export function ReadingView({ book, ...props }: ReadingProps & { book: Book }): 
       const passage = between(from, to);
       setDragged(null);
       props.onSelect(passage.text.trim() === '' ? null : passage);
-      if (/^\p{Script=Latin}+$/u.test(passage.text)) actions.onWord(passage.text, point);
+      if (isOneWord(passage)) actions.onWord(passage.text, point);
     },
   });
   useEffect(() => {
@@ -75,6 +79,38 @@ export function ReadingView({ book, ...props }: ReadingProps & { book: Book }): 
       listenForGestures(scroller.current, () => gestures.current, closing.signal);
     return () => closing.abort();
   }, [gestures]);
+
+  const passageOf = (range: BookRange, find: typeof sentenceAt = () => range): Passage =>
+    passageAt({ section: range.section, offset: range.start }, find);
+  const isFollowing = useRef(false);
+  const keys: KeyActions = {
+    select(range) {
+      isFollowing.current = true;
+      props.onSelect(passageOf(range));
+    },
+    lookUp(range, point) {
+      const passage = passageOf(range);
+      if (isOneWord(passage)) actions.onWord(passage.text, point);
+      else props.onTranslate(passage);
+    },
+    translate(range, unit) {
+      const passage = passageOf(range, unit === 'sentence' ? sentenceAt : paragraphAt);
+      if (translations.some((each) => writeRange(each) === writeRange(passage))) {
+        props.onDismiss(passage);
+        props.onSelect(passage);
+      } else props.onTranslate(passage);
+    },
+    note(range) {
+      const mark = marks.find((each) => overlaps(each, range));
+      if (mark === undefined) props.onNote(passageOf(range));
+      else props.onMark(mark.id);
+    },
+  };
+  useLayoutEffect(() => {
+    if (isFollowing.current)
+      scroller.current?.querySelector('.selected')?.scrollIntoView({ block: 'nearest' });
+    isFollowing.current = false;
+  }, [props.selection]);
 
   const colors = Object.entries(palette).map(([name, color]) => [`--${name}`, color] as const);
   return (
@@ -86,6 +122,9 @@ export function ReadingView({ book, ...props }: ReadingProps & { book: Book }): 
       tabIndex={0}
       className="book"
       style={{ ...Object.fromEntries(colors), fontSize: textSize }}
+      onKeyDown={(event) => {
+        if (handleBookKey(event, shown, props.selection, keys)) event.preventDefault();
+      }}
     >
       {shown.map(({ index, section }) => (
         <section key={index} data-section={index}>

@@ -60,8 +60,8 @@ export function useSections(
       goTo.current?.(place.current);
     });
     observer.observe(scroller);
-    // So that the arrow and page keys scroll the book.
-    scroller.focus();
+    // So that the keys work at once. The ring is for whoever comes back with Tab.
+    scroller.focus({ focusVisible: false } as FocusOptions);
     return () => {
       clearTimeout(timer);
       observer.disconnect();

@@ -54,7 +54,8 @@ function Pages({ document, place, jump, ...on }: PagesProps): ReactElement {
           fitPolicy={0}
           style={{ flex: 1, backgroundColor }}
           onLoadComplete={(_count, _path, _size, bookmarks) => {
-            contents.current = entriesOf(bookmarks);
+            // Bookmarks that the library cannot parse come as a string.
+            contents.current = Array.isArray(bookmarks) ? entriesOf(bookmarks) : [];
             on.onOpen(contents.current);
           }}
           onPageChanged={(page, count) => turnTo(page - 1, page / count)}

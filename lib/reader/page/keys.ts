@@ -1,0 +1,75 @@
+/** A hardware keyboard in the book. The page hears its own keys, since on phones it is a web view. */
+import type { KeyboardEvent } from 'react';
+
+import { wordBeside } from '@/core/reader/passages';
+import type { BookRange } from '@/core/reader/place';
+
+import { handleKey } from '../../keyboard/shortcuts';
+import { firstPlaceBelow } from './geometry';
+import type { Point } from './page-props';
+import type { ShownSection } from './section-window';
+
+export interface KeyActions {
+  select: (range: BookRange) => void;
+  lookUp: (range: BookRange, point: Point) => void;
+  translate: (range: BookRange, unit: 'sentence' | 'paragraph') => void;
+  note: (range: BookRange) => void;
+}
+
+/** The next or previous word, which may be in another section. */
+function stepFrom(from: BookRange, isForward: boolean, shown: ShownSection[]): BookRange | null {
+  const ahead = isForward
+    ? shown.filter(({ index }) => index >= from.section)
+    : shown.filter(({ index }) => index <= from.section).reverse();
+  for (const { index, section } of ahead) {
+    const text = section?.text ?? '';
+    const { start, end } = index === from.section ? from : { start: text.length, end: 0 };
+    const word = wordBeside(text, isForward ? end : start, isForward);
+    if (word !== null) return { section: index, ...word };
+  }
+  return null;
+}
+
+/** Says whether the key did anything. */
+export function handleBookKey(
+  { code, shiftKey, ctrlKey, metaKey, altKey, target, currentTarget: book }: KeyboardEvent,
+  shown: ShownSection[],
+  selection: BookRange | null,
+  on: KeyActions,
+): boolean {
+  if (target !== book || altKey) return false;
+  const screen = book.getBoundingClientRect();
+  const boxes = Array.from(book.querySelectorAll('.selected'), (run) =>
+    run.getBoundingClientRect(),
+  );
+  const box = boxes.find(({ top, bottom }) => bottom > screen.top && top < screen.bottom);
+  // A selection that was scrolled away is left behind. One under a translation has no box at all.
+  const chosen =
+    box !== undefined || (boxes.length === 0 && shown.some((s) => s.index === selection?.section))
+      ? selection
+      : null;
+
+  const chooseWord = (key: number): void => {
+    const top = firstPlaceBelow(book, screen.top);
+    const from = chosen ?? (top === null ? null : { ...top, start: top.offset, end: top.offset });
+    const word = from === null ? null : stepFrom(from, key === 1 || chosen === null, shown);
+    if (word === null) return;
+    const kept = shiftKey && chosen?.section === word.section ? chosen : word;
+    on.select({
+      section: word.section,
+      start: Math.min(kept.start, word.start),
+      end: Math.max(kept.end, word.end),
+    });
+  };
+  const { x, y, width, height } = box ?? screen;
+  return handleKey({ code, withCommand: ctrlKey || metaKey, isClaimed: false }, [
+    { chooseWord },
+    chosen === null
+      ? {}
+      : {
+          lookUpWord: () => on.lookUp(chosen, { x: x + width / 2, y: y + height / 2 }),
+          translatePassage: (key) => on.translate(chosen, key === 0 ? 'sentence' : 'paragraph'),
+          writeNote: () => on.note(chosen),
+        },
+  ]);
+}
