@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import libraries from '@/build/libraries.json';
@@ -12,6 +11,7 @@ import { Screen, Scroller } from '../components/screen';
 import { Sheet } from '../components/sheet';
 import { Card, Heading, Row } from '../components/surfaces';
 import { useGradualCount } from '../hooks/use-gradual';
+import { useText } from '../i18n/text-context';
 import { usePacks } from '../packs/packs';
 import { Text } from '../platform/primitives';
 import { creditName } from '../words/source-line';
@@ -19,7 +19,7 @@ import { creditName } from '../words/source-line';
 const LIBRARIES = libraries as LibraryCredit[];
 
 export function CreditsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [opened, setOpened] = useState<LibraryCredit | null>(null);
   const credits = uniqueBy(
     usePacks().flatMap((pack) => pack.credits),

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readTopic, TOPICS } from '@/core/encyclopedia/terms';
 import type { TermTopic } from '@/core/encyclopedia/terms';
@@ -9,14 +8,19 @@ import { Chip } from '../components/buttons';
 import { ReadError } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
 import { Card } from '../components/surfaces';
+import { useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { TermRow } from './term-links';
 
+const FIRST_ROWS = 16;
+
 export function EncyclopediaScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [topic, setTopic] = useState<TermTopic>(TOPICS[0]);
-  const { value: terms = [], error } = usePackQuery(readTopic, topic);
+  const { value: terms, error } = usePackQuery(readTopic, topic);
+  const drawn = useGradualCount(terms, FIRST_ROWS);
   return (
     <Screen title={t('encyclopedia.title')}>
       <Scroller>
@@ -34,11 +38,11 @@ export function EncyclopediaScreen(): ReactElement {
         </View>
         <ReadError error={error} />
         <Card>
-          {terms.map((summary) => (
+          {terms?.slice(0, drawn).map((summary) => (
             <TermRow key={summary.term} summary={summary} />
           ))}
         </Card>
-        {terms.length > 0 && (
+        {terms !== undefined && (
           <Text className="mt-4 text-center text-xs text-muted">{t('sources.modelWritten')}</Text>
         )}
       </Scroller>

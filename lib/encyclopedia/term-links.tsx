@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readTerm } from '@/core/encyclopedia/terms';
 import type { TermSummary } from '@/core/encyclopedia/terms';
 
 import { Card, Heading, Row } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { labelMark } from '../words/notation';
 
 export function TermRow({
@@ -14,7 +14,7 @@ export function TermRow({
 }: {
   summary: TermSummary;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Row
       title={term}
@@ -33,7 +33,7 @@ interface TermLinksProps {
 }
 
 export function TermLinks({ terms, outlined = false }: TermLinksProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   if (terms.length === 0) return null;
   return (
     <>

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readSpellings } from '@/core/dictionary/entry';
 import { labelKind } from '@/core/dictionary/labels';
@@ -12,13 +11,14 @@ import { Notice, ReadError } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
 import { Heading } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { SpeakButton } from '../speech/speak-button';
 import { ExampleLine } from '../words/example';
 import { labelMeaning } from '../words/notation';
 
 function Facts({ term: { labels, topic } }: { term: Term }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const meanings = (kind: 'region' | 'register'): string[] =>
     labels.filter((label) => labelKind(label) === kind).map((label) => labelMeaning(label, t));
   const regions = meanings('region');
@@ -41,7 +41,7 @@ function Facts({ term: { labels, topic } }: { term: Term }): ReactElement {
 }
 
 function TermPage({ term }: { term: Term }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { value: forms = [] } = usePackQuery(readSpellings, term.term);
   return (
     <Scroller padded={false}>
@@ -72,7 +72,7 @@ function TermPage({ term }: { term: Term }): ReactElement {
 }
 
 export function TermScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { term: name } = useLocalSearchParams<{ term: string }>();
   const { value: term, error } = usePackQuery(readTerm, name);
   return (

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ExamCount } from '@/core/papers/frequency';
 
 import { Badge } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 
 /** A badge for each kind of paper that uses the word. */
 export function ExamFrequency({ counts }: { counts: ExamCount[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <>
       {counts.map(({ kind, times }) => (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readSections } from '@/core/dictionary/entry';
 import type { Lemma } from '@/core/dictionary/model';
@@ -9,6 +8,7 @@ import type { FrequentWord } from '@/core/papers/frequency';
 import { Notice, ReadError } from '../components/notice';
 import { Touchable } from '../components/touchable';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { Gloss, WordTitle } from '../words/word-row';
@@ -29,7 +29,7 @@ async function withLemmas(
 }
 
 export function FrequentWords({ words }: { words: FrequentWord[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { value: rows = [], error } = usePackQuery(withLemmas, words);
   if (words.length === 0) return <Notice icon="text-search" title={t('papers.noWords')} />;
   return (

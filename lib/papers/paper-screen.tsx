@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Pack } from '@/core/dictionary/pack';
 import { readFrequentWords } from '@/core/papers/frequency';
@@ -15,7 +14,9 @@ import { Notice, ReadError } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
 import { Badge, Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
+import { IsFirstDraft, useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { SourceLine } from '../words/source-line';
 import { FrequentWords } from './frequent-words';
@@ -53,12 +54,28 @@ function Fold({ title, startsOpen = false, children }: FoldProps): ReactElement 
   );
 }
 
+const FIRST_PARAGRAPHS = 8;
+
+function Paragraphs({ texts, bold }: { texts: string[]; bold: string[] }): ReactElement {
+  // By its text, since the list is read again whenever a pack arrives.
+  const drawn = useGradualCount(texts[0], FIRST_PARAGRAPHS);
+  return (
+    <IsFirstDraft value={drawn !== Infinity}>
+      {texts.slice(0, drawn).map((text, index) => (
+        <Text key={index} className="text-base leading-7 text-ink">
+          <SpanishText text={text} bold={bold} />
+        </Text>
+      ))}
+    </IsFirstDraft>
+  );
+}
+
 function PaperPage({
   page: { title, year, kind, source, sections, words },
 }: {
   page: Page;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const forms = words.flatMap((word) => word.forms);
   return (
     <Scroller>
@@ -78,11 +95,7 @@ function PaperPage({
       </Fold>
       {sections.map((section, place) => (
         <Fold key={place} title={section.title} startsOpen={place === 0}>
-          {section.paragraphs.map((paragraph, index) => (
-            <Text key={index} className="text-base leading-7 text-ink">
-              <SpanishText text={paragraph} bold={forms} />
-            </Text>
-          ))}
+          <Paragraphs texts={section.paragraphs} bold={forms} />
         </Fold>
       ))}
     </Scroller>
@@ -90,7 +103,7 @@ function PaperPage({
 }
 
 export function PaperScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { value: page, error } = usePackQuery(readPage, id);
   return (

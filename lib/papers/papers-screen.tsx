@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { Fragment } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/core/collections';
 import { listPapers } from '@/core/papers/papers';
@@ -10,10 +9,11 @@ import { ReadError } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
 import { Badge, Card, Heading, Row } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 
 export function PapersScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { value: papers = [], error } = usePackQuery(listPapers);
   return (
     <Screen title={t('papers.title')}>

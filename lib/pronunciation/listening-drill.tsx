@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { sortBy } from '@/core/collections';
 import type { Contrast } from '@/core/reference/model';
@@ -9,6 +8,7 @@ import { Button, Chip, RoundButton } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Option } from '../components/option';
 import { Card, ProgressBar } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { SlowSwitch } from '../settings/setting-controls';
 import { useSettings } from '../settings/settings';
@@ -29,7 +29,7 @@ function dealRounds({ pairs }: Contrast): Round[] {
 
 /** Both words of a pair come from one voice: a recording of only one would give the answer away. */
 export function ListeningDrill({ contrast }: { contrast: Contrast }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const accent = useSettings((settings) => settings.accent);
   const [rounds, setRounds] = useState(() => dealRounds(contrast));
   const [answers, setAnswers] = useState<string[]>([]);

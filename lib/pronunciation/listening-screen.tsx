@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readSoundGuide } from '@/core/reference/articles';
 
@@ -9,11 +8,12 @@ import { Screen, Scroller } from '../components/screen';
 import { Card, Row } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { linkTo } from '../shell/links';
 import { ListeningDrill } from './listening-drill';
 
 export function ListeningScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
   const { contrast: id } = useLocalSearchParams<{ contrast?: string }>();
   const { value: guide, error } = usePackQuery(readSoundGuide);

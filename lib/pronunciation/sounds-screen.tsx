@@ -1,6 +1,5 @@
 import { Fragment, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readSoundGuide } from '@/core/reference/articles';
 import type { Sound } from '@/core/reference/model';
@@ -13,12 +12,13 @@ import { Heading } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { usePackQuery } from '../hooks/use-query';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openArticle } from '../shell/links';
 import { speak, startPlaying } from '../speech/player';
 
 function SoundSheet({ sound, onClose }: { sound: Sound; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const read = (): void => {
     onClose();
     openArticle(sound.article);
@@ -47,7 +47,7 @@ function SoundSheet({ sound, onClose }: { sound: Sound; onClose: () => void }): 
 }
 
 export function SoundsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
   const { value: guide, error } = usePackQuery(readSoundGuide);
   const [opened, setOpened] = useState<Sound | null>(null);

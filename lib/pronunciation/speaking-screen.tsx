@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { pronounce } from '@/core/spanish/pronunciation';
 import { cleanText } from '@/core/spanish/text';
@@ -11,6 +10,7 @@ import { Notice } from '../components/notice';
 import { Dock, Screen, Scroller } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Card } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { openPermissionSettings } from '../platform/permission-settings';
 import { Text, View } from '../platform/primitives';
 import { SlowSwitch } from '../settings/setting-controls';
@@ -21,7 +21,7 @@ import { IpaLine, Syllables } from './word-sound';
 const LONGEST_TEXT = 80;
 
 function Recorder({ word }: { word: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { take, toggle } = useTake();
   const isRecording = take.state === 'recording';
   return (
@@ -73,7 +73,7 @@ function Recorder({ word }: { word: string }): ReactElement {
 
 /** Record-and-compare, for any word. */
 export function SpeakingScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { word: linked = 'perro' } = useLocalSearchParams<{ word?: string }>();
   const [typed, setTyped] = useState(linked);
   const word = cleanText(typed.slice(0, LONGEST_TEXT));

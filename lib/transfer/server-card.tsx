@@ -2,11 +2,11 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import { useState, useSyncExternalStore } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import type { UploadOptions } from './uploads';
 import { useTransferServer } from './use-transfer-server';
@@ -22,7 +22,7 @@ function Listening({
   host,
   onRestart,
 }: ServerCardProps & { host: string; onRestart: () => void }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const state = useTransferServer(server, host, receive);
   useKeepAwake();
   if (state.name === 'starting') return null;
@@ -50,7 +50,7 @@ function watchAppState(onChange: () => void): () => void {
 
 /** The server runs only while this is on screen. */
 export function ServerCard(props: ServerCardProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useText();
   const { useHost } = props.server;
   const host = useHost();
   const isFocused = useIsFocused();

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '@/core/reader/limits';
 
@@ -9,6 +8,7 @@ import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
 import { Card, Row } from '../components/surfaces';
+import { useText } from '../i18n/text-context';
 import { localServer } from '../platform/local-server';
 import { pickFile } from '../platform/pick-file';
 import type { PickedFile } from '../platform/picked-file';
@@ -25,7 +25,7 @@ interface Arrival {
 }
 
 function ArrivalRow({ name, outcome }: Arrival): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   if (outcome === undefined)
     return <Banner icon="timer-sand" text={`${name}\n${t('transfer.importing')}`} />;
   if (outcome.open === undefined)
@@ -43,7 +43,7 @@ function ArrivalRow({ name, outcome }: Arrival): ReactElement {
 }
 
 export function TransferScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [arrivals, setArrivals] = useState<Arrival[]>([]);
   const receive = useCallback(async (file: PickedFile) => {
     const arrival: Arrival = { name: file.name };
