@@ -13,7 +13,7 @@ const SOUND_RULES: [RegExp, string][] = [
   [/gu(?=[ei])/g, 'g'],
   [/v/g, 'b'],
   [/y/g, 'i'],
-  [/m(?=[^aeiou])/g, 'n'],
+  [/m(?=[bfmnp])/g, 'n'],
   [/^s(?=[ptk])/, 'es'],
   [/(.)\1+/g, '$1'],
 ];
@@ -56,6 +56,8 @@ for (const [pairs, cost] of CHEAP_SWAPS) {
   }
 }
 const TRANSPOSITION_COST = 0.6;
+/** Two letters left out together, inside a long word: vaciones. */
+const LOST_SYLLABLE_COST = 1.1;
 const FIRST_LETTER_COST = 0.4;
 
 /** The cost of each letter of a word being the one left out or added. */
@@ -85,6 +87,7 @@ export function slipDistance(typed: string, meant: string): number {
           (previous[j + 1] ?? 0) + (extra[i] ?? 0),
           (row[j] ?? 0) + (missing[j] ?? 0),
           transposed ? (twoBack[j - 1] ?? 0) + TRANSPOSITION_COST : Infinity,
+          i > 0 && i < typed.length - 3 ? (row[j - 1] ?? Infinity) + LOST_SYLLABLE_COST : Infinity,
         ),
       );
     }

@@ -25,7 +25,7 @@ export const LONGEST_QUERY = 500;
 const SENTENCES = 4;
 const GLOSS_ROWS = 3000;
 /** When the typed word exists but is rare, only a close, likely slip is suggested. */
-const CLOSE_SLIP = 0.8;
+const CLOSE_SLIP = 1;
 
 /** A Chinese or English word that has a page of its own. */
 export interface ForeignHeadword {
@@ -75,6 +75,12 @@ function spellingOf({ lemma, via }: Reading): string {
   return via?.form ?? lemma.headword;
 }
 
+/** A slip often spells a rarer diminutive or a command for vos by chance: estillos, preguntá. */
+function mayBeChance({ via }: Reading): boolean {
+  if (via?.derivation === 'diminutive') return !/it[oa]s?$/.test(via.form);
+  return via?.slots.join() === 'imperative.affirmative/vos';
+}
+
 async function searchLatin(packs: readonly Pack[], text: string): Promise<Findings> {
   const words = wordsOf(text.toLowerCase());
   if (words.length === 0) return {};
@@ -87,12 +93,13 @@ async function searchLatin(packs: readonly Pack[], text: string): Promise<Findin
     findForeign(packs, text, key),
   ]);
   const readings = readingsOf(found.filter(({ hypothesis }) => whole.includes(hypothesis)));
-  const isCommon = readings.some(({ lemma, exact }) => exact && lemma.band !== null);
+  const common = readings.filter(({ lemma, exact }) => exact && lemma.band !== null);
+  const isCommon = common.length > 0;
   // One who types aser means hacer, and not the name Aser.
   const isExact = readings.some(
     ({ lemma, exact }) => exact && lemma.gloss !== '' && (lemma.pos !== 'properNoun' || isCommon),
   );
-  const offersSuggestions = words.length === 1 && !isCommon;
+  const offersSuggestions = words.length === 1 && common.every(mayBeChance);
   const [best] = readings;
   const sentenceText = best === undefined ? typed : spellingOf(best);
   const foreign = isCommon ? besideSpanish(allForeign) : allForeign;

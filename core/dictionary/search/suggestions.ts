@@ -1,14 +1,16 @@
 import { sortBy, unique, uniqueBy } from '../../collections';
 import { nearKeys, slipDistance } from '../../spanish/misspelling';
 import { fold } from '../../spanish/text';
-import { rarity } from '../lemma-rows';
-import { queryPacks } from '../pack';
+import { rarity, UNCOMMON_RANK } from '../lemma-rows';
+import { PREFIX_END, queryPacks } from '../pack';
 import type { Pack } from '../pack';
 import type { EquivalentMatch } from './equivalents';
 
 const SUGGESTIONS = 6;
 /** Candidates a pack, commonest first. Short words are near to hundreds of others. */
 const CANDIDATES = 120;
+const LONGER_CANDIDATES = 10;
+const LONG_WORD = 7;
 const LONGEST_WORD = 24;
 /** How much a word's being rare counts against it, in edits for each step of `rarity`. */
 const RARITY_WEIGHT = 0.12;
@@ -21,7 +23,15 @@ SELECT text, rank, 0 AS isMistake FROM spelling WHERE id IN (
   SELECT DISTINCT spelling FROM near WHERE hash IN (SELECT value FROM json_each(:hashes))
   ORDER BY spelling LIMIT ${CANDIDATES}
 )
-UNION ALL SELECT text, rank, 1 FROM mistake WHERE key = :key`;
+UNION ALL SELECT text, rank, 1 FROM mistake WHERE key = :key
+-- A long word that lost a syllable keeps its two ends.
+UNION ALL SELECT * FROM (
+  SELECT headword, rank + ${UNCOMMON_RANK}, 0 FROM lemma
+  WHERE length(:key) >= ${LONG_WORD} AND gloss <> ''
+    AND key > substr(:key, 1, 4) AND key < substr(:key, 1, 4) || '${PREFIX_END}'
+    AND substr(key, -2) = substr(:key, -2) AND length(key) - length(:key) BETWEEN 1 AND 3
+  ORDER BY rank LIMIT ${LONGER_CANDIDATES}
+)`;
 
 /** Words that the learner may have meant by a lower-case word, the likeliest first. */
 export async function suggest(
