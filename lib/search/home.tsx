@@ -1,27 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { wordOfDay } from '@/core/dictionary/browse';
-
 import { Tiles } from '../components/tiles';
 import { Touchable } from '../components/touchable';
-import { usePackQuery } from '../hooks/use-query';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { linkTo, openEntry } from '../shell/links';
 import { classMark, feminineMark } from '../words/notation';
 import { HistoryList } from './history-list';
-
-const MS_A_MINUTE = 60_000;
-const MS_A_DAY = 24 * 60 * MS_A_MINUTE;
-
-function localDay(): number {
-  const now = new Date();
-  return Math.floor((now.getTime() - now.getTimezoneOffset() * MS_A_MINUTE) / MS_A_DAY);
-}
+import { useDailyWord } from './use-daily-word';
 
 function DailyWord(): ReactElement | null {
   const t = useText();
-  const { value: daily } = usePackQuery(wordOfDay, localDay());
+  const daily = useDailyWord();
   if (daily === null) return null;
   if (daily === undefined) return <View className="min-h-44 rounded-card bg-accent" />;
   const { lemma, sense } = daily;

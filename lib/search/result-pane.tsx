@@ -9,10 +9,22 @@ import { EntryPane } from '../entry/entry-screen';
 import { useText } from '../i18n/text-context';
 import { pageOf } from './hit-row';
 import { useLiveSearch } from './live-search';
+import { useDailyWord } from './use-daily-word';
+
+/** Beside the home, the word of the day. */
+function RestingPane(): ReactElement {
+  const t = useText();
+  const daily = useDailyWord();
+  const isHome = useLiveSearch(({ result }) => result === null);
+  return isHome && daily ? (
+    <EntryPane word={daily.lemma.headword} />
+  ) : (
+    <Notice icon="book-open-page-variant-outline" title={t('search.emptyPane')} />
+  );
+}
 
 /** On a wide screen, the entry of the chosen hit, or of the first once the typing pauses. */
 export function ResultPane(): ReactElement {
-  const t = useText();
   const [hit, setHit] = useState<Hit>();
   const wanted = useLiveSearch(({ result, settled, chosen }) =>
     result !== null && settled === null && chosen === null
@@ -22,11 +34,7 @@ export function ResultPane(): ReactElement {
   if (wanted !== hit) setHit(wanted);
   return (
     <Card className="mb-2 mr-3 flex-1 justify-center">
-      {hit === undefined ? (
-        <Notice icon="book-open-page-variant-outline" title={t('search.emptyPane')} />
-      ) : (
-        <EntryPane word={pageOf(hit)} typed={hit.via?.form} />
-      )}
+      {hit === undefined ? <RestingPane /> : <EntryPane word={pageOf(hit)} typed={hit.via?.form} />}
     </Card>
   );
 }
