@@ -10,7 +10,7 @@ import { LEMMA_COLUMNS, toLemma } from './lemma-rows';
 import type { LemmaRow } from './lemma-rows';
 import { queryPacks } from './pack';
 import type { Pack } from './pack';
-import { findEquivalents } from './search/equivalents';
+import { findEquivalents, meantLemma } from './search/equivalents';
 import { chineseKey, englishKey } from './tokens';
 
 export type ForeignLanguage = 'zh' | 'en';
@@ -110,7 +110,7 @@ export async function readAlternatives(
       .filter(
         ({ lemma, equivalent }) => lemma.headword !== headword && equivalent.collocation === null,
       )
-      .map(({ lemma, equivalent }) => ({ ...lemma, gloss: equivalent.gloss ?? lemma.gloss }));
+      .map(meantLemma);
     const equivalent = group[0]?.equivalent;
     if (equivalent === undefined || others.length === 0) return [];
     const words = uniqueBy(others, lemmaId).slice(0, ALTERNATIVES);

@@ -35,6 +35,8 @@ CREATE TABLE equivalent (
   text TEXT NOT NULL, pinyin TEXT, gloss TEXT, collocation TEXT,
   PRIMARY KEY (language, key, cost, lemma, sense)
 ) WITHOUT ROWID;
+-- A sense's labels and pattern, for a list of equivalents that cannot afford to read each body.
+CREATE TABLE usage (lemma INTEGER, sense INTEGER, json TEXT NOT NULL, PRIMARY KEY (lemma, sense)) WITHOUT ROWID;
 CREATE TABLE hanzi (traditional TEXT PRIMARY KEY, simplified TEXT NOT NULL) WITHOUT ROWID;
 
 CREATE TABLE spelling (id INTEGER PRIMARY KEY, text TEXT NOT NULL, rank INTEGER NOT NULL);

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { readForeignEntry } from '@/core/dictionary/foreign-entry';
 import type { ForeignLanguage, Translation } from '@/core/dictionary/foreign-entry';
 import { hasChinese } from '@/core/spanish/text';
+import { asUsed } from '@/core/dictionary/usage';
 
 import { Icon } from '../components/icon';
 import { ReadError } from '../components/notice';
@@ -34,13 +35,6 @@ function TranslationView({
   translation: Translation;
 }): ReactElement {
   const example = collocation === null ? sense.examples?.[0] : undefined;
-  const isPronominal =
-    sense.labels?.includes('prnl.') === true &&
-    !sense.labels.some((label) => label.endsWith('tr.'));
-  const shown =
-    isPronominal && !lemma.headword.includes(' ')
-      ? { ...lemma, pronominal: 'only' as const }
-      : lemma;
   return (
     <View className="pb-1">
       <Touchable
@@ -52,7 +46,7 @@ function TranslationView({
       >
         <Text className="flex-1">
           {collocation === null ? (
-            <WordTitle lemma={shown} />
+            <WordTitle lemma={asUsed(lemma, sense)} aside={sense.pattern} />
           ) : (
             <Text className="text-lg text-ink">{collocation}</Text>
           )}

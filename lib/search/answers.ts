@@ -15,9 +15,11 @@ export interface Answer extends SearchResult {
 }
 
 /** A rare word typed whole is as likely to be slang or a slip. */
-function leadsWithWords({ hits, gloss }: SearchResult): boolean {
+function leadsWithWords({ hits, gloss, headword }: SearchResult): boolean {
   const [best] = hits;
   if (best === undefined || gloss.length > 0 || best.match === 'equivalentPrefix') return false;
+  // Only its English stem was found, so it may be a loanword that the encyclopedia has: ghosting.
+  if (best.equivalent?.language === 'en' && headword === null) return false;
   const isShort = (best.via?.form ?? best.lemma.headword).length <= FEW_LETTERS;
   return !isSpelled(best) || (isShort ? hits : [best]).some(({ lemma }) => lemma.band !== null);
 }

@@ -1,6 +1,8 @@
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import type { ReactElement } from 'react';
 
+import { meantLemma } from '@/core/dictionary/search/equivalents';
 import { isSpelled } from '@/core/dictionary/search/ranking';
 import type { Hit } from '@/core/dictionary/search/ranking';
 
@@ -8,6 +10,7 @@ import { REST_DELAY_MS } from '../hooks/use-gradual';
 import { useText } from '../i18n/text-context';
 import { openConjugation, openEntry, prepare } from '../shell/links';
 import { saveRecords } from '../storage/user-database';
+import { labelMark } from '../words/notation';
 import { WordRow } from '../words/word-row';
 import { addToHistory } from './history';
 import { useLiveSearch } from './live-search';
@@ -26,6 +29,16 @@ export function pageOf({ participleOf, lemma }: Hit): string {
   return participleOf ?? lemma.headword;
 }
 
+/** Where and how the matching sense is used, and the English word that led to it. */
+function asideOf({ equivalent, participleOf }: Hit, t: TFunction): string {
+  if (participleOf !== undefined) return t('search.participleOf', { verb: participleOf });
+  if (equivalent === null) return '';
+  const { labels = [], pattern = '' } = equivalent.usage;
+  const marks = labels.flatMap((label) => (label === 'prnl.' ? [] : labelMark(label, t)));
+  const english = equivalent.language === 'en' ? `· ${equivalent.text}` : '';
+  return [...marks, pattern, english].filter((part) => part !== '').join(' ');
+}
+
 interface PlacedHit {
   hit: Hit;
   place: number;
@@ -41,20 +54,17 @@ export function openHit({ hit, place, hasPane }: PlacedHit): void {
 export const HitRow = memo(function HitRow(props: PlacedHit & { isChosen: boolean }): ReactElement {
   const t = useText();
   const { hit, isChosen, hasPane } = props;
-  const { lemma, via, equivalent, participleOf } = hit;
-  const english = equivalent?.language === 'en' ? equivalent.text : undefined;
+  const { lemma, via, equivalent } = hit;
   const conjugate = (): void => {
     rememberHit(hit);
     openConjugation(lemma.headword, via);
   };
   return (
     <WordRow
-      lemma={{ ...lemma, gloss: equivalent?.gloss ?? lemma.gloss }}
+      lemma={meantLemma(hit)}
       via={via}
       collocation={equivalent?.collocation}
-      aside={
-        participleOf === undefined ? english : t('search.participleOf', { verb: participleOf })
-      }
+      aside={asideOf(hit, t)}
       isChosen={isChosen}
       onPressIn={hasPane ? undefined : () => openEntry(pageOf(hit), via?.form, prepare)}
       onPress={() => openHit(props)}

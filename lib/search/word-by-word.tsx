@@ -27,9 +27,9 @@ export function WordByWord({ segments }: { segments: GlossedSegment[] }): ReactE
               {readings.length === 0 && (
                 <Text className="py-2.5 text-sm text-muted">{t('search.unknownWord')}</Text>
               )}
-              {readings.map(({ lemma, via }) => (
+              {readings.map(({ lemma, via, collocation = null }) => (
                 <Touchable
-                  key={lemmaId(lemma)}
+                  key={collocation ?? lemmaId(lemma)}
                   role="link"
                   className="flow py-2"
                   onPress={() => {
@@ -37,8 +37,10 @@ export function WordByWord({ segments }: { segments: GlossedSegment[] }): ReactE
                   }}
                 >
                   <Text className="text-base text-ink">
-                    {citationForm(lemma)}
-                    <Text className="text-xs text-muted">{`  ${classMark(lemma)} ${via === null ? '' : describeForm(via, lemma, t)}`}</Text>
+                    {collocation ?? citationForm(lemma)}
+                    {collocation === null && (
+                      <Text className="text-xs text-muted">{`  ${classMark(lemma)} ${via === null ? '' : describeForm(via, lemma, t)}`}</Text>
+                    )}
                   </Text>
                   <Gloss lemma={lemma} lines={1} />
                 </Touchable>

@@ -10,7 +10,7 @@ import { describeForm } from './describe-form';
 import { citationForm, classMark, feminineMark } from './notation';
 
 /** A headword with its feminine and its class. */
-export function WordTitle({ lemma, aside }: { lemma: Lemma; aside?: string }): ReactElement {
+export function WordTitle({ lemma, aside = '' }: { lemma: Lemma; aside?: string }): ReactElement {
   return (
     <Text className="shrink text-lg font-semibold text-ink">
       {citationForm(lemma)}
@@ -18,9 +18,7 @@ export function WordTitle({ lemma, aside }: { lemma: Lemma; aside?: string }): R
         <Text className="font-normal text-muted">{feminineMark(lemma)}</Text>
       )}
       <Text className="text-sm font-normal italic text-muted">{`  ${classMark(lemma)}`}</Text>
-      {aside !== undefined && (
-        <Text className="text-xs font-normal text-muted">{`  · ${aside}`}</Text>
-      )}
+      {aside !== '' && <Text className="text-xs font-normal text-muted">{`  ${aside}`}</Text>}
     </Text>
   );
 }
@@ -47,7 +45,7 @@ interface WordRowProps {
   via?: Analysis | null;
   /** Shown in place of the headword. */
   collocation?: string | null;
-  /** What led here: an English word, or a participle's verb. */
+  /** A small note after the word's class. */
   aside?: string;
   isChosen?: boolean;
   onPress: () => void;

@@ -36,7 +36,11 @@ const answerSearch: Answer = async (packs, query) => {
   );
   const wordByWord = gloss.map(({ text, readings }) => ({
     text,
-    readings: readings.map(({ lemma }) => ({ headword: lemma.headword, gloss: lemma.gloss })),
+    readings: readings.map(({ lemma: { headword, gloss }, collocation = null }) => ({
+      headword,
+      gloss,
+      collocation,
+    })),
   }));
   return {
     results,

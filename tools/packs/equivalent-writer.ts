@@ -3,10 +3,12 @@ import { pinyin } from 'pinyin-pro';
 
 import { splitGloss } from '@/core/dictionary/glosses';
 import { isMarginal, labelKind } from '@/core/dictionary/labels';
+import type { Label } from '@/core/dictionary/labels';
 import { rarity } from '@/core/dictionary/lemma-rows';
 import type { Lemma, Sense } from '@/core/dictionary/model';
 import { chineseKey, englishKey, pinyinKey } from '@/core/dictionary/tokens';
 import type { EquivalentLanguage } from '@/core/dictionary/tokens';
+import { usageOf } from '@/core/dictionary/usage';
 import { hasChinese, keyOf } from '@/core/spanish/text';
 
 import { foldHanziWithTable } from '../chinese';
@@ -18,7 +20,8 @@ const COSTS = {
   laterSense: 1.5,
   laterEquivalent: 1.6,
   narrowed: 0.4,
-  region: 0.2,
+  wideRegion: 0.2,
+  narrowRegion: 1.5,
   register: 1.2,
   marginal: 3,
   collocation: 3.5,
@@ -30,6 +33,8 @@ const COSTS = {
 const LONGEST_ENGLISH = 4;
 const LONGEST_CHINESE = 12;
 
+const WIDE_REGIONS: Label[] = ['Esp.', 'Am.', 'Méx.'];
+
 function sourceCost(source: string): number {
   if (source === CORE_SOURCE) return 0;
   return WORD_PACKS.some((pack) => pack === source) ? COSTS.wordPack : COSTS.imported;
@@ -37,9 +42,10 @@ function sourceCost(source: string): number {
 
 function senseCost({ labels = [], source }: Sense, place: number): number {
   const kinds = labels.map(labelKind);
+  const isWide = labels.some((label) => WIDE_REGIONS.includes(label));
   return (
     COSTS.laterSense * Math.log(place + 1) +
-    (kinds.includes('region') ? COSTS.region : 0) +
+    (kinds.includes('region') ? COSTS[isWide ? 'wideRegion' : 'narrowRegion'] : 0) +
     (kinds.includes('register') ? COSTS.register : 0) +
     (isMarginal(labels) ? COSTS.marginal : 0) +
     sourceCost(source)
@@ -90,8 +96,11 @@ export function equivalentWriter(
   db: PackDatabase,
 ): (id: number, lemma: Lemma, senses: Sense[]) => void {
   const insert = db.prepare('INSERT OR IGNORE INTO equivalent VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)');
+  const insertUsage = db.prepare('INSERT OR IGNORE INTO usage VALUES (?, ?, ?)');
   return (id, lemma, senses) => {
     senses.forEach((sense, place) => {
+      const usage = usageOf(sense);
+      if (usage !== null) insertUsage.run(id, place, JSON.stringify(usage));
       const write = (keys: Key[], extra: number, gloss?: string, collocation?: string): void => {
         for (const { language, key, text, pinyin: reading, cost } of keys) {
           if (key === '') continue;

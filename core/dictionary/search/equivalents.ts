@@ -6,6 +6,8 @@ import type { Lemma } from '../model';
 import { PREFIX_END, queryPacks } from '../pack';
 import type { Pack } from '../pack';
 import type { EquivalentLanguage } from '../tokens';
+import { asUsed } from '../usage';
+import type { Usage } from '../usage';
 
 export interface EquivalentQuery {
   language: EquivalentLanguage;
@@ -26,6 +28,7 @@ export interface Equivalent {
   gloss: string | null;
   /** The Spanish collocation that matched, if it was not the word itself. */
   collocation: string | null;
+  usage: Usage;
 }
 
 export interface EquivalentMatch {
@@ -35,7 +38,12 @@ export interface EquivalentMatch {
 }
 
 type Row = LemmaRow &
-  Omit<Equivalent, 'gloss'> & { senseGloss: string | null; cost: number; query: number };
+  Omit<Equivalent, 'gloss' | 'usage'> & {
+    usage: string | null;
+    senseGloss: string | null;
+    cost: number;
+    query: number;
+  };
 
 function keyCondition({ key, prefix }: EquivalentQuery, param: string): string {
   if (Array.isArray(key)) return `key IN (SELECT value FROM json_each(${param}))`;
@@ -52,16 +60,31 @@ function sqlFor(queries: EquivalentQuery[]): string {
       ORDER BY cost LIMIT ${query.limit})`,
   );
   return `SELECT e.query, e.language, e.key, e.text, e.pinyin, e.gloss AS senseGloss, e.collocation,
-    e.cost, ${LEMMA_COLUMNS} FROM (${parts.join(' UNION ALL ')}) e CROSS JOIN lemma l ON l.id = e.lemma`;
+    e.cost, u.json AS usage, ${LEMMA_COLUMNS}
+    FROM (${parts.join(' UNION ALL ')}) e CROSS JOIN lemma l ON l.id = e.lemma
+    LEFT JOIN usage u ON e.collocation IS NULL AND u.lemma = e.lemma AND u.sense = e.sense`;
 }
 
 function toMatch(row: Row, prefix: boolean): EquivalentMatch {
   const { language, key, text, pinyin, senseGloss: gloss, collocation } = row;
+  const usage = row.usage === null ? {} : (JSON.parse(row.usage) as Usage);
   return {
     lemma: toLemma(row),
-    equivalent: { language, key, text, pinyin, gloss, collocation },
+    equivalent: { language, key, text, pinyin, gloss, collocation, usage },
     prefix,
   };
+}
+
+/** The lemma with the form and the Chinese of the sense that matched. */
+export function meantLemma({
+  lemma,
+  equivalent,
+}: {
+  lemma: Lemma;
+  equivalent: Equivalent | null;
+}): Lemma {
+  if (equivalent === null) return lemma;
+  return { ...asUsed(lemma, equivalent.usage), gloss: equivalent.gloss ?? lemma.gloss };
 }
 
 /** Answers all the queries in one round trip a pack: a list for each, the everyday word first. */

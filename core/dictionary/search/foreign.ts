@@ -1,6 +1,7 @@
 /** What Latin letters may be besides a Spanish word: English, pinyin or a collocation. */
 import type { Pack } from '../pack';
 import { englishKey, pinyinKey } from '../tokens';
+import { englishStems, irregularBase } from './english';
 import { findEquivalents } from './equivalents';
 import type { EquivalentMatch, EquivalentQuery } from './equivalents';
 
@@ -9,13 +10,6 @@ const FEW_MATCHES = 6;
 const SHORTEST_PREFIX = 4;
 
 type Foreign = Record<'english' | 'pinyin' | 'collocations' | 'partial', EquivalentMatch[]>;
-
-/** An English word without its plural or verb ending, for when it is not found as typed. */
-function englishStems(key: string): string[] {
-  const stem = key.replace(/(?<=...)(?:ie[sd]|e?s|ed|ing)$/, '');
-  const stems = [key.replace(/s$/, ''), stem, `${stem}e`, `${stem}y`, stem.replace(/(.)\1$/, '$1')];
-  return stem === key ? [] : [...new Set(stems)].filter((each) => each !== key);
-}
 
 export async function findForeign(
   packs: readonly Pack[],
@@ -29,9 +23,10 @@ export async function findForeign(
     { language: 'pinyin', key: pinyinKey(text), prefix: true, limit: FEW_MATCHES },
   ];
   const isPartial = Math.min(key.length, pinyinKey(text).length) >= SHORTEST_PREFIX;
+  const base = irregularBase(english);
   const stems = englishStems(english);
   const [asTyped = [], pinyin = [], collocations = [], ...rest] = await findEquivalents(packs, [
-    { language: 'en', key: english, limit: WHOLE_MATCHES },
+    { language: 'en', key: base === undefined ? english : [english, base], limit: WHOLE_MATCHES },
     { language: 'pinyin', key: pinyinKey(text), limit: WHOLE_MATCHES },
     { language: 'es', key, limit: 2 },
     ...stems.map((stem): EquivalentQuery => ({ language: 'en', key: stem, limit: FEW_MATCHES })),

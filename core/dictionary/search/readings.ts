@@ -63,6 +63,8 @@ const COSTS = {
   notInCore: 2,
   noMeaning: 3,
   droppedReflexive: 2,
+  /** Se fue is of irse, since ser takes no pronoun. */
+  idleReflexive: 1.5,
   otherGender: 1.5,
 };
 
@@ -190,7 +192,9 @@ function readingOf(matches: [Match, ...Match[]]): Reading {
     : { form, slots, clitics, pronominal, derivation: hypothesis.derivation ?? null };
   const obscurity =
     (lemma.band === null ? COSTS.notInCore : 0) + (lemma.gloss === '' ? COSTS.noMeaning : 0);
-  const disagreement = disagrees(hypothesis, lemma) ? COSTS.otherGender : 0;
+  const disagreement =
+    (disagrees(hypothesis, lemma) ? COSTS.otherGender : 0) +
+    (reflexiveSlots.length > 0 && !pronominal ? COSTS.idleReflexive : 0);
   const cost = (isHeadword ? 0 : best.cost) + rarity(lemma.rank) + obscurity + disagreement;
   return { lemma, via, exact, cost };
 }

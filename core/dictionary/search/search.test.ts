@@ -7,6 +7,7 @@ import { cellsOf } from '../../spanish/conjugation/table';
 import { readVerb } from '../verbs';
 import { findForms } from './forms';
 import { hypothesesFor } from './hypotheses';
+import { meantLemma } from './equivalents';
 import { lookUp, search } from './search';
 
 const packs = corePacks();
@@ -58,6 +59,10 @@ test.each([
   ['yín háng', 'banco'],
   ['bank', 'banco'],
   ['to eat', 'comer'],
+  ['went', 'ir'],
+  ['teeth', 'diente'],
+  ['se fue', 'ir'],
+  ['食堂', 'comedor'],
   ['办手续', 'trámite'],
 ])('%s finds first: %s', async (query, expected) => {
   const wanted = expected.split(', ');
@@ -102,8 +107,35 @@ test.each([
   ['sabo', 'sé'],
   ['hacieron', 'hicieron'],
   ['cancion', 'canción'],
+  ['comprá', 'compré'],
+  ['enciclodia', 'enciclopedia'],
+  ['comda', 'comida'],
 ])('%s suggests %s', async (query, meant) => {
   expect((await search(packs, query)).suggestions.slice(0, 3)).toContain(meant);
+});
+
+test('a translation comes as its sense uses it', async () => {
+  const first = async (query) => (await search(packs, query)).hits[0];
+  expect(meantLemma(await first('起床'))).toMatchObject({
+    headword: 'levantar',
+    pronominal: 'only',
+  });
+  expect(meantLemma(await first('举起'))).toMatchObject({
+    headword: 'levantar',
+    pronominal: 'also',
+  });
+  const { hits } = await search(packs, '食堂');
+  expect(hits.find(({ lemma }) => lemma.headword === 'casino').equivalent.usage.labels).toEqual([
+    'Chil.',
+  ]);
+});
+
+test('a Chinese word that only a collocation translates is glossed by it, once', async () => {
+  const { gloss } = await search(packs, '火车站在哪里');
+  expect(gloss[0].readings.map(({ collocation }) => collocation).sort()).toEqual([
+    'estación de ferrocarril',
+    'estación de tren',
+  ]);
 });
 
 test('a Chinese word inside a sentence is a sentence hit', async () => {

@@ -4,6 +4,7 @@ import { wordSpans } from '../../spanish/text';
 import { lemmaId } from '../model';
 import type { Lemma, WordClass } from '../model';
 import { chineseRuns } from '../tokens';
+import { meantLemma } from './equivalents';
 import type { EquivalentMatch } from './equivalents';
 import type { FoundForms } from './forms';
 import { hypothesesFor } from './hypotheses';
@@ -13,8 +14,8 @@ import type { Analysis, Reading } from './readings';
 
 export interface GlossedSegment {
   text: string;
-  /** Empty for a word that no pack knows. */
-  readings: { lemma: Lemma; via: Analysis | null }[];
+  /** Empty for a word that no pack knows. A collocation stands in place of its lemma. */
+  readings: { lemma: Lemma; via: Analysis | null; collocation?: string | null }[];
 }
 
 const LONGEST_PHRASE = 6;
@@ -143,12 +144,15 @@ export function glossChinese(text: string, matches: EquivalentMatch[]): GlossedS
     .flatMap((run) => segment(run, costOf))
     .map((word) => {
       const readings = (byKey.get(word) ?? []).map(({ lemma, equivalent }) => ({
-        lemma: { ...lemma, gloss: equivalent.gloss ?? lemma.gloss },
+        lemma: meantLemma({ lemma, equivalent }),
         via: null,
         collocation: equivalent.collocation,
       }));
       const words = readings.filter(({ collocation }) => collocation === null);
-      const shown = uniqueBy(words.length > 0 ? words : readings, ({ lemma }) => lemmaId(lemma));
+      const shown = uniqueBy(
+        words.length > 0 ? words : readings,
+        ({ lemma, collocation }) => collocation ?? lemmaId(lemma),
+      );
       return { text: word, readings: shown.slice(0, READINGS_SHOWN) };
     });
 }
