@@ -39,7 +39,9 @@
         position: relative;
       }
       /* A plain column, which the browser lays out in one pass where flex takes two. */
-      :where(.flow),
+      :where(.flow) {
+        display: flow-root;
+      }
       :where(.flow) > :where(.run) {
         display: block;
       }
@@ -84,6 +86,9 @@
       :focus-visible {
         outline: 2px solid var(--link);
         outline-offset: -2px;
+      }
+      .word:focus-visible {
+        outline-offset: 1px;
       }
     </style>
   </head>
