@@ -121,7 +121,7 @@ test('the keyboard alone chooses words, looks one up, translates and highlights'
   await page.keyboard.press('ArrowRight');
   await expect(selected).toHaveText('La');
   await page.keyboard.press('t');
-  await expect(book(page).getByRole('status')).toContainText('到达');
+  await expect(book(page).getByRole('status')).toContainText('到来');
   await page.keyboard.press('t');
   await expect(book(page).getByRole('status')).toBeHidden();
 });
@@ -140,6 +140,8 @@ test('a passage is read out in the voice of each of its languages', async ({ pag
 
 test('contents and links lead through the book, and the place is remembered', async ({ page }) => {
   await openNovel(page);
+  // A selection that was left behind would hide the way back.
+  await hold(page, 'faro', 'apagado');
   await shown(page, 'Ver la nota').click();
   await expect(shown(page, 'Pasó el día 900.')).toBeInViewport();
   await press(page, '回到原处');

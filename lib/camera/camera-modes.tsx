@@ -47,7 +47,7 @@ export function CameraModes({ language }: { language: OcrLanguage }): ReactEleme
   }
   return (
     <>
-      <View className="mb-3">
+      <View className="mb-3 w-full max-w-reading self-center md:px-3">
         <TabStrip
           tabs={MODES.map((value) => ({ value, label: t(`camera.modes.${value}`) }))}
           selected={mode}

@@ -64,20 +64,22 @@ export function PackCard({ id }: { id: string }): ReactElement {
   const action = pack === undefined ? 'packs.install' : 'packs.update';
   return (
     <Card className="mb-2">
-      <View role="group" aria-label={name} className="gap-2 p-4">
-        <View className="flex-row items-center justify-between gap-2">
-          <Text className="shrink text-base font-semibold text-ink">{name}</Text>
-          <Badge>{t(`packs.states.${state}`)}</Badge>
+      <View role="group" aria-label={name} className="flex-row flex-wrap items-center justify-end gap-2 p-4">
+        <View className="max-w-full grow basis-48 gap-2">
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text className="shrink text-base font-semibold text-ink">{name}</Text>
+            <Badge>{t(`packs.states.${state}`)}</Badge>
+          </View>
+          <Text className="text-sm text-muted">{facts.join(' · ')}</Text>
+          {transfer?.state === 'downloading' && (
+            <ProgressBar fraction={transfer.progress} label={name} />
+          )}
+          {transfer?.state === 'failed' && (
+            <Text className="text-sm text-wrong">{t(`packs.failures.${transfer.reason}`)}</Text>
+          )}
         </View>
-        <Text className="text-sm text-muted">{facts.join(' · ')}</Text>
-        {transfer?.state === 'downloading' && (
-          <ProgressBar fraction={transfer.progress} label={name} />
-        )}
-        {transfer?.state === 'failed' && (
-          <Text className="text-sm text-wrong">{t(`packs.failures.${transfer.reason}`)}</Text>
-        )}
         {id !== CORE_PACK && (
-          <View className="flex-row flex-wrap justify-end gap-2">
+          <View className="max-w-full flex-row flex-wrap justify-end gap-2">
             {transfer !== undefined && (
               <Button
                 quiet

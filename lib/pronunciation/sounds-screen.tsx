@@ -60,9 +60,9 @@ export function SoundsScreen(): ReactElement {
             <Heading>{title[language]}</Heading>
             <View className="-m-1 flex-row flex-wrap">
               {sounds.map((sound) => (
-                <View key={sound.ipa} className="w-1/3 p-1">
+                <View key={sound.ipa} className="w-1/3 p-1 md:w-1/6">
                   <Touchable
-                    className="items-center rounded-card bg-card py-2"
+                    className="grow items-center rounded-card bg-card py-2"
                     onPress={() => {
                       setOpened(sound);
                     }}

@@ -20,9 +20,9 @@ export function IpaLine({
           [t('speech.americaMark'), latam],
         ];
   return (
-    <View className="shrink flex-row flex-wrap gap-x-3">
+    <View className="max-w-full shrink flex-row flex-wrap gap-x-3">
       {accents.map(([mark = '', ipa = '']) => (
-        <Text key={mark} className="text-xs text-muted">
+        <Text key={mark} className="max-w-full text-xs text-muted">
           {mark === '' ? '' : `${mark} `}
           <Text className="font-ipa text-base">{`/${ipa}/`}</Text>
         </Text>
@@ -31,6 +31,9 @@ export function IpaLine({
   );
 }
 
+/** With room for a line to break. A Chinese font would set the dot as wide as a character. */
+const SYLLABLE_BREAK = '·\u200b';
+
 /** A word in syllables, with the stressed one marked. */
 export function Syllables({
   pronunciation: { syllables, stress },
@@ -38,10 +41,10 @@ export function Syllables({
   pronunciation: Pronunciation;
 }): ReactElement {
   return (
-    <Text className="text-2xl text-ink">
+    <Text className="max-w-full text-2xl text-ink">
       {syllables.map((syllable, place) => (
         <Text key={place}>
-          {place > 0 && <Text className="text-muted">·</Text>}
+          {place > 0 && <Text className="font-ipa text-muted">{SYLLABLE_BREAK}</Text>}
           <Text className={place === stress ? 'font-bold text-link' : ''}>{syllable}</Text>
         </Text>
       ))}

@@ -20,6 +20,7 @@ import { ProgressLine, SelectionBar } from './bottom-bars';
 import { CannotOpenScreen } from './cannot-open-screen';
 import { ContentsDrawer } from './contents-drawer';
 import type { LibraryDocument } from './documents';
+import type { Destination } from './page/page-props';
 import { PdfPages } from './pdf/pdf-pages';
 import { ReaderSettings } from './reader-settings';
 import { TextView } from './text-view';
@@ -61,6 +62,10 @@ export function OpenDocument({ document, highlights, start }: OpenDocumentProps)
         range,
       })
     );
+  };
+  const leaveFor = (destination: Destination): void => {
+    setSelection(null);
+    goTo(destination);
   };
   const view = {
     document,
@@ -108,7 +113,7 @@ export function OpenDocument({ document, highlights, start }: OpenDocumentProps)
           <TextView
             {...view}
             {...{ highlights, selection, translations }}
-            onLink={(link) => goTo({ link })}
+            onLink={(link) => leaveFor({ link })}
             onSelect={setSelection}
             onTranslate={(passage) => {
               setSelection(passage);
@@ -149,7 +154,7 @@ export function OpenDocument({ document, highlights, start }: OpenDocumentProps)
           contents={contents ?? []}
           current={chapter}
           highlights={highlights}
-          onChoose={goTo}
+          onChoose={leaveFor}
           onClose={() => setPanel(null)}
         />
       )}
