@@ -64,7 +64,11 @@ export function PackCard({ id }: { id: string }): ReactElement {
   const action = pack === undefined ? 'packs.install' : 'packs.update';
   return (
     <Card className="mb-2">
-      <View role="group" aria-label={name} className="flex-row flex-wrap items-center justify-end gap-2 p-4">
+      <View
+        role="group"
+        aria-label={name}
+        className="flex-row flex-wrap items-center justify-end gap-2 p-4"
+      >
         <View className="max-w-full grow basis-48 gap-2">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text className="shrink text-base font-semibold text-ink">{name}</Text>

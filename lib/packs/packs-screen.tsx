@@ -24,7 +24,14 @@ export function PacksScreen(): ReactElement {
   return (
     <Screen
       title={t('packs.title')}
-      actions={<IconButton icon="wifi" color="ink" label={t('transfer.title')} onPress={linkTo('/transfer')} />}
+      actions={
+        <IconButton
+          icon="wifi"
+          color="ink"
+          label={t('transfer.title')}
+          onPress={linkTo('/transfer')}
+        />
+      }
     >
       <Scroller>
         {ids.map((id) => (

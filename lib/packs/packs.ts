@@ -2,14 +2,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { t } from 'i18next';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import coreListing from '@/build/core.json';
 import type { Credit, Pack } from '@/core/dictionary/pack';
 import { catalogueSchema, packListingSchema } from '@/core/protocol/packs';
 
-import { useConnection } from '../api/connection';
+import { onReconnect } from '../api/connection';
 import { showToast } from '../components/toast';
 import { databaseFiles } from '../platform/databases';
 import { userFiles } from '../platform/files';
@@ -48,12 +47,7 @@ function resumeInterrupted(): void {
   if (isOffline || wasCut) void packManager.update();
 }
 
-useConnection.subscribe(({ isOnline }) => {
-  if (isOnline) resumeInterrupted();
-});
-AppState.addEventListener('change', (status) => {
-  if (status === 'active') resumeInterrupted();
-});
+onReconnect(resumeInterrupted);
 
 export function usePackState<Slice>(select: (state: PackState) => Slice): Slice {
   return useStore(packManager.store, select);
