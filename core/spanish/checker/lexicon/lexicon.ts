@@ -174,6 +174,15 @@ export class Lexicon {
     return rows.map(({ text }) => text.toLowerCase());
   }
 
+  /** Does all the reading ahead, which would otherwise slow a server's first forty answers. */
+  async warmUp(): Promise<void> {
+    while (this.readAhead < READ_AHEAD.total) {
+      await this.lookUp(await this.nextCommonWords());
+      // Requests get their turn between batches.
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+  }
+
   /** What the writer of an unknown word may have meant. */
   async respell(word: string): Promise<Respelling[]> {
     const respellings = this.misspellings.get(word) ?? (await findRespellings(this, word));
