@@ -23,6 +23,33 @@ test('a tapped word opens its bubble, and Back returns to the same place', async
   await expect.poll(() => word.boundingBox()).toEqual(place);
 });
 
+test('the arrow keys and Enter look up a word of an example', async ({ page }) => {
+  await page.goto('/entry/coche');
+  const words = page.locator('.word');
+  await expect(words.nth(5)).toBeVisible();
+  for (const key of ['ArrowRight', 'ArrowRight', 'ArrowRight', 'ArrowLeft', 'Enter'])
+    await page.keyboard.press(key);
+  await expect(page.getByRole('dialog', { name: await words.nth(1).innerText() })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(words.nth(1)).toBeFocused();
+});
+
+test('a row that was pressed and left opens nothing, and the next opens its own word', async ({
+  page,
+}) => {
+  await page.goto('/?q=casa');
+  await page.getByRole('link', { name: /^casa f/ }).hover();
+  await page.mouse.down();
+  await expect(page.locator('[aria-hidden=true] [role=tabpanel]')).toBeAttached();
+  await page.mouse.move(5, 5);
+  await page.mouse.up();
+  await searchFor(page, 'perro');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('tabpanel')).toContainText('狗');
+  await page.goBack();
+  await expect(page.getByRole('searchbox')).toHaveValue('perro');
+});
+
 test('a Chinese word has a page of its own', async ({ page }) => {
   await page.goto('/');
   await searchFor(page, '开');

@@ -50,7 +50,7 @@ export function SpanishText({ text, bold = [], around }: SpanishTextProps): Reac
       text.slice(drawn, start),
       <Text
         key={start}
-        className={boldAt.has(place) ? 'font-bold text-link' : undefined}
+        className={boldAt.has(place) ? 'word font-bold text-link' : 'word'}
         onPress={open}
       >
         {shown}

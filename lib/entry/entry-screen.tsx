@@ -13,6 +13,7 @@ import type { Query } from '../hooks/use-query';
 import { useText } from '../i18n/text-context';
 import { useShortcuts } from '../keyboard/use-shortcuts';
 import { View } from '../platform/primitives';
+import { focusWord } from '../platform/word-focus';
 import { useSetting } from '../settings/setting-controls';
 import { CHOICES } from '../settings/settings';
 import type { Settings } from '../settings/settings';
@@ -47,7 +48,10 @@ function EntryPage({ page }: { page: Page }): ReactElement {
     setLastTab(next);
   };
   const tabs = CHOICES.entryTab;
-  useShortcuts({ nextDictionary: () => select(tabs[tabs.indexOf(tab) + 1] ?? tabs[0]) });
+  useShortcuts({
+    chooseWord: focusWord,
+    nextDictionary: () => select(tabs[tabs.indexOf(tab) + 1] ?? tabs[0]),
+  });
   return (
     <Scroller padded={false} stickyHeaderIndices={[1]}>
       <EntryHeader {...page} />
