@@ -148,11 +148,10 @@ export function glossChinese(text: string, matches: EquivalentMatch[]): GlossedS
         via: null,
         collocation: equivalent.collocation,
       }));
-      const words = readings.filter(({ collocation }) => collocation === null);
-      const shown = uniqueBy(
-        words.length > 0 ? words : readings,
-        ({ lemma, collocation }) => collocation ?? lemmaId(lemma),
-      );
+      const written = readings.filter(({ lemma }) => !lemma.glossMatched);
+      const words = written.filter(({ collocation }) => collocation === null);
+      const best = [words, written].find(({ length }) => length > 0) ?? readings;
+      const shown = uniqueBy(best, ({ lemma, collocation }) => collocation ?? lemmaId(lemma));
       return { text: word, readings: shown.slice(0, READINGS_SHOWN) };
     });
 }
