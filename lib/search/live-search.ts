@@ -48,6 +48,9 @@ async function answer(query: string, only: string | undefined): Promise<void> {
     show(NO_ANSWER);
     return;
   }
+  // One search at a time, so that quick typing on a slow phone skips the letters in between.
+  await answering;
+  if (own !== searches) return;
   try {
     const question = [packManager.store.getState().packs, query, only] as const;
     show({ ...NO_ANSWER, result: await runRead(beginAnswer, ...question), answered: query });
@@ -66,7 +69,6 @@ export async function latestAnswer(): Promise<LiveSearch> {
   return useLiveSearch.getState();
 }
 
-/** The queries leave before anything is redrawn, so that the two overlap. */
 export function searchWith(change: Partial<Pick<LiveSearch, 'query' | 'only'>>): void {
   const { query, only } = { ...useLiveSearch.getState(), ...change };
   answering = answer(query, only);
