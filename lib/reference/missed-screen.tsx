@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '@/core/collections';
 import type { Pack } from '@/core/dictionary/pack';
@@ -14,6 +13,7 @@ import { Screen, Scroller } from '../components/screen';
 import { Heading } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
 import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { openArticle } from '../shell/links';
 import { useRecords } from '../storage/user-database';
@@ -41,7 +41,7 @@ async function readQuestions(
 }
 
 function MissedList({ missed }: { missed: QuestionKey[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const language = useLanguage();
   // A question answered rightly stays until the next visit, so that its explanation can be read.
   const [atOpening] = useState(missed);
@@ -89,7 +89,7 @@ function MissedList({ missed }: { missed: QuestionKey[] }): ReactElement {
 }
 
 export function MissedScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const missed = useRecords(readMissed);
   return (
     <Screen title={t('quiz.missed')}>

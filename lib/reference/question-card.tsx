@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { plainText } from '@/core/reference/model';
 import type { Question } from '@/core/reference/model';
@@ -10,13 +9,14 @@ import { Button } from '../components/buttons';
 import { Option } from '../components/option';
 import { SpanishKeys } from '../components/spanish-keys';
 import { TextField } from '../components/text-field';
+import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { saveRecords } from '../storage/user-database';
 import { recordAnswer } from './progress';
 import { Rich } from './rich-text';
 
 function GapField({ onAnswer }: { onAnswer: (text: string) => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [text, setText] = useState('');
   const submit = (): void => {
     if (text.trim() !== '') onAnswer(text);
@@ -51,7 +51,7 @@ export function QuestionCard({
   number,
   onAnswered,
 }: QuestionCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { prompt, options, answers, explanation } = question;
   const [given, setGiven] = useState<string | null>(null);
   const verdict = given === null ? null : judge(question, given);

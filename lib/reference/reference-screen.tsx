@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { memo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readContents, searchArticles } from '@/core/reference/articles';
 import { LEVELS } from '@/core/reference/model';
@@ -15,6 +14,7 @@ import { Card } from '../components/surfaces';
 import { TabStrip } from '../components/tab-strip';
 import { Tiles } from '../components/tiles';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { linkTo } from '../shell/links';
 import { useRecords } from '../storage/user-database';
@@ -25,7 +25,7 @@ import { readArticleMarks } from './progress';
 const PARTS: Section['part'][] = ['grammar', 'pronunciation'];
 
 function Drills(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View className="mt-2">
       <Tiles
@@ -40,7 +40,7 @@ function Drills(): ReactElement {
 }
 
 const Reference = memo(function Reference({ linkedPart }: { linkedPart?: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [part, setPart] = useState(PARTS.find((each) => each === linkedPart) ?? 'grammar');
   const [level, setLevel] = useState<Level | null>(null);
   const [query, setQuery] = useState('');

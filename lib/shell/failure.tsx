@@ -1,12 +1,12 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { CopyLogButton } from '../diagnostics/copy-log-button';
 import { logError } from '../diagnostics/error-log';
+import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { ThemeScope } from '../theme/theme';
 
@@ -17,7 +17,7 @@ interface FailureProps {
 }
 
 export function Failure({ title, detail, onRetry }: FailureProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View className="absolute inset-0 justify-center bg-page">
       <Notice icon="alert-circle-outline" title={title} detail={detail}>
@@ -29,7 +29,7 @@ export function Failure({ title, detail, onRetry }: FailureProps): ReactElement 
 }
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   useEffect(() => logError(error), [error]);
   return (
     <ThemeScope>

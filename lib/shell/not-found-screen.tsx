@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../components/notice';
 import { Screen } from '../components/screen';
+import { useText } from '../i18n/text-context';
 
 export function NotFoundScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <Screen>
       <Notice icon="link-off" title={t('common.noPage')} />

@@ -2,7 +2,6 @@ import '../theme/global.css';
 
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CORE_PACK } from '@/core/dictionary/pack';
 
@@ -10,6 +9,7 @@ import { WordBubble } from '../bubble/word-bubble';
 import { ProgressBar } from '../components/surfaces';
 import { Toast } from '../components/toast';
 import { TextScope } from '../i18n/text-context';
+import { useText } from '../i18n/text-context';
 import { HardwareKeyboard } from '../keyboard/hardware-keyboard';
 import { SystemSearch } from '../outside-lookup/system-search';
 import { usePackState } from '../packs/packs';
@@ -22,7 +22,7 @@ import { useLinks } from './links';
 import { useStartup } from './use-startup';
 
 function Preparing({ progress }: { progress: number | null }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   return (
     <View className="absolute inset-0 items-center justify-center gap-4 bg-page px-16">
       <Text className="text-2xl font-bold text-link">{t('common.appName')}</Text>
@@ -37,7 +37,7 @@ function Preparing({ progress }: { progress: number | null }): ReactElement {
 }
 
 export function RootLayout(): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { isReady, error, retry } = useStartup();
   useLinks();
   const hasCore = usePackState(({ packs }) => packs[0]?.id === CORE_PACK);

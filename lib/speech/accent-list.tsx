@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { readRecordings, REGIONS } from '@/core/dictionary/recordings';
 
 import { Icon } from '../components/icon';
 import { Row } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
+import { useText } from '../i18n/text-context';
 import { playRecording, startPlaying, synthesize } from './player';
 
 /** A word in each region's accent: a person's recording with its credit, or else the device's voice. */
 export function AccentList({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const { value: recordings = [] } = usePackQuery(readRecordings, text);
   return (
     <>

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../components/buttons';
+import { useText } from '../i18n/text-context';
 import type { Passage } from './passages';
 import { readAloud, startPlaying, stopPlaying } from './player';
 import { useHushOnLeaving } from './use-hush';
 
 /** For a text that may be long: a second press stops it. */
 export function ReadAloudButton({ passages }: { passages: Passage[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const [isReading, setIsReading] = useState(false);
   useHushOnLeaving();
   const read = (): void => {
