@@ -168,10 +168,10 @@ test('a bad image or a refused microphone is explained, and typed text is not lo
   await expect(shown(page, /^这张图片无法添加/)).toBeVisible();
 
   await button(page, '取消').click();
-  await page
-    .getByRole('dialog', { name: '放弃还没保存的修改' })
-    .getByRole('button', { name: '取消' })
-    .click();
+  const question = page.getByRole('dialog', { name: '放弃还没保存的修改' });
+  await expect(question).toBeVisible();
+  await expectAccessible(page);
+  await question.getByRole('button', { name: '取消' }).click();
   await button(page, '保存').click();
   await expect(page.getByRole('button', { name: '<b>还没保存</b>' })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { signInAsMember } from './account';
 import { expect, shown, test } from './app';
-import { addWord, importList } from './study';
+import { addWord, chooseFile, importList } from './study';
 
 test('a word is added from its entry, and the empty word book says so', async ({ page }) => {
   await page.goto('/word-book');
@@ -44,6 +44,13 @@ test('a list is imported, sorted, moved, deleted, restored and exported', async 
   const download = page.waitForEvent('download');
   await button('导出为 CSV').click();
   expect(readFileSync(await (await download).path(), 'utf8')).toMatch(/"hablar","v\. .+","'=动词"/);
+});
+
+test('a file with no list in it is explained', async ({ page }) => {
+  await page.goto('/word-book');
+  await shown(page, '导入词表').click();
+  await chooseFile(page, 'a.txt', '\n');
+  await expect(page.getByRole('alert')).toContainText('没有单词');
 });
 
 test('selected words go to a short text', async ({ page, backend }) => {

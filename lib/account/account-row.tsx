@@ -21,7 +21,10 @@ export function AccountRow(): ReactElement {
         <Icon name="account" size={28} color={account === null ? 'link' : 'on-accent'} />
       </View>
       <View className="flex-1">
-        <Text numberOfLines={1} className="text-lg font-semibold text-ink">
+        <Text
+          numberOfLines={account === null ? undefined : 1}
+          className="text-lg font-semibold text-ink"
+        >
           {account?.email ?? t('account.enter')}
         </Text>
         <Text className="text-sm text-muted">

@@ -3,8 +3,9 @@ import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { Screen, Scroller } from '../components/screen';
-import { Card, Heading, Row } from '../components/surfaces';
+import { Card, Row } from '../components/surfaces';
 import { useText } from '../i18n/text-context';
+import { Text, View } from '../platform/primitives';
 import { reportFailedSave } from '../storage/user-database';
 import { signOut } from './account-actions';
 import { DeleteAccountDialog } from './delete-account-dialog';
@@ -23,8 +24,11 @@ export function AccountScreen(): ReactElement {
     <Screen title={t('account.title')}>
       {account !== null && (
         <Scroller>
-          <Heading>{account.email}</Heading>
           <Card>
+            <View className="px-4 py-3">
+              <Text className="text-sm text-muted">{t('account.email')}</Text>
+              <Text className="text-base font-semibold text-ink">{account.email}</Text>
+            </View>
             <Row
               icon="logout"
               title={t('account.signOut')}

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { credentialsSchema, PASSWORD_LENGTH } from '@/core/protocol/accounts';
+import { credentialsSchema } from '@/core/protocol/accounts';
 
 import { FailureBanner } from '../api/failure-banner';
 import { Button } from '../components/buttons';
@@ -66,9 +66,7 @@ export function SignInScreen(): ReactElement {
               onSubmitEditing={submit}
             />
             {entrance === 'sign-up' && (
-              <Text className="text-sm text-muted">
-                {t('account.keepPassword', PASSWORD_LENGTH)}
-              </Text>
+              <Text className="text-sm text-muted">{t('account.keepPassword')}</Text>
             )}
             <FailureBanner failure={failure} />
             <Button label={t(`account.${entrance}`)} disabled={isBusy} onPress={submit} />

@@ -25,7 +25,9 @@ export function Button({
       {...props}
     >
       {icon !== undefined && <Icon name={icon} size={20} color={quiet ? 'link' : 'on-accent'} />}
-      <Text className={`shrink text-base font-semibold ${quiet ? 'text-link' : 'text-on-accent'}`}>
+      <Text
+        className={`shrink text-center text-base font-semibold ${quiet ? 'text-link' : 'text-on-accent'}`}
+      >
         {label}
       </Text>
     </Touchable>

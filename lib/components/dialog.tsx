@@ -32,7 +32,7 @@ export function Dialog({
     <Overlay dimmed label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" className="m-auto max-h-[90%] w-[88%] max-w-sm">
         <ScrollView
-          className="grow-0 rounded-card bg-card"
+          className="grow-0 rounded-card border border-rule bg-card"
           contentContainerClassName="gap-3 p-4"
           keyboardShouldPersistTaps="handled"
         >

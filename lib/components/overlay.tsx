@@ -9,6 +9,8 @@ import { ThemeScope } from '../theme/theme';
 interface OverlayProps {
   label: string;
   dimmed?: boolean;
+  /** Another overlay is open above it, and is all that a screen reader should see. */
+  isCovered?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -16,7 +18,13 @@ interface OverlayProps {
 const IsInOverlay = createContext(false);
 
 /** Above the screen until a tap outside it, Escape or Android's back button. */
-export function Overlay({ label, dimmed = false, onClose, children }: OverlayProps): ReactElement {
+export function Overlay({
+  label,
+  dimmed = false,
+  isCovered,
+  onClose,
+  children,
+}: OverlayProps): ReactElement {
   const { t } = useTranslation();
   const content = (
     <>
@@ -44,6 +52,7 @@ export function Overlay({ label, dimmed = false, onClose, children }: OverlayPro
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
       <ThemeScope>

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row } from '../components/surfaces';
+import { useLanguage } from '../i18n/i18n';
 import { useText } from '../i18n/text-context';
 import { linkTo } from '../shell/links';
 import { useMembership } from './membership';
 
 export function useMembershipLine(): string {
-  const { t, i18n } = useTranslation();
+  const t = useText();
+  const language = useLanguage();
   const { state, expiresAt } = useMembership();
-  const date = new Date(expiresAt ?? 0).toLocaleDateString(i18n.language, { dateStyle: 'medium' });
+  const date = new Date(expiresAt ?? 0).toLocaleDateString(language, { dateStyle: 'medium' });
   return t(`membership.lines.${state}`, { date });
 }
 

@@ -30,12 +30,14 @@ export function PaywallScreen({ actions }: { actions?: ReactNode }): ReactElemen
     <Screen title={t('membership.title')} actions={actions}>
       <Scroller>
         <Card className="mb-3">
-          <View className="flex-row items-center gap-3 bg-accent p-4">
-            <View className="flex-1 gap-1">
-              <Text className="text-2xl font-bold text-on-accent">{t('membership.monthly')}</Text>
-              <Text className="text-sm text-on-accent">{useMembershipLine()}</Text>
+          <View className="gap-1 bg-accent p-4">
+            <View className="flex-row items-center gap-2">
+              <Icon name="crown" size={32} color="on-accent" />
+              <Text className="flex-1 text-2xl font-bold text-on-accent">
+                {t('membership.monthly')}
+              </Text>
             </View>
-            <Icon name="crown" size={48} color="on-accent" />
+            <Text className="text-sm text-on-accent">{useMembershipLine()}</Text>
           </View>
           <View className="gap-3 p-4">
             {BENEFITS.map(({ name, icon }) => (

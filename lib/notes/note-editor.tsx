@@ -54,7 +54,7 @@ export function NoteEditor({ highlight, onClose }: NoteEditorProps): ReactElemen
   const leave = (): void => (isChanged || isBusy ? setQuestion('discard') : onClose());
 
   return (
-    <Overlay dimmed label={t('notes.editor')} onClose={leave}>
+    <Overlay dimmed isCovered={question !== undefined} label={t('notes.editor')} onClose={leave}>
       <KeyboardAvoidingView
         behavior="padding"
         className="mt-auto max-h-full w-full max-w-xl self-center"

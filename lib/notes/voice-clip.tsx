@@ -58,9 +58,9 @@ export function RecordingBar({ onStop }: { onStop: () => void }): ReactElement {
     return () => clearInterval(timer);
   }, []);
   return (
-    <View className="flex-row items-center gap-2 rounded-card bg-tint pl-3">
+    <View className="flex-row flex-wrap items-center justify-end gap-2 rounded-card bg-tint pl-3">
       <Icon name="record-circle" color="wrong" />
-      <Text role="timer" className="flex-1 text-base tabular-nums text-ink">
+      <Text role="timer" className="grow text-base tabular-nums text-ink">
         {`${clockTime(seconds)} / ${clockTime(LONGEST_CLIP_SECONDS)}`}
       </Text>
       <Button icon="stop" label={t('notes.stop')} onPress={onStop} />

@@ -25,7 +25,7 @@ const LOOKS: Record<Grade, { color: string; impact: ImpactFeedbackStyle }> = {
   hard: { color: 'text-hint', impact: ImpactFeedbackStyle.Medium },
   known: { color: 'text-correct', impact: ImpactFeedbackStyle.Light },
 };
-const KEY = 'min-h-16 flex-1 items-center justify-center rounded-card px-1';
+const KEY = 'min-h-16 min-w-[30%] grow items-center justify-center rounded-card px-1';
 
 interface CardTurnProps {
   lemmaId: string;
@@ -56,7 +56,7 @@ export function CardTurn({ lemmaId, onGrade }: CardTurnProps): ReactElement {
         </Suspense>
       </Scroller>
       <Dock>
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           {isRevealed ? (
             GRADES.map((grade) => (
               <Touchable key={grade} className={`${KEY} bg-card`} onPress={() => give(grade)}>

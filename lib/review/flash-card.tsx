@@ -14,6 +14,8 @@ import { ExampleLine } from '../words/example';
 import type { CardFace } from './cards';
 
 const DURATION_MS = 180;
+/** At the full size, such a word would break across two lines on a small phone. */
+const LONG_WORD = /\S{17}/;
 
 /** Fades in from this far to the right and below. */
 function SlideIn({
@@ -75,14 +77,14 @@ export function FlashCard({
   return (
     <SlideIn x={48}>
       <Card className="min-h-96 px-4 pb-2 pt-3">
-        <View className="h-6 items-start">
+        <View className="min-h-6 items-start">
           {face.stage === null && <Badge>{t('review.newWord')}</Badge>}
         </View>
         <View className="items-center gap-1 pb-5 pt-10">
           <Text
             role="heading"
             aria-level={2}
-            className="max-w-full text-center text-3xl font-bold text-ink"
+            className={`max-w-full text-center font-bold text-ink md:text-4xl ${LONG_WORD.test(face.word) ? 'text-2xl' : 'text-3xl'}`}
           >
             {face.word}
           </Text>

@@ -2,10 +2,11 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Day } from '@/core/study/days';
 
+import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 
 export function waitName(days: number, t: TFunction): string {
@@ -14,10 +15,11 @@ export function waitName(days: number, t: TFunction): string {
 }
 
 export function NextDue({ day }: { day: Day | null }): ReactElement | null {
-  const { t, i18n } = useTranslation();
+  const t = useText();
+  const language = useLanguage();
   if (day === null) return null;
   const due = parseISO(day);
-  const date = due.toLocaleDateString(i18n.language, { month: 'long', day: 'numeric' });
+  const date = due.toLocaleDateString(language, { month: 'long', day: 'numeric' });
   const when = waitName(differenceInCalendarDays(due, new Date()), t);
   return (
     <Text className="text-center text-sm text-muted">{t('review.nextDue', { date, when })}</Text>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge, Row } from '../components/surfaces';
+import { useLanguage } from '../i18n/i18n';
+import { useText } from '../i18n/text-context';
 import { linkTo } from '../shell/links';
 import { syncState, useSyncStatus } from './status';
 import { syncNow } from './sync';
@@ -16,10 +17,11 @@ const ICONS = {
 } as const;
 
 export function SyncRow(): ReactElement {
-  const { t, i18n } = useTranslation();
+  const t = useText();
+  const language = useLanguage();
   const status = useSyncStatus();
   const state = syncState(status);
-  const time = new Date(status.syncedAt).toLocaleTimeString(i18n.language, {
+  const time = new Date(status.syncedAt).toLocaleTimeString(language, {
     hour: '2-digit',
     minute: '2-digit',
   });

@@ -73,7 +73,7 @@ export function SavedWordList({
   return (
     <FlatList
       className="flex-1"
-      contentContainerClassName="w-full max-w-reading self-center"
+      contentContainerClassName="w-full max-w-reading self-center md:px-3"
       keyboardShouldPersistTaps="handled"
       data={words}
       extraData={selected}

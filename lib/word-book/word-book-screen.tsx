@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Button, IconButton } from '../components/buttons';
 import { Notice } from '../components/notice';
-import { Dock, Screen } from '../components/screen';
+import { Dock, Screen, Scroller } from '../components/screen';
 import { showToast } from '../components/toast';
 import { logError } from '../diagnostics/error-log';
 import { useText } from '../i18n/text-context';
@@ -80,14 +80,16 @@ export function WordBookScreen(): ReactElement {
       actions={!isEmpty && actions}
     >
       {isEmpty && (
-        <Notice
-          icon="star-plus-outline"
-          title={t('wordBook.empty')}
-          detail={t('wordBook.emptyHint')}
-        >
-          <Button label={t('wordBook.goSearch')} onPress={() => router.dismissTo('/')} />
-          <Button quiet label={t('wordBook.import.title')} onPress={startImport} />
-        </Notice>
+        <Scroller>
+          <Notice
+            icon="star-plus-outline"
+            title={t('wordBook.empty')}
+            detail={t('wordBook.emptyHint')}
+          >
+            <Button label={t('wordBook.goSearch')} onPress={() => router.dismissTo('/')} />
+            <Button quiet label={t('wordBook.import.title')} onPress={startImport} />
+          </Notice>
+        </Scroller>
       )}
       {!isEmpty && words !== undefined && folders !== undefined && (
         <>
