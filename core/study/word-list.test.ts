@@ -24,6 +24,7 @@ test.each([
     'bueno, na adj. 好\nalumno/a\nprofesor, ra\nperro, ya',
     ['bueno', 'alumno', 'profesor', 'perro', 'ya'],
   ],
+  ['el abuelo / la abuela\nmalo, la adj. 坏', ['el abuelo', 'la abuela', 'malo']],
   ['# lección 1\n第一课\n¡hola!\nｃａｓａ\n---', ['第一课', 'hola', 'casa']],
 ])('the list %j', (text, items) => {
   expect(parseWordList(text)).toEqual(items);

@@ -23,9 +23,9 @@ const SEPARATOR = /[,;:=|/、。\p{Script=Han}]+| [-–—] /u;
 const LATIN = /\p{Script=Latin}/u;
 const CLASS_MARK =
   /(?<!\p{Script=Latin})(?:[mfnsv]|v[tir]|pl|tr|intr|prnl|adj|adv|pron|prep|conj|interj|loc|art|num)\./gu;
-/** As in bueno, na and alumno/a. */
+/** As in bueno, na and alumno/a, but not the article in abuelo, la abuela. */
 const FEMININE_ENDING =
-  /(?<=([a-zñ]{0,2})o|[oóé]([rns])) ?[,/] ?-?([a-zñ]{0,2})a(?!\p{Script=Latin})/gu;
+  /(?<=([a-zñ]{0,2})o|[oóé]([rns])) ?[,/] ?-?(?!la \p{Script=Latin})([a-zñ]{0,2})a(?!\p{Script=Latin})/gu;
 
 function withoutFeminine(text: string): string {
   return text.replace(FEMININE_ENDING, (whole, beforeO?: string, last?: string, onset?: string) =>
@@ -38,8 +38,7 @@ function itemsOfLine(line: string): string[] {
     .replace(NUMBERING, '')
     .split(CELL_BORDER)
     .find((each) => LATIN.test(each));
-  const items = withoutFeminine(withoutBrackets(cleanText(cell ?? '')))
-    .replace(CLASS_MARK, '')
+  const items = withoutFeminine(withoutBrackets(cleanText(cell ?? '')).replace(CLASS_MARK, ''))
     .split(SEPARATOR)
     .filter((item) => LATIN.test(item))
     .map((item) => wordsOf(item).join(' '));
