@@ -69,18 +69,29 @@ export interface ListMatches {
   missing: string[];
 }
 
+const lowerWordsOf = (item: string): string[] => wordsOf(item.toLowerCase());
+
+async function formsOf(packs: readonly Pack[], batch: string[]): Promise<FoundForms['found']> {
+  const hypotheses = batch
+    .map(lowerWordsOf)
+    .flatMap((words) => hypothesesFor(words, 0, words.length));
+  return hypotheses.length === 0 ? [] : (await findForms(packs, hypotheses)).found;
+}
+
 export async function findListed(packs: readonly Pack[], items: string[]): Promise<ListMatches> {
   const lemmas: Lemma[] = [];
   const missing: string[] = [];
+  const batchAt = (start: number): string[] => items.slice(start, start + ITEMS_A_QUERY);
+  let next = formsOf(packs, batchAt(0));
   for (let start = 0; start < items.length; start += ITEMS_A_QUERY) {
-    const batch = items
-      .slice(start, start + ITEMS_A_QUERY)
-      .map((item) => ({ item, words: wordsOf(item.toLowerCase()) }));
-    const hypotheses = batch.flatMap(({ words }) => hypothesesFor(words, 0, words.length));
-    const { found } = await findForms(packs, hypotheses);
+    const found = await next;
+    // The database works on the next batch while this one is ranked.
+    next = formsOf(packs, batchAt(start + ITEMS_A_QUERY));
+    // A query leaves only once the running code yields.
+    await Promise.resolve();
     const byItem = groupBy(found, ({ hypothesis }) => hypothesis.typed);
-    for (const { item, words } of batch) {
-      const lemma = listedLemma(byItem.get(words.join(' ')) ?? []);
+    for (const item of batchAt(start)) {
+      const lemma = listedLemma(byItem.get(lowerWordsOf(item).join(' ')) ?? []);
       if (lemma === undefined) missing.push(item);
       else lemmas.push(lemma);
     }

@@ -1,5 +1,5 @@
 import { sha1 } from '@noble/hashes/legacy';
-import { concatBytes, hexToBytes, utf8ToBytes } from '@noble/hashes/utils';
+import { hexToBytes } from '@noble/hashes/utils';
 import uuid from 'react-native-uuid';
 
 const NAMESPACE = hexToBytes('5c1f0b0e8a3d4c579b6e2f4d7a91c3e8');
@@ -11,9 +11,8 @@ const NAMESPACE = hexToBytes('5c1f0b0e8a3d4c579b6e2f4d7a91c3e8');
  * react-native-uuid's own `v5` takes the digest's hex digits for its bytes, which is not the standard.
  */
 export function nameId(name: string): string {
-  const bytes = Array.from(sha1(concatBytes(NAMESPACE, utf8ToBytes(name))), (byte, index) => {
-    if (index === 6) return (byte & 0x0f) | 0x50;
-    return index === 8 ? (byte & 0x3f) | 0x80 : byte;
-  });
-  return uuid.unparse(bytes);
+  const bytes = sha1.create().update(NAMESPACE).update(name).digest();
+  bytes[6] = ((bytes[6] ?? 0) & 0x0f) | 0x50;
+  bytes[8] = ((bytes[8] ?? 0) & 0x3f) | 0x80;
+  return uuid.unparse([...bytes]);
 }
