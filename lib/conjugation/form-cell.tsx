@@ -28,12 +28,18 @@ function CopyKey({ onCopy }: { onCopy: () => void }): null {
   return null;
 }
 
+const SHAPES = {
+  row: 'flex-row items-center gap-2 px-4',
+  stack: 'flex-1 px-2',
+  bare: 'flex-1 justify-center px-2',
+};
+
 interface FormCellProps {
   /** Who or what the form is for. */
   label: string;
   cell: Cell;
   /** `row` puts the label beside the form, `stack` above it, and `bare` only reads it out. */
-  layout: 'row' | 'stack' | 'bare';
+  layout: keyof typeof SHAPES;
   isCurrent?: boolean;
 }
 
@@ -43,14 +49,12 @@ export function FormCell({ label, cell, layout, isCurrent = false }: FormCellPro
   const texts = cell.map(({ text }) => text);
   const [hasFocus, setFocus] = useState(false);
   const copy = (): void => copyText(texts.join(' / '));
-  const shape =
-    layout === 'row' ? 'flex-row items-center gap-2 px-4' : 'flex-1 justify-center px-2';
   return (
     <Touchable
       aria-label={`${label}: ${texts.length === 0 ? t('conjugation.noForm') : texts.join(' / ')}`}
       aria-current={isCurrent}
       disabled={cell.length === 0}
-      className={`py-1 ${shape} ${isCurrent ? 'bg-tint' : ''}`}
+      className={`py-1 ${SHAPES[layout]} ${isCurrent ? 'bg-tint' : ''}`}
       onPress={() => {
         startPlaying(speak(texts.join(', ')));
       }}
