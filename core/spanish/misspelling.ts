@@ -56,7 +56,7 @@ for (const [pairs, cost] of CHEAP_SWAPS) {
   }
 }
 const TRANSPOSITION_COST = 0.6;
-/** Two letters left out together, inside a long word: vaciones. */
+/** Two letters left out together, inside a long word: univerdad. */
 const LOST_SYLLABLE_COST = 1.1;
 const FIRST_LETTER_COST = 0.4;
 

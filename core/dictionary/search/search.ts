@@ -75,7 +75,7 @@ function spellingOf({ lemma, via }: Reading): string {
   return via?.form ?? lemma.headword;
 }
 
-/** A slip often spells a rarer diminutive or a command for vos by chance: estillos, preguntá. */
+/** A slip often spells a rarer diminutive or a command for vos by chance: musica, comprá. */
 function mayBeChance({ via }: Reading): boolean {
   if (via?.derivation === 'diminutive') return !/it[oa]s?$/.test(via.form);
   return via?.slots.join() === 'imperative.affirmative/vos';
