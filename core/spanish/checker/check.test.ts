@@ -37,6 +37,7 @@ test('a finding is filed under what the learner has to study', async () => {
   const filed = async (text) =>
     (await checkText(packs, text)).map(({ kind, article }) => `${kind} ${article}`);
   expect(await filed('Ayer mi padre compro pan.')).toEqual(['accent written-accents']);
+  expect(await filed('Me llamo es Lin.')).toEqual(['calque pronominal-verbs']);
   expect(await filed('Ayer buscé el libro.')).toEqual(['irregularForm spelling-changes']);
   expect(await filed('Mañana haceré la cena.')).toEqual(['irregularForm irregular-future']);
 });

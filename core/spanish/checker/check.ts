@@ -65,10 +65,13 @@ function isSpanish(tokens: Token[]): boolean {
 function explanationOf(
   rule: Rule,
   token: Token,
-  { first = token, text, article }: Fix,
+  { first = token, last = token, text, article }: Fix,
 ): Explanation {
   const lacksAccent =
-    first.is('VERB') && rule.kind !== 'accent' && removeAcute(text ?? '') === first.word;
+    first === last &&
+    first.is('VERB') &&
+    rule.kind !== 'accent' &&
+    removeAcute(text ?? '') === first.word;
   return lacksAccent ? { ...rule, ...VERB_ACCENT } : { ...rule, article: article ?? rule.article };
 }
 

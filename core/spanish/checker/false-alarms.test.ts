@@ -20,6 +20,13 @@ async function flagged(sentences: string[]) {
 
 const split = (text: string) => text.trim().split(/\s*[|\n]\s*/);
 
+test('a mark inside a name, a number or a face needs no space', async () => {
+  const marked = split(`
+    Vivo en EE.UU. desde mayo. | Salgo a las 8:30 a.m. todos los días. | Mide 1,75 metros.
+    Uso Node.js en clase. | Llego mañana :) | Llego mañana :D | Espera ... ya voy.`);
+  expect(await flagged(marked)).toEqual([]);
+});
+
 test('regional usage is no error', async () => {
   const regional = split(`
     Vos tenés razón. | ¿Vos querés venir? | Vení acá, che. | Vos sos mi amigo. | ¿Qué tú quieres?

@@ -21,7 +21,7 @@ function spanishMark(mark: Token): Fix | undefined {
       ? { first: prev, text: `${prev.text} ${text}`, names: { from: mark.text, to: text } }
       : { text };
   }
-  const needsSpace = next.gap === '' && next.is('-PUNCT&-EDGE|¿|¡');
+  const needsSpace = next.gap === '' && next.is('-PUNCT&-EDGE|¿|¡|“');
   return needsSpace
     ? { last: next, text: `${text} ${next.text}`, names: { from: mark.text, to: text } }
     : { text };
@@ -53,6 +53,27 @@ function openingMark(closing: Token): Fix | undefined {
     last: first,
     text: mark + first.text,
     names: { mark, closing: closing.text, from: first.text },
+  };
+}
+
+/** Whether a word follows a mark with no space between. Not so in EE.UU., Node.js or :D. */
+function runsOn({ word, prev, next }: Token): boolean {
+  if (next.gap !== '') return false;
+  return word === '.'
+    ? /\p{Ll}{2}$/u.test(prev.text) && /^(?:\p{Lu}\p{Ll}|[¿¡])/u.test(next.text)
+    : next.is('¿|¡|y|o|a') || /^\p{Script=Latin}{2}/u.test(next.text);
+}
+
+function spacedMark(mark: Token): Fix | undefined {
+  const { prev, next } = mark;
+  const lacksSpace = runsOn(mark);
+  const isDetached = mark.gap === ' ' && (lacksSpace || next.gap !== '' || next.is('EDGE'));
+  if (prev.is('EDGE|PUNCT|FOREIGN') || (!lacksSpace && !isDetached)) return undefined;
+  return {
+    first: isDetached ? prev : mark,
+    last: lacksSpace ? next : mark,
+    text: (isDetached ? prev.text : '') + mark.text + (lacksSpace ? ` ${next.text}` : ''),
+    names: { mark: mark.text, prev: prev.text },
   };
 }
 
@@ -151,4 +172,15 @@ export const PUNCTUATION_RULES: Rule[] = [
     EDGE [de hecho] !PUNCT|EDGE → $1 $2,
     EDGE [hola] NAME|me|soy|mi → $1,`,
   ),
+  {
+    id: 'mark-spacing',
+    kind: 'punctuation',
+    reason: {
+      zh: '“{mark}”要紧跟在 {prev} 后面，与下一个词之间空一格。',
+      en: '{mark} goes right after {prev}, with a space before the next word.',
+      es: '{mark} va pegado a {prev} y separado de la palabra siguiente.',
+    },
+    on: ',|.|;|:|?|!',
+    fix: spacedMark,
+  },
 ];

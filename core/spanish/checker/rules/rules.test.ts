@@ -8,6 +8,7 @@ const packs = corePacks();
 
 /** A rule's id, then sentences in which it turns [this>into this]. */
 const CASES = `
+mark-spacing: Hola[,vivo>, vivo] aquí[.Soy>. Soy] Ana. | Vivo [aquí ,>aquí,] en [Pekín .>Pekín.]
 chinese-mark: Tengo un perro[，un>, un] gato y un pez[。>.] | Leí[《> «]Platero[》>»].
 word-division: [Aveces>A veces] ceno fuera. | Ven [con migo>conmigo].
 english-word: Compré pan [and>y] leche.

@@ -1,5 +1,6 @@
 /** Tenses that clash with the sentence's own words for time. */
-import type { Rule } from '../rule';
+import type { Tense } from '../../slots';
+import type { Fix, Rule } from '../rule';
 import { mainVerbBeside, sentenceStart, verbAfter, verbsAround } from '../syntax/clause';
 import { conjugated, personsOf } from '../syntax/inflect';
 import { comingTimeAt, pastTimeAt } from '../syntax/time';
@@ -35,6 +36,10 @@ function tellsAge(verb: Token): boolean {
   return (
     verb.is('~ser|fui|fue') && verb.after('un|una|muy|más').is('~niño|~pequeño|~joven|~adolescente')
   );
+}
+
+function inTense(verb: Token, tense: Tense, names: Fix['names']): Fix {
+  return { first: verb, last: verb, text: conjugated(verb, { tense }), names };
 }
 
 export const TENSE_RULES: Rule[] = [
@@ -131,12 +136,7 @@ export const TENSE_RULES: Rule[] = [
         verb.is('@stative') || (tellsAge(frame) && frame.is('~ser'))
           ? 'indicative.imperfect'
           : 'indicative.preterite';
-      return {
-        first: verb,
-        last: verb,
-        text: conjugated(verb, { tense }),
-        names: { time: textOf(span(opener, frame)) },
-      };
+      return inTense(verb, tense, { time: textOf(span(opener, frame)) });
     },
   },
   {
@@ -161,12 +161,7 @@ export const TENSE_RULES: Rule[] = [
         verb.is('@stative') || main.is('@imperfect') || opener.is('mientras')
           ? 'indicative.imperfect'
           : 'indicative.preterite';
-      return {
-        first: verb,
-        last: verb,
-        text: conjugated(verb, { tense }),
-        names: { main: main.word, opener: opener.word },
-      };
+      return inTense(verb, tense, { main: main.word, opener: opener.word });
     },
   },
   {
@@ -183,12 +178,7 @@ export const TENSE_RULES: Rule[] = [
       const verb = que.prev.is('~pensar&@imperfect|~creer&@past') ? verbAfter(que) : undefined;
       if (verb?.is('@present|@future') !== true) return undefined;
       const tense = verb.is('@future') ? 'indicative.conditional' : 'indicative.imperfect';
-      return {
-        first: verb,
-        last: verb,
-        text: conjugated(verb, { tense }),
-        names: { main: que.prev.word },
-      };
+      return inTense(verb, tense, { main: que.prev.word });
     },
   },
 ];
