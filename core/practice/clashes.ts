@@ -2,6 +2,7 @@
 import { list } from '../spanish/checker/words/list';
 import { CLITICS } from '../spanish/clitics';
 import { isFiniteSlot } from '../spanish/slots';
+import type { Slot } from '../spanish/slots';
 import { canFill, isOnlyConjugated } from './words';
 import type { Word } from './words';
 
@@ -38,7 +39,17 @@ const isSurelyConjugated: Test = (word) => {
   );
 };
 
+const onlyVerbIn =
+  (...slots: Slot[]): Test =>
+  ({ readings, pos }) =>
+    pos === 'verb' &&
+    readings.length > 0 &&
+    readings.every(
+      ({ lemma, via }) => lemma.pos === 'verb' && slots.includes(via?.slots[0] ?? 'base'),
+    );
+
 const ARTICLES = 'el la los las un al del mi mis tu tus su sus';
+const DEMONSTRATIVES = 'este esta estos estas ese esa esos esas';
 const WEAK_PRONOUNS = 'me te se le les nos os';
 const PREPOSITIONS = 'en con por para desde hacia';
 const CONJUNCTIONS = 'y pero porque cuando aunque';
@@ -48,7 +59,10 @@ const CLASHES: [Set<string>, Test][] = [
   [list('el un al del mi mis tu tus su sus muy cada'), isSurelyConjugated],
   [list(ARTICLES), oneOf(ARTICLES, WEAK_PRONOUNS, PREPOSITIONS, CONJUNCTIONS)],
   [list('un mi mis tu tus su sus'), oneOf('a de que una')],
-  [list('muy tan'), oneOf('el la los las un una que', WEAK_PRONOUNS, CONJUNCTIONS)],
+  [list('muy tan'), oneOf('el la los las un una que', DEMONSTRATIVES, WEAK_PRONOUNS, CONJUNCTIONS)],
+  // An infinitive that serves as a noun is masculine and singular.
+  [list('la los las mis tus sus'), either(onlyVerbIn('base', 'gerund'), oneOf('toda todos todas'))],
+  [list('un al del mi tu su'), onlyVerbIn('gerund')],
   [
     list('a de en con por sin desde hacia ante'),
     either(isSurelyConjugated, oneOf(WEAK_PRONOUNS, 'y pero porque con conmigo')),

@@ -36,6 +36,12 @@ export function mayBeMainVerb(word: Word, place: number, words: Word[]): boolean
     !canFill(common, isFiniteSlot)
   )
     return false;
+  // Correr como el viento, fuerte como un roble.
+  const compares =
+    place === 1 &&
+    word.spelling === 'como' &&
+    (before?.pos === 'verb' || before?.pos === 'adjective');
+  if (compares && before.marks === '') return false;
   if (word.pos === 'preposition')
     return next.pos === 'preposition' || (word.spelling === 'bajo' && words.length > 3);
   const isModified =
@@ -69,6 +75,11 @@ function isFormula(words: Word[]): boolean {
   );
 }
 
+/** El tren que sale a las dos. */
+function opensWithRelative([first, second, third]: Word[]): boolean {
+  return first?.pos === 'determiner' && second?.pos === 'noun' && third?.spelling === 'que';
+}
+
 export function isFragment(words: Word[]): boolean {
   const [first, last] = [words[0], words.at(-1)];
   if (first === undefined || last === undefined) return true;
@@ -79,6 +90,7 @@ export function isFragment(words: Word[]): boolean {
     last.lemma === 'ser' && words.length <= 3 && first.pos === 'determiner' && last.marks === '.';
   if (lacksPredicate) return true;
   const needsMainClause =
-    SUBORDINATING.has(first.spelling) && !words.some(({ marks }) => /[,?!]/.test(marks));
+    (SUBORDINATING.has(first.spelling) || opensWithRelative(words)) &&
+    !words.some(({ marks }) => /[,?!]/.test(marks));
   return words.filter(mayBeMainVerb).length < (needsMainClause ? 2 : 1) && !isFormula(words);
 }

@@ -29,6 +29,7 @@ export interface RuleJudgement {
 function tidy(typed: string): string {
   return typed
     .replace(/\p{Cf}/gu, '')
+    .replace(/[０-９Ａ-Ｚａ-ｚ]/g, (wide) => wide.normalize('NFKC'))
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();

@@ -21,6 +21,7 @@ async function judge(word, sentence, challenge = undefined) {
 test.each([
   ['llover', 'Llueve.'],
   ['comer', 'Como pan.'],
+  ['comer', 'Ｃｏｍｏ ｐａｎ.'],
   ['comer', '¿Ya has comido?'],
   ['trabajar', 'Trabajo en un banco.'],
   ['ir', '¡Vámonos!'],
@@ -45,6 +46,9 @@ test.each([
   ['vivir', 'Vivo aquí desde hace un mes.'],
   ['nadar', 'Nado de vez en cuando.'],
   ['estudiar', 'Estudio y trabajo.'],
+  ['tren', 'El tren que sale ahora va a Toledo.'],
+  ['comer', 'Siempre como en casa.'],
+  ['comer', 'Antes de salir como algo.'],
   ['sala', 'Estamos en la sala de espera.'],
 ])('%s is used, in a correct sentence: %s', async (word, sentence) => {
   expect(await judge(word, sentence)).toMatchObject({ score: 100, faults: [] });
@@ -71,6 +75,8 @@ test.each([
   ['fragment', 'comer', 'Comer mucha fruta.'],
   ['fragment', 'comer', 'Quiero comer con'],
   ['fragment', 'llegar', 'Cuando llegamos al hotel.'],
+  ['fragment', 'nadar', 'Nadar como un pez.'],
+  ['fragment', 'tren', 'El tren que sale a las dos.'],
   ['repetition', 'comer', 'Come come come.'],
   ['repetition', 'gustar', 'Me gusta me gusta me gusta.'],
   ['scrambled', 'perro', 'Perro el en corrió de parque mi rápido.'],
@@ -78,6 +84,13 @@ test.each([
   const { faults, score } = await judge(word, sentence);
   expect(faults).toContain(fault);
   expect(score).toBeLessThan(PASS_SCORE);
+});
+
+test.each([
+  ['libro', 'Es muy este caro libro.'],
+  ['ropa', 'Estoy mis lavando ropas.'],
+])('words that cannot be neighbours fail: [%s] %s', async (word, sentence) => {
+  expect((await judge(word, sentence)).score).toBeLessThan(PASS_SCORE);
 });
 
 test('hardly any shuffle of a sentence scores well', async () => {
@@ -103,6 +116,15 @@ test('an accent costs less than an agreement, and two errors more than one', asy
   ];
   const results = await Promise.all(sentences.map((sentence) => judge('canción', sentence)));
   expect(results.map(({ score }) => score)).toEqual([92, 78, 56]);
+});
+
+test.each([
+  ['¿Dónde vives.', 'vives?'],
+  ['Vivo aquí,', 'aquí.'],
+  ['Vivo aqui', 'aquí.'],
+])('"%s" needs another end', async (sentence, replacement) => {
+  const { corrections } = await judge('vivir', sentence);
+  expect(corrections).toMatchObject([{ end: sentence.length, replacement }]);
 });
 
 test('advice on style costs nothing', async () => {

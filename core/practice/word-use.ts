@@ -50,7 +50,10 @@ function headwordsAt(word: Word, place: number, words: Word[]): string[] {
   ].map((headword) => headword.toLowerCase());
 }
 
-/** Whether a verb stands before the place, with no conjunction or comma since. An opening infinitive is a subject. */
+/**
+ * Whether a verb stands before the place, with no conjunction or comma since. An infinitive that
+ * no other verb precedes does not count: antes de salir como algo.
+ */
 function isInClauseWithVerb(place: number, words: Word[]): boolean {
   const nearest = words
     .slice(0, place)
@@ -62,7 +65,7 @@ function isInClauseWithVerb(place: number, words: Word[]): boolean {
   return (
     nearest?.pos === 'verb' &&
     nearest.marks === '' &&
-    !(nearest === words[0] && nearest.slot === 'base')
+    !(nearest.slot === 'base' && nearest === words.find(({ pos }) => pos === 'verb'))
   );
 }
 
