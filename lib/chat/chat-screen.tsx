@@ -44,7 +44,10 @@ function ChatComposer({ thread, finishing }: Chat): ReactElement {
         draft={thread.draft}
         isBusy={isListening || isWaiting}
         onChange={thread.setDraft}
-        onSend={thread.send}
+        onSend={(text) => {
+          dictation.clearFault();
+          thread.send(text);
+        }}
       >
         <IconButton
           icon={isListening ? 'stop-circle' : 'microphone'}

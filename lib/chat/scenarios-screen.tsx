@@ -52,13 +52,13 @@ function ScenarioTile({
 }): ReactElement {
   const language = useLanguage();
   return (
-    <View className="w-1/3 p-1">
+    <View className="w-1/3 p-1 sm:w-1/5">
       <Touchable
         className="grow items-center gap-0.5 rounded-card bg-card px-1 py-3"
         onPress={onPress}
       >
         <Icon name={scenario.icon as IconName} size={28} color="link" />
-        <Text className="text-center text-sm text-ink">{scenario.title[language]}</Text>
+        <Text className="max-w-full text-center text-sm text-ink">{scenario.title[language]}</Text>
         <Text className="text-xs text-muted">{scenario.level}</Text>
       </Touchable>
     </View>

@@ -16,10 +16,10 @@ export interface BannerProps {
 export function Banner({ icon, text, tone = 'hint', action }: BannerProps): ReactElement {
   return (
     <View
-      className={`my-1 min-h-11 flex-row items-center gap-2 rounded-card border bg-card py-1.5 pl-3 pr-1.5 ${tone === 'hint' ? 'border-hint' : 'border-wrong'}`}
+      className={`my-1 min-h-11 flex-row flex-wrap items-center justify-end gap-2 rounded-card border bg-card py-1.5 pl-3 pr-1.5 ${tone === 'hint' ? 'border-hint' : 'border-wrong'}`}
     >
       <Icon name={icon} size={20} color={tone} />
-      <Text role="alert" className="flex-1 text-sm text-ink">
+      <Text role="alert" className="shrink grow basis-2/5 text-sm text-ink">
         {text}
       </Text>
       {action !== undefined && <Button quiet {...action} />}

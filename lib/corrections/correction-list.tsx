@@ -1,14 +1,18 @@
+import { use } from 'react';
 import type { ReactElement } from 'react';
 
 import type { Correction } from '@/core/protocol/ai/corrections';
 
 import { Icon } from '../components/icon';
 import { Badge } from '../components/surfaces';
+import { IsFirstDraft } from '../hooks/use-gradual';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { ArticleLink } from './article-link';
 import { ChangeText } from './inline-corrections';
 import { useKindName } from './kind-name';
+
+const FIRST_ROWS = 8;
 
 function CorrectionRow({
   text,
@@ -20,6 +24,14 @@ function CorrectionRow({
   const t = useText();
   const kindName = useKindName();
   const { severity, kind, reason, article, source } = correction;
+  // A mark alone is hard to see, and to find in the text.
+  const isMark = /^\p{P}/u.test(text.slice(correction.start));
+  const wordBefore =
+    isMark &&
+    text
+      .slice(0, correction.start)
+      .split(/[\s\p{P}]/u)
+      .at(-1);
   return (
     <ArticleLink article={article} className="gap-1">
       <View className="flex-row items-center gap-2">
@@ -40,6 +52,7 @@ function CorrectionRow({
         )}
       </View>
       <Text className="text-base text-ink">
+        {wordBefore}
         <ChangeText text={text} correction={correction} />
       </Text>
       <Text className="text-sm text-muted">
@@ -56,9 +69,10 @@ interface CorrectionListProps {
 
 /** Each correction with its reason, leading to the article that teaches it. It goes inside a `Card`. */
 export function CorrectionList({ text, corrections }: CorrectionListProps): ReactElement {
+  const shown = use(IsFirstDraft) ? corrections.slice(0, FIRST_ROWS) : corrections;
   return (
     <>
-      {corrections.map((correction) => (
+      {shown.map((correction) => (
         <CorrectionRow key={correction.start} text={text} correction={correction} />
       ))}
     </>

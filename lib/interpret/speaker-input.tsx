@@ -23,6 +23,10 @@ export function SpeakerInput({
   const [draft, setDraft] = useState('');
   if (blocker !== null) return blocker;
   const mode = dictation.fault === null ? chosen : 'typing';
+  const choose = (next: typeof chosen): void => {
+    dictation.clearFault();
+    setChosen(next);
+  };
   return (
     <>
       <DictationNotices {...dictation} />
@@ -32,10 +36,7 @@ export function SpeakerInput({
           choices={MODES}
           labelOf={(value) => t(`interpret.modes.${value}`)}
           selected={mode}
-          onSelect={(next) => {
-            dictation.clearFault();
-            setChosen(next);
-          }}
+          onSelect={choose}
         />
         <SpokenRepliesSwitch />
       </View>
@@ -49,6 +50,7 @@ export function SpeakerInput({
           draft={draft}
           onChange={setDraft}
           onSend={(text) => {
+            choose('typing');
             setDraft('');
             void onSaid(text, pair);
           }}

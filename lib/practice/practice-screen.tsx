@@ -27,10 +27,10 @@ function Outcome({ answer }: { answer: Answer }): ReactElement {
         <ResultView {...answer} />
       </Scroller>
       <Dock>
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button quiet icon="pencil-outline" label={t('practice.revise')} onPress={revise} />
           {!isLast && <Button quiet label={t('practice.finish')} onPress={endRound} />}
-          <View className="flex-1">
+          <View className="grow">
             {isLast ? (
               <Button label={t('practice.seeSummary')} onPress={endRound} />
             ) : (

@@ -12,7 +12,7 @@ function PartBar({ name, points, outOf }: ScorePart): ReactElement {
   const t = useText();
   const percent = (100 * points) / outOf;
   return (
-    <View role="listitem" className="shrink grow basis-[28%] justify-end gap-1">
+    <View role="listitem" className="shrink grow basis-[28%] justify-end gap-1 sm:basis-0">
       <Text className="text-xs text-muted">{t(`practice.parts.${name}`)}</Text>
       <View className="h-1 overflow-hidden rounded-full bg-rule">
         <View className={`h-full ${scoreLook(percent).fill}`} style={{ width: `${percent}%` }} />

@@ -16,6 +16,8 @@ import { useRecords } from '../storage/user-database';
 import { SAVED_KINDS, useKindParam } from './saved-kinds';
 
 const PAGE_SIZE = 30;
+/** More than two lines hold. The text that a row cuts off is still laid out. */
+const LONGEST_TITLE = 300;
 
 function SavedList({ kind }: { kind: AssistantKind }): ReactElement {
   const t = useText();
@@ -38,7 +40,7 @@ function SavedList({ kind }: { kind: AssistantKind }): ReactElement {
               onPress={() => router.push({ pathname: '/saved/[kind]/[id]', params: { kind, id } })}
             >
               <Text numberOfLines={2} className="text-base text-ink">
-                {SAVED_KINDS[kind].titleOf(input as never, language)}
+                {SAVED_KINDS[kind].titleOf(input as never, language).slice(0, LONGEST_TITLE)}
               </Text>
               <Text className="text-sm text-muted">{dates.format(new Date(createdAt))}</Text>
             </Touchable>

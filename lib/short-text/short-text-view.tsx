@@ -10,7 +10,7 @@ import { Banner } from '../components/banner';
 import { Chip } from '../components/buttons';
 import { Heading } from '../components/surfaces';
 import { useText } from '../i18n/text-context';
-import { Text } from '../platform/primitives';
+import { Text, View } from '../platform/primitives';
 import { openDocument } from '../reader/library';
 import { shelve } from './shelve';
 import { formatWordList } from './word-list';
@@ -30,7 +30,7 @@ export const ShortTextView = memo(function ShortTextView({
     />
   );
   return (
-    <>
+    <View className="pt-2">
       <Heading action={open}>{title}</Heading>
       <TextCard text={text} language="es">
         {bold.map(({ start, end }, place) => (
@@ -50,6 +50,6 @@ export const ShortTextView = memo(function ShortTextView({
         />
       )}
       {translation !== '' && <Points title={t('translate.result')} points={[translation]} />}
-    </>
+    </View>
   );
 });

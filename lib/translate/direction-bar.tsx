@@ -30,7 +30,7 @@ export function DirectionBar<From extends Source>({
   const nameOf = (language: Source): string => t(`textLanguages.${language}`);
   const change: typeof onChange = (next) => (next.from === next.to ? onSwap() : onChange(next));
   return (
-    <View className="flex-row items-center">
+    <View className="shrink flex-row flex-wrap items-center">
       <View role="group" aria-label={t('translate.from')}>
         <PickerChip
           title={t('translate.from')}

@@ -9,6 +9,7 @@ import { Points } from '../assistant/points';
 import { RulesOnlyNotice } from '../assistant/rules-only-notice';
 import { TextCard } from '../assistant/text-card';
 import { Heading } from '../components/surfaces';
+import { IsFirstDraft, useGradualCount } from '../hooks/use-gradual';
 import { useText } from '../i18n/text-context';
 
 export const WritingView = memo(function WritingView({
@@ -18,16 +19,19 @@ export const WritingView = memo(function WritingView({
 }: AiReply<WriteOutput> & { input: WriteInput }): ReactElement {
   const t = useText();
   const { text, corrections, unchecked, notes } = output;
-  const isUnchanged = input.mode === 'correct' && text === input.text;
-  return (
+  const isFirstDraft = useGradualCount(output, 0) === 0;
+  const isCorrection = input.mode === 'correct';
+  const isUnchanged = isCorrection && text === input.text;
+  const marked = corrections.length > 0 && (
     <>
+      <Heading>{t('write.corrections')}</Heading>
+      <CorrectionsCard text={input.text} corrections={corrections} />
+    </>
+  );
+  return (
+    <IsFirstDraft value={isFirstDraft}>
       {engine === 'rules' && <RulesOnlyNotice unchecked={unchecked} />}
-      {corrections.length > 0 && (
-        <>
-          <Heading>{t('write.corrections')}</Heading>
-          <CorrectionsCard text={input.text} corrections={corrections} />
-        </>
-      )}
+      {isCorrection && marked}
       {!(isUnchanged && unchecked.length > 0) && (
         <>
           <Heading>{t(isUnchanged ? 'output.noErrors' : `write.results.${input.mode}`)}</Heading>
@@ -35,6 +39,7 @@ export const WritingView = memo(function WritingView({
         </>
       )}
       <Points title={t('write.notes')} points={notes} />
-    </>
+      {!isCorrection && marked}
+    </IsFirstDraft>
   );
 });
