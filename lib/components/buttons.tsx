@@ -76,6 +76,7 @@ interface ChipProps extends ButtonProps {
   /** Makes the chip a switch. */
   checked?: boolean;
   detail?: string;
+  onPressIn?: () => void;
 }
 
 /** Looks small, and keeps a full touch target around it. */

@@ -48,8 +48,8 @@ export function hasNote({ noteText, audioKey, imageKey }: Highlight): boolean {
   return noteText !== '' || audioKey !== null || imageKey !== null;
 }
 
-export function readHighlights(db: SqlDatabase): Promise<Highlight[]> {
-  return db.all('SELECT * FROM highlight ORDER BY updatedAt DESC');
+export function readHighlights(db: SqlDatabase, limit = -1): Promise<Highlight[]> {
+  return db.all('SELECT * FROM highlight ORDER BY updatedAt DESC LIMIT :limit', { limit });
 }
 
 /** By spelling, as an entry page is, so that a note outlives a change in its lemma's class. */

@@ -11,6 +11,7 @@ import { Dock, Screen } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
+import { useGradualCount } from '../hooks/use-gradual';
 import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
 import { openEntry } from '../shell/links';
@@ -19,6 +20,9 @@ import { readHighlights } from './highlights';
 import type { Highlight } from './highlights';
 import { NoteCard } from './note-card';
 import { NoteEditor } from './note-editor';
+
+/** A screenful. The others are read a moment later. */
+const FIRST_NOTES = 8;
 
 function openPlace({ id, docId, title }: Highlight): void {
   if (docId === null) openEntry(title);
@@ -56,7 +60,8 @@ function NoteRow({
 
 export function NotesScreen(): ReactElement {
   const t = useText();
-  const all = useRecords(readHighlights);
+  const count = useGradualCount('notes', FIRST_NOTES);
+  const all = useRecords(readHighlights, count === Infinity ? undefined : count);
   const [query, setQuery] = useState('');
   const [opened, setOpened] = useState<Highlight>();
   const wanted = fold(query.trim());

@@ -44,10 +44,14 @@ export function readWords(
   );
 }
 
-export function readWordsOf(db: SqlDatabase, lemmaIds: readonly string[]): Promise<SavedWord[]> {
+function readWordsById(db: SqlDatabase, ids: string[]): Promise<SavedWord[]> {
   return db.all('SELECT * FROM word WHERE id IN (SELECT value FROM json_each(:ids))', {
-    ids: JSON.stringify(lemmaIds.map(nameId)),
+    ids: JSON.stringify(ids),
   });
+}
+
+export function readWordsOf(db: SqlDatabase, lemmaIds: readonly string[]): Promise<SavedWord[]> {
+  return readWordsById(db, lemmaIds.map(nameId));
 }
 
 export interface Folder {
@@ -67,14 +71,14 @@ export async function addWords(
   lemmas: readonly Lemma[],
   folder = DEFAULT_FOLDER,
 ): Promise<number> {
-  const present = new Set((await readWordsOf(db, lemmas.map(lemmaId))).map((word) => word.lemmaId));
-  const added = lemmas.filter((lemma) => !present.has(lemmaId(lemma)));
+  const added = new Map(lemmas.map((lemma) => [nameId(lemmaId(lemma)), lemma]));
+  for (const { id } of await readWordsById(db, [...added.keys()])) added.delete(id);
   // A millisecond apart, so that a list is reviewed in its own order.
-  const firstAt = Date.now() - added.length;
-  const words = added.map((lemma, place): SavedWord => {
+  const firstAt = Date.now() - added.size;
+  const words = Array.from(added, ([id, lemma], place): SavedWord => {
     const word = citationForm(lemma);
     return {
-      id: nameId(lemmaId(lemma)),
+      id,
       lemmaId: lemmaId(lemma),
       word,
       sortKey: fold(word.replace(/ñ/gi, `n${ENYE_MARK}`)).replace(/^\W+(?=\w)/, ''),
