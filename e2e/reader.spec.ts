@@ -126,6 +126,16 @@ test('the keyboard alone chooses words, looks one up, translates and highlights'
   await expect(book(page).getByRole('status')).toBeHidden();
 });
 
+test('Tab passes over a link that is out of sight, and keeps the place', async ({ page }) => {
+  await openNovel(page);
+  await shown(page, 'Pasó el día 40.').scrollIntoViewIfNeeded();
+  await book(page).press('ArrowRight');
+  await page.getByRole('toolbar').waitFor();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: '翻译', exact: true })).toBeFocused();
+  await expect(shown(page, 'Pasó el día 40.')).toBeInViewport();
+});
+
 test('a passage is read out in the voice of each of its languages', async ({ page }) => {
   const spoken = await installVoices(page, ['es-ES', 'zh-CN']);
   await page.goto('/reader');

@@ -1,6 +1,7 @@
 /** The dictionary's meanings of recognised text, with no network. */
 import { sortBy } from '../collections';
 import type { Pack } from '../dictionary/pack';
+import { meantLemma } from '../dictionary/search/equivalents';
 import { lookUp, search } from '../dictionary/search/search';
 import type { GlossedSegment } from '../dictionary/search/word-by-word';
 import { hasChinese, wordsOf } from '../spanish/text';
@@ -17,7 +18,12 @@ export async function meaningsOf(packs: readonly Pack[], text: string): Promise<
   const [whole, readings] = hasChinese(text)
     ? [text, hits]
     : [wordsOf(text).join(' '), await lookUp(packs, text)];
-  return [{ text: whole, readings: readings.slice(0, READINGS_SHOWN) }];
+  const shown = readings.slice(0, READINGS_SHOWN).map((hit) => ({
+    lemma: meantLemma(hit),
+    via: hit.via,
+    collocation: hit.equivalent?.collocation,
+  }));
+  return [{ text: whole, readings: shown }];
 }
 
 /** The word that is aimed at. Where a Chinese word begins and ends, only the dictionary can tell. */

@@ -1,7 +1,8 @@
+import { meaningsOf } from '../camera/meanings';
+import { unique } from '../collections';
 import { splitGloss, withoutBrackets } from '../dictionary/glosses';
 import type { Pack } from '../dictionary/pack';
 import { findForms } from '../dictionary/search/forms';
-import { search } from '../dictionary/search/search';
 import { glossSpanish, sentenceHypotheses } from '../dictionary/search/word-by-word';
 import { cleanText, wordsOf } from '../spanish/text';
 
@@ -19,7 +20,7 @@ function briefSenses(gloss: string): string[] {
   const senses = withoutBrackets(gloss)
     .split(/[；;]/)
     .flatMap((sense) => splitGloss(sense)[0]?.text ?? []);
-  return senses.length > 0 ? senses : (/[^（）()，；]+/.exec(gloss) ?? []);
+  return senses.length > 0 ? unique(senses) : (/[^（）()，；]+/.exec(gloss) ?? []);
 }
 
 /** A word or two under each word of a passage, from the dictionary alone. */
@@ -29,9 +30,9 @@ export async function glossPassage(
 ): Promise<GlossedWord[]> {
   const text = cleanText(passage);
   if (!/\p{Script=Latin}/u.test(text)) {
-    return (await search(packs, text)).gloss.map(({ text: word, readings: [best] }) => ({
+    return (await meaningsOf(packs, text)).map(({ text: word, readings: [best] }) => ({
       word,
-      meaning: best?.lemma.headword ?? '',
+      meaning: best?.collocation ?? best?.lemma.headword ?? '',
     }));
   }
   const { found } = await findForms(packs, sentenceHypotheses(wordsOf(text.toLowerCase())));

@@ -142,11 +142,18 @@ describe('passages', () => {
       { word: 'pan', meaning: expect.stringContaining('面包') },
       { word: 'Xqz', meaning: '' },
     ]);
+    const [{ meaning }] = await glossPassage(packs, 'subía');
+    expect(new Set(meaning.split('；')).size).toBe(2);
     expect(await glossPassage(packs, 'Compró pan. '.repeat(400))).toHaveLength(800);
     expect(await glossPassage(packs, '我去银行。')).toContainEqual({
       word: '银行',
       meaning: 'banco',
     });
+    for (const passage of ['我去火车站。', '火车站'])
+      expect(await glossPassage(packs, passage)).toContainEqual({
+        word: '火车站',
+        meaning: expect.stringContaining('estación'),
+      });
   });
 });
 

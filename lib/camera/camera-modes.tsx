@@ -7,6 +7,7 @@ import type { OcrLanguage } from '@/core/protocol/ocr';
 
 import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
+import { Scroller } from '../components/screen';
 import { TabStrip } from '../components/tab-strip';
 import { useText } from '../i18n/text-context';
 import { openPermissionSettings } from '../platform/permission-settings';
@@ -33,16 +34,18 @@ export function CameraModes({ language }: { language: OcrLanguage }): ReactEleme
 
   if (permission?.granted !== true) {
     return (
-      <Notice
-        icon={isDenied ? 'camera-off-outline' : 'camera-outline'}
-        title={t(isDenied ? 'camera.denied' : 'camera.asking')}
-        detail={t('camera.why')}
-      >
-        {isDenied && <Button label={t('camera.openSettings')} onPress={openPermissionSettings} />}
-        {permission?.canAskAgain === true && (
-          <Button quiet={isDenied} label={t('camera.askAgain')} onPress={() => void request()} />
-        )}
-      </Notice>
+      <Scroller>
+        <Notice
+          icon={isDenied ? 'camera-off-outline' : 'camera-outline'}
+          title={t(isDenied ? 'camera.denied' : 'camera.asking')}
+          detail={t('camera.why')}
+        >
+          {isDenied && <Button label={t('camera.openSettings')} onPress={openPermissionSettings} />}
+          {permission?.canAskAgain === true && (
+            <Button quiet={isDenied} label={t('camera.askAgain')} onPress={() => void request()} />
+          )}
+        </Notice>
+      </Scroller>
     );
   }
   return (

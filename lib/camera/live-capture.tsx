@@ -60,11 +60,12 @@ export function LiveCapture({ language }: { language: OcrLanguage }): ReactEleme
           ) : (
             <View aria-live="polite">
               <Card>
-                {word.readings.map(({ lemma, via }, place) => (
+                {word.readings.map(({ lemma, via, collocation }, place) => (
                   <WordRow
                     key={`${lemmaId(lemma)} ${place}`}
                     lemma={lemma}
                     via={via}
+                    collocation={collocation}
                     aside={hasChinese(word.text) ? word.text : undefined}
                     onPress={() => openEntry(lemma.headword, via?.form)}
                   />

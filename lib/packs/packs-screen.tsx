@@ -5,11 +5,10 @@ import { unique } from '@/core/collections';
 import { CORE_PACK } from '@/core/dictionary/pack';
 
 import { Banner } from '../components/banner';
-import { IconButton } from '../components/buttons';
 import { Screen, Scroller } from '../components/screen';
 import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
-import { linkTo } from '../shell/links';
+import { TransferButton } from '../transfer/transfer-button';
 import { PackCard } from './pack-card';
 import { packManager, usePacks, usePackState } from './packs';
 
@@ -22,17 +21,7 @@ export function PacksScreen(): ReactElement {
   // In the catalogue's order, so that a card stays where it is when its pack is installed.
   const ids = unique([CORE_PACK, ...[...catalogue, ...packs].map(({ id }) => id)]);
   return (
-    <Screen
-      title={t('packs.title')}
-      actions={
-        <IconButton
-          icon="wifi"
-          color="ink"
-          label={t('transfer.title')}
-          onPress={linkTo('/transfer')}
-        />
-      }
-    >
+    <Screen title={t('packs.title')} actions={<TransferButton />}>
       <Scroller>
         {ids.map((id) => (
           <PackCard key={id} id={id} />

@@ -28,7 +28,7 @@ export function DocumentRow({ document }: { document: LibraryDocument }): ReactE
         className="flex-1 flex-row items-center gap-3 py-3 pl-4"
         onPress={() => openDocument(id)}
       >
-        <View className="h-16 w-12 items-center justify-center rounded-chip border-l-4 border-accent bg-tint">
+        <View className="h-16 min-w-12 items-center justify-center rounded-chip border-l-4 border-accent bg-tint px-1">
           <Text className="text-xs font-semibold text-link">{type.toUpperCase()}</Text>
         </View>
         <View className="flex-1">

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 
-import { Button, IconButton } from '../components/buttons';
+import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { Dock, Screen, Scroller } from '../components/screen';
 import { Sheet } from '../components/sheet';
@@ -10,8 +10,8 @@ import { useGradualCount } from '../hooks/use-gradual';
 import { useText } from '../i18n/text-context';
 import { pickFile } from '../platform/pick-file';
 import { Text, View } from '../platform/primitives';
-import { linkTo } from '../shell/links';
 import { reportFailedSave, useRecords } from '../storage/user-database';
+import { TransferButton } from '../transfer/transfer-button';
 import { DocumentRow } from './document-row';
 import { readDocuments } from './documents';
 import { addFileToLibrary, describeFailure, openDocument } from './library';
@@ -40,18 +40,7 @@ export function LibraryScreen(): ReactElement {
   };
 
   return (
-    <Screen
-      isTab
-      title={t('tabBar.names.reader')}
-      actions={
-        <IconButton
-          icon="wifi"
-          color="ink"
-          label={t('transfer.title')}
-          onPress={linkTo('/transfer')}
-        />
-      }
-    >
+    <Screen isTab title={t('tabBar.names.reader')} actions={<TransferButton />}>
       <Scroller>
         <Card>
           {documents?.slice(0, drawn).map((document) => (

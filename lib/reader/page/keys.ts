@@ -30,6 +30,20 @@ function stepFrom(from: BookRange, isForward: boolean, shown: ShownSection[]): B
   return null;
 }
 
+const isWithin = (screen: DOMRect, { top, bottom }: DOMRect): boolean =>
+  bottom > screen.top && top < screen.bottom;
+
+/** Tab would scroll to a link or a gloss that is out of sight, and so lose the reader's place. */
+export function skipUnseenControls(book: HTMLElement, signal: AbortSignal): void {
+  const prepare = ({ key }: { key: string }): void => {
+    if (key !== 'Tab') return;
+    const screen = book.getBoundingClientRect();
+    for (const control of book.querySelectorAll<HTMLElement>('button, [role=link]'))
+      control.tabIndex = isWithin(screen, control.getBoundingClientRect()) ? 0 : -1;
+  };
+  addEventListener('keydown', prepare, { capture: true, signal });
+}
+
 /** Says whether the key did anything. */
 export function handleBookKey(
   { code, shiftKey, ctrlKey, metaKey, altKey, target, currentTarget: book }: KeyboardEvent,
@@ -42,7 +56,7 @@ export function handleBookKey(
   const boxes = Array.from(book.querySelectorAll('.selected'), (run) =>
     run.getBoundingClientRect(),
   );
-  const box = boxes.find(({ top, bottom }) => bottom > screen.top && top < screen.bottom);
+  const box = boxes.find((each) => isWithin(screen, each));
   // A selection that was scrolled away is left behind. One under a translation has no box at all.
   const chosen =
     box !== undefined || (boxes.length === 0 && shown.some((s) => s.index === selection?.section))

@@ -8,7 +8,7 @@ import type { BookRange, Passage, Place, Span } from '@/core/reader/place';
 
 import { listenForGestures } from './gestures';
 import type { Gestures } from './gestures';
-import { handleBookKey } from './keys';
+import { handleBookKey, skipUnseenControls } from './keys';
 import type { KeyActions } from './keys';
 import type { ReadingProps } from './page-props';
 import { SectionView } from './section-view';
@@ -74,9 +74,10 @@ export function ReadingView({ book, ...props }: ReadingProps & { book: Book }): 
     },
   });
   useEffect(() => {
+    if (scroller.current === null) return;
     const closing = new AbortController();
-    if (scroller.current !== null)
-      listenForGestures(scroller.current, () => gestures.current, closing.signal);
+    listenForGestures(scroller.current, () => gestures.current, closing.signal);
+    skipUnseenControls(scroller.current, closing.signal);
     return () => closing.abort();
   }, [gestures]);
 
