@@ -12,7 +12,7 @@ import { MarkedWord, NoteCards, useEntryHighlights } from '../notes/entry-notes'
 import { ExamFrequency } from '../papers/exam-frequency';
 import { Text, View } from '../platform/primitives';
 import { IpaLine } from '../pronunciation/word-sound';
-import { linkTo, openConjugation } from '../shell/links';
+import { linkTo, openConjugation, prepare } from '../shell/links';
 import { speak, startPlaying } from '../speech/player';
 import { SpeakButton } from '../speech/speak-button';
 import { citationForm, feminineMark } from '../words/notation';
@@ -36,7 +36,8 @@ export function EntryHeader({
   const bandSize = BAND_SIZES[Math.min(...lemmas.map(({ band }) => band ?? Infinity)) - 1];
   const isVerb = lemmas.some(({ pos }) => pos === 'verb') && !headword.includes(' ');
   const via = typed?.via ?? null;
-  const conjugate = (): void => openConjugation(headword, typed?.lemma.pos === 'verb' ? via : null);
+  const verbForm = typed?.lemma.pos === 'verb' ? via : null;
+  const conjugate = (): void => openConjugation(headword, verbForm);
   useShortcuts({ speak: () => startPlaying(speak(word)), ...(isVerb && { conjugate }) });
   return (
     <View className="px-4 pb-1">
@@ -62,7 +63,14 @@ export function EntryHeader({
         </View>
       )}
       <View className="mt-1 flex-row flex-wrap gap-x-2">
-        {isVerb && <Chip icon="table-large" label={t('conjugation.title')} onPress={conjugate} />}
+        {isVerb && (
+          <Chip
+            icon="table-large"
+            label={t('conjugation.title')}
+            onPressIn={() => openConjugation(headword, verbForm, prepare)}
+            onPress={conjugate}
+          />
+        )}
         <Chip
           icon="account-voice"
           label={t('speech.title')}

@@ -70,7 +70,11 @@ export const HitRow = memo(function HitRow(props: PlacedHit & { isChosen: boolea
       onPress={() => openHit(props)}
       action={
         isSpelled(hit) && lemma.pos === 'verb' && !lemma.headword.includes(' ')
-          ? { label: t('search.conjugate'), onPress: conjugate }
+          ? {
+              label: t('search.conjugate'),
+              onPressIn: () => openConjugation(lemma.headword, via, prepare),
+              onPress: conjugate,
+            }
           : undefined
       }
     />

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { readPage } from '@/core/dictionary/entry-page';
 import type { Analysis } from '@/core/dictionary/search/readings';
+import { readVerb } from '@/core/dictionary/verbs';
 import { readArticle } from '@/core/reference/articles';
 
 import { readAhead } from '../hooks/use-query';
@@ -59,10 +60,10 @@ export function openTranslation(word: string): void {
 }
 
 /** With an analysis, the table opens at that form. */
-export function openConjugation(infinitive: string, via: Analysis | null = null): void {
-  const params: Params = { verb: via?.pronominal === true ? `${infinitive}se` : infinitive };
-  if (via !== null) params.slots = via.slots.join(',');
-  push('conjugation/[verb]', params);
+export function openConjugation(infinitive: string, via: Analysis | null = null, go = push): void {
+  const verb = via?.pronominal === true ? `${infinitive}se` : infinitive;
+  const params = { verb, ...(via !== null && { slots: via.slots.join(',') }) };
+  void readAhead(readVerb, verb).then(() => go('conjugation/[verb]', params));
 }
 
 export function openArticle(id: string, go = push): void {

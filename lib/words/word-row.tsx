@@ -51,7 +51,7 @@ interface WordRowProps {
   onPress: () => void;
   onPressIn?: () => void;
   /** A second way on, at the row's end. */
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; onPressIn: () => void; onPress: () => void };
 }
 
 export function WordRow({
@@ -77,7 +77,11 @@ export function WordRow({
         {via !== null && <FormLine lemma={lemma} via={via} />}
       </Touchable>
       {action !== undefined && (
-        <Touchable className="justify-center pr-3" onPress={action.onPress}>
+        <Touchable
+          className="justify-center pr-3"
+          onPressIn={action.onPressIn}
+          onPress={action.onPress}
+        >
           <Text
             className={`overflow-hidden rounded-chip px-2.5 py-1 text-sm text-link ${isChosen ? 'bg-card' : 'bg-tint'}`}
           >
