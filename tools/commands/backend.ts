@@ -1,6 +1,7 @@
 /** The backend as the commands run it, set up from the environment. */
 import { z } from 'zod';
 
+import { lexiconOf } from '@/core/spanish/checker/lexicon/lexicon';
 import type { Api } from '@/server/api';
 import { createServer } from '@/server/server';
 import type { Settings } from '@/server/settings';
@@ -37,12 +38,14 @@ export async function createBackend({
   if (hasSandbox) console.error('Sandbox purchases are on: membership is free.');
   if (hasStandIn)
     console.error('The AI stand-in is on: features with no engine give sample replies.');
+  const opened = await Promise.all(packs.map(({ file }) => openPackFile(file)));
+  if (opened.length > 0) lexiconOf(opened).warmUp().catch(console.error);
   const api = await createServer({
     settings,
     webDir,
     dataDir: dataDir(),
     packsDir: packsDir(),
-    packs: await Promise.all(packs.map(({ file }) => openPackFile(file))),
+    packs: opened,
     ...(hasSandbox && { stores: { sandbox: sandboxStore } }),
     ...(hasStandIn && { standIn }),
   });
