@@ -29,3 +29,10 @@ test('a paper keeps its answers and its word list folded until they are asked fo
   await page.getByRole('button', { name: '参考答案' }).click();
   await expect(answer).toBeVisible();
 });
+
+test("the keyboard looks up a paper's word", async ({ page }) => {
+  await page.goto('/papers/core_dele-b1');
+  await shown(page, 'Lea').first().waitFor();
+  for (const key of ['ArrowRight', 'Enter']) await page.keyboard.press(key);
+  await expect(page.getByRole('dialog', { name: 'Lea' })).toContainText('leer');
+});
