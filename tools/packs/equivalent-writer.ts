@@ -20,6 +20,10 @@ const COSTS = {
   laterSense: 1.5,
   laterEquivalent: 1.6,
   narrowed: 0.4,
+  /** 我 is yo, though me is commoner. */
+  objectPronoun: 1.5,
+  /** The sense exists only in a phrase, which may have an entry of its own: por ~. */
+  inPhrase: 1.2,
   wideRegion: 0.2,
   narrowRegion: 1.5,
   register: 1.2,
@@ -28,7 +32,12 @@ const COSTS = {
   wordPack: 1,
   imported: 4,
   withoutParticle: 0.3,
+  /** 高兴 is still contento, but 中国 is China before it is chino. */
+  nounOfAdjective: 2.5,
+  /** 当……时 shares its key with 当时, which means something else. */
+  split: 4,
 };
+const MINOR_SENSE_RANK = 100;
 /** Longer English is a definition and not an equivalent. */
 const LONGEST_ENGLISH = 4;
 const LONGEST_CHINESE = 12;
@@ -40,7 +49,13 @@ function sourceCost(source: string): number {
   return WORD_PACKS.some((pack) => pack === source) ? COSTS.wordPack : COSTS.imported;
 }
 
-function senseCost({ labels = [], source }: Sense, place: number): number {
+/** Y and del are among the commonest words, but not as 然后 and 从. */
+function senseRank({ rank, pos }: Lemma, place: number): number {
+  const isMinor = pos === 'contraction' || (place > 0 && pos !== 'verb');
+  return isMinor ? Math.max(rank, MINOR_SENSE_RANK) : rank;
+}
+
+function senseCost({ labels = [], pattern = '', zh = '', source }: Sense, place: number): number {
   const kinds = labels.map(labelKind);
   const isWide = labels.some((label) => WIDE_REGIONS.includes(label));
   return (
@@ -48,6 +63,8 @@ function senseCost({ labels = [], source }: Sense, place: number): number {
     (kinds.includes('region') ? COSTS[isWide ? 'wideRegion' : 'narrowRegion'] : 0) +
     (kinds.includes('register') ? COSTS.register : 0) +
     (isMarginal(labels) ? COSTS.marginal : 0) +
+    (/（[^）]*宾语/.test(zh) ? COSTS.objectPronoun : 0) +
+    (/^(?:a|al|con|de|en|por|sin) [^~]*~/.test(pattern) ? COSTS.inPhrase : 0) +
     sourceCost(source)
   );
 }
@@ -60,16 +77,21 @@ interface Key {
   cost: number;
 }
 
-function chineseKeys(text: string, cost: number): Key[] {
+/** The definition of an adjective that only points to a noun. */
+const RELATIONAL =
+  /^(?:De \p{Lu}|Del (?!color)|De l[aeo]s? |Natural de|Relacionado|Relativo|Perteneciente)/u;
+
+function chineseKeys(text: string, cost: number, definition: string): Key[] {
   if (!hasChinese(text) || text.length > LONGEST_CHINESE) return [];
   // 快 should find rápido, whose gloss is 快的.
   const bare = /^(?:.+(?<![目标有别])的|..+地)$/.test(text) ? [text.slice(0, -1)] : [];
+  const bareCost = RELATIONAL.test(definition) ? COSTS.nounOfAdjective : COSTS.withoutParticle;
   return [text, ...bare].flatMap((word): Key[] => {
     const reading = pinyin(word, { nonZh: 'consecutive' });
     const shared = {
       text: word,
       pinyin: reading,
-      cost: cost + (word === text ? 0 : COSTS.withoutParticle),
+      cost: cost + (word === text ? 0 : bareCost) + (/[^…]…+[^…]/.test(text) ? COSTS.split : 0),
     };
     return [
       { language: 'zh', key: chineseKey(foldHanziWithTable(word)), ...shared },
@@ -84,10 +106,14 @@ function englishKeys(text: string, cost: number): Key[] {
   return key.split(' ').length > LONGEST_ENGLISH ? [] : [{ language: 'en', key, text: word, cost }];
 }
 
-function glossKeys({ zh = '', en = '' }: Pick<Sense, 'zh' | 'en'>): Key[] {
+function glossKeys({ zh = '', en = '', es = '' }: Pick<Sense, 'zh' | 'en' | 'es'>): Key[] {
   const keysOf = (gloss: string, makeKeys: typeof chineseKeys): Key[] =>
     splitGloss(gloss).flatMap(({ text, narrowed }, place) =>
-      makeKeys(text, COSTS.laterEquivalent * Math.log(place + 1) + (narrowed ? COSTS.narrowed : 0)),
+      makeKeys(
+        text,
+        COSTS.laterEquivalent * Math.log(place + 1) + (narrowed ? COSTS.narrowed : 0),
+        es,
+      ),
     );
   return [...keysOf(zh, chineseKeys), ...keysOf(en, englishKeys)];
 }
@@ -105,7 +131,7 @@ export function equivalentWriter(
         for (const { language, key, text, pinyin: reading, cost } of keys) {
           if (key === '') continue;
           const total = Math.round(
-            10 * (rarity(lemma.rank) + senseCost(sense, place) + cost + extra),
+            10 * (rarity(senseRank(lemma, place)) + senseCost(sense, place) + cost + extra),
           );
           insert.run(
             language,

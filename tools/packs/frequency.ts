@@ -6,6 +6,9 @@ const LISTS = [
   { words: dictionary['wikipedia-es-es'], weight: 0.4 },
 ];
 
+/** The lists leave out words of one letter. These are about their places. */
+const ONE_LETTER_PLACES = { y: 5, a: 6, o: 50, e: 200, u: 1500 };
+
 let shares: Map<string, number> | undefined;
 
 /** The lists give only an order, so Zipf's law turns each place into a share of running text. */
@@ -17,6 +20,7 @@ export function spellingShares(): Map<string, number> {
       shares.set(word, (shares.get(word) ?? 0) + weight / (place + 1));
     }
   }
+  for (const [word, place] of Object.entries(ONE_LETTER_PLACES)) shares.set(word, 1 / place);
   return shares;
 }
 

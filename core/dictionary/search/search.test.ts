@@ -63,6 +63,11 @@ test.each([
   ['teeth', 'diente'],
   ['se fue', 'ir'],
   ['食堂', 'comedor'],
+  ['中国', 'China'],
+  ['我', 'yo'],
+  ['和', 'y'],
+  ['高兴', 'contento'],
+  ['当时', 'entonces'],
   ['办手续', 'trámite'],
 ])('%s finds first: %s', async (query, expected) => {
   const wanted = expected.split(', ');
