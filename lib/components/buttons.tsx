@@ -21,7 +21,7 @@ export function Button({
 }: ButtonProps & { icon?: IconName; quiet?: boolean }): ReactElement {
   return (
     <Touchable
-      className={`flex-row items-center justify-center gap-2 rounded-card px-4 ${quiet ? 'bg-tint' : 'bg-accent'}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-card px-4 ${quiet ? 'bg-tint' : 'bg-accent'}`}
       {...props}
     >
       {icon !== undefined && <Icon name={icon} size={20} color={quiet ? 'link' : 'on-accent'} />}
