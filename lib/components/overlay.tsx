@@ -1,8 +1,8 @@
 import { createContext, use } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Platform } from 'react-native';
 
+import { useText } from '../i18n/text-context';
 import { Pressable, View } from '../platform/primitives';
 import { ThemeScope } from '../theme/theme';
 
@@ -25,7 +25,7 @@ export function Overlay({
   onClose,
   children,
 }: OverlayProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useText();
   const content = (
     <>
       <Pressable

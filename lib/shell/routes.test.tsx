@@ -10,13 +10,15 @@ import { SCENARIOS } from '@/core/chat/cast';
 // Its folder is made before the tests, and removed after them.
 import '@/testing/phone-databases';
 
+import { sessionKeeper } from '../account/session';
 import { useErrorLog } from '../diagnostics/error-log';
 import { nameId } from '../storage/ids';
 
 axios.defaults.adapter = () => Promise.reject(new AxiosError());
+let mockIsSignedIn = true;
 jest.mock('expo-secure-store', () => {
   const session = { accessToken: 'a', refreshToken: 'r', account: { id: 'lin', email: '' } };
-  return { getItemAsync: async () => JSON.stringify(session) };
+  return { getItemAsync: async () => (mockIsSignedIn ? JSON.stringify(session) : null) };
 });
 jest.mock('../membership/membership', () => ({
   ...jest.requireActual('../membership/membership'),
@@ -66,10 +68,13 @@ function bareText(node, parent?) {
 
 test('every route draws its screen', async () => {
   const app = renderRouter('./app');
-  await screen.findByRole('tab', { selected: true }, { timeout: 20_000 });
+  await screen.findAllByRole('tab', { selected: true }, { timeout: 20_000 });
 
   for (const route of ROUTES) {
     const address = (ADDRESSES[route] ?? route).replace('[id]', 'gone');
+    // The sign-in form closes for a user who is signed in.
+    mockIsSignedIn = route !== '/sign-in';
+    await act(() => sessionKeeper.read());
     act(() => router.replace(address));
     await settle();
 
