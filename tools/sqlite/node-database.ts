@@ -24,5 +24,8 @@ export function asSqlDatabase(db: Database.Database): SqlDatabase {
 }
 
 export function openNodeDatabase(file: string, options: Database.Options = {}): SqlDatabase {
-  return asSqlDatabase(new Database(file, options));
+  const db = new Database(file, options);
+  // A pack is replaced and never changed, so each query may skip its check for changes.
+  if (db.readonly) db.pragma('locking_mode = EXCLUSIVE');
+  return asSqlDatabase(db);
 }

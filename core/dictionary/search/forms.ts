@@ -53,8 +53,8 @@ export async function findForms(
   const answers = packs.map((pack, place) =>
     queryPacks<FormRow & { candidate: number }>([pack], 'words', FORMS_SQL, {
       candidates: cuts,
-      // One letter starts thousands of rare words, and the first pack's would outrank them all.
-      prefix: place === 0 || prefix.length > 1 ? prefix : '',
+      // Two letters start thousands of rare words, and the first pack's would outrank them all.
+      prefix: place === 0 || prefix.length > 2 ? prefix : '',
     }),
   );
   const rows = (await Promise.all(answers)).flat();
