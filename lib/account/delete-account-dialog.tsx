@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { passwordSchema } from '@/core/protocol/accounts';
 
 import { FailureBanner } from '../api/failure-banner';
+import { Banner } from '../components/banner';
 import { Dialog } from '../components/dialog';
 import { showToast } from '../components/toast';
 import { useTask } from '../hooks/use-task';
@@ -42,7 +43,11 @@ export function DeleteAccountDialog({
       onClose={onClose}
     >
       <PasswordField control={control} name="password" onSubmitEditing={submit} />
-      <FailureBanner failure={failure} />
+      {failure === 'wrongPassword' ? (
+        <Banner tone="wrong" icon="alert-circle-outline" text={t('account.wrongPassword')} />
+      ) : (
+        <FailureBanner failure={failure} />
+      )}
     </Dialog>
   );
 }

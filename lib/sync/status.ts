@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { useConnection } from '../api/connection';
 import type { Backlog } from './replica';
 
 export interface SyncStatus extends Backlog {
@@ -22,7 +23,11 @@ export function syncState(status: SyncStatus): SyncStatus['connection'] | keyof 
   return status.pending > 0 ? 'pending' : status.connection;
 }
 
-/** Whether to show the "Pending" badge: a signed-in user has edits that the server lacks. */
+/** Whether to badge the tab. Each lookup is an edit, so one that only awaits its turn does not count. */
 export function useIsSyncPending(): boolean {
-  return useSyncStatus(({ pending, refused }) => pending + refused > 0);
+  const { isOnline } = useConnection();
+  return useSyncStatus(
+    ({ pending, refused, connection }) =>
+      refused > 0 || (pending > 0 && (!isOnline || connection === 'failed')),
+  );
 }
