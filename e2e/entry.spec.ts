@@ -50,6 +50,18 @@ test('a row that was pressed and left opens nothing, and the next opens its own 
   await expect(page.getByRole('searchbox')).toHaveValue('perro');
 });
 
+test("the browser's Back closes an entry together with its sheet", async ({ page }) => {
+  await page.goto('/?q=perro');
+  await expect(page.locator('[aria-hidden=true] [role=tabpanel]')).toBeAttached();
+  await page.getByRole('link').first().click();
+  await page.getByRole('button', { name: '发音与口音' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goForward();
+  await expect(page.getByRole('tabpanel')).toContainText('狗');
+});
+
 test('a Chinese word has a page of its own', async ({ page }) => {
   await page.goto('/');
   await searchFor(page, '开');

@@ -21,8 +21,10 @@ interface PageProps {
 
 /** A tab is drawn once it has been in front. A hidden page keeps its layout, and so shows quickly. */
 function Page({ place, children }: PageProps): ReactElement {
-  const [isDrawn, setDrawn] = useState(place !== 'behind');
-  if (place === 'front' && !isDrawn) setDrawn(true);
+  const [wasInFront, setInFront] = useState(place === 'front');
+  if (place === 'front' && !wasInFront) setInFront(true);
+  // The browser's Back restores the moment when the page was coming, but must close it.
+  const isDrawn = place === 'coming' ? !wasInFront : wasInFront;
   const look = place === 'front' ? 'bg-page' : '-z-10 [content-visibility:hidden]';
   return (
     <div

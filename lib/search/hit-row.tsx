@@ -1,5 +1,6 @@
+import { useNavigation } from 'expo-router';
 import type { TFunction } from 'i18next';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import type { ReactElement } from 'react';
 
 import { meantLemma } from '@/core/dictionary/search/equivalents';
@@ -51,6 +52,25 @@ export function openHit({ hit, place, hasPane }: PlacedHit): void {
   else openEntry(pageOf(hit), hit.via?.form);
 }
 
+function prepareHit(hit: Hit): void {
+  openEntry(pageOf(hit), hit.via?.form, prepare);
+}
+
+/** After the list is painted whole. */
+const PREPARE_AFTER_MS = 100;
+
+/** One who pauses on a whole word is about to open it, and Enter gives no warning as a finger does. */
+export function usePreparedHit(hit: Hit | undefined): void {
+  const screen = useNavigation();
+  useEffect(() => {
+    if (hit === undefined || !isSpelled(hit)) return;
+    const timer = setTimeout(() => {
+      if (screen.isFocused()) prepareHit(hit);
+    }, PREPARE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [hit, screen]);
+}
+
 export const HitRow = memo(function HitRow(props: PlacedHit & { isChosen: boolean }): ReactElement {
   const t = useText();
   const { hit, isChosen, hasPane } = props;
@@ -66,7 +86,7 @@ export const HitRow = memo(function HitRow(props: PlacedHit & { isChosen: boolea
       collocation={equivalent?.collocation}
       aside={asideOf(hit, t)}
       isChosen={isChosen}
-      onPressIn={hasPane ? undefined : () => openEntry(pageOf(hit), via?.form, prepare)}
+      onPressIn={hasPane ? undefined : () => prepareHit(hit)}
       onPress={() => openHit(props)}
       action={
         isSpelled(hit) && lemma.pos === 'verb' && !lemma.headword.includes(' ')

@@ -13,7 +13,7 @@ import { ArticleLinks } from '../reference/article-links';
 import { linkTo, openTranslation } from '../shell/links';
 import { SentenceList } from '../words/sentence-list';
 import type { Answer } from './answers';
-import { HitRow, remember } from './hit-row';
+import { HitRow, remember, usePreparedHit } from './hit-row';
 import { useLiveSearch } from './live-search';
 import { LeadingSuggestions } from './suggestions';
 import { WordByWord } from './word-by-word';
@@ -88,6 +88,7 @@ export function Results({ start, hasPane }: { start: Answer; hasPane: boolean })
   const result = settled ?? start;
   const { hits, gloss, truncated, wordsLead } = result;
   const chosen = useLiveSearch((state) => state.chosen) ?? (hasPane ? 0 : null);
+  usePreparedHit(hasPane ? undefined : settled?.hits[0]);
   const isForeignFirst = hits[0]?.match === 'equivalent';
   return (
     <>

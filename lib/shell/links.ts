@@ -16,6 +16,8 @@ import type { TabName } from '../tab-bar/tabs';
 type Params = Record<string, string | undefined>;
 
 let navigation: ReturnType<typeof useNavigationContainerRef> | undefined;
+/** The page that is drawn and waiting. */
+let prepared: string | undefined;
 
 /** The root layout calls this, so that screens can be opened from outside React. */
 export function useLinks(): void {
@@ -27,6 +29,7 @@ export function useLinks(): void {
 
 /** By the route's name: given an address, the router first compiles every route's pattern again. */
 function push(route: string, params: Params): void {
+  prepared = undefined;
   navigation?.dispatch(StackActions.push(route, params));
 }
 
@@ -35,7 +38,10 @@ function push(route: string, params: Params): void {
  * native views would jolt a list that the finger goes on to scroll.
  */
 export function prepare(route: string, params: Params): void {
-  if (Platform.OS === 'web') navigation?.dispatch(CommonActions.preload(route, params));
+  if (Platform.OS !== 'web') return;
+  const page = JSON.stringify([route, params]);
+  if (page !== prepared) navigation?.dispatch(CommonActions.preload(route, params));
+  prepared = page;
 }
 
 /** Closes the pages above the tab bar, too. */
