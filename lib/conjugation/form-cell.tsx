@@ -6,7 +6,7 @@ import type { Cell, Variant } from '@/core/spanish/conjugation/table';
 import { copyText } from '../components/copy';
 import { Touchable } from '../components/touchable';
 import { useText } from '../i18n/text-context';
-import { useShortcuts } from '../keyboard/use-shortcuts';
+import { Shortcuts } from '../keyboard/use-shortcuts';
 import { Text } from '../platform/primitives';
 import { speak, startPlaying } from '../speech/player';
 import { CHANGE_COLORS } from './reasons';
@@ -21,11 +21,6 @@ function marked({ text, change }: Variant): ReactNode {
       {text.slice(change.end)}
     </Text>
   );
-}
-
-function CopyKey({ onCopy }: { onCopy: () => void }): null {
-  useShortcuts({ copyForm: onCopy });
-  return null;
 }
 
 const SHAPES = {
@@ -64,7 +59,7 @@ export function FormCell({ label, cell, layout, isCurrent = false }: FormCellPro
       accessibilityActions={[{ name: 'longpress', label: t('reader.copy') }]}
       onAccessibilityAction={copy}
     >
-      {hasFocus && <CopyKey onCopy={copy} />}
+      {hasFocus && <Shortcuts copyForm={copy} />}
       {layout !== 'bare' && (
         <Text className={`text-muted ${layout === 'row' ? 'w-[42%] text-sm' : 'text-xs'}`}>
           {label}

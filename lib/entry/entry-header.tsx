@@ -7,7 +7,7 @@ import { pronounce } from '@/core/spanish/pronunciation';
 import { Chip } from '../components/buttons';
 import { Badge } from '../components/surfaces';
 import { useText } from '../i18n/text-context';
-import { useShortcuts } from '../keyboard/use-shortcuts';
+import { Shortcuts } from '../keyboard/use-shortcuts';
 import { MarkedWord, NoteCards, useEntryHighlights } from '../notes/entry-notes';
 import { ExamFrequency } from '../papers/exam-frequency';
 import { Text, View } from '../platform/primitives';
@@ -38,9 +38,12 @@ export function EntryHeader({
   const via = typed?.via ?? null;
   const verbForm = typed?.lemma.pos === 'verb' ? via : null;
   const conjugate = (): void => openConjugation(headword, verbForm);
-  useShortcuts({ speak: () => startPlaying(speak(word)), ...(isVerb && { conjugate }) });
   return (
     <View className="px-4 pb-1">
+      <Shortcuts
+        speak={() => startPlaying(speak(word))}
+        conjugate={isVerb ? conjugate : undefined}
+      />
       <View className="flex-row items-center">
         <Text role="heading" className="flex-1 text-3xl font-bold text-ink">
           <MarkedWord highlights={highlights}>{word}</MarkedWord>

@@ -11,7 +11,7 @@ import { TabStrip } from '../components/tab-strip';
 import { usePackQuery } from '../hooks/use-query';
 import type { Query } from '../hooks/use-query';
 import { useText } from '../i18n/text-context';
-import { useShortcuts } from '../keyboard/use-shortcuts';
+import { Shortcuts } from '../keyboard/use-shortcuts';
 import { View } from '../platform/primitives';
 import { focusWord } from '../platform/word-focus';
 import { useSetting } from '../settings/setting-controls';
@@ -48,14 +48,14 @@ function EntryPage({ page }: { page: Page }): ReactElement {
     setLastTab(next);
   };
   const tabs = CHOICES.entryTab;
-  useShortcuts({
-    chooseWord: focusWord,
-    nextDictionary: () => select(tabs[tabs.indexOf(tab) + 1] ?? tabs[0]),
-  });
   return (
     <Scroller padded={false} stickyHeaderIndices={[1]}>
       <EntryHeader {...page} />
       <View>
+        <Shortcuts
+          chooseWord={focusWord}
+          nextDictionary={() => select(tabs[tabs.indexOf(tab) + 1] ?? tabs[0])}
+        />
         <TabStrip
           tabs={tabs.map((value) => ({ value, label: t(`entry.tabs.${value}`) }))}
           selected={tab}

@@ -17,7 +17,7 @@ import { SectionView } from './section-view';
 import type { SenseLanguage } from './sense-view';
 
 /** The senses that fill a phone's first screen. */
-const FIRST_SENSES = 4;
+const FIRST_SENSES = 3;
 const BANK_EXAMPLES = 8;
 
 interface SensesTabProps {

@@ -16,6 +16,12 @@ export function useShortcuts(handlers: Handlers): void {
   });
 }
 
+/** The same as an element. The hook would draw all of a prepared page again as it is shown. */
+export function Shortcuts(handlers: Handlers): null {
+  useShortcuts(handlers);
+  return null;
+}
+
 /** Says whether any screen had a use for the key. */
 export function runShortcut(key: Keystroke): boolean {
   const inFront = [...listeners].filter(({ screen }) => screen.isFocused());

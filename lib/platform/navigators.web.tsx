@@ -4,9 +4,10 @@
  */
 import { Navigator, TabRouter } from 'expo-router';
 import type { ParamListBase, StackNavigationState } from 'expo-router/react-navigation';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
+import { PageShown } from '../hooks/use-gradual';
 import type { PageTabsProps } from './navigators';
 
 /** Measuring what is inside a hidden page makes the browser lay it out. */
@@ -25,6 +26,11 @@ function Page({ place, children }: PageProps): ReactElement {
   if (place === 'front' && !wasInFront) setInFront(true);
   // The browser's Back restores the moment when the page was coming, but must close it.
   const isDrawn = place === 'coming' ? !wasInFront : wasInFront;
+  const show = useRef<() => void>(undefined);
+  const [shown] = useState(() => new Promise<void>((resolve) => (show.current = resolve)));
+  useEffect(() => {
+    if (wasInFront) show.current?.();
+  }, [wasInFront]);
   const look = place === 'front' ? 'bg-page' : '-z-10 [content-visibility:hidden]';
   return (
     <div
@@ -32,7 +38,7 @@ function Page({ place, children }: PageProps): ReactElement {
       aria-hidden={place !== 'front'}
       className={`box absolute inset-0 [contain:strict] ${look}`}
     >
-      {isDrawn && children}
+      <PageShown value={shown}>{isDrawn && children}</PageShown>
     </div>
   );
 }

@@ -14,7 +14,7 @@ import { IsFirstDraft, useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
 import { useLanguage } from '../i18n/i18n';
 import { useText } from '../i18n/text-context';
-import { useShortcuts } from '../keyboard/use-shortcuts';
+import { Shortcuts } from '../keyboard/use-shortcuts';
 import { Text, View } from '../platform/primitives';
 import { focusWord } from '../platform/word-focus';
 import { saveRecords, useRecords } from '../storage/user-database';
@@ -68,9 +68,9 @@ function Onward({ article }: { article: Article }): ReactElement {
 function ArticleBody({ article }: { article: Article }): ReactElement {
   const language = useLanguage();
   const shown = useGradualCount(article.id, FIRST_BLOCKS);
-  useShortcuts({ chooseWord: focusWord });
   return (
     <Scroller padded={false}>
+      <Shortcuts chooseWord={focusWord} />
       <View role="article" className="gap-3 px-4">
         <Text role="heading" className="text-2xl font-bold text-ink">
           {article.title[language]}
