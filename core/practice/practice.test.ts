@@ -21,6 +21,8 @@ async function judge(word, sentence, challenge = undefined) {
 test.each([
   ['llover', 'Llueve.'],
   ['comer', 'Como pan.'],
+  ['vivir', 'Vivo muy lejos.'],
+  ['vivir', 'Vivo solo.'],
   ['comer', 'Ｃｏｍｏ ｐａｎ.'],
   ['comer', '¿Ya has comido?'],
   ['trabajar', 'Trabajo en un banco.'],

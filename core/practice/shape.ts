@@ -18,6 +18,8 @@ const STUTTER = /(?<!\p{L})(?:(\p{L}+) \1 \1|(\p{L}+(?: \p{L}+)+) \2)(?!\p{L})/u
 const ORDER_LIMITS = { scrambled: -6, oddOrder: -2.5 };
 /** What each impossible pair takes off those odds. */
 const CLASH_ODDS = 3;
+/** The model takes the first word of Vivo aquí for an adjective, and a short sentence cannot make up for it. */
+const SHORT_FIRST_PERSON_ODDS = 1.5;
 
 const commonWords = (words: Word[]): Word[] =>
   words.filter(({ text, pos }) => pos !== 'properNoun' && /^\p{Script=Latin}/u.test(text));
@@ -57,7 +59,9 @@ export async function shapeFault(
   if (isRepetitive(text, words)) return 'repetition';
 
   const clashes = countClashes(words);
-  const odds = (await wordOrderOdds(packs, text)) - CLASH_ODDS * clashes;
+  const allowance =
+    words.length <= 3 && words[0]?.slot === 'indicative.present/1' ? SHORT_FIRST_PERSON_ODDS : 0;
+  const odds = (await wordOrderOdds(packs, text)) - CLASH_ODDS * clashes + allowance;
   if (odds < ORDER_LIMITS.scrambled && words.length > 3) return 'scrambled';
   if (isFragment(words)) return 'fragment';
   return odds < ORDER_LIMITS.oddOrder || clashes > 0 ? 'oddOrder' : null;
