@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { nameId } from '../lib/storage/ids';
 import { signIn } from './account';
 import { expect, installVoices, shown, test } from './app';
 import { addWord, importList } from './study';
@@ -37,6 +38,27 @@ test('acceptance 4: Known at stage 2 is due four days later', async ({ page }) =
     await grade(page, 'casa', '认识');
     await expect(shown(page, `下次复习：${next}`)).toBeVisible();
   }
+});
+
+test("a word reviewed before signing in takes the account's further progress", async ({
+  page,
+  backend,
+}) => {
+  const user = await backend.signUp();
+  const lemmaId = 'casa|noun|f';
+  const days = { firstDay: '2020-01-01', lastDay: '2020-03-01', dueAt: '2020-03-31' };
+  const data = { lemmaId, stage: 6, lapses: 0, ...days };
+  const updatedAt = '2020-03-01T12:00:00.000Z';
+  await user.http.post('/sync/push', {
+    records: [{ kind: 'card', id: nameId(lemmaId), updatedAt, deleted: false, data }],
+  });
+  await addWord(page, 'casa');
+  await startReview(page);
+  await grade(page, 'casa', '认识');
+  await expect(shown(page, '复习了 1 个词')).toBeVisible();
+  await Promise.all([signIn(page, user), page.waitForResponse('**/sync/push')]);
+  const { records } = (await user.http.get('/sync/pull')).data;
+  expect(records.filter(({ kind }) => kind === 'card')).toMatchObject([{ data }]);
 });
 
 test('each grade is saved at once, and a forgotten card comes again', async ({ page }) => {

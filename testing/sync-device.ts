@@ -3,6 +3,7 @@ import { Failure } from '@/lib/api/failure';
 import { migrate } from '@/lib/storage/migrate';
 import { switchOwner } from '@/lib/storage/owner';
 import { exchangeRecords } from '@/lib/sync/exchange';
+import { prepareToJoin } from '@/lib/sync/joining';
 import { Replica } from '@/lib/sync/replica';
 import { openNodeDatabase } from '@/tools/sqlite/node-database';
 
@@ -62,6 +63,7 @@ export async function newDevice(backend, user, skew = 0) {
     user,
     async signIn(next) {
       device.user = next;
+      await prepareToJoin(db, next.account.id);
       await switchOwner(db, next.account.id);
     },
     replica: (database = db) => new Replica(database, device.user.account.id),
@@ -73,6 +75,9 @@ export async function newDevice(backend, user, skew = 0) {
     sync: ({ send = device.send, database = db } = {}) =>
       withSkew(device.skew, () => exchangeRecords(device.replica(database), send, () => undefined)),
   };
-  if (user) await device.signIn(user);
+  if (user) {
+    await device.signIn(user);
+    await device.sync();
+  }
   return device;
 }

@@ -37,6 +37,16 @@ export function gradeCard(card: ReviewCard, grade: Grade, today: Day): ReviewCar
   };
 }
 
+/** One card from two that were studied apart: the further one, or of equals the fresher. */
+export function joinCards(a: ReviewCard, b: ReviewCard): ReviewCard {
+  const isFirstAhead = a.stage === b.stage ? a.lastDay >= b.lastDay : a.stage > b.stage;
+  return {
+    ...(isFirstAhead ? a : b),
+    lapses: Math.max(a.lapses, b.lapses),
+    firstDay: a.firstDay < b.firstDay ? a.firstDay : b.firstDay,
+  };
+}
+
 /** A forgotten word comes round again, after the others. */
 export function queueAfter([first, ...rest]: readonly string[], grade: Grade): string[] {
   return grade === 'forgot' && first !== undefined ? [...rest, first] : rest;

@@ -7,13 +7,16 @@ import { removeUnlistedFiles } from '../reader/documents';
 import { forgetOwner } from '../storage/owner';
 import { changeRecords, userDatabase } from '../storage/user-database';
 import { removeUnusedAttachments } from '../sync/attachments';
+import { prepareToJoin } from '../sync/joining';
 import { sessionKeeper } from './session';
 
 export type Entrance = 'sign-in' | 'sign-up';
 
 export async function enter(entrance: Entrance, credentials: Credentials): Promise<void> {
   const { data } = await openApi.post<unknown>(`/auth/${entrance}`, credentials);
-  await sessionKeeper.write(sessionSchema.parse(data));
+  const session = sessionSchema.parse(data);
+  await prepareToJoin(userDatabase(), session.account.id);
+  await sessionKeeper.write(session);
 }
 
 /** The device keeps its data. Offline, the server's side of the session is left to lapse. */

@@ -99,7 +99,8 @@ onEachDatabase((database) => {
       const converges = async (skews, plan) => {
         clock.now += DAY;
         const user = await backend.signUp();
-        const devices = await Promise.all(skews.map((each) => newDevice(backend, user, each)));
+        const devices = [];
+        for (const each of skews) devices.push(await newDevice(backend, user, each));
         const world = newWorld(serverDb);
         for (const { type, on, ...fields } of plan) await world[type](devices[on], fields);
         for (const device of [...devices, ...devices]) await device.sync();

@@ -4,6 +4,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { pullReplySchema, pushReplySchema, toSyncRecord } from '@/core/protocol/sync';
 import type { PullReply } from '@/core/protocol/sync';
 
+import { joinEdits } from './joining';
 import type { Progress, Replica } from './replica';
 
 /** Makes a request as the replica's account, and resolves to the body of a successful reply. */
@@ -15,17 +16,25 @@ async function pullPage(send: Send, since: string): Promise<PullReply> {
 
 async function pullAll(replica: Replica, send: Send, onChange: () => void): Promise<Progress> {
   const last = await replica.progress();
+  const isJoining = await replica.isJoining();
   const askedAt = Date.now();
   let page = await pullPage(send, last.cursor);
   const now = Date.parse(page.serverTime);
-  await replica.dateEdits({ clockOffset: now - askedAt, lastSync: last.syncedAt, now });
+  const times = { clockOffset: now - askedAt, lastSync: last.syncedAt, now };
+  // An edit that is to be joined waits for its date, and so still tells which version it began from.
+  if (!isJoining) await replica.dateEdits(times);
 
   for (;;) {
     if (page.reset !== undefined) await replica.startAfresh(page.reset);
+    if (isJoining) await joinEdits(replica, page.records);
     if (page.records.length > 0) await replica.merge(page.records).then(onChange);
     await replica.saveProgress({ cursor: page.cursor, syncedAt: now });
     if (!page.more) break;
     page = await pullPage(send, page.cursor);
+  }
+  if (isJoining) {
+    await replica.dateEdits(times);
+    await replica.endJoining();
   }
   if ((await replica.dropUnconfirmed()) > 0) onChange();
   await replica.dropOldTombstones(now);

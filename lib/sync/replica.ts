@@ -2,7 +2,12 @@
  * The device's copy of one account's records, as sync sees it. Each step is a single statement
  * that is safe to repeat, so the app may be closed, or the user may edit, between any two.
  */
-import { PAGE_BYTES, PAGE_RECORDS, TOMBSTONE_LIFETIME_MS } from '@/core/protocol/sync';
+import {
+  PAGE_BYTES,
+  PAGE_RECORDS,
+  TOMBSTONE_LIFETIME_MS,
+  toSyncRecord,
+} from '@/core/protocol/sync';
 import type { PullReply, StoredRecord, SyncRecord } from '@/core/protocol/sync';
 import type { SqlDatabase, SqlParams } from '@/core/sql';
 
@@ -18,6 +23,11 @@ export interface Backlog {
 }
 
 export type Outcome = 'pending' | 'synced' | 'refused';
+
+/** A change that sync has not yet dated. */
+export interface Edit extends StoredRecord {
+  editedAt: number;
+}
 
 const USED_ATTACHMENTS = `attachment WHERE owner = :owner
   AND key IN (SELECT key FROM attachment_use WHERE owner = :owner)`;
@@ -79,6 +89,55 @@ export class Replica {
          state = iif(editedAt IS NULL, 'synced', state)
        WHERE state IN ('synced', 'unconfirmed') OR excluded.updatedAt >= updatedAt`,
       { rows: JSON.stringify(rows) },
+    );
+  }
+
+  async startJoining(): Promise<void> {
+    await this.run('REPLACE INTO joining VALUES (:owner)');
+  }
+
+  /** From a sign-in until the account's changes have all been read. */
+  async isJoining(): Promise<boolean> {
+    return (await this.run('SELECT 1 FROM joining WHERE owner = :owner')).length > 0;
+  }
+
+  async endJoining(): Promise<void> {
+    await this.run('DELETE FROM joining WHERE owner = :owner');
+  }
+
+  /** The records of which another version was made with no account. Those have the date 0. */
+  async sharedWithGuest(): Promise<SyncRecord[]> {
+    const rows = await this.run<StoredRecord>(
+      `SELECT kind, id, max(updatedAt, 1) AS updatedAt, json(data) AS data FROM record
+       WHERE owner = :owner AND (kind, id) IN (SELECT kind, id FROM record WHERE owner = '')`,
+    );
+    return rows.map(toSyncRecord);
+  }
+
+  /** The edits that began from an earlier version than these records, each with its record's place. */
+  clashesWith(records: SyncRecord[]): Promise<(Edit & { place: number })[]> {
+    const rows = records.map(({ kind, id, updatedAt }) => [kind, id, Date.parse(updatedAt)]);
+    return this.run(
+      `SELECT theirs.key AS place, kind, record.id, updatedAt, editedAt, json(data) AS data
+       FROM json_each(:rows) theirs CROSS JOIN record
+       WHERE owner = :owner AND kind = value ->> 0 AND record.id = value ->> 1
+         AND updatedAt < value ->> 2 AND editedAt IS NOT NULL`,
+      { rows: JSON.stringify(rows) },
+    );
+  }
+
+  /** Queues these versions with their dates. A record that was edited again since is left alone. */
+  async replaceEdits(versions: Edit[]): Promise<void> {
+    await this.run(
+      `REPLACE INTO record (owner, kind, id, updatedAt, data, state)
+       SELECT :owner, value ->> 'kind', value ->> 'id', value ->> 'updatedAt',
+         jsonb(value ->> 'data'), 'pending'
+       FROM json_each(:rows) version WHERE NOT EXISTS (
+         SELECT 1 FROM record
+         WHERE owner = :owner AND kind = version.value ->> 'kind' AND id = version.value ->> 'id'
+           AND editedAt <> version.value ->> 'editedAt'
+       )`,
+      { rows: JSON.stringify(versions) },
     );
   }
 

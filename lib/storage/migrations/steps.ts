@@ -2,6 +2,7 @@ import { AI_OUTPUTS } from './ai-outputs';
 import { DOCUMENTS } from './documents';
 import { EDITIONS } from './editions';
 import { FEEDBACK } from './feedback';
+import { JOINING } from './joining';
 import { RECORDS } from './records';
 import { STUDY } from './study';
 
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   AI_OUTPUTS,
   FEEDBACK,
   EDITIONS,
+  JOINING,
 ];
