@@ -2,6 +2,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { AI_TIMEOUT_MS, replySchemaOf, requestSchemaOf } from '@/core/protocol/ai/kind';
 import type { AiKindName, AiReply } from '@/core/protocol/ai/kind';
+import type { Language } from '@/core/protocol/languages';
 import { hasAccess } from '@/core/protocol/membership';
 
 import type { Api } from '../api';
@@ -18,6 +19,7 @@ const DEADLINE_MS = AI_TIMEOUT_MS - 500;
 export interface AiCall {
   kind: AiKindName;
   input: unknown;
+  language: Language;
   request: FastifyRequest;
   signal: AbortSignal;
   answer: () => Promise<AiReply<unknown> | null>;
@@ -70,7 +72,7 @@ export function addAiRoutes(api: Api, { db, memberships, engines, standIn }: AiO
       const answer: AiCall['answer'] = () =>
         handler.answer(input, { ...engines, language, signal, logFailure });
       return withinDailyLimit(db, request.userId, timeZone, () =>
-        settle({ kind, input, request, signal, answer }),
+        settle({ kind, input, language, request, signal, answer }),
       );
     });
   }

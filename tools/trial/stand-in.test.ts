@@ -31,6 +31,11 @@ describe.each(CALLS)('%s, answered by %s', (kind, engine, input) => {
     expect((await rig.post(kind, input)).data.engine).toBe(engine);
   });
 
+  test.each(['en', 'es'])('its sample has no Chinese for an interface in %s', async (language) => {
+    const { data } = await rig.post(kind, input, { language, headers: { 'x-stand-in': 'sample' } });
+    expect(JSON.stringify(data.output)).not.toMatch(/\p{Script=Han}/u);
+  });
+
   test('it gives a sample, 402 or 429 on demand', async () => {
     expect((await demand('sample')).data.engine).toBe('standIn');
     expect([(await demand('402')).status, (await demand('429')).status]).toEqual([402, 429]);

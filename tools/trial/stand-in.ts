@@ -4,10 +4,12 @@ import type { StandIn } from '@/server/ai/ai-routes';
 import { ApiFailure } from '@/server/failures';
 
 import { SAMPLE_REPLIES } from './sample-replies';
+import { WORDING } from './sample-wording';
 
 /** Gives a sample where no engine is set up, and what an `X-Stand-In` header demands. */
-export const standIn: StandIn = async ({ kind, input, request, signal, answer }) => {
-  const sample = { engine: 'standIn', output: SAMPLE_REPLIES[kind](input as never) } as const;
+export const standIn: StandIn = async ({ kind, input, language, request, signal, answer }) => {
+  const output = SAMPLE_REPLIES[kind](input as never, WORDING[language]);
+  const sample = { engine: 'standIn', output } as const;
   switch (request.headers['x-stand-in']) {
     case undefined:
       return (await answer()) ?? sample;
