@@ -230,7 +230,9 @@ test('a deleted book keeps its highlights for when it is added again', async ({ 
   await expect(book(page).locator('mark')).toHaveText('Nadie subía ya por la escalera.');
 });
 
-test('the list of notes opens a book at the highlight', async ({ page }) => {
+test('the list of notes opens a book at the highlight, and its place stays until one reads on', async ({
+  page,
+}) => {
   await openNovel(page);
   await shown(page, 'Ver la nota').click();
   await expect(shown(page, 'La espera')).toBeInViewport();
@@ -238,7 +240,37 @@ test('the list of notes opens a book at the highlight', async ({ page }) => {
   await press(page, '高亮');
   await press(page, '回到原处');
   await expect(shown(page, '0%')).toBeVisible();
-  await page.goto('/notes');
-  await shown(page, 'Libro de prueba').click();
-  await expect(book(page).locator('mark')).toBeInViewport();
+  const lookAtNote = async () => {
+    await page.goto('/notes');
+    await shown(page, 'Libro de prueba').click();
+    await expect(book(page).locator('mark')).toBeInViewport();
+    await expect(shown(page, /^4\d%/)).toBeVisible();
+  };
+  const reopen = async () => {
+    await page.goto('/reader');
+    await page.getByRole('link', { name: 'Libro de prueba' }).click();
+  };
+  await lookAtNote();
+  await reopen();
+  await expect(shown(page, 'Ver la nota')).toBeInViewport();
+
+  await press(page, '目录');
+  await page.getByRole('tab', { name: '高亮' }).click();
+  await page.getByRole('dialog').getByText('903').click();
+  await expect(shown(page, /^4\d%/)).toBeVisible();
+  await reopen();
+  await expect(shown(page, 'Ver la nota')).toBeInViewport();
+
+  await lookAtNote();
+  await expect(async () => {
+    await book(page).evaluate((scroller) => scroller.scrollBy(0, 20_000));
+    await expect(shown(page, '100%')).toBeVisible({ timeout: 500 });
+  }).toPass({ intervals: [0] });
+  // Without a reload, which could come before the save.
+  await press(page, '返回');
+  await expect(page).toHaveURL('/notes');
+  await press(page, '返回');
+  await page.getByRole('tab', { name: '阅读' }).click();
+  await page.getByRole('link', { name: 'Libro de prueba' }).click();
+  await expect(shown(page, 'Por fin volvió la luz.').last()).toBeInViewport();
 });

@@ -15,12 +15,13 @@ import type { Highlight } from '../notes/highlights';
 import { NoteCard } from '../notes/note-card';
 import { Text, View } from '../platform/primitives';
 import type { Destination } from './page/page-props';
+import type { Way } from './use-position';
 
 interface DrawerProps {
   contents: ContentsEntry[];
   current: number;
   highlights: Highlight[];
-  onChoose: (destination: Destination) => void;
+  onChoose: (destination: Destination, way: Way) => void;
   onClose: () => void;
 }
 
@@ -49,7 +50,7 @@ function Chapters({ contents, current, onChoose }: DrawerProps): ReactElement {
             role="link"
             aria-current={index === current}
             className="flex-1 justify-center px-4"
-            onPress={() => onChoose({ link })}
+            onPress={() => onChoose({ link }, 'chapter')}
           >
             <Text
               numberOfLines={1}
@@ -78,7 +79,7 @@ function Highlights({ highlights, onChoose }: DrawerProps): ReactElement {
         />
       }
       renderItem={({ item }) => (
-        <NoteCard highlight={item} onPress={() => onChoose({ place: item.range })} />
+        <NoteCard highlight={item} onPress={() => onChoose({ place: item.range }, 'note')} />
       )}
     />
   );
@@ -105,8 +106,8 @@ export function ContentsDrawer(props: DrawerProps): ReactElement {
         />
         <List
           {...props}
-          onChoose={(destination) => {
-            props.onChoose(destination);
+          onChoose={(destination, way) => {
+            props.onChoose(destination, way);
             props.onClose();
           }}
         />

@@ -25,6 +25,7 @@ import { PdfPages } from './pdf/pdf-pages';
 import { ReaderSettings } from './reader-settings';
 import { TextView } from './text-view';
 import { usePosition } from './use-position';
+import type { Way } from './use-position';
 import { useTranslations } from './use-translations';
 
 interface OpenDocumentProps {
@@ -63,9 +64,9 @@ export function OpenDocument({ document, highlights, start }: OpenDocumentProps)
       })
     );
   };
-  const leaveFor = (destination: Destination): void => {
+  const leaveFor = (destination: Destination, way: Way): void => {
     setSelection(null);
-    goTo(destination);
+    goTo(destination, way);
   };
   const view = {
     document,
@@ -113,7 +114,7 @@ export function OpenDocument({ document, highlights, start }: OpenDocumentProps)
           <TextView
             {...view}
             {...{ highlights, selection, translations }}
-            onLink={(link) => leaveFor({ link })}
+            onLink={(link) => leaveFor({ link }, 'link')}
             onSelect={setSelection}
             onTranslate={(passage) => {
               setSelection(passage);
