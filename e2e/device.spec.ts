@@ -89,3 +89,19 @@ test('the keyboard copies a form of a conjugation', async ({ page, context }) =>
   await expect(shown(page, '已复制')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('tienes');
 });
+
+test('keys scroll an article, start at a word in sight, and follow it', async ({ page }) => {
+  await page.goto('/reference/ser-estar');
+  const [first, chosen] = [page.locator('.word').first(), page.locator('.chosen')];
+  await page.locator('.word').nth(60).waitFor();
+  for (const key of ['Space', 'Space', 'ArrowDown', 'ArrowRight']) await page.keyboard.press(key);
+  await expect(first).not.toBeInViewport();
+  await expect(chosen).toBeInViewport({ ratio: 1 });
+  const place = await page
+    .locator('.word')
+    .evaluateAll((words) => words.findIndex((word) => word.matches('.chosen')));
+  for (let step = 0; step <= place; step++) await page.keyboard.press('ArrowLeft');
+  await expect(first.and(chosen)).toBeInViewport({ ratio: 1 });
+  await page.keyboard.press('Tab');
+  await expect(chosen).toBeHidden();
+});

@@ -87,8 +87,12 @@
         outline: 2px solid var(--link);
         outline-offset: -2px;
       }
+      /* The outline alone is lost on a violet button. */
+      .pressable:focus-visible {
+        box-shadow: inset 0 0 0 4px var(--card);
+      }
       .word:focus-visible {
-        outline-offset: 1px;
+        outline: none;
       }
     </style>
   </head>

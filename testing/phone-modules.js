@@ -7,9 +7,6 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'zh' }] }));
 jest.mock('expo-audio', () => ({ RecordingPresets: { HIGH_QUALITY: {} } }));
-jest.mock('expo-key-event', () => ({
-  useKeyEventListener: () => ({ startListening() {}, stopListening() {} }),
-}));
 for (const name of [
   'expo-speech-recognition',
   'expo-translate-text',

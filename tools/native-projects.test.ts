@@ -3,6 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
+import { keysWantedFrom } from '@/lib/keyboard/shortcuts';
 import { scratchFolder } from '@/testing/helpers';
 
 import { packageFile, ROOT } from './paths';
@@ -61,8 +62,20 @@ test('both take links and shared text', () => {
 });
 
 test.each([
-  ['android', 'modules/system-lookup/android'],
-  ['apple', 'SpotlightSubscriber'],
-])('the text-selection and system-search module is linked on %s', (platform, part) => {
-  expect(expo('autolinking', 'resolve', '--platform', platform, '--json')).toContain(part);
+  ['android', ['modules/system-lookup/android', 'app.spanishdictionary.keys.HardwareKeysModule']],
+  ['apple', ['SpotlightSubscriber', 'HardwareKeysModule']],
+])("the project's own modules are linked on %s", (platform, parts) => {
+  const linked = expo('autolinking', 'resolve', '--platform', platform, '--json');
+  for (const part of parts) expect(linked).toContain(part);
+});
+
+test.each([
+  'ios/HardwareKeysView.swift',
+  'android/src/main/java/app/spanishdictionary/keys/HardwareKeysView.kt',
+])('%s knows every key that a shortcut names', (file) => {
+  const source = read(`modules/hardware-keys/${file}`);
+  const codes = keysWantedFrom('page').map((name) => name.split('+').at(-1));
+  expect(
+    codes.filter((code) => !/^(Key|Digit).$/.test(code) && !source.includes(`"${code}"`)),
+  ).toEqual([]);
 });

@@ -1,11 +1,11 @@
 import { use } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import type { GestureResponderEvent } from 'react-native';
 
 import { wordSpans } from '@/core/spanish/text';
 
+import { TappableWord } from '../components/tappable-word';
 import { IsFirstDraft } from '../hooks/use-gradual';
-import { Text } from '../platform/primitives';
+import type { Point } from '../keyboard/stops';
 import { openBubble } from './bubble-store';
 
 interface SpanishTextProps {
@@ -41,20 +41,20 @@ export function SpanishText({ text, bold = [], around }: SpanishTextProps): Reac
   let drawn = 0;
   spans.forEach(({ text: shown, start, end }, place) => {
     if (isDraft ? !boldAt.has(place) : /^\d+$/.test(shown)) return;
-    const open = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void => {
+    const open = (point: Point): void => {
       const before = start === 0 ? /\p{Script=Latin}+$/u.exec(around?.before ?? '') : null;
       const after = end === text.length ? /^\p{Script=Latin}+/u.exec(around?.after ?? '') : null;
-      openBubble({ word: `${before?.[0] ?? ''}${shown}${after?.[0] ?? ''}`, x: pageX, y: pageY });
+      openBubble({ word: `${before?.[0] ?? ''}${shown}${after?.[0] ?? ''}`, ...point });
     };
     pieces.push(
       text.slice(drawn, start),
-      <Text
+      <TappableWord
         key={start}
-        className={boldAt.has(place) ? 'word font-bold text-link' : 'word'}
+        className={boldAt.has(place) ? 'font-bold text-link' : ''}
         onPress={open}
       >
         {shown}
-      </Text>,
+      </TappableWord>,
     );
     drawn = end;
   });

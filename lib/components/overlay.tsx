@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 
 import { useText } from '../i18n/text-context';
+import { KeyLayer } from '../keyboard/key-layer';
 import { Pressable, View } from '../platform/primitives';
 import { ThemeScope } from '../theme/theme';
 
@@ -26,7 +27,7 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement {
   const t = useText();
-  const content = (
+  const parts = (
     <>
       <Pressable
         role="button"
@@ -37,6 +38,15 @@ export function Overlay({
       {children}
     </>
   );
+  // A browser's dialog sees to its own keys, and Android's to Escape.
+  const content =
+    Platform.OS === 'web' ? (
+      parts
+    ) : (
+      <KeyLayer shortcuts={() => (Platform.OS === 'ios' ? [{ dismiss: () => onClose() }] : [])}>
+        {parts}
+      </KeyLayer>
+    );
   // When a modal closes together with one above it, iOS keeps the lower one, and the app freezes.
   if (Platform.OS === 'ios' && use(IsInOverlay)) {
     return (

@@ -6,6 +6,7 @@ import type { Reason } from '@/core/spanish/conjugation/changes';
 
 import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
+import { TextLink } from '../platform/tab-stops';
 import { openArticle } from '../shell/links';
 
 export const CHANGE_COLORS: Record<Reason['kind'], string> = {
@@ -26,8 +27,7 @@ export function ReasonLines({ reasons }: { reasons: Reason[] }): ReactElement {
             {group.map((each, place) => (
               <Text key={each.reason}>
                 {place > 0 && t('common.listSeparator')}
-                <Text
-                  role="link"
+                <TextLink
                   className="underline"
                   onPress={() => {
                     openArticle(
@@ -38,7 +38,7 @@ export function ReasonLines({ reasons }: { reasons: Reason[] }): ReactElement {
                   }}
                 >
                   {t(`reasons.${each.reason}`)}
-                </Text>
+                </TextLink>
               </Text>
             ))}
           </Text>

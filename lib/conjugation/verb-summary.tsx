@@ -9,6 +9,7 @@ import { Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
+import { TextLink } from '../platform/tab-stops';
 import { openArticle, openEntry } from '../shell/links';
 import { Gloss } from '../words/word-row';
 import { FormCell } from './form-cell';
@@ -61,15 +62,14 @@ export function VerbSummary({ lemma, table, current, children }: VerbSummaryProp
         )}
         {hasTwoStems && <Text className="text-sm text-muted">{t('conjugation.twoStems')}</Text>}
         {isDefective(table) && (
-          <Text
-            role="link"
+          <TextLink
             className="text-sm text-muted underline"
             onPress={() => {
               openArticle('defective-verbs');
             }}
           >
             {t('conjugation.defective')}
-          </Text>
+          </TextLink>
         )}
         <View className="flex-row flex-wrap items-center gap-x-2">{children}</View>
       </View>

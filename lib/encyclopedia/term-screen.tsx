@@ -12,9 +12,7 @@ import { Screen, Scroller } from '../components/screen';
 import { Heading } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
 import { useText } from '../i18n/text-context';
-import { useShortcuts } from '../keyboard/use-shortcuts';
 import { Text, View } from '../platform/primitives';
-import { focusWord } from '../platform/word-focus';
 import { SpeakButton } from '../speech/speak-button';
 import { ExampleLine } from '../words/example';
 import { labelMeaning } from '../words/notation';
@@ -45,7 +43,6 @@ function Facts({ term: { labels, topic } }: { term: Term }): ReactElement {
 function TermPage({ term }: { term: Term }): ReactElement {
   const t = useText();
   const { value: forms = [] } = usePackQuery(readSpellings, term.term);
-  useShortcuts({ chooseWord: focusWord });
   return (
     <Scroller padded={false}>
       <View role="article" className="px-4">

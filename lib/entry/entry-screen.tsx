@@ -13,7 +13,6 @@ import type { Query } from '../hooks/use-query';
 import { useText } from '../i18n/text-context';
 import { Shortcuts } from '../keyboard/use-shortcuts';
 import { View } from '../platform/primitives';
-import { focusWord } from '../platform/word-focus';
 import { useSetting } from '../settings/setting-controls';
 import { CHOICES } from '../settings/settings';
 import type { Settings } from '../settings/settings';
@@ -52,10 +51,7 @@ function EntryPage({ page }: { page: Page }): ReactElement {
     <Scroller padded={false} stickyHeaderIndices={[1]}>
       <EntryHeader {...page} />
       <View>
-        <Shortcuts
-          chooseWord={focusWord}
-          nextDictionary={() => select(tabs[tabs.indexOf(tab) + 1] ?? tabs[0])}
-        />
+        <Shortcuts nextDictionary={() => select(tabs[tabs.indexOf(tab) + 1] ?? tabs[0])} />
         <TabStrip
           tabs={tabs.map((value) => ({ value, label: t(`entry.tabs.${value}`) }))}
           selected={tab}

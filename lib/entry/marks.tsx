@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { Label } from '@/core/dictionary/labels';
 
+import { TappableWord } from '../components/tappable-word';
 import { showToast } from '../components/toast';
 import { useText } from '../i18n/text-context';
-import { Text } from '../platform/primitives';
 import { isGrammarLabel, labelMark, labelMeaning } from '../words/notation';
 
 /** A sense's labels, inside a `Text`. Each says what it means when it is tapped. */
@@ -13,7 +13,7 @@ export function LabelMarks({ labels = [] }: { labels?: Label[] }): ReactElement 
   return (
     <>
       {labels.map((label) => (
-        <Text
+        <TappableWord
           key={label}
           className={`text-sm font-normal ${isGrammarLabel(label) ? 'italic text-muted' : 'text-hint'}`}
           onPress={() => {
@@ -21,7 +21,7 @@ export function LabelMarks({ labels = [] }: { labels?: Label[] }): ReactElement 
           }}
         >
           {`${labelMark(label, t)} `}
-        </Text>
+        </TappableWord>
       ))}
     </>
   );

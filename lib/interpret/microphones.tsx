@@ -1,7 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import type { LanguagePair } from '@/core/protocol/ai/text';
 
@@ -11,6 +10,7 @@ import { areRepliesSpoken } from '../conversation/spoken-replies';
 import type { Dictation } from '../conversation/use-dictation';
 import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
+import { Control } from '../platform/tab-stops';
 import { localeOf } from '../speech/voices';
 
 /** Recognisers give up after some seconds of silence. After this many in a row, so do we. */
@@ -33,21 +33,23 @@ export function HoldToTalk({ dictation, pair, offline, onSaid }: MicrophoneProps
     });
     if (heard !== null && heard.text !== '') await onSaid(heard.text, pair);
   };
-  // The web's light Pressable knows only whole presses.
+  const isIdle = dictation.heard === null;
   return (
-    <Pressable
+    <Control
       role="button"
       className="min-h-14 select-none flex-row items-center justify-center gap-2 rounded-card bg-accent px-4 active:opacity-80 web:touch-none"
       onPressIn={() => void talk()}
       onPressOut={dictation.stop}
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={isIdle ? () => void talk() : dictation.stop}
     >
       <Icon name="microphone" color="on-accent" />
       <Text className="shrink text-base font-semibold text-on-accent">
-        {dictation.heard === null
+        {isIdle
           ? t('interpret.hold', { language: t(`textLanguages.${pair.from}`) })
           : t('interpret.release')}
       </Text>
-    </Pressable>
+    </Control>
   );
 }
 

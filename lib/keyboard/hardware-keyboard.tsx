@@ -1,40 +1,52 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-import { COMMAND_KEY, useKeyEvents } from '../platform/key-events';
 import { View } from '../platform/primitives';
 import { startNewSearch } from '../search/live-search';
 import { goBack, openTab } from '../shell/links';
 import { visibleTabs } from '../tab-bar/tab-config';
 import { useTabConfig } from '../tab-bar/tab-store';
+import { KeyLayer } from './key-layer';
 import { ShortcutList } from './shortcut-list';
-import type { KeyListener } from './shortcuts';
-import { runShortcut, useShortcuts } from './use-shortcuts';
+import { SHORTCUTS } from './shortcuts';
+import { shortcutsInFront, useShortcuts } from './use-shortcuts';
 
 const HOLD_MS = 700;
 
 const useIsCommandHeld = create<boolean>(() => false);
 let holding: ReturnType<typeof setTimeout> | undefined;
 
-const KEYS: KeyListener = {
-  onDown(key) {
-    if (!key.code.startsWith(COMMAND_KEY)) KEYS.onUp();
-    // A held key repeats.
-    else holding ??= setTimeout(() => useIsCommandHeld.setState(true), HOLD_MS);
-    return runShortcut(key);
-  },
-  onUp() {
+function noteCommandKey(isHeld: boolean): void {
+  // A held key repeats.
+  if (isHeld) holding ??= setTimeout(() => useIsCommandHeld.setState(true), HOLD_MS);
+  else {
     clearTimeout(holding);
     holding = undefined;
     useIsCommandHeld.setState(false);
-  },
-};
+  }
+}
 
-/** Hears the keyboard for the whole app, and shows the shortcuts while Command is held. */
-export function HardwareKeyboard(): ReactElement | null {
-  useKeyEvents(KEYS);
+/** It cannot scroll, so it leaves out the shortcuts of other screens. */
+function HeldList(): ReactElement | null {
+  if (!useIsCommandHeld()) return null;
+  const inFront = shortcutsInFront();
+  const useful = SHORTCUTS.filter(
+    ({ name, group }) => group === 'anywhere' || inFront.some((handlers) => name in handlers),
+  );
+  return (
+    <View className="pointer-events-none absolute inset-0 items-center justify-center bg-black/40 p-4">
+      <View className="w-full max-w-reading">
+        <ShortcutList shortcuts={useful} />
+      </View>
+    </View>
+  );
+}
+
+export function AppShortcuts(): null {
   useShortcuts({
     back: goBack,
+    dismiss: () => Keyboard.dismiss(),
     newSearch() {
       openTab('search');
       startNewSearch();
@@ -44,12 +56,15 @@ export function HardwareKeyboard(): ReactElement | null {
       if (tab !== undefined) openTab(tab);
     },
   });
-  if (!useIsCommandHeld()) return null;
+  return null;
+}
+
+/** Hears the keyboard for the whole app, and shows the shortcuts while Command is held. */
+export function HardwareKeyboard({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className="pointer-events-none absolute inset-0 items-center justify-center bg-black/40 p-4">
-      <View className="w-full max-w-reading">
-        <ShortcutList />
-      </View>
-    </View>
+    <KeyLayer shortcuts={shortcutsInFront} onCommandKey={noteCommandKey}>
+      {children}
+      <HeldList />
+    </KeyLayer>
   );
 }

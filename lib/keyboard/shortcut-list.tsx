@@ -26,21 +26,21 @@ function KeyCaps({ caps }: { caps: string }): ReactElement {
   );
 }
 
-export function ShortcutList(): ReactElement {
+export function ShortcutList({ shortcuts }: { shortcuts: typeof SHORTCUTS }): ReactElement {
   const t = useText();
   return (
     <Card className="flex-row flex-wrap gap-x-8 gap-y-2 px-4 pb-4 pt-2">
       {Array.from(
-        groupBy(SHORTCUTS, ({ group }) => group),
-        ([group, shortcuts]) => (
+        groupBy(shortcuts, ({ group }) => group),
+        ([group, rows]) => (
           <View key={group} className="max-w-full grow basis-72 gap-1.5">
             <Text role="heading" aria-level={2} className="pt-2 text-sm font-semibold text-link">
               {t(`shortcuts.groups.${group}`)}
             </Text>
-            {shortcuts.map(({ name, shown, withCommand = false }) => (
+            {rows.map(({ name, shown }) => (
               <View key={name} className="flex-row items-center gap-3">
                 <Text className="flex-1 text-base text-ink">{t(`shortcuts.names.${name}`)}</Text>
-                <KeyCaps caps={withCommand ? `${COMMAND_CAP} ${shown}` : shown} />
+                <KeyCaps caps={shown.replace('⌘', COMMAND_CAP)} />
               </View>
             ))}
           </View>
@@ -55,7 +55,7 @@ export function ShortcutsScreen(): ReactElement {
   return (
     <Screen title={t('shortcuts.title')}>
       <Scroller tabIndex={0}>
-        <ShortcutList />
+        <ShortcutList shortcuts={SHORTCUTS} />
         <Text className="px-1 pt-3 text-sm text-muted">
           {t('shortcuts.hint', { key: COMMAND_CAP })}
         </Text>

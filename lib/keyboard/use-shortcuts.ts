@@ -1,8 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
-import { handleKey } from './shortcuts';
-import type { Handlers, Keystroke } from './shortcuts';
+import type { Handlers } from './shortcuts';
 
 const listeners = new Set<{ handlers: Handlers; screen: { isFocused: () => boolean } }>();
 
@@ -22,11 +21,6 @@ export function Shortcuts(handlers: Handlers): null {
   return null;
 }
 
-/** Says whether any screen had a use for the key. */
-export function runShortcut(key: Keystroke): boolean {
-  const inFront = [...listeners].filter(({ screen }) => screen.isFocused());
-  return handleKey(
-    key,
-    inFront.map(({ handlers }) => handlers),
-  );
+export function shortcutsInFront(): Handlers[] {
+  return [...listeners].filter(({ screen }) => screen.isFocused()).map(({ handlers }) => handlers);
 }

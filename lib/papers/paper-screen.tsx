@@ -17,9 +17,7 @@ import { Touchable } from '../components/touchable';
 import { IsFirstDraft, useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
 import { useText } from '../i18n/text-context';
-import { useShortcuts } from '../keyboard/use-shortcuts';
 import { Text, View } from '../platform/primitives';
-import { focusWord } from '../platform/word-focus';
 import { SourceLine } from '../words/source-line';
 import { FrequentWords } from './frequent-words';
 
@@ -79,7 +77,6 @@ function PaperPage({
 }): ReactElement {
   const t = useText();
   const forms = words.flatMap((word) => word.forms);
-  useShortcuts({ chooseWord: focusWord });
   return (
     <Scroller>
       <View className="gap-1 px-1 pb-1">

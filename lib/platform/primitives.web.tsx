@@ -17,7 +17,7 @@ type OnPress = (event: MouseEvent) => void;
 type Props = HTMLAttributes<HTMLElement> & { onPress?: OnPress };
 
 const PLAIN_PROP =
-  /^(?:className|children|role|aria-.*|style|onPress(?:In)?|numberOfLines|disabled)$/;
+  /^(?:className|children|ref|role|aria-.*|style|onPress(?:In)?|numberOfLines|disabled)$/;
 const PLAIN_SCROLL_PROP =
   /^(?:className|children|contentContainerClassName|keyboardShouldPersistTaps|stickyHeaderIndices)$/;
 const PLAIN_STYLE =

@@ -1,4 +1,5 @@
-/** The app's side of the page: it supplies the file, the look and the bubble. */
+/** The app's side of the page: it supplies the file, the look, the keys and the bubble. */
+import type { DOMImperativeFactory } from 'expo/dom';
 import { lazy, Suspense, useMemo, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,6 +8,8 @@ import { readRange } from '@/core/reader/place';
 
 import { openBubble } from '../bubble/bubble-store';
 import { useText } from '../i18n/text-context';
+import type { ShortcutName } from '../keyboard/shortcuts';
+import { useShortcuts } from '../keyboard/use-shortcuts';
 import { markerGround } from '../notes/colors';
 import { hasNote } from '../notes/highlights';
 import type { Highlight } from '../notes/highlights';
@@ -27,12 +30,33 @@ const WEB_VIEW = {
   unstable_useExpoModulesBridge: false,
 } as const;
 
-type TextViewProps = Omit<ReadingProps, 'palette' | 'textSize' | 'labels' | 'marks' | 'onWord'> &
+const BOOK_SHORTCUTS: ShortcutName[] = [
+  'scroll',
+  'chooseWord',
+  'addWord',
+  'lookUpWord',
+  'translatePassage',
+  'writeNote',
+];
+
+type TextViewProps = Omit<
+  ReadingProps,
+  'ref' | 'palette' | 'textSize' | 'labels' | 'marks' | 'onWord'
+> &
   Pick<FileProps, 'onOpen' | 'onFail'> & { document: LibraryDocument; highlights: Highlight[] };
 
 export function TextView({ document, highlights, ...props }: TextViewProps): ReactElement {
   const t = useText();
   const frame = useRef<View>(null);
+  const page = useRef<DOMImperativeFactory>(null);
+  useShortcuts(
+    Object.fromEntries(
+      BOOK_SHORTCUTS.map((name) => [
+        name,
+        (place: number): void => page.current?.runShortcut?.(name, place),
+      ]),
+    ),
+  );
   const marks = useMemo(
     () =>
       highlights.map((highlight) => ({
@@ -48,6 +72,7 @@ export function TextView({ document, highlights, ...props }: TextViewProps): Rea
       <Suspense>
         <BookPage
           {...props}
+          ref={page}
           dom={WEB_VIEW}
           type={document.type}
           size={document.size}

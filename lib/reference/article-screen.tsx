@@ -14,9 +14,7 @@ import { IsFirstDraft, useGradualCount } from '../hooks/use-gradual';
 import { usePackQuery } from '../hooks/use-query';
 import { useLanguage } from '../i18n/i18n';
 import { useText } from '../i18n/text-context';
-import { Shortcuts } from '../keyboard/use-shortcuts';
 import { Text, View } from '../platform/primitives';
-import { focusWord } from '../platform/word-focus';
 import { saveRecords, useRecords } from '../storage/user-database';
 import { ArticleLinks } from './article-links';
 import { BlockView } from './block-view';
@@ -70,7 +68,6 @@ function ArticleBody({ article }: { article: Article }): ReactElement {
   const shown = useGradualCount(article.id, FIRST_BLOCKS);
   return (
     <Scroller padded={false}>
-      <Shortcuts chooseWord={focusWord} />
       <View role="article" className="gap-3 px-4">
         <Text role="heading" className="text-2xl font-bold text-ink">
           {article.title[language]}

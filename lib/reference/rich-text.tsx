@@ -4,6 +4,7 @@ import type { RichText, Span } from '@/core/reference/model';
 
 import { SpanishText } from '../bubble/spanish-text';
 import { Text } from '../platform/primitives';
+import { TextLink } from '../platform/tab-stops';
 import { openArticle } from '../shell/links';
 
 const STYLES: Record<NonNullable<Span['style']>, string> = {
@@ -19,16 +20,16 @@ export function Rich({ text, bold = '' }: { text: RichText; bold?: string }): Re
       {text.map(({ text: run, style, link }, place) => {
         if (link !== undefined) {
           return (
-            <Text
+            <TextLink
               key={place}
-              role="link"
+
               className="text-link underline"
               onPress={() => {
                 openArticle(link);
               }}
             >
               {run}
-            </Text>
+            </TextLink>
           );
         }
         const around = { before: text[place - 1]?.text ?? '', after: text[place + 1]?.text ?? '' };

@@ -10,7 +10,7 @@ import { ProgressBar } from '../components/surfaces';
 import { Toast } from '../components/toast';
 import { TextScope } from '../i18n/text-context';
 import { useText } from '../i18n/text-context';
-import { HardwareKeyboard } from '../keyboard/hardware-keyboard';
+import { AppShortcuts, HardwareKeyboard } from '../keyboard/hardware-keyboard';
 import { SystemSearch } from '../outside-lookup/system-search';
 import { usePackState } from '../packs/packs';
 import { PageStack } from '../platform/navigators';
@@ -48,27 +48,29 @@ export function RootLayout(): ReactElement {
     <TextScope>
       <ThemeScope>
         <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
-        {isReady && <PageStack />}
-        {failure === null ? (
-          !(isReady && hasCore) && (
-            <Preparing progress={transfer?.state === 'downloading' ? transfer.progress : null} />
-          )
-        ) : (
-          <Failure
-            title={t('startup.failed')}
-            detail={`${t('startup.failedHint')}\n${failure}`}
-            onRetry={retry}
-          />
-        )}
-        {isReady && (
-          <>
-            <FirstTab />
-            <SystemSearch />
-            <HardwareKeyboard />
-          </>
-        )}
-        <WordBubble />
-        <Toast />
+        <HardwareKeyboard>
+          {isReady && <PageStack />}
+          {failure === null ? (
+            !(isReady && hasCore) && (
+              <Preparing progress={transfer?.state === 'downloading' ? transfer.progress : null} />
+            )
+          ) : (
+            <Failure
+              title={t('startup.failed')}
+              detail={`${t('startup.failedHint')}\n${failure}`}
+              onRetry={retry}
+            />
+          )}
+          {isReady && (
+            <>
+              <FirstTab />
+              <SystemSearch />
+              <AppShortcuts />
+            </>
+          )}
+          <WordBubble />
+          <Toast />
+        </HardwareKeyboard>
       </ThemeScope>
     </TextScope>
   );

@@ -1,10 +1,9 @@
-/** A hardware keyboard in the book. The page hears its own keys, since on phones it is a web view. */
-import type { KeyboardEvent } from 'react';
-
+/** A hardware keyboard in the book. */
 import { wordBeside } from '@/core/reader/passages';
 import type { BookRange } from '@/core/reader/place';
 
-import { handleKey } from '../../keyboard/shortcuts';
+import { goesForward, scrollDistance } from '../../keyboard/shortcuts';
+import type { Handlers } from '../../keyboard/shortcuts';
 import { firstPlaceBelow } from './geometry';
 import type { Point } from './page-props';
 import type { ShownSection } from './section-window';
@@ -44,14 +43,12 @@ export function skipUnseenControls(book: HTMLElement, signal: AbortSignal): void
   addEventListener('keydown', prepare, { capture: true, signal });
 }
 
-/** Says whether the key did anything. */
-export function handleBookKey(
-  { code, shiftKey, ctrlKey, metaKey, altKey, target, currentTarget: book }: KeyboardEvent,
+export function bookShortcuts(
+  book: HTMLElement,
   shown: ShownSection[],
   selection: BookRange | null,
   on: KeyActions,
-): boolean {
-  if (target !== book || altKey) return false;
+): Handlers {
   const screen = book.getBoundingClientRect();
   const boxes = Array.from(book.querySelectorAll('.selected'), (run) =>
     run.getBoundingClientRect(),
@@ -63,12 +60,12 @@ export function handleBookKey(
       ? selection
       : null;
 
-  const chooseWord = (key: number): void => {
+  const chooseWord = (key: number, isAdded = false): void => {
     const top = firstPlaceBelow(book, screen.top);
     const from = chosen ?? (top === null ? null : { ...top, start: top.offset, end: top.offset });
-    const word = from === null ? null : stepFrom(from, key === 1 || chosen === null, shown);
+    const word = from === null ? null : stepFrom(from, goesForward(key) || chosen === null, shown);
     if (word === null) return;
-    const kept = shiftKey && chosen?.section === word.section ? chosen : word;
+    const kept = isAdded && chosen?.section === word.section ? chosen : word;
     on.select({
       section: word.section,
       start: Math.min(kept.start, word.start),
@@ -76,14 +73,18 @@ export function handleBookKey(
     });
   };
   const { x, y, width, height } = box ?? screen;
-  return handleKey({ code, withCommand: ctrlKey || metaKey, isClaimed: false }, [
-    { chooseWord },
-    chosen === null
-      ? {}
-      : {
-          lookUpWord: () => on.lookUp(chosen, { x: x + width / 2, y: y + height / 2 }),
-          translatePassage: (key) => on.translate(chosen, key === 0 ? 'sentence' : 'paragraph'),
-          writeNote: () => on.note(chosen),
-        },
-  ]);
+  const link = book.querySelector('.selected')?.closest<HTMLElement>('[role=link]') ?? null;
+  return {
+    chooseWord,
+    addWord: (key) => chooseWord(key, true),
+    scroll: (key) => book.scrollBy(0, scrollDistance(key, screen.height)),
+    ...(chosen !== null && {
+      lookUpWord() {
+        if (link === null) on.lookUp(chosen, { x: x + width / 2, y: y + height / 2 });
+        else link.click();
+      },
+      translatePassage: (key) => on.translate(chosen, key === 0 ? 'sentence' : 'paragraph'),
+      writeNote: () => on.note(chosen),
+    }),
+  };
 }

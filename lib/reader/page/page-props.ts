@@ -1,5 +1,6 @@
 /** What passes between the app and the page. On phones it crosses into a web view, as JSON. */
-import type { DOMProps } from 'expo/dom';
+import type { DOMImperativeFactory, DOMProps } from 'expo/dom';
+import type { Ref } from 'react';
 
 import type { ContentsEntry } from '@/core/reader/book';
 import type { GlossedWord } from '@/core/reader/gloss';
@@ -43,6 +44,8 @@ export type Destination = { link: string } | { place: string };
 export type Jump = Destination & { count: number };
 
 export interface ReadingProps {
+  /** Gains `runShortcut(name, place)` once the book is open. */
+  ref: Ref<DOMImperativeFactory>;
   /** Where to start, also when the system has restarted the web view. */
   place: string;
   jump: Jump | null;

@@ -1,3 +1,4 @@
+import { useDOMImperativeHandle } from 'expo/dom';
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 
@@ -6,9 +7,10 @@ import { paragraphAt, quote, sentenceAt, wordAt } from '@/core/reader/passages';
 import { overlaps, writeRange } from '@/core/reader/place';
 import type { BookRange, Passage, Place, Span } from '@/core/reader/place';
 
+import type { ShortcutName } from '../../keyboard/shortcuts';
 import { listenForGestures } from './gestures';
 import type { Gestures } from './gestures';
-import { handleBookKey, skipUnseenControls } from './keys';
+import { bookShortcuts, skipUnseenControls } from './keys';
 import type { KeyActions } from './keys';
 import type { ReadingProps } from './page-props';
 import { SectionView } from './section-view';
@@ -107,6 +109,20 @@ export function ReadingView({ book, ...props }: ReadingProps & { book: Book }): 
       else props.onMark(mark.id);
     },
   };
+  const shortcuts = useLatest((page: HTMLElement) =>
+    bookShortcuts(page, shown, props.selection, keys),
+  );
+  useDOMImperativeHandle(
+    props.ref,
+    () => ({
+      runShortcut(name, place): void {
+        if (scroller.current === null) return;
+        scroller.current.focus({ preventScroll: true });
+        shortcuts.current(scroller.current)[name as ShortcutName]?.(place as number);
+      },
+    }),
+    [shortcuts],
+  );
   useLayoutEffect(() => {
     if (isFollowing.current)
       scroller.current?.querySelector('.selected')?.scrollIntoView({ block: 'nearest' });
@@ -123,9 +139,6 @@ export function ReadingView({ book, ...props }: ReadingProps & { book: Book }): 
       tabIndex={0}
       className="book"
       style={{ ...Object.fromEntries(colors), fontSize: textSize }}
-      onKeyDown={(event) => {
-        if (handleBookKey(event, shown, props.selection, keys)) event.preventDefault();
-      }}
     >
       {shown.map(({ index, section }) => (
         <section key={index} data-section={index}>

@@ -6,6 +6,8 @@ import type { PdfRef, TableContent } from 'react-native-pdf';
 import type { ContentsEntry } from '@/core/reader/book';
 import { readPlace, writePlace } from '@/core/reader/place';
 
+import { goesForward } from '../../keyboard/shortcuts';
+import { useShortcuts } from '../../keyboard/use-shortcuts';
 import { userFiles } from '../../platform/files';
 import { usePalette } from '../../theme/theme';
 import { documentPath } from '../documents';
@@ -36,6 +38,13 @@ function Pages({ document, place, jump, ...on }: PagesProps): ReactElement {
     if (jump !== null && jump !== start.jump)
       viewer.current?.setPage(readPlace('link' in jump ? jump.link : jump.place).section + 1);
   }, [jump, start]);
+  const pageCount = useRef(0);
+  useShortcuts({
+    scroll(key) {
+      const section = readPlace(place).section + (goesForward(key) ? 1 : -1);
+      if (section >= 0 && section < pageCount.current) viewer.current?.setPage(section + 1);
+    },
+  });
 
   const turnTo = (section: number, progress: number): void => {
     // The text view's place within this page is kept.
@@ -53,7 +62,8 @@ function Pages({ document, place, jump, ...on }: PagesProps): ReactElement {
           page={start.page}
           fitPolicy={0}
           style={{ flex: 1, backgroundColor }}
-          onLoadComplete={(_count, _path, _size, bookmarks) => {
+          onLoadComplete={(count, _path, _size, bookmarks) => {
+            pageCount.current = count;
             // Bookmarks that the library cannot parse come as a string.
             contents.current = Array.isArray(bookmarks) ? entriesOf(bookmarks) : [];
             on.onOpen(contents.current);
