@@ -1,6 +1,8 @@
 /** The search screen's state, kept outside React so that a keystroke redraws only what changes. */
 import { create } from 'zustand';
 
+import type { Hit } from '@/core/dictionary/search/ranking';
+
 import { REST_DELAY_MS } from '../hooks/use-gradual';
 import { packManager } from '../packs/packs';
 import { runRead } from '../platform/run-read';
@@ -84,12 +86,15 @@ export function startNewSearch(): void {
   useLiveSearch.setState({ wantsFocus: true });
 }
 
+export function hitAt({ result, settled }: LiveSearch, place: number): Hit | undefined {
+  return (settled ?? result)?.hits[place];
+}
+
 /** Beside a pane, the first hit counts as chosen already. */
 export function moveChoice(step: number, hasPane: boolean): void {
-  const { result, settled, chosen } = useLiveSearch.getState();
-  const next = (chosen ?? (hasPane ? 0 : -1)) + step;
-  if ((settled ?? result)?.hits[next] !== undefined)
-    useLiveSearch.setState({ chosen: next, keyedTo: next });
+  const state = useLiveSearch.getState();
+  const next = (state.chosen ?? (hasPane ? 0 : -1)) + step;
+  if (hitAt(state, next) !== undefined) useLiveSearch.setState({ chosen: next, keyedTo: next });
 }
 
 packManager.store.subscribe(({ packs }, before) => {

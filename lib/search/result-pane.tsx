@@ -8,7 +8,7 @@ import { Card } from '../components/surfaces';
 import { EntryPane } from '../entry/entry-screen';
 import { useText } from '../i18n/text-context';
 import { pageOf } from './hit-row';
-import { useLiveSearch } from './live-search';
+import { hitAt, useLiveSearch } from './live-search';
 import { useDailyWord } from './use-daily-word';
 
 /** Beside the home, the word of the day. */
@@ -26,10 +26,10 @@ function RestingPane(): ReactElement {
 /** On a wide screen, the entry of the chosen hit, or of the first once the typing pauses. */
 export function ResultPane(): ReactElement {
   const [hit, setHit] = useState<Hit>();
-  const wanted = useLiveSearch(({ result, settled, chosen }) =>
-    result !== null && settled === null && chosen === null
+  const wanted = useLiveSearch((search) =>
+    search.result !== null && search.settled === null && search.chosen === null
       ? hit
-      : (settled ?? result)?.hits[chosen ?? 0],
+      : hitAt(search, search.chosen ?? 0),
   );
   if (wanted !== hit) setHit(wanted);
   return (

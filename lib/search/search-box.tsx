@@ -13,15 +13,16 @@ import { useShortcuts } from '../keyboard/use-shortcuts';
 import { View } from '../platform/primitives';
 import { linkTo } from '../shell/links';
 import { openHit } from './hit-row';
-import { latestAnswer, moveChoice, setQuery, useLiveSearch } from './live-search';
+import { hitAt, latestAnswer, moveChoice, setQuery, useLiveSearch } from './live-search';
 import { DockedSuggestions } from './suggestions';
 
 /** The chosen hit, or else the first if it is the word that was typed. */
 async function openChosen(hasPane: boolean): Promise<void> {
-  const { result, settled, chosen } = await latestAnswer();
-  const place = chosen ?? 0;
-  const hit = (settled ?? result)?.hits[place];
-  if (hit !== undefined && (chosen !== null || isSpelled(hit))) openHit({ hit, place, hasPane });
+  const search = await latestAnswer();
+  const place = search.chosen ?? 0;
+  const hit = hitAt(search, place);
+  if (hit !== undefined && (search.chosen !== null || isSpelled(hit)))
+    openHit({ hit, place, hasPane });
 }
 
 interface FieldProps {
