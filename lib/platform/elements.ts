@@ -1,6 +1,6 @@
 /** Where React Native's elements differ from the browser's, as far as the keyboard cares. */
-import { Keyboard, TextInput } from 'react-native';
-import type { ScrollView } from 'react-native';
+import { AccessibilityInfo, Keyboard, TextInput } from 'react-native';
+import type { HostInstance, ScrollView } from 'react-native';
 
 import type { Box, PageElement } from '../keyboard/stops';
 
@@ -16,6 +16,8 @@ export const isField = ({ tagName }: PageElement): boolean => tagName === 'RN:Te
 
 export const isScroller = ({ tagName }: PageElement): boolean => tagName === 'RN:ScrollView';
 
+const isPartOfText = ({ tagName }: PageElement): boolean => tagName === 'RN:Text';
+
 export function scrollTo(scroller: PageElement, y: number): void {
   (scroller as PageElement & Pick<ScrollView, 'scrollTo'>).scrollTo({ y, animated: false });
 }
@@ -27,13 +29,15 @@ export function focusedField(): PageElement | null {
 export function takeFocus(element: PageElement): void {
   if (isField(element)) (element as PageElement & Pick<TextInput, 'focus'>).focus();
   else Keyboard.dismiss();
+  if (!isPartOfText(element))
+    AccessibilityInfo.sendAccessibilityEvent(element as PageElement & HostInstance, 'focus');
 }
 
 /** Part of a text has no box of its own, so its line is judged from the letters before it. */
 export function boxOf(element: PageElement): Box {
   let whole = element;
   let lettersBefore = 0;
-  for (; whole.tagName === 'RN:Text' && whole.parentElement !== null; whole = whole.parentElement) {
+  for (; isPartOfText(whole) && whole.parentElement !== null; whole = whole.parentElement) {
     const runs = Array.from(whole.parentElement.childNodes);
     for (const run of runs.slice(0, runs.indexOf(whole)))
       lettersBefore += run.textContent?.length ?? 0;

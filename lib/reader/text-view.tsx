@@ -19,7 +19,7 @@ import { useSettings } from '../settings/settings';
 import { usePalette } from '../theme/theme';
 import { documentPath } from './documents';
 import type { LibraryDocument } from './documents';
-import type { FileProps, ReadingProps } from './page/page-props';
+import type { FileProps, PageProps, ReadingProps } from './page/page-props';
 
 const BookPage = lazy(() => import('./on-demand'));
 
@@ -39,15 +39,8 @@ const BOOK_SHORTCUTS: ShortcutName[] = [
   'writeNote',
 ];
 
-type TextViewProps = Omit<
-  ReadingProps,
-  'ref' | 'palette' | 'textSize' | 'labels' | 'marks' | 'onWord'
-> &
-  Pick<FileProps, 'onOpen' | 'onFail'> & { document: LibraryDocument; highlights: Highlight[] };
-
-export function TextView({ document, highlights, ...props }: TextViewProps): ReactElement {
-  const t = useText();
-  const frame = useRef<View>(null);
+/** It belongs inside the Suspense: Expo fills the ref while rendering, even in a render that is dropped. */
+function PageWithShortcuts(props: Omit<PageProps, 'ref'>): ReactElement {
   const page = useRef<DOMImperativeFactory>(null);
   useShortcuts(
     Object.fromEntries(
@@ -57,6 +50,18 @@ export function TextView({ document, highlights, ...props }: TextViewProps): Rea
       ]),
     ),
   );
+  return <BookPage ref={page} {...props} />;
+}
+
+type TextViewProps = Omit<
+  ReadingProps,
+  'ref' | 'palette' | 'textSize' | 'labels' | 'marks' | 'onWord'
+> &
+  Pick<FileProps, 'onOpen' | 'onFail'> & { document: LibraryDocument; highlights: Highlight[] };
+
+export function TextView({ document, highlights, ...props }: TextViewProps): ReactElement {
+  const t = useText();
+  const frame = useRef<View>(null);
   const marks = useMemo(
     () =>
       highlights.map((highlight) => ({
@@ -70,9 +75,8 @@ export function TextView({ document, highlights, ...props }: TextViewProps): Rea
   return (
     <View ref={frame} collapsable={false} className="flex-1">
       <Suspense>
-        <BookPage
+        <PageWithShortcuts
           {...props}
-          ref={page}
           dom={WEB_VIEW}
           type={document.type}
           size={document.size}
