@@ -64,6 +64,20 @@ test.each([
   ['enviar', 'indicative.present/1', 'irregular stress-shift', 'env[í]o'],
   ['tener', 'indicative.future/1', 'irregular future-stem', 'ten[d]ré'],
   ['abrir', 'indicative.presentPerfect/1', 'irregular participle', 'he ab[iert]o'],
+  ['freír', 'gerund', 'irregular e-i', 'fr[i]endo'],
+  ['freír', 'indicative.preterite/3', 'irregular e-i', 'fr[i]o'],
+  ['reírse', 'gerund', 'irregular e-i', 'r[i]éndose'],
+  ['reírse', 'indicative.preterite/6', 'irregular e-i', 'se r[i]eron'],
+  ['sonreír', 'indicative.preterite/3', 'irregular e-i', 'sonr[i]ó'],
+  ['teñir', 'gerund', 'irregular e-i', 't[i]ñendo'],
+  ['seguir', 'indicative.present/1', 'irregular e-i', 's[i]go'],
+  ['elegir', 'indicative.present/1', 'irregular e-i', 'el[ij]o'],
+  ['bullir', 'gerund', 'spelling i-lost', 'bu[lle]ndo'],
+  ['gruñir', 'indicative.preterite/3', 'spelling i-lost', 'gru[ñó]'],
+  ['distinguir', 'indicative.present/1', 'spelling gu-g', 'distin[go]'],
+  ['poder', 'indicative.future/1', 'irregular future-stem', 'po[dr]é'],
+  ['decir', 'indicative.future/1', 'irregular future-stem', '[di]ré'],
+  ['ponerse', 'imperative.affirmative/2', 'irregular short-command', 'po[n]te'],
 ])('%s, %s is %s: %s', async (verb, slot, why, marked) => {
   const [{ text, change }] = await cellOf(verb, slot);
   expect(`${change.kind} ${change.reason}`).toBe(why);

@@ -66,6 +66,21 @@ export function spell(
     : { text: joined.replace(rule.from, rule.to), reason: rule.reason };
 }
 
+/** The rule that changes the stem so that it yields the form, and the stem that it makes. */
+function stemChange(
+  text: string,
+  infinitive: string,
+  ending: string,
+): { reason: IrregularReason; stem: string } | undefined {
+  const { stem, verbClass } = splitInfinitive(infinitive);
+  // The k stands for the hard c of -zco, which no spelling rule may turn into z.
+  const yields = (changed: string): boolean =>
+    removeAcute(spell(changed, ending, verbClass).text).replace('zk', 'zc') === removeAcute(text);
+  return STEM_RULES.flatMap(({ reason, from, to }) =>
+    to.map((change) => ({ reason, stem: stem.replace(from, change) })),
+  ).find((changed) => yields(changed.stem));
+}
+
 function reasonFor(text: string, slot: Slot, infinitive: string, ending: string): Reason {
   const { stem, verbClass } = splitInfinitive(infinitive);
   const regular = spell(stem, ending, verbClass);
@@ -75,11 +90,8 @@ function reasonFor(text: string, slot: Slot, infinitive: string, ending: string)
       ? { kind: 'spelling', reason: regular.reason ?? 'accent' }
       : { kind: 'irregular', reason: 'stress-shift' };
   }
-  // The k stands for the hard c of -zco, which no spelling rule may turn into z.
-  const yields = (changed: string): boolean =>
-    removeAcute(spell(changed, ending, verbClass).text).replace('zk', 'zc') === removeAcute(text);
   const rule =
-    STEM_RULES.find(({ from, to }) => to.some((change) => yields(stem.replace(from, change)))) ??
+    stemChange(text, infinitive, ending) ??
     SLOT_RULES.find((candidate) => candidate.slot.test(slot) && candidate.form.test(text));
   return { kind: 'irregular', reason: rule?.reason ?? 'unique' };
 }
@@ -90,11 +102,13 @@ function commonSuffixLength(a: string, b: string): number {
   return length;
 }
 
-/** The letters of `text` that `regular` lacks, or where letters were only lost, the one before. */
+/** The letters of `text` that `regular` lacks, or where some were only lost, those that now meet. */
 function changedLetters(text: string, regular: string): { start: number; end: number } {
   const start = commonPrefixLength(text, regular);
   const end = text.length - commonSuffixLength(text.slice(start), regular.slice(start));
-  return start < end ? { start, end } : { start: Math.max(0, start - 1), end: Math.max(1, start) };
+  if (start < end) return { start, end };
+  const before = text.endsWith('ll', start) ? 2 : 1;
+  return { start: Math.max(0, start - before), end: Math.min(text.length, start + 1) };
 }
 
 export function changeIn({ text, slot }: Form, infinitive: string): Change | null {
@@ -102,7 +116,12 @@ export function changeIn({ text, slot }: Form, infinitive: string): Change | nul
   const [ending] = sortBy(regularEndings(verbClass, slot), (end) => -commonSuffixLength(text, end));
   if (ending === undefined || text === stem + ending) return null;
   const reason = reasonFor(text, slot, infinitive, ending);
-  const letters = changedLetters(text, stem + ending);
+  // Where a new stem also loses a letter at the join (fri·iendo), the mark is the stem's alone.
+  const newStem = stemChange(text, infinitive, ending)?.stem ?? stem;
+  const letters =
+    newStem !== stem && text.length < (newStem + ending).length
+      ? changedLetters(newStem, stem)
+      : changedLetters(text, stem + ending);
   // In e → ie the new vowel is the pair, although only one letter is added.
   const addsOneOfPair = /^(?:e-ie|c-zc)$/.test(reason.reason) && letters.end - letters.start === 1;
   return { ...reason, ...letters, ...(addsOneOfPair && { end: letters.end + 1 }) };
