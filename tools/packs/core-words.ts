@@ -8,14 +8,16 @@ import { wordsOf } from '@/core/spanish/text';
 import { CORE_SOURCE } from '../content/entries';
 import type { WordPack, WrittenEntry } from '../content/entries';
 import { listedPronominal, listedVerbs } from '../verbs/verb-forms';
-import { lemmaShares } from './frequency';
 import { lemmaForms } from './lemma-forms';
+import { lemmaShares } from './lemma-shares';
 import { rowGloss } from './row-gloss';
 import type { Word } from './word-writer';
 
 /** The ranks that each band spans, then those of verbs with no entry. */
 const BAND_RANKS = [1, 1000, 2000, 4000, 6000, 10_000];
 const UNLISTED_VERB_RANKS = [UNCOMMON_RANK, 4 * UNCOMMON_RANK];
+/** A middling first-band word's share of running text. Each later band has a quarter as much. */
+const FIRST_BAND_SHARE = 1 / 400;
 /** A phrase is not listed under these: they would have hundreds. */
 const UNLISTED_CLASSES = new Set([
   'article',
@@ -65,12 +67,13 @@ function bareVerb(headword: string): Word {
 function assignRanks(words: Word[]): void {
   const firstOfPage = groupBy(words, ({ lemma }) => lemma.headword);
   const shares = lemmaShares(
-    words.map((word) => ({
-      spellings: word.forms.map(({ text }) => text.toLowerCase()),
+    words.map((word) => {
+      const { headword, pos, band } = word.lemma;
+      const typical = FIRST_BAND_SHARE / 4 ** ((band ?? 8) - 1);
       // A page lists its commonest class first.
-      prior:
-        4 ** -(word.lemma.band ?? 8) / (firstOfPage.get(word.lemma.headword)?.[0] === word ? 1 : 3),
-    })),
+      const isFirst = firstOfPage.get(headword)?.[0] === word;
+      return { pos, forms: word.forms, prior: isFirst ? typical : typical / 3 };
+    }),
   );
   const shareOf = new Map(words.map((word, i) => [word, shares[i] ?? 0]));
   for (const [band, members] of groupBy(words, ({ lemma }) => lemma.band)) {

@@ -29,37 +29,3 @@ export function spellingRank(spelling: string): number | undefined {
   const share = spellingShares().get(spelling.toLowerCase());
   return share === undefined ? undefined : Math.round(1 / share);
 }
-
-const sum = (parts: number[]): number => parts.reduce((total, part) => total + part, 0);
-
-/** One form that far outweighs a verb's many others belongs to another word: para, in parar. */
-function believableShare(parts: number[]): number {
-  const [, ...others] = [...parts].sort((a, b) => b - a);
-  return others.length < 4 ? sum(parts) : Math.min(sum(parts), 2 * sum(others));
-}
-
-/**
- * Each lemma's share of running text. A spelling that several lemmas have (como, vino) is divided
- * among them by their `prior` and then by what their other forms show.
- */
-export function lemmaShares(lemmas: { spellings: string[]; prior: number }[]): number[] {
-  const counted = spellingShares();
-  const attested = lemmas.map(({ spellings }) =>
-    [...new Set(spellings)].filter((text) => counted.has(text)),
-  );
-  const divide = (weights: number[]): number[][] => {
-    const claims = new Map<string, number>();
-    attested.forEach((spellings, i) => {
-      for (const text of spellings) claims.set(text, (claims.get(text) ?? 0) + (weights[i] ?? 0));
-    });
-    return attested.map((spellings, i) =>
-      spellings.map(
-        (text) => ((counted.get(text) ?? 0) * (weights[i] ?? 0)) / (claims.get(text) ?? 1),
-      ),
-    );
-  };
-  const priors = lemmas.map(({ prior }) => prior);
-  return divide(divide(priors).map((parts, i) => believableShare(parts) * (priors[i] ?? 0))).map(
-    sum,
-  );
-}
