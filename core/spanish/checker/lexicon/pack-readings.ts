@@ -51,7 +51,9 @@ const SLOT_COSTS: [RegExp, number][] = [
   [/^(?:participle|gerund|superlative)/, 2.5],
   [/^variant/, 1],
   [/\//, 1.7],
-  [/\/[146]/, 0.9],
+  // Learners write mostly of themselves: vivo is more often I live than alive.
+  [/\/1/, 0.4],
+  [/\/[46]/, 0.9],
   [/\/2/, 1.8],
   [/\/(?:5|vos)/, 4],
   [/^indicative\.(?!present)/, 0.6],
