@@ -65,7 +65,8 @@ const COSTS = {
   droppedReflexive: 2,
   /** Se fue is of irse, since ser takes no pronoun. */
   idleReflexive: 1.5,
-  otherGender: 1.5,
+  /** Enough for the article to choose el parte over the far commoner la parte. */
+  otherGender: 4.5,
 };
 
 function slotCost(slot: Slot): number {

@@ -242,6 +242,11 @@ test.each([
   ['la cura', 'f'],
   ['el cura', 'm'],
   ['el agua', 'f'],
+  ['la frente', 'f'],
+  ['la final', 'f'],
+  ['el parte', 'm'],
+  ['la problema', 'm'],
+  ['la programa', 'm'],
 ])('the article of %s chooses the gender', async (query, gender) => {
   expect((await search(packs, query)).hits[0].lemma.gender).toBe(gender);
 });
