@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { signIn, signInAsMember, submitCredentials } from './account';
 import { expect, goOffline, shown, test } from './app';
-import { chooseImage, saveNote, startNote } from './study';
+import { addWord, chooseImage, saveNote, startNote } from './study';
 
 const button = (page, name) => page.getByRole('button', { name });
 const locks = (page) => page.getByRole('img', { name: '会员功能' });
@@ -53,6 +53,36 @@ test('a wrong password is explained, and a user signs out', async ({ page, backe
   await submitCredentials(page, user);
   await button(page, user.email).click();
   await button(page, '退出登录').click();
+  await expect(button(page, '登录 / 注册')).toBeVisible();
+});
+
+test('a note written just before signing out reaches the account, with its picture', async ({
+  page,
+  backend,
+}) => {
+  const user = await backend.signUp();
+  await signIn(page, user);
+  await startNote(page);
+  await chooseImage(page, readFileSync('assets/icon.png'));
+  await saveNote(page, 'con alguien');
+  await button(page, '返回').click();
+  await page.getByRole('tab', { name: '我的' }).click();
+  await button(page, user.email).click();
+  await button(page, '退出登录').click();
+  await expect(button(page, '登录 / 注册')).toBeVisible();
+  const { records } = (await user.http.get('/sync/pull')).data;
+  const note = records.find(({ kind }) => kind === 'highlight')?.data;
+  expect(note).toMatchObject({ noteText: 'con alguien' });
+  expect((await user.http.get(`/media/${note.imageKey}`)).status).toBe(200);
+});
+
+test('signing out says so when edits cannot be sent', async ({ page, backend, context }) => {
+  await signIn(page, await backend.signUp());
+  await context.route('**/sync/push', (route) => route.abort());
+  await addWord(page, 'casa');
+  await page.goto('/account');
+  await button(page, '退出登录').click();
+  await expect(shown(page, /^有改动还没同步/)).toBeVisible();
   await expect(button(page, '登录 / 注册')).toBeVisible();
 });
 

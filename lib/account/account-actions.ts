@@ -1,13 +1,17 @@
+import { t } from 'i18next';
+
 import { sessionSchema } from '@/core/protocol/accounts';
 import type { Credentials } from '@/core/protocol/accounts';
 
 import { api, openApi } from '../api/client';
+import { showToast } from '../components/toast';
 import { userFiles } from '../platform/files';
 import { removeUnlistedFiles } from '../reader/documents';
 import { forgetOwner } from '../storage/owner';
 import { changeRecords, userDatabase } from '../storage/user-database';
 import { removeUnusedAttachments } from '../sync/attachments';
 import { prepareToJoin } from '../sync/joining';
+import { syncBeforeLeaving } from '../sync/sync';
 import { sessionKeeper } from './session';
 
 export type Entrance = 'sign-in' | 'sign-up';
@@ -20,7 +24,8 @@ export async function enter(entrance: Entrance, credentials: Credentials): Promi
 }
 
 /** The device keeps its data. Offline, the server's side of the session is left to lapse. */
-export async function signOut(): Promise<void> {
+export async function signOut(accountId: string): Promise<void> {
+  if (!(await syncBeforeLeaving(accountId))) showToast(t('account.unsent'));
   const session = await sessionKeeper.read();
   await sessionKeeper.write(null);
   await Promise.allSettled([

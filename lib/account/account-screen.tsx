@@ -15,6 +15,12 @@ export function AccountScreen(): ReactElement {
   const t = useText();
   const { account } = useSession();
   const [isDeleting, setDeleting] = useState(false);
+  const [isLeaving, setLeaving] = useState(false);
+  const leave = (accountId: string): void => {
+    if (isLeaving) return;
+    setLeaving(true);
+    reportFailedSave(signOut(accountId).finally(() => setLeaving(false)));
+  };
   useFocusEffect(
     useCallback(() => {
       if (account === null) router.dismissTo('/me');
@@ -32,8 +38,8 @@ export function AccountScreen(): ReactElement {
             <Row
               icon="logout"
               title={t('account.signOut')}
-              detail={t('account.signOutHint')}
-              onPress={() => reportFailedSave(signOut())}
+              detail={t(isLeaving ? 'sync.states.syncing' : 'account.signOutHint')}
+              onPress={() => leave(account.id)}
             />
             <Row
               icon="account-remove-outline"

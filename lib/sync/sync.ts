@@ -19,6 +19,7 @@ import type { SyncStatus } from './status';
 
 const AFTER_EDIT_MS = 10_000;
 const POLL_MS = 15_000;
+const LEAVING_MS = 8000;
 
 const signedInId = (): string | undefined => useSession.getState().account?.id;
 const replicaOf = (accountId: string): Replica => new Replica(userDatabase(), accountId);
@@ -35,7 +36,7 @@ async function showStatus(accountId: string, news?: Partial<SyncStatus>): Promis
 }
 
 /** A job for the signed-in account. Asked for while it runs, it runs once more afterwards. */
-function job(name: string, work: (accountId: string) => Promise<void>): () => void {
+function job(name: string, work: (accountId: string) => Promise<void>): () => Promise<void> {
   let running = Promise.resolve();
   let isWaiting = false;
   const run = async (): Promise<void> => {
@@ -44,7 +45,7 @@ function job(name: string, work: (accountId: string) => Promise<void>): () => vo
     if (accountId !== undefined) await work(accountId);
   };
   return () => {
-    if (isWaiting) return;
+    if (isWaiting) return running;
     isWaiting = true;
     running = running
       .then(() => exclusively(name, run))
@@ -52,6 +53,7 @@ function job(name: string, work: (accountId: string) => Promise<void>): () => vo
         if (failureOf(error) === 'internal') logError(error);
         if (signedInId() !== undefined) useSyncStatus.setState({ connection: 'failed' });
       });
+    return running;
   };
 }
 
@@ -61,12 +63,24 @@ const syncFiles = job('sync-files', async (accountId) => {
   await showStatus(accountId);
 });
 
-const sync = job('sync-records', async (accountId) => {
+const syncRecords = job('sync-records', async (accountId) => {
   await showStatus(accountId);
   await exchangeRecords(replicaOf(accountId), senderFor(accountId), refreshRecords);
   await showStatus(accountId, { connection: 'synced' });
-  syncFiles();
+  void syncFiles();
 });
+
+const sync = (): void => void syncRecords();
+
+/** The last chance to send what is queued. Answers whether all of it went in time. */
+export async function syncBeforeLeaving(accountId: string): Promise<boolean> {
+  await Promise.race([
+    syncRecords().then(syncFiles),
+    new Promise((resolve) => setTimeout(resolve, LEAVING_MS)),
+  ]);
+  const { pending, refused } = await replicaOf(accountId).backlog();
+  return pending + refused === 0;
+}
 
 /** Unlike the syncs that run by themselves, this one shows, and retries what the server refused. */
 export function syncNow(): void {
