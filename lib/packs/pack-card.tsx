@@ -9,6 +9,7 @@ import { Button } from '../components/buttons';
 import { Dialog } from '../components/dialog';
 import { Badge, Card, ProgressBar } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
+import { useLanguage } from '../i18n/i18n';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { reportFailedSave } from '../storage/user-database';
@@ -47,6 +48,7 @@ function RemoveButton({ id, name }: { id: string; name: string }): ReactElement 
 
 export function PackCard({ id }: { id: string }): ReactElement {
   const t = useText();
+  const language = useLanguage();
   const pack = usePacks().find((each) => each.id === id);
   const listing = usePackState(({ catalogue }) => catalogue.find((each) => each.id === id));
   const transfer = usePackState(({ transfers }) => transfers[id]);
@@ -56,7 +58,7 @@ export function PackCard({ id }: { id: string }): ReactElement {
   const name = packName(id, (listing ?? pack?.credits.find((credit) => credit.id === id))?.name);
   const facts = [
     ...COUNTED.filter((kind) => (pack?.counts[kind] ?? 0) > 0).map((kind) =>
-      t(`packs.counts.${kind}`, { number: pack?.counts[kind].toLocaleString() }),
+      t(`packs.counts.${kind}`, { number: pack?.counts[kind].toLocaleString(language) }),
     ),
     ...(isOffered ? [t('packs.downloadSize', { size: describeSize(listing.downloadSize) })] : []),
     ...(size === undefined ? [] : [t('packs.size', { size: describeSize(size) })]),
