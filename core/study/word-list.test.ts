@@ -22,9 +22,10 @@ test.each([
   ['1\tcasa\thouse\n红\trojo\tred', ['casa', 'rojo']],
   [
     'bueno, na adj. 好\nalumno/a\nprofesor, ra\nperro, ya',
-    ['bueno', 'alumno', 'profesor', 'perro', 'ya'],
+    ['bueno adj.', 'alumno', 'profesor', 'perro', 'ya'],
   ],
-  ['el abuelo / la abuela\nmalo, la adj. 坏', ['el abuelo', 'la abuela', 'malo']],
+  ['el abuelo / la abuela\nmalo, la adj. 坏', ['el abuelo', 'la abuela', 'malo adj.']],
+  ['el/la estudiante\nespañol, la\ntener que + inf.', ['el estudiante', 'español', 'tener que']],
   ['# lección 1\n第一课\n¡hola!\nｃａｓａ\n---', ['第一课', 'hola', 'casa']],
 ])('the list %j', (text, items) => {
   expect(parseWordList(text)).toEqual(items);
@@ -41,6 +42,20 @@ test('forms lead to their lemmas, and the rest is reported', async () => {
     'cura|noun|f',
   ]);
   expect(missing).toEqual(['xyzzy', '第一课']);
+});
+
+test("a word's class chooses among its homographs, if the dictionary has that class", async () => {
+  const list =
+    'sobre m. 信封\nsobre prep.\nbajo (prep.)\n"frente","f. 额头",""\nmesa adv.\ntu pron.';
+  const { lemmas } = await findListed(packs, parseWordList(list));
+  expect(lemmas.map(lemmaId)).toEqual([
+    'sobre|noun',
+    'sobre|preposition',
+    'bajo|preposition',
+    'frente|noun|f',
+    'mesa|noun|f',
+    expect.stringMatching(/^tu\|/),
+  ]);
 });
 
 test('any text can be imported without an error', async () => {
@@ -60,7 +75,7 @@ test('an export keeps formulas as text, and imports again', () => {
     ['año', 'm. year; "age", <b>', "'=1+1"],
     ['sol', 'm. 太阳', "'@课"],
   ]);
-  expect(parseWordList(csv)).toEqual(['año', 'sol']);
+  expect(parseWordList(csv)).toEqual(['año m.', 'sol m.']);
 });
 
 test('the core dictionary gives a vocabulary book for each band', async () => {

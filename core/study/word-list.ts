@@ -2,7 +2,7 @@
 import { groupBy, unique, uniqueBy } from '../collections';
 import { withoutBrackets } from '../dictionary/glosses';
 import { lemmaId } from '../dictionary/model';
-import type { Lemma } from '../dictionary/model';
+import type { Lemma, WordClass } from '../dictionary/model';
 import type { Pack } from '../dictionary/pack';
 import { findForms } from '../dictionary/search/forms';
 import type { FoundForms } from '../dictionary/search/forms';
@@ -21,11 +21,32 @@ const NUMBERING = /^[\s"(（]*\d+\s*(?:[.)）、,;\s]|"[,;\t])+/;
 const CELL_BORDER = /\t|"[,;]"/;
 const SEPARATOR = /[,;:=|/、。\p{Script=Han}]+| [-–—] /u;
 const LATIN = /\p{Script=Latin}/u;
-const CLASS_MARK =
-  /(?<!\p{Script=Latin})(?:[mfnsv]|v[tir]|pl|tr|intr|prnl|adj|adv|pron|prep|conj|interj|loc|art|num)\./gu;
+const MARKED_CLASSES: [marks: string, WordClass][] = [
+  ['n. pr', 'properNoun'],
+  ['m|f|n|s', 'noun'],
+  ['v|vt|vi|vr|tr|intr|prnl', 'verb'],
+  ['det', 'determiner'],
+  ['adj', 'adjective'],
+  ['adv', 'adverb'],
+  ['pron', 'pronoun'],
+  ['prep', 'preposition'],
+  ['conj', 'conjunction'],
+  ['interj', 'interjection'],
+  ['art', 'article'],
+  ['num', 'numeral'],
+];
+const CLASS_OF_MARK = new Map(
+  MARKED_CLASSES.flatMap(([marks, pos]) => marks.split('|').map((mark) => [mark, pos])),
+);
+const MARKS = [...CLASS_OF_MARK.keys(), 'pl', 'loc'].join('|').replaceAll('.', '\\.');
+const CLASS_MARK = new RegExp(`(?<![A-Za-zÀ-ÿ])(?:${MARKS})\\.`, 'g');
+/** As in tener que + inf. */
+const COMPLEMENT = /\+ ?(?:inf|subj|ind|ger)[a-z]*\.?/g;
+/** As in el/la estudiante. */
+const SECOND_ARTICLE = /(?<=\b(?:el|los|un)) ?\/ ?(?:las?|una)(?= )/gi;
 /** As in bueno, na and alumno/a, but not the article in abuelo, la abuela. */
 const FEMININE_ENDING =
-  /(?<=([a-zñ]{0,2})o|[oóé]([rns])) ?[,/] ?-?(?!la \p{Script=Latin})([a-zñ]{0,2})a(?!\p{Script=Latin})/gu;
+  /(?<=([a-zñ]{0,2})o|[oóé]([lrns])) ?[,/] ?-?(?!la \p{Script=Latin})([a-zñ]{0,2})a(?!\p{Script=Latin})/gu;
 
 function withoutFeminine(text: string): string {
   return text.replace(FEMININE_ENDING, (whole, beforeO?: string, last?: string, onset?: string) =>
@@ -38,23 +59,42 @@ function itemsOfLine(line: string): string[] {
     .replace(NUMBERING, '')
     .split(CELL_BORDER)
     .find((each) => LATIN.test(each));
-  const items = withoutFeminine(withoutBrackets(cleanText(cell ?? '')).replace(CLASS_MARK, ''))
+  const bare = withoutBrackets(cleanText(cell ?? ''))
+    .replace(CLASS_MARK, '')
+    .replace(COMPLEMENT, '')
+    .replace(SECOND_ARTICLE, '');
+  const items = withoutFeminine(bare)
     .split(SEPARATOR)
     .filter((item) => LATIN.test(item))
     .map((item) => wordsOf(item).join(' '));
+  const [mark] = cleanText(line).match(CLASS_MARK) ?? [];
+  if (items.length === 1 && mark !== undefined) return [[...items, mark].join(' ')];
   // A line with no Spanish in it is kept, so that it is reported and not dropped unseen.
   return items.length === 0 && /\p{L}/u.test(line) ? [cleanText(line)] : items;
 }
 
-/** The words and phrases of a list, each once. A line that starts with # is a comment. */
+/**
+ * The words and phrases of a list, each once. One that has a line to itself keeps its class, as in
+ * `sobre m.` A line that starts with # is a comment.
+ */
 export function parseWordList(text: string): string[] {
   const lines = text.split(/[\r\n]+/).filter((line) => !line.trimStart().startsWith('#'));
   return unique(lines.flatMap(itemsOfLine).map((item) => item.slice(0, LONGEST_ITEM)));
 }
 
+function fitsMark({ pos, gender, feminine }: Lemma, mark: string): boolean {
+  if (pos !== CLASS_OF_MARK.get(mark)) return false;
+  return mark === 'f' ? gender !== 'm' || feminine !== null : mark !== 'm' || gender !== 'f';
+}
+
 /** A list holds mostly headwords, so vino is the noun before it is a form of venir. */
-function listedLemma(found: FoundForms['found']): Lemma | undefined {
-  const hits = rankHits(readingsOf(found).map(readingHit)).filter(
+function listedLemma(found: FoundForms['found'], item: string): Lemma | undefined {
+  const mark = item.match(CLASS_MARK)?.[0].slice(0, -1) ?? '';
+  const readings = readingsOf(found);
+  const marked = readings.filter(
+    ({ lemma, exact }) => exact && lemma.gloss !== '' && fitsMark(lemma, mark),
+  );
+  const hits = rankHits((marked.length > 0 ? marked : readings).map(readingHit)).filter(
     ({ lemma }) => lemma.gloss !== '',
   );
   const headword = hits.find(
@@ -69,7 +109,8 @@ export interface ListMatches {
   missing: string[];
 }
 
-const lowerWordsOf = (item: string): string[] => wordsOf(item.toLowerCase());
+const lowerWordsOf = (item: string): string[] =>
+  wordsOf(item.replace(CLASS_MARK, '').toLowerCase());
 
 async function formsOf(packs: readonly Pack[], batch: string[]): Promise<FoundForms['found']> {
   const hypotheses = batch
@@ -91,7 +132,7 @@ export async function findListed(packs: readonly Pack[], items: string[]): Promi
     await Promise.resolve();
     const byItem = groupBy(found, ({ hypothesis }) => hypothesis.typed);
     for (const item of batchAt(start)) {
-      const lemma = listedLemma(byItem.get(lowerWordsOf(item).join(' ')) ?? []);
+      const lemma = listedLemma(byItem.get(lowerWordsOf(item).join(' ')) ?? [], item);
       if (lemma === undefined) missing.push(item);
       else lemmas.push(lemma);
     }
