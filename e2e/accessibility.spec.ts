@@ -1,8 +1,9 @@
 import { readdirSync } from 'node:fs';
 
-import { doubleText, expectAccessible, textOffScreen } from './accessibility';
+import { expectAccessible } from './accessibility';
 import { signInAsMember } from './account';
 import { expect, test } from './app';
+import { doubleText, misfits } from './large-text';
 
 const FIXED_SCREENS = readdirSync('app', { recursive: true })
   .filter((file) => /^[^[_+]+\.tsx$/.test(file))
@@ -21,10 +22,7 @@ const PAGES = [
 test.describe.configure({ mode: 'parallel', timeout: 600_000 });
 
 for (const [name, screens] of Object.entries({ screen: FIXED_SCREENS, page: PAGES })) {
-  test(`every ${name} is accessible in light and dark, and fits with text at 200%`, async ({
-    page,
-    backend,
-  }) => {
+  test(`every ${name} is accessible in light and dark`, async ({ page, backend }) => {
     page.on('pageerror', (error) => expect.soft(error, page.url()).toBeUndefined());
     await signInAsMember(page, backend);
     for (const screen of screens) {
@@ -35,8 +33,23 @@ for (const [name, screens] of Object.entries({ screen: FIXED_SCREENS, page: PAGE
         await page.emulateMedia({ colorScheme });
         await expectAccessible(page);
       }
-      await doubleText(page);
-      expect.soft(await textOffScreen(page), screen).toEqual([]);
+    }
+  });
+}
+
+for (const language of ['zh', 'es']) {
+  test(`everything fits with text at 200% in ${language}`, async ({ page, backend }) => {
+    await doubleText(page);
+    await signInAsMember(page, backend);
+    // The word of the day goes by the date.
+    await page.clock.setFixedTime('2027-01-09T12:00Z');
+    await page.evaluate((code) => (localStorage['setting.language'] = code), language);
+    for (const screen of [...FIXED_SCREENS, ...PAGES]) {
+      // Practice would draw a word at random.
+      await page.goto(screen.replace(/practice$/, 'practice?word=universidad'));
+      await page.getByRole('main').getByRole('heading').first().waitFor();
+      await page.waitForLoadState('networkidle');
+      expect.soft(await misfits(page), screen).toEqual([]);
     }
   });
 }

@@ -16,6 +16,7 @@ import { MembershipRow } from '../membership/membership-row';
 import { Text, View } from '../platform/primitives';
 import { linkTo } from '../shell/links';
 import type { FixedScreen } from '../shell/links';
+import { useIsCramped } from '../theme/large-text';
 
 interface Feature {
   kind: AiKindName;
@@ -38,10 +39,11 @@ function FeatureTile({ kind, icon, screen }: Feature): ReactElement {
   const t = useText();
   const { isOnline } = useConnection();
   const isLocked = !hasAccess(useMembership());
+  const isCramped = useIsCramped();
   return (
     <Touchable
       role="link"
-      className="grow basis-[40%] gap-1 rounded-card bg-card p-3"
+      className={`grow gap-1 rounded-card bg-card p-3 ${isCramped ? 'basis-full' : 'basis-[40%]'}`}
       onPress={linkTo(screen)}
     >
       <View className="flex-row justify-between">

@@ -88,14 +88,14 @@ export function PhotoText({
         )}
       </Scroller>
       <Dock>
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             quiet
             icon="camera-retake-outline"
             label={t('camera.retake')}
             onPress={onRetake}
           />
-          <View className="flex-1">
+          <View className="grow">
             <Button
               icon="translate"
               label={t('ai.names.translate')}

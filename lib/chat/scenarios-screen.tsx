@@ -15,6 +15,9 @@ import { Touchable } from '../components/touchable';
 import { useLanguage } from '../i18n/i18n';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
+import { useIsCramped } from '../theme/large-text';
+
+const FIVE_COLUMNS = 640;
 
 function PartnerSheet({
   scenario,
@@ -50,15 +53,19 @@ function ScenarioTile({
   scenario: Scenario;
   onPress: () => void;
 }): ReactElement {
+  const isCramped = useIsCramped();
+  const share = useIsCramped(FIVE_COLUMNS) ? 'w-1/3' : 'w-1/5';
   const language = useLanguage();
   return (
-    <View className="w-1/3 p-1 sm:w-1/5">
+    <View className={`p-1 ${isCramped ? 'w-full' : share}`}>
       <Touchable
-        className="grow items-center gap-0.5 rounded-card bg-card px-1 py-3"
+        className={`grow items-center rounded-card bg-card py-3 ${isCramped ? 'flex-row gap-3 px-4' : 'gap-0.5 px-1'}`}
         onPress={onPress}
       >
         <Icon name={scenario.icon as IconName} size={28} color="link" />
-        <Text className="max-w-full text-center text-sm text-ink">{scenario.title[language]}</Text>
+        <Text className={`text-sm text-ink ${isCramped ? 'flex-1' : 'max-w-full text-center'}`}>
+          {scenario.title[language]}
+        </Text>
         <Text className="text-xs text-muted">{scenario.level}</Text>
       </Touchable>
     </View>

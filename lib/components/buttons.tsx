@@ -60,7 +60,7 @@ export function RoundButton({
   ...props
 }: ButtonProps & { icon: IconName; quiet?: boolean }): ReactElement {
   return (
-    <Touchable className="w-24 items-center gap-1" {...props}>
+    <Touchable className="min-w-24 max-w-full items-center gap-1 px-1" {...props}>
       <View
         className={`h-[72px] w-[72px] items-center justify-center rounded-full ${quiet ? 'bg-card' : 'bg-accent'}`}
       >
@@ -84,7 +84,7 @@ export function Chip({ label, icon, checked, detail, ...props }: ChipProps): Rea
   const isOn = checked === true;
   return (
     <Touchable
-      className="max-w-full justify-center"
+      className="max-w-full justify-center py-0.5"
       role={checked === undefined ? 'button' : 'switch'}
       aria-checked={checked}
       {...props}

@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ComponentProps, ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { Text } from '../platform/primitives';
 import type { ColorName } from '../theme/palette';
@@ -7,6 +8,8 @@ import type { ColorName } from '../theme/palette';
 export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
 
 const ICON_FONT = MaterialCommunityIcons.getFontFamily();
+/** A glyph that grew with the phone's font setting would spill out of its button. */
+const FIXED_SIZE = Platform.select({ native: { allowFontScaling: false } });
 
 interface IconProps {
   name: IconName;
@@ -21,6 +24,7 @@ export function Icon({ name, size = 24, color = 'muted' }: IconProps): ReactElem
   return (
     <Text
       aria-hidden
+      {...FIXED_SIZE}
       className={`select-none web:shrink-0 web:leading-none text-${color}`}
       style={style}
     >

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useText } from '../i18n/text-context';
 import { KeyboardAvoidingView, ScrollView, Text, View } from '../platform/primitives';
 import { goBack } from '../shell/links';
+import { useIsCramped } from '../theme/large-text';
 import { IconButton } from './buttons';
 
 /** The width that a screen's content stops at. */
@@ -22,6 +23,15 @@ interface ScreenProps {
   ground?: 'page' | 'card';
   width?: Width;
   children: ReactNode;
+}
+
+function Title({ children }: { children: string }): ReactElement {
+  const size = useIsCramped() ? 'text-base' : 'text-xl';
+  return (
+    <Text role="heading" numberOfLines={2} className={`max-w-full font-semibold text-ink ${size}`}>
+      {children}
+    </Text>
+  );
 }
 
 /** Every screen's frame: safe areas, room for the keyboard, and the top bar. */
@@ -53,17 +63,7 @@ export function Screen({
           <IconButton icon="arrow-left" color="ink" label={t('common.back')} onPress={goBack} />
         )}
         <View className="flex-1 items-start">
-          {typeof title === 'string' ? (
-            <Text
-              role="heading"
-              numberOfLines={1}
-              className="max-w-full text-xl font-semibold text-ink"
-            >
-              {title}
-            </Text>
-          ) : (
-            title
-          )}
+          {typeof title === 'string' ? <Title>{title}</Title> : title}
         </View>
         {actions}
       </View>

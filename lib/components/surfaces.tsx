@@ -2,6 +2,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Text, View } from '../platform/primitives';
+import { useIsCramped } from '../theme/large-text';
 import { Icon } from './icon';
 import type { IconName } from './icon';
 import { Touchable } from './touchable';
@@ -39,7 +40,7 @@ export function Heading({
 
 export function Badge({ children }: { children: string }): ReactElement {
   return (
-    <Text className="overflow-hidden rounded-chip bg-tint px-1.5 py-0.5 text-xs text-link">
+    <Text className="max-w-full shrink-0 overflow-hidden rounded-chip bg-tint px-1.5 py-0.5 text-xs text-link">
       {children}
     </Text>
   );
@@ -50,14 +51,22 @@ interface RowProps {
   detail?: string;
   value?: string;
   icon?: IconName;
-  /** Takes the place of the chevron. */
+  /** Either of these takes the place of the chevron. */
+  badge?: string;
   end?: ReactNode;
   onPress: () => void;
   onPressIn?: () => void;
 }
 
 /** A ruled row of a card. Its rule is pulled up by a pixel, so that the card clips the first. */
-export function Row({ title, detail, value, icon, end, ...press }: RowProps): ReactElement {
+export function Row({ title, detail, value, icon, badge, end, ...press }: RowProps): ReactElement {
+  const isCramped = useIsCramped();
+  const aside =
+    badge !== undefined ? (
+      <Badge>{badge}</Badge>
+    ) : (
+      value !== undefined && <Text className="text-sm text-muted">{value}</Text>
+    );
   return (
     <Touchable
       className="-mt-px flex-row items-center gap-3 border-t border-rule px-4 py-3"
@@ -67,9 +76,10 @@ export function Row({ title, detail, value, icon, end, ...press }: RowProps): Re
       <View className="flex-1">
         <Text className="text-base text-ink">{title}</Text>
         {detail !== undefined && <Text className="text-sm text-muted">{detail}</Text>}
+        {isCramped && <View className="items-start">{aside}</View>}
       </View>
-      {value !== undefined && <Text className="text-sm text-muted">{value}</Text>}
-      {end ?? <Icon name="chevron-right" size={20} />}
+      {!isCramped && aside}
+      {end ?? (badge === undefined && <Icon name="chevron-right" size={20} />)}
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Text, View } from '../platform/primitives';
+import { useIsCramped } from '../theme/large-text';
 import { Icon } from './icon';
 import type { IconName } from './icon';
 import { Touchable } from './touchable';
@@ -13,17 +14,18 @@ export interface Tile {
 
 /** A row of ways into other screens. */
 export function Tiles({ tiles }: { tiles: Tile[] }): ReactElement {
+  const isCramped = useIsCramped();
   return (
-    <View className="flex-row gap-2">
+    <View className={`gap-2 ${isCramped ? '' : 'flex-row'}`}>
       {tiles.map(({ label, icon, onPress }) => (
         <Touchable
           key={label}
           role="link"
-          className="flex-1 items-center gap-1 rounded-card bg-card px-1 py-4"
+          className={`items-center rounded-card bg-card ${isCramped ? 'flex-row gap-3 px-4 py-2' : 'flex-1 gap-1 px-1 py-4'}`}
           onPress={onPress}
         >
           <Icon name={icon} size={28} color="link" />
-          <Text className="text-center text-sm text-ink">{label}</Text>
+          <Text className="shrink text-center text-sm text-ink">{label}</Text>
         </Touchable>
       ))}
     </View>

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Fragment, memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { View as NativeView, ScrollView } from 'react-native';
 
 import { readVerb } from '@/core/dictionary/verbs';
@@ -20,6 +19,7 @@ import { usePackQuery } from '../hooks/use-query';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { useSetting } from '../settings/setting-controls';
+import { useIsCramped } from '../theme/large-text';
 import { TenseCard } from './tense-card';
 import { VerbSummary } from './verb-summary';
 
@@ -31,6 +31,8 @@ const HOLD_PLACE = { minIndexForVisible: 0 };
 
 /** Six columns of the verb's longer forms, which would otherwise break in the middle. */
 const gridWidthFor = (infinitive: string): number => Math.max(720, 340 + 51 * infinitive.length);
+/** A subject beside one such form. */
+const rowWidthFor = (infinitive: string): number => Math.max(340, 160 + 15 * infinitive.length);
 
 function Conjugation({ verb, slots }: { verb: Verb; slots: string }): ReactElement {
   const t = useText();
@@ -43,8 +45,8 @@ function Conjugation({ verb, slots }: { verb: Verb; slots: string }): ReactEleme
   );
   const [pronominal, setPronominal] = useState(verb.askedPronominal || lemma.pronominal === 'only');
   const table = useMemo(() => verb.table(pronominal), [verb, pronominal]);
-  const { width, fontScale } = useWindowDimensions();
-  const isGrid = width / fontScale >= gridWidthFor(lemma.headword);
+  const isGrid = !useIsCramped(gridWidthFor(lemma.headword));
+  const isCramped = useIsCramped(rowWidthFor(lemma.headword));
 
   const searchedTense = TENSES.find((tense) => current[0]?.startsWith(`${tense}/`));
   const count = useGradualCount(lemma.headword, FIRST_TENSES[isGrid ? 'grid' : 'cards']);
@@ -69,7 +71,7 @@ function Conjugation({ verb, slots }: { verb: Verb; slots: string }): ReactEleme
     <>
       <Scroller ref={scroller} width="wide" maintainVisibleContentPosition={HOLD_PLACE}>
         {start < 0 && (
-          <VerbSummary lemma={lemma} table={table} current={current}>
+          <VerbSummary lemma={lemma} table={table} current={current} isCramped={isCramped}>
             {lemma.pronominal !== 'only' && (
               <Chip
                 label={t('conjugation.pronominal')}
@@ -105,7 +107,7 @@ function Conjugation({ verb, slots }: { verb: Verb; slots: string }): ReactEleme
                       cells={table.tenses[tense]}
                       showsVos={showsVos}
                       current={current}
-                      isGrid={isGrid}
+                      layout={isGrid ? 'stack' : isCramped ? 'list' : 'row'}
                     />
                   </View>
                 </Fragment>

@@ -25,6 +25,7 @@ function marked({ text, change }: Variant): ReactNode {
 
 const SHAPES = {
   row: 'flex-row items-center gap-2 px-4',
+  list: 'px-4',
   stack: 'flex-1 px-2',
   bare: 'flex-1 justify-center px-2',
 };
@@ -33,7 +34,7 @@ interface FormCellProps {
   /** Who or what the form is for. */
   label: string;
   cell: Cell;
-  /** `row` puts the label beside the form, `stack` above it, and `bare` only reads it out. */
+  /** `row` puts the label beside the form, `list` and `stack` above it, and `bare` only reads it out. */
   layout: keyof typeof SHAPES;
   isCurrent?: boolean;
 }

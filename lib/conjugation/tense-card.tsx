@@ -29,8 +29,8 @@ interface TenseCardProps {
   showsVos: boolean;
   /** The slots of the searched form. */
   current: readonly string[];
-  /** On a tablet a tense is one row of the grid. */
-  isGrid: boolean;
+  /** Of its cells. On a tablet they are stacks, and the tense is one row of the grid. */
+  layout: 'row' | 'list' | 'stack';
 }
 
 export const TenseCard = memo(function TenseCard({
@@ -38,8 +38,9 @@ export const TenseCard = memo(function TenseCard({
   cells,
   showsVos,
   current,
-  isGrid,
+  layout,
 }: TenseCardProps): ReactElement {
+  const isGrid = layout === 'stack';
   const t = useText();
   const language = useLanguage();
   const explain = async (): Promise<void> => {
@@ -74,7 +75,7 @@ export const TenseCard = memo(function TenseCard({
             key={person}
             label={subjectOf(tense, person)}
             cell={cells[person]}
-            layout={isGrid ? 'stack' : 'row'}
+            layout={layout}
             isCurrent={current.includes(finiteSlot(tense, person))}
           />
         ))}

@@ -17,6 +17,7 @@ import { usePackQuery } from '../hooks/use-query';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openConjugation } from '../shell/links';
+import { useIsCramped } from '../theme/large-text';
 import { citationForm } from '../words/notation';
 import { Gloss, WordRow } from '../words/word-row';
 
@@ -34,12 +35,16 @@ async function searchVerbs(packs: Pack[], query: string): Promise<Hit[] | null> 
 function VerbGrid({ verbs }: { verbs: Lemma[] }): ReactElement {
   const t = useText();
   const shown = useGradualCount(verbs, 24);
+  const isCramped = useIsCramped();
   return (
     <>
       <Heading>{t('conjugation.commonVerbs')}</Heading>
       <Card className="flex-row flex-wrap">
         {verbs.slice(0, shown).map((lemma) => (
-          <View key={lemma.headword} className="-mt-px w-1/2 border-t border-rule">
+          <View
+            key={lemma.headword}
+            className={`-mt-px border-t border-rule ${isCramped ? 'w-full' : 'w-1/2'}`}
+          >
             <Touchable
               role="link"
               className="px-4 py-2"

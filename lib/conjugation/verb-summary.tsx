@@ -11,6 +11,7 @@ import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { TextLink } from '../platform/tab-stops';
 import { openArticle, openEntry } from '../shell/links';
+import { useFittingSize } from '../theme/large-text';
 import { Gloss } from '../words/word-row';
 import { FormCell } from './form-cell';
 import { ReasonLines } from './reasons';
@@ -19,11 +20,19 @@ interface VerbSummaryProps {
   lemma: Lemma;
   table: ConjugationTable;
   current: readonly string[];
+  isCramped: boolean;
   children: ReactNode;
 }
 
-export function VerbSummary({ lemma, table, current, children }: VerbSummaryProps): ReactElement {
+export function VerbSummary({
+  lemma,
+  table,
+  current,
+  isCramped,
+  children,
+}: VerbSummaryProps): ReactElement {
   const t = useText();
+  const size = useFittingSize(table.infinitive, 'text-2xl', 84);
   const reasons = reasonsIn(cellsOf(table));
   const hasTwoStems = table.tenses['indicative.present'][2].length > 1;
   return (
@@ -36,18 +45,18 @@ export function VerbSummary({ lemma, table, current, children }: VerbSummaryProp
         }}
       >
         <View className="flex-1">
-          <Text className="text-2xl font-bold text-ink">{table.infinitive}</Text>
+          <Text className={`font-bold text-ink ${size}`}>{table.infinitive}</Text>
           <Gloss lemma={lemma} lines={2} />
         </View>
         <Icon name="chevron-right" size={20} />
       </Touchable>
-      <View className="flex-row border-y border-rule px-2 py-1">
+      <View className={`border-y border-rule py-1 ${isCramped ? '' : 'flex-row px-2'}`}>
         {(['gerund', 'participle'] as const).map((slot) => (
           <FormCell
             key={slot}
             label={t(`slots.${slot}`)}
             cell={table[slot]}
-            layout="stack"
+            layout={isCramped ? 'list' : 'stack'}
             isCurrent={current.some((each) => each.startsWith(slot))}
           />
         ))}

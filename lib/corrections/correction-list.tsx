@@ -34,8 +34,8 @@ function CorrectionRow({
       .at(-1);
   return (
     <ArticleLink article={article} className="gap-1">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="max-w-full grow flex-row flex-wrap items-center gap-x-2">
           <Badge>{kindName(kind)}</Badge>
           {severity === 'style' && (
             <Text className="text-xs text-hint">{t('corrections.style')}</Text>

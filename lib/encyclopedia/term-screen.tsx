@@ -14,6 +14,7 @@ import { usePackQuery } from '../hooks/use-query';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { SpeakButton } from '../speech/speak-button';
+import { useFittingSize } from '../theme/large-text';
 import { ExampleLine } from '../words/example';
 import { labelMeaning } from '../words/notation';
 
@@ -43,11 +44,12 @@ function Facts({ term: { labels, topic } }: { term: Term }): ReactElement {
 function TermPage({ term }: { term: Term }): ReactElement {
   const t = useText();
   const { value: forms = [] } = usePackQuery(readSpellings, term.term);
+  const size = useFittingSize(term.term, 'text-3xl', 76);
   return (
     <Scroller padded={false}>
       <View role="article" className="px-4">
         <View className="flex-row items-center">
-          <Text role="heading" className="flex-1 text-3xl font-bold text-ink">
+          <Text role="heading" className={`flex-1 font-bold text-ink ${size}`}>
             {term.term}
           </Text>
           <SpeakButton large text={term.term} />

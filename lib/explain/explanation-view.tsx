@@ -10,6 +10,7 @@ import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SpeakButton } from '../speech/speak-button';
+import { useFittingSize } from '../theme/large-text';
 import { ExampleLine } from '../words/example';
 
 function Roots({ parts, account }: { parts: Glossed[]; account: string }): ReactElement | null {
@@ -20,9 +21,9 @@ function Roots({ parts, account }: { parts: Glossed[]; account: string }): React
       <Heading>{t('explain.roots')}</Heading>
       <Card className="gap-2 px-4 py-3">
         {parts.map(({ text, meaning }, place) => (
-          <View key={place} className="flex-row gap-3">
+          <View key={place} className="flex-row flex-wrap gap-x-3">
             <Text className="min-w-[30%] text-base font-semibold text-link">{text}</Text>
-            <Text className="flex-1 text-base text-ink">{meaning}</Text>
+            <Text className="grow basis-1/2 text-base text-ink">{meaning}</Text>
           </View>
         ))}
         {parts.length > 0 && <Text className="text-xs text-muted">{t('explain.byRule')}</Text>}
@@ -55,10 +56,11 @@ export const ExplanationView = memo(function ExplanationView({
   const { headword, parts, family, synonyms, commentary } = output;
   const { memoryAids = [], roots = '', alternatives = [] } = commentary ?? {};
   const hasFacts = [parts, family, synonyms].some(({ length }) => length > 0);
+  const size = useFittingSize(headword, 'text-2xl', 72);
   return (
     <>
       <View className="flex-row items-center justify-between pl-1">
-        <Text className="shrink text-2xl font-bold text-ink">{headword}</Text>
+        <Text className={`shrink font-bold text-ink ${size}`}>{headword}</Text>
         <SpeakButton large text={headword} />
       </View>
       {commentary === null && (

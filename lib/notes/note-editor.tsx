@@ -16,6 +16,7 @@ import { logError } from '../diagnostics/error-log';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { changeRecords, useRecords } from '../storage/user-database';
+import { useIsCramped } from '../theme/large-text';
 import { AttachmentFields } from './attachment-fields';
 import { ColorPicker } from './color-picker';
 import { deleteHighlight, hasNote, isHighlightSaved, saveHighlight } from './highlights';
@@ -37,6 +38,7 @@ export function NoteEditor({ highlight, onClose }: NoteEditorProps): ReactElemen
   const [hasFailed, setFailed] = useState(false);
   const [question, setQuestion] = useState<'delete' | 'discard'>();
   const isSaved = useRecords(isHighlightSaved, draft.id) ?? false;
+  const isCramped = useIsCramped();
   const isChanged = !shallow(draft, original);
 
   const change = (fields: Partial<Highlight>): void => setDraft((last) => ({ ...last, ...fields }));
@@ -53,6 +55,11 @@ export function NoteEditor({ highlight, onClose }: NoteEditorProps): ReactElemen
   const remove = (): void => finish((db) => deleteHighlight(db, draft.id));
   const leave = (): void => (isChanged || isBusy ? setQuestion('discard') : onClose());
 
+  const title = (
+    <Text role="heading" numberOfLines={1} className="text-lg font-semibold text-ink">
+      {draft.title}
+    </Text>
+  );
   return (
     <Overlay dimmed isCovered={question !== undefined} label={t('notes.editor')} onClose={leave}>
       <KeyboardAvoidingView
@@ -65,13 +72,7 @@ export function NoteEditor({ highlight, onClose }: NoteEditorProps): ReactElemen
         >
           <View className="flex-row items-center gap-1 py-2 pl-1 pr-4">
             <IconButton icon="close" label={t('common.cancel')} onPress={leave} />
-            <Text
-              role="heading"
-              numberOfLines={1}
-              className="flex-1 text-lg font-semibold text-ink"
-            >
-              {draft.title}
-            </Text>
+            <View className="flex-1">{!isCramped && title}</View>
             {isSaved && (
               <IconButton
                 icon="delete-outline"
@@ -89,6 +90,7 @@ export function NoteEditor({ highlight, onClose }: NoteEditorProps): ReactElemen
             contentContainerClassName="gap-3 px-4 pb-4"
             keyboardShouldPersistTaps="handled"
           >
+            {isCramped && title}
             {hasFailed && (
               <Banner tone="wrong" icon="alert-circle-outline" text={t('common.saveFailed')} />
             )}

@@ -11,6 +11,7 @@ import { usePackQuery } from '../hooks/use-query';
 import { useText } from '../i18n/text-context';
 import { View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
+import { useIsCramped } from '../theme/large-text';
 import { Gloss, WordTitle } from '../words/word-row';
 import { ExamFrequency } from './exam-frequency';
 
@@ -30,6 +31,7 @@ async function withLemmas(
 
 export function FrequentWords({ words }: { words: FrequentWord[] }): ReactElement {
   const t = useText();
+  const isCramped = useIsCramped();
   const { value: rows = [], error } = usePackQuery(withLemmas, words);
   if (words.length === 0) return <Notice icon="text-search" title={t('papers.noWords')} />;
   return (
@@ -39,16 +41,16 @@ export function FrequentWords({ words }: { words: FrequentWord[] }): ReactElemen
         <Touchable
           key={headword}
           role="link"
-          className="flex-row items-center gap-2 border-t border-rule py-2"
+          className={`gap-2 border-t border-rule py-2 ${isCramped ? '' : 'flex-row items-center'}`}
           onPress={() => {
             openEntry(headword);
           }}
         >
-          <View className="flex-1">
+          <View className={isCramped ? '' : 'flex-1'}>
             <WordTitle lemma={lemma} />
             <Gloss lemma={lemma} lines={1} />
           </View>
-          <View className="items-end gap-1">
+          <View className={`gap-1 ${isCramped ? 'items-start' : 'items-end'}`}>
             <ExamFrequency counts={counts} />
           </View>
         </Touchable>

@@ -7,7 +7,7 @@ import { listPapers } from '@/core/papers/papers';
 
 import { ReadError } from '../components/notice';
 import { Screen, Scroller } from '../components/screen';
-import { Badge, Card, Heading, Row } from '../components/surfaces';
+import { Card, Heading, Row } from '../components/surfaces';
 import { usePackQuery } from '../hooks/use-query';
 import { useText } from '../i18n/text-context';
 import { Text } from '../platform/primitives';
@@ -30,7 +30,7 @@ export function PapersScreen(): ReactElement {
                   <Row
                     key={id}
                     title={title}
-                    end={<Badge>{t(`papers.kinds.${kind}`)}</Badge>}
+                    badge={t(`papers.kinds.${kind}`)}
                     onPress={() => {
                       router.push({ pathname: '/papers/[id]', params: { id } });
                     }}

@@ -26,7 +26,7 @@ export function AttemptRow({
         {output.score}
       </Text>
       <View className="flex-1">
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text className="shrink text-base font-semibold text-ink">{input.word}</Text>
           <Text className="text-xs text-muted">{aside}</Text>
         </View>

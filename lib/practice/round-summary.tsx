@@ -21,7 +21,7 @@ export function RoundSummary(): ReactElement {
         <Card className="mt-2 gap-4 p-4">
           <View className="items-center gap-1">
             <Icon name="check-decagram" size={48} color="link" />
-            <Text role="status" className="text-xl font-semibold text-ink">
+            <Text role="status" className="text-center text-xl font-semibold text-ink">
               {t('practice.roundOver')}
             </Text>
           </View>

@@ -6,13 +6,18 @@ import type { ScorePart } from '@/core/protocol/ai/sentence';
 import { Card } from '../components/surfaces';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
+import { useIsCramped } from '../theme/large-text';
 import { gradeOf, scoreLook } from './score-look';
 
 function PartBar({ name, points, outOf }: ScorePart): ReactElement {
   const t = useText();
   const percent = (100 * points) / outOf;
+  const isCramped = useIsCramped();
   return (
-    <View role="listitem" className="shrink grow basis-[28%] justify-end gap-1 sm:basis-0">
+    <View
+      role="listitem"
+      className={`shrink grow justify-end gap-1 ${isCramped ? 'basis-[40%]' : 'basis-[28%] sm:basis-0'}`}
+    >
       <Text className="text-xs text-muted">{t(`practice.parts.${name}`)}</Text>
       <View className="h-1 overflow-hidden rounded-full bg-rule">
         <View className={`h-full ${scoreLook(percent).fill}`} style={{ width: `${percent}%` }} />
@@ -29,6 +34,7 @@ function PartBar({ name, points, outOf }: ScorePart): ReactElement {
 export function ScoreCard({ input, output }: Attempt): ReactElement {
   const t = useText();
   const { score, parts, review, usedAs, challengeMet, modelFailed } = output;
+  const isCramped = useIsCramped();
   const flawless = review === null ? 'noErrors' : 'perfect';
   const caveats = [
     review === null && t(modelFailed ? 'practice.modelFailed' : 'practice.noModel'),
@@ -37,7 +43,7 @@ export function ScoreCard({ input, output }: Attempt): ReactElement {
   ].filter((caveat) => caveat !== false);
   return (
     <Card>
-      <View role="status" className="flex-row items-center gap-4 px-4 pt-3">
+      <View role="status" className={`gap-4 px-4 pt-3 ${isCramped ? '' : 'flex-row items-center'}`}>
         <View className="items-center">
           <Text className={`text-[48px] font-bold leading-[54px] ${scoreLook(score).text}`}>
             {score}
@@ -46,7 +52,7 @@ export function ScoreCard({ input, output }: Attempt): ReactElement {
             {t(review === null ? 'practice.grammarScore' : 'practice.score')}
           </Text>
         </View>
-        <View className="flex-1">
+        <View className={isCramped ? '' : 'flex-1'}>
           <Text className="text-xl font-semibold text-ink">
             {t(`practice.verdicts.${score === 100 ? flawless : gradeOf(score)}`)}
           </Text>
@@ -59,7 +65,7 @@ export function ScoreCard({ input, output }: Attempt): ReactElement {
       </View>
       <View
         role="list"
-        className={`flex-row gap-3 px-4 py-3 ${parts.length > 4 ? 'flex-wrap' : ''}`}
+        className={`flex-row gap-3 px-4 py-3 ${isCramped || parts.length > 4 ? 'flex-wrap' : ''}`}
       >
         {parts.map((part) => (
           <PartBar key={part.name} {...part} />

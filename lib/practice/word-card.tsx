@@ -12,6 +12,7 @@ import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SpeakButton } from '../speech/speak-button';
+import { useFittingSize } from '../theme/large-text';
 import { citationForm, classMark, feminineMark } from '../words/notation';
 import { challengeText } from './challenge-text';
 
@@ -49,6 +50,7 @@ export const WordCard = memo(function WordCard({ entry, challenge }: WordCardPro
   const language = useLanguage();
   const lead = entry.sections[0]?.lemma;
   const word = lead === undefined ? entry.headword : citationForm(lead);
+  const size = useFittingSize(word, 'text-3xl', 136);
   const sections = entry.sections.filter(({ senses }) => senses.length > 0).slice(0, CLASSES_SHOWN);
   return (
     <Card>
@@ -62,11 +64,13 @@ export const WordCard = memo(function WordCard({ entry, challenge }: WordCardPro
           <Text
             role="heading"
             aria-level={2}
-            className="shrink text-center text-3xl font-bold text-ink"
+            className={`shrink text-center font-bold text-ink ${size}`}
           >
             {word}
             {lead !== undefined && (
-              <Text className="text-xl font-normal text-muted">{feminineMark(lead)}</Text>
+              <Text className={`font-normal text-muted ${size === 'text-3xl' ? 'text-xl' : ''}`}>
+                {feminineMark(lead)}
+              </Text>
             )}
           </Text>
           <SpeakButton large text={word} />

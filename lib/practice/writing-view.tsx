@@ -52,7 +52,7 @@ export function WritingView({ word, entry }: { word: string; entry: Entry }): Re
         onSubmit={submit}
       />
       <AiStatus task={ai} onRetry={submit} />
-      <View className="flex-row justify-evenly pt-2">
+      <View className="flex-row flex-wrap justify-evenly pt-2">
         <RoundButton
           quiet
           icon="close"

@@ -13,6 +13,7 @@ import { Text, View } from '../platform/primitives';
 import { explanationPassages } from '../speech/passages';
 import { readAloud, startPlaying } from '../speech/player';
 import { useHushOnLeaving } from '../speech/use-hush';
+import { useIsCramped } from '../theme/large-text';
 
 const BAR = 'min-h-[52px] w-full max-w-reading flex-row items-center self-center';
 
@@ -43,6 +44,7 @@ type SelectionBarProps = { text: string } & Record<
 export function SelectionBar({ text, ...on }: SelectionBarProps): ReactElement {
   const t = useText();
   useHushOnLeaving();
+  const isCramped = useIsCramped();
   const read = (): void =>
     startPlaying(readAloud(explanationPassages(text, hasChinese(text) ? 'zh' : 'es')));
   const actions: [label: string, icon: IconName, onPress: () => void][] = [
@@ -54,9 +56,13 @@ export function SelectionBar({ text, ...on }: SelectionBarProps): ReactElement {
     [t('common.cancel'), 'close', on.onClose],
   ];
   return (
-    <View role="toolbar" className={`px-1 ${BAR}`}>
+    <View role="toolbar" className={`flex-wrap px-1 ${BAR}`}>
       {actions.map(([label, icon, onPress]) => (
-        <Touchable key={icon} className="flex-1 items-center justify-center" onPress={onPress}>
+        <Touchable
+          key={icon}
+          className={`items-center justify-center ${isCramped ? 'grow basis-[30%]' : 'flex-1'}`}
+          onPress={onPress}
+        >
           <Icon name={icon} size={22} color={icon === 'close' ? 'muted' : 'link'} />
           <Text numberOfLines={1} className="text-xs text-ink">
             {label}

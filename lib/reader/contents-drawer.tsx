@@ -14,6 +14,7 @@ import { useText } from '../i18n/text-context';
 import type { Highlight } from '../notes/highlights';
 import { NoteCard } from '../notes/note-card';
 import { Text, View } from '../platform/primitives';
+import { useIsCramped } from '../theme/large-text';
 import type { Destination } from './page/page-props';
 import type { Way } from './use-position';
 
@@ -25,14 +26,16 @@ interface DrawerProps {
   onClose: () => void;
 }
 
-const ROW_HEIGHT = 48;
+/** By the number of lines. */
+const ROW_HEIGHT = { 1: 48, 2: 56 };
 /** The current chapter opens this many rows down. */
 const ROWS_ABOVE = 4;
 
 function Chapters({ contents, current, onChoose }: DrawerProps): ReactElement {
   const t = useText();
   const screen = useWindowDimensions();
-  const height = ROW_HEIGHT * Math.max(1, screen.fontScale);
+  const lines = useIsCramped() ? 2 : 1;
+  const height = ROW_HEIGHT[lines] * Math.max(1, screen.fontScale);
   const lastTop = contents.length - Math.floor(screen.height / height) + 1;
   return (
     <FlatList
@@ -53,7 +56,7 @@ function Chapters({ contents, current, onChoose }: DrawerProps): ReactElement {
             onPress={() => onChoose({ link }, 'chapter')}
           >
             <Text
-              numberOfLines={1}
+              numberOfLines={lines}
               className={`text-base ${index === current ? 'font-semibold text-link' : 'text-ink'}`}
             >
               {title}

@@ -16,6 +16,7 @@ import { useLanguage } from '../i18n/i18n';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { saveRecords, useRecords } from '../storage/user-database';
+import { useFittingSize, useIsCramped } from '../theme/large-text';
 import { ArticleLinks } from './article-links';
 import { BlockView } from './block-view';
 import { markArticle, readArticleMarks } from './progress';
@@ -31,11 +32,12 @@ function Neighbour({
   label: string;
 }): ReactElement {
   const language = useLanguage();
-  if (article === undefined) return <View className="flex-1" />;
+  const share = useIsCramped() ? '' : 'flex-1';
+  if (article === undefined) return <View className={share} />;
   return (
     <Touchable
       role="link"
-      className="flex-1 rounded-card bg-tint p-3"
+      className={`rounded-card bg-tint p-3 ${share}`}
       onPress={() => {
         router.replace({ pathname: '/reference/[id]', params: { id: article.id } });
       }}
@@ -49,12 +51,13 @@ function Neighbour({
 function Onward({ article }: { article: Article }): ReactElement {
   const t = useText();
   const { articles = [] } = usePackQuery(readContents).value ?? {};
+  const isCramped = useIsCramped();
   const place = articles.findIndex(({ id }) => id === article.id);
   const related = article.related.flatMap((id) => articles.find((each) => each.id === id) ?? []);
   return (
     <View>
       <ArticleLinks outlined title={t('reference.related')} articles={related} />
-      <View className="mt-2 flex-row gap-2">
+      <View className={`mt-2 gap-2 ${isCramped ? '' : 'flex-row'}`}>
         <Neighbour article={articles[place - 1]} label={t('reference.previous')} />
         <Neighbour article={articles[place + 1]} label={t('reference.next')} />
       </View>
@@ -66,10 +69,11 @@ function Onward({ article }: { article: Article }): ReactElement {
 function ArticleBody({ article }: { article: Article }): ReactElement {
   const language = useLanguage();
   const shown = useGradualCount(article.id, FIRST_BLOCKS);
+  const size = useFittingSize(article.title[language], 'text-2xl', 32);
   return (
     <Scroller padded={false}>
       <View role="article" className="gap-3 px-4">
-        <Text role="heading" className="text-2xl font-bold text-ink">
+        <Text role="heading" className={`font-bold text-ink ${size}`}>
           {article.title[language]}
         </Text>
         <View className="-mt-2 flex-row items-center gap-2">

@@ -7,7 +7,7 @@ import { Icon } from '../components/icon';
 import { Card } from '../components/surfaces';
 import { Touchable } from '../components/touchable';
 import { useLanguage } from '../i18n/i18n';
-import { Text } from '../platform/primitives';
+import { Text, View } from '../platform/primitives';
 import { ArticleRow } from './article-links';
 
 interface SectionBranchProps {
@@ -36,10 +36,14 @@ export function SectionBranch({
           setOpen(!isOpen);
         }}
       >
-        <Text className={`flex-1 text-base font-semibold ${isOpen ? 'text-link' : 'text-ink'}`}>
-          {section.title[language]}
-        </Text>
-        <Text className="text-sm text-muted">{`${articles.filter(({ id }) => read.has(id)).length} / ${articles.length}`}</Text>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text
+            className={`max-w-full text-base font-semibold ${isOpen ? 'text-link' : 'text-ink'}`}
+          >
+            {section.title[language]}
+          </Text>
+          <Text className="text-sm text-muted">{`${articles.filter(({ id }) => read.has(id)).length} / ${articles.length}`}</Text>
+        </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={20} />
       </Touchable>
       {isOpen &&

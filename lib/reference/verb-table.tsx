@@ -26,11 +26,18 @@ async function readTables(packs: Pack[], infinitives: string[]): Promise<Conjuga
   return verbs.flatMap((verb) => verb?.table(verb.askedPronominal) ?? []);
 }
 
-function Grid({ tables, tense }: { tables: ConjugationTable[]; tense: Tense }): ReactElement {
+interface GridProps {
+  tables: ConjugationTable[];
+  tense: Tense;
+  /** With none, each subject goes above its form. */
+  subjectWidth: number;
+}
+
+function Grid({ tables, tense, subjectWidth }: GridProps): ReactElement {
   const persons = SIX_PERSONS.filter((person) => person !== 1 || !tense.startsWith('imperative'));
   return (
     <>
-      <View className="flex-row bg-well" style={{ paddingLeft: SUBJECT_WIDTH }}>
+      <View className="flex-row bg-well" style={{ paddingLeft: subjectWidth }}>
         {tables.map(({ infinitive }) => (
           <Touchable
             key={infinitive}
@@ -46,15 +53,17 @@ function Grid({ tables, tense }: { tables: ConjugationTable[]; tense: Tense }): 
       </View>
       {persons.map((person) => (
         <View key={person} className="flex-row items-center border-t border-rule">
-          <Text className="pl-2 text-xs text-muted" style={{ width: SUBJECT_WIDTH }}>
-            {subjectOf(tense, person).replace(/\/.*\//, '/\u200b')}
-          </Text>
+          {subjectWidth > 0 && (
+            <Text className="pl-2 text-xs text-muted" style={{ width: subjectWidth }}>
+              {subjectOf(tense, person).replace(/\/.*\//, '/\u200b')}
+            </Text>
+          )}
           {tables.map(({ infinitive, tenses }) => (
             <FormCell
               key={infinitive}
               label={subjectOf(tense, person)}
               cell={tenses[tense][person]}
-              layout="bare"
+              layout={subjectWidth > 0 ? 'bare' : 'stack'}
             />
           ))}
         </View>
@@ -73,7 +82,9 @@ export function VerbTable({ verbs, tense }: { verbs: string[]; tense: Tense }): 
     .flatMap(({ text }) => text.split(' '));
   const columnWidth =
     CELL_PADDING + LETTER_WIDTH * fontScale * Math.max(1, ...words.map(({ length }) => length));
-  const columns = Math.max(1, Math.floor((width - MARGINS - SUBJECT_WIDTH) / columnWidth));
+  const subjectWidth = SUBJECT_WIDTH * fontScale;
+  const fitting = Math.floor((width - MARGINS - subjectWidth) / columnWidth);
+  const columns = Math.max(1, fitting);
   return (
     <View className="overflow-hidden rounded-card border border-rule">
       <Text className="bg-well px-2 pt-2 text-xs text-muted">{t(`tenses.${tense}`)}</Text>
@@ -84,6 +95,7 @@ export function VerbTable({ verbs, tense }: { verbs: string[]; tense: Tense }): 
               key={table.infinitive}
               tables={tables.slice(place, place + columns)}
               tense={tense}
+              subjectWidth={fitting > 0 ? subjectWidth : 0}
             />
           ),
       )}

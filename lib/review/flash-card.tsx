@@ -10,12 +10,11 @@ import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SpeakButton } from '../speech/speak-button';
+import { useFittingSize } from '../theme/large-text';
 import { ExampleLine } from '../words/example';
 import type { CardFace } from './cards';
 
 const DURATION_MS = 180;
-/** At the full size, such a word would break across two lines on a small phone. */
-const LONG_WORD = /\S{17}/;
 
 /** Fades in from this far to the right and below. */
 function SlideIn({
@@ -73,6 +72,7 @@ export function FlashCard({
   face: CardFace;
   isRevealed: boolean;
 }): ReactElement {
+  const size = useFittingSize(face.word, 'text-3xl', 56);
   const t = useText();
   return (
     <SlideIn x={48}>
@@ -84,7 +84,7 @@ export function FlashCard({
           <Text
             role="heading"
             aria-level={2}
-            className={`max-w-full text-center font-bold text-ink md:text-4xl ${LONG_WORD.test(face.word) ? 'text-2xl' : 'text-3xl'}`}
+            className={`max-w-full text-center font-bold text-ink md:text-4xl ${size}`}
           >
             {face.word}
           </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Badge, Row } from '../components/surfaces';
+import { Row } from '../components/surfaces';
 import { useLanguage } from '../i18n/i18n';
 import { useText } from '../i18n/text-context';
 import { linkTo } from '../shell/links';
@@ -34,7 +34,7 @@ export function SyncRow(): ReactElement {
         refused: status.refused,
         time,
       })}
-      end={state === 'signedOut' ? undefined : <Badge>{t(`sync.states.${state}`)}</Badge>}
+      badge={state === 'signedOut' ? undefined : t(`sync.states.${state}`)}
       onPress={state === 'signedOut' ? linkTo('/sign-in') : syncNow}
     />
   );

@@ -8,6 +8,7 @@ import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openTab } from '../shell/links';
 import { useIsSyncPending } from '../sync/status';
+import { useIsCramped } from '../theme/large-text';
 import { visibleTabs } from './tab-config';
 import { useTabConfig } from './tab-store';
 import { TABS } from './tabs';
@@ -15,7 +16,17 @@ import type { TabName } from './tabs';
 
 function PendingBadge(): ReactElement | null {
   const t = useText();
+  const isCramped = useIsCramped();
   if (!useIsSyncPending()) return null;
+  if (isCramped) {
+    return (
+      <View
+        role="img"
+        aria-label={t('sync.states.pending')}
+        className="absolute left-1/2 top-1 ml-2 h-3 w-3 rounded-full bg-hint"
+      />
+    );
+  }
   return (
     <View className="absolute inset-x-0 top-0.5 items-center pl-7">
       <Text
@@ -31,11 +42,12 @@ function PendingBadge(): ReactElement | null {
 function Tab({ name, isCurrent }: { name: TabName; isCurrent: boolean }): ReactElement {
   const t = useText();
   const color = isCurrent ? 'link' : 'muted';
+  const isCramped = useIsCramped();
   return (
     <Touchable
       role="tab"
       aria-selected={isCurrent}
-      className="max-w-40 flex-1 items-center justify-center py-1.5"
+      className={`max-w-40 items-center justify-center py-1.5 ${isCramped ? 'min-w-11 shrink grow' : 'flex-1'}`}
       onPress={() => openTab(name)}
     >
       <Icon name={TABS[name].icon} size={26} color={color} />

@@ -8,6 +8,7 @@ import { Button } from '../components/buttons';
 import { Notice } from '../components/notice';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
+import { useIsCramped } from '../theme/large-text';
 import type { UploadOptions } from './uploads';
 import { useTransferServer } from './use-transfer-server';
 import type { LocalServer } from './use-transfer-server';
@@ -25,6 +26,7 @@ function Listening({
   const t = useText();
   const state = useTransferServer(server, host, receive);
   useKeepAwake();
+  const isCramped = useIsCramped();
   if (state.name === 'starting') return null;
   if (state.name !== 'listening')
     return (
@@ -35,7 +37,9 @@ function Listening({
   return (
     <View className="items-center gap-1 px-4 py-6">
       <Text className="text-center text-sm text-muted">{t('transfer.open')}</Text>
-      <Text className="text-center text-xl font-semibold text-link">{state.address}</Text>
+      <Text className={`text-center font-semibold text-link ${isCramped ? 'text-sm' : 'text-xl'}`}>
+        {state.address}
+      </Text>
       <Text className="mt-4 text-center text-sm text-muted">{t('transfer.enterCode')}</Text>
       <Text className="text-3xl font-bold tracking-widest text-ink">{state.code}</Text>
       <Text className="mt-4 text-center text-sm text-muted">{t('transfer.stay')}</Text>

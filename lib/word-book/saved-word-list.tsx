@@ -10,6 +10,7 @@ import { Touchable } from '../components/touchable';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
+import { useFittingSize } from '../theme/large-text';
 import type { SavedWord } from './word-book';
 
 interface RowProps extends Pick<SavedWord, 'lemmaId' | 'word' | 'mark' | 'gloss'> {
@@ -25,6 +26,7 @@ const SavedWordRow = memo(function SavedWordRow({
   isSelected,
   onToggle,
 }: RowProps): ReactElement {
+  const size = useFittingSize(word, 'text-lg', 72);
   return (
     <View className={`flex-row border-b border-rule ${isSelected ? 'bg-tint' : 'bg-card'}`}>
       <Touchable
@@ -32,7 +34,7 @@ const SavedWordRow = memo(function SavedWordRow({
         className="flex-1 py-2 pl-4"
         onPress={() => openEntry(headwordOf(lemmaId))}
       >
-        <Text className="text-lg font-semibold text-ink">
+        <Text className={`font-semibold text-ink ${size}`}>
           {word}
           <Text className="text-sm font-normal italic text-muted">{`  ${mark}`}</Text>
         </Text>
