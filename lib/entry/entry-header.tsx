@@ -15,6 +15,7 @@ import { IpaLine } from '../pronunciation/word-sound';
 import { linkTo, openConjugation, prepare } from '../shell/links';
 import { speak, startPlaying } from '../speech/player';
 import { SpeakButton } from '../speech/speak-button';
+import { useFittingSize } from '../theme/large-text';
 import { citationForm, feminineMark } from '../words/notation';
 import { FormLine } from '../words/word-row';
 import { PronunciationSheet } from './pronunciation-sheet';
@@ -32,6 +33,7 @@ export function EntryHeader({
   const lemmas = sections.map(({ lemma }) => lemma);
   const [lead] = lemmas;
   const word = lead === undefined ? headword : citationForm(lead);
+  const size = useFittingSize(word, 'text-3xl', 76);
   const pronunciation = lead?.pos === 'abbreviation' ? null : pronounce(word);
   const bandSize = BAND_SIZES[Math.min(...lemmas.map(({ band }) => band ?? Infinity)) - 1];
   const isVerb = lemmas.some(({ pos }) => pos === 'verb') && !headword.includes(' ');
@@ -45,10 +47,12 @@ export function EntryHeader({
         conjugate={isVerb ? conjugate : undefined}
       />
       <View className="flex-row items-center">
-        <Text role="heading" className="flex-1 text-3xl font-bold text-ink">
+        <Text role="heading" className={`flex-1 font-bold text-ink ${size}`}>
           <MarkedWord highlights={highlights}>{word}</MarkedWord>
           {lead !== undefined && (
-            <Text className="text-xl font-normal text-muted">{feminineMark(lead)}</Text>
+            <Text className={`font-normal text-muted ${size === 'text-3xl' ? 'text-xl' : ''}`}>
+              {feminineMark(lead)}
+            </Text>
           )}
         </Text>
         <SpeakButton large text={word} />

@@ -5,6 +5,7 @@ import { Touchable } from '../components/touchable';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { linkTo, openEntry } from '../shell/links';
+import { useFittingSize } from '../theme/large-text';
 import { classMark, feminineMark } from '../words/notation';
 import { HistoryList } from './history-list';
 import { useDailyWord } from './use-daily-word';
@@ -12,6 +13,7 @@ import { useDailyWord } from './use-daily-word';
 function DailyWord(): ReactElement | null {
   const t = useText();
   const daily = useDailyWord();
+  const size = useFittingSize(daily?.lemma.headword ?? '', 'text-3xl', 56);
   if (daily === null) return null;
   if (daily === undefined) return <View className="min-h-44 rounded-card bg-accent" />;
   const { lemma, sense } = daily;
@@ -25,9 +27,11 @@ function DailyWord(): ReactElement | null {
       }}
     >
       <Text className="text-xs font-semibold text-on-accent">{t('search.wordOfDay')}</Text>
-      <Text className="text-3xl font-bold text-on-accent">
+      <Text className={`font-bold text-on-accent ${size}`}>
         {lemma.headword}
-        <Text className="text-xl font-normal">{feminineMark(lemma)}</Text>
+        <Text className={`font-normal ${size === 'text-3xl' ? 'text-xl' : ''}`}>
+          {feminineMark(lemma)}
+        </Text>
       </Text>
       <Text className="text-base text-on-accent">
         <Text className="italic">{classMark(lemma)}</Text> {sense.zh}
