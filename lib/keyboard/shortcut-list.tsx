@@ -7,6 +7,7 @@ import { Card } from '../components/surfaces';
 import { useText } from '../i18n/text-context';
 import { COMMAND_KEY } from '../platform/key-events';
 import { Text, View } from '../platform/primitives';
+import { useIsCramped } from '../theme/large-text';
 import { SHORTCUTS } from './shortcuts';
 
 const COMMAND_CAP = COMMAND_KEY === 'Meta' ? '⌘' : 'Ctrl';
@@ -28,6 +29,7 @@ function KeyCaps({ caps }: { caps: string }): ReactElement {
 
 export function ShortcutList({ shortcuts }: { shortcuts: typeof SHORTCUTS }): ReactElement {
   const t = useText();
+  const row = useIsCramped() ? 'pb-2' : 'flex-row items-center gap-3';
   return (
     <Card className="flex-row flex-wrap gap-x-8 gap-y-2 px-4 pb-4 pt-2">
       {Array.from(
@@ -38,8 +40,10 @@ export function ShortcutList({ shortcuts }: { shortcuts: typeof SHORTCUTS }): Re
               {t(`shortcuts.groups.${group}`)}
             </Text>
             {rows.map(({ name, shown }) => (
-              <View key={name} className="flex-row items-center gap-3">
-                <Text className="flex-1 text-base text-ink">{t(`shortcuts.names.${name}`)}</Text>
+              <View key={name} className={row}>
+                <Text className="shrink grow text-base text-ink">
+                  {t(`shortcuts.names.${name}`)}
+                </Text>
                 <KeyCaps caps={shown.replace('⌘', COMMAND_CAP)} />
               </View>
             ))}
