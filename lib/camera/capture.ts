@@ -24,7 +24,11 @@ const JPEG_QUALITY = 0.85;
 
 /** A JPEG in base64. Nothing outside the frame leaves the device, and no file stays on it. */
 export async function capture(camera: CameraView, frame: Frame): Promise<string> {
-  const picture = await camera.takePictureAsync({ quality: JPEG_QUALITY, shutterSound: false });
+  const picture = await camera.takePictureAsync({
+    imageType: 'jpg',
+    quality: JPEG_QUALITY,
+    shutterSound: false,
+  });
   const side = Math.min(picture.width, picture.height);
   const [width, height] = [Math.floor(side * frame.width), Math.floor(side * frame.height)];
   const [originX, originY] = [
@@ -33,9 +37,9 @@ export async function capture(camera: CameraView, frame: Frame): Promise<string>
   ];
   const editor = ImageManipulator.manipulate(picture.uri);
   try {
-    editor
-      .crop({ originX, originY, width, height })
-      .resize({ width: Math.min(width, frame.pixels) });
+    editor.crop({ originX, originY, width, height });
+    // On the web, even a resize to the same width resamples every pixel in JavaScript.
+    if (width > frame.pixels) editor.resize({ width: frame.pixels });
     const image = await editor.renderAsync();
     const saved = await image.saveAsync({
       base64: true,
