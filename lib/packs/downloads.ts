@@ -10,13 +10,13 @@ import { bodyOf } from './unpack';
 import type { OnProgress } from './unpack';
 
 const FOLDER = 'downloads';
-const MOST_PIECES = 100;
-const SMALLEST_PIECE = 16 * 1024;
+const PIECE_SCALE = 64;
 /** A connection that is silent for this long has been lost. */
 const STALL_MS = 30_000;
 
+/** Each piece costs a write, and a large one is more to lose, so count and size grow together. */
 const pieceSize = ({ downloadSize }: PackListing): number =>
-  Math.max(SMALLEST_PIECE, Math.ceil(downloadSize / MOST_PIECES));
+  Math.ceil(PIECE_SCALE * Math.sqrt(downloadSize));
 
 function pieceNames(listing: PackListing): string[] {
   const length = Math.ceil(listing.downloadSize / pieceSize(listing));

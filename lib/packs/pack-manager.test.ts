@@ -51,7 +51,7 @@ async function downloadPart() {
   const stalled = stallNextDownload(server.api.server, published.bytes);
   const manager = await open();
   const updating = manager.update();
-  await new Promise((resolve) => manager.store.subscribe(() => pieces.size >= 4 && resolve(null)));
+  await new Promise((resolve) => manager.store.subscribe(() => pieces.size >= 3 && resolve(null)));
   return { stalled, manager, updating };
 }
 
