@@ -58,6 +58,7 @@ test.each([
   ['dormirse', 'indicative.present/1', 'irregular o-ue', 'me d[ue]rmo'],
   ['buscar', 'indicative.preterite/1', 'spelling c-qu', 'bus[qu]é'],
   ['leer', 'indicative.preterite/3', 'spelling i-y', 'le[y]ó'],
+  ['argüir', 'indicative.preterite/3', 'spelling i-y', 'arg[uy]ó'],
   ['vencer', 'indicative.present/1', 'spelling c-z', 'ven[z]o'],
   ['conocer', 'indicative.present/1', 'irregular c-zc', 'cono[zc]o'],
   ['poner', 'indicative.present/1', 'irregular g-added', 'pon[g]o'],

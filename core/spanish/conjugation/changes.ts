@@ -17,6 +17,7 @@ const SPELLING_RULES = [
   { reason: 'g-j', classes: 'er ir', from: /g·(?=[aoá])/, to: 'j' },
   { reason: 'c-z', classes: 'er ir', from: /c·(?=[aoá])/, to: 'z' },
   { reason: 'i-y', classes: 'er ir', from: /(^|[aeo]|[^gq]u)·i(?=[eéó])/, to: '$1y' },
+  { reason: 'i-y', classes: 'ir', from: /ü·i(?=[eéó])/, to: 'uy' },
   { reason: 'i-lost', classes: 'er ir', from: /(ñ|ll|i)·i(?=[eéó])/, to: '$1' },
   { reason: 'accent', classes: 'er ir', from: /([aeo])·i(?=[dms])/, to: '$1í' },
 ] as const;
