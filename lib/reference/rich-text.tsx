@@ -22,7 +22,6 @@ export function Rich({ text, bold = '' }: { text: RichText; bold?: string }): Re
           return (
             <TextLink
               key={place}
-
               className="text-link underline"
               onPress={() => {
                 openArticle(link);
