@@ -61,3 +61,14 @@ test('selected words go to a short text', async ({ page, backend }) => {
   await page.getByRole('link', { name: '短文' }).click();
   await expect(page.getByRole('textbox')).toHaveValue('quejarse');
 });
+
+test('a word that is removed from its entry leaves the selection', async ({ page }) => {
+  await importList(page, 'a.txt', 'zapato\nárbol');
+  await page.getByRole('button', { name: '完成' }).click();
+  for (const name of ['zapato', 'árbol']) await page.getByRole('checkbox', { name }).click();
+  await expect(page.getByRole('heading')).toContainText('2');
+  await page.getByRole('link', { name: /zapato/ }).click();
+  await page.getByRole('button', { name: /生词本/ }).click();
+  await page.getByRole('button', { name: '返回' }).click();
+  await expect(page.getByRole('heading')).toContainText('1');
+});

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { Button, IconButton } from '../components/buttons';
@@ -13,22 +13,22 @@ import { FilterBar } from './filter-bar';
 import { ImportSheet } from './import-sheet';
 import { SavedWordList } from './saved-word-list';
 import { SelectionBar } from './selection-bar';
+import { useSelection } from './use-selection';
 import { ALL_WORDS, readFolders, readWords } from './word-book';
 import type { WordQuery } from './word-book';
 import { exportWords } from './word-files';
 
 /** How many words are read at first. Scrolling to the end doubles it. */
 const FIRST_PAGE = 50;
-const NONE: ReadonlySet<string> = new Set();
 
 export function WordBookScreen(): ReactElement {
   const t = useText();
   const [query, setQuery] = useState(ALL_WORDS);
   const [limit, setLimit] = useState(FIRST_PAGE);
-  const [selected, setSelected] = useState(NONE);
   const [isImporting, setImporting] = useState(false);
   const words = useRecordsInFront(readWords, query, limit);
   const folders = useRecordsInFront(readFolders);
+  const { selected, select, toggle } = useSelection(folders);
 
   const changeQuery = (change: Partial<WordQuery>): void => {
     setQuery({ ...query, ...change });
@@ -38,16 +38,9 @@ export function WordBookScreen(): ReactElement {
   if (query.folder !== null && folders?.every(({ name }) => name !== query.folder))
     changeQuery({ folder: null });
 
-  const toggle = useCallback((lemmaId: string) => {
-    setSelected((before) => {
-      const next = new Set(before);
-      if (!next.delete(lemmaId)) next.add(lemmaId);
-      return next;
-    });
-  }, []);
   const selectAll = async (): Promise<void> => {
     const all = await readWords(userDatabase(), query);
-    setSelected(new Set(all.map(({ lemmaId }) => lemmaId)));
+    select(all.map(({ lemmaId }) => lemmaId));
   };
   const share = (): void => {
     exportWords(query).catch((error: unknown) => {
@@ -66,7 +59,7 @@ export function WordBookScreen(): ReactElement {
         label={t('wordBook.selectAll')}
         onPress={() => reportFailedRead(selectAll())}
       />
-      <IconButton icon="close" label={t('common.cancel')} onPress={() => setSelected(NONE)} />
+      <IconButton icon="close" label={t('common.cancel')} onPress={() => select([])} />
     </>
   ) : (
     <>
@@ -102,11 +95,7 @@ export function WordBookScreen(): ReactElement {
           />
           <Dock>
             {isSelecting ? (
-              <SelectionBar
-                lemmaIds={[...selected]}
-                folders={folders}
-                onDone={() => setSelected(NONE)}
-              />
+              <SelectionBar lemmaIds={[...selected]} folders={folders} onDone={() => select([])} />
             ) : (
               <FilterBar folders={folders} query={query} onChange={changeQuery} />
             )}

@@ -6,10 +6,10 @@ import type { ReactElement } from 'react';
 import type { Book } from '@/core/reader/book';
 import { causeOf } from '@/core/reader/limits';
 
+import { useLatest } from '../../hooks/use-latest';
 import { openBook } from './open-book';
 import type { PageProps } from './page-props';
 import { ReadingView } from './reading-view';
-import { useLatest } from './use-latest';
 
 export function BookPage(props: PageProps): ReactElement | null {
   const [book, setBook] = useState<Book | null>(null);

@@ -7,6 +7,7 @@ import { paragraphAt, quote, sentenceAt, wordAt } from '@/core/reader/passages';
 import { overlaps, writeRange } from '@/core/reader/place';
 import type { BookRange, Passage, Place, Span } from '@/core/reader/place';
 
+import { useLatest } from '../../hooks/use-latest';
 import type { ShortcutName } from '../../keyboard/shortcuts';
 import { listenForGestures } from './gestures';
 import type { Gestures } from './gestures';
@@ -15,7 +16,6 @@ import type { KeyActions } from './keys';
 import type { ReadingProps } from './page-props';
 import { SectionView } from './section-view';
 import type { SectionActions } from './section-view';
-import { useLatest } from './use-latest';
 import { useSections } from './use-sections';
 
 const isOneWord = ({ text }: Passage): boolean => /^\p{Script=Latin}+$/u.test(text);

@@ -6,10 +6,10 @@ import type { Book } from '@/core/reader/book';
 import { readPlace, writePlace } from '@/core/reader/place';
 import type { Place } from '@/core/reader/place';
 
+import { useLatest } from '../../hooks/use-latest';
 import type { ReadingProps } from './page-props';
 import { SectionWindow } from './section-window';
 import type { ShownSection } from './section-window';
-import { useLatest } from './use-latest';
 
 const REST_MS = 150;
 

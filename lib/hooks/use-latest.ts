@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import type { RefObject } from 'react';
 
-/** In a web view every prop is a new object after each message, so no effect can depend on one. */
+/** For what an effect reads but must not depend on: in a web view, each message renews every prop. */
 export function useLatest<Value>(value: Value): RefObject<Value> {
   const latest = useRef(value);
   useLayoutEffect(() => {
