@@ -16,7 +16,8 @@ import { linkTo, openConjugation, prepare } from '../shell/links';
 import { speak, startPlaying } from '../speech/player';
 import { SpeakButton } from '../speech/speak-button';
 import { useFittingSize } from '../theme/large-text';
-import { citationForm, feminineMark } from '../words/notation';
+import { FeminineEnding } from '../words/feminine-ending';
+import { citationForm } from '../words/notation';
 import { FormLine } from '../words/word-row';
 import { PronunciationSheet } from './pronunciation-sheet';
 
@@ -49,11 +50,7 @@ export function EntryHeader({
       <View className="flex-row items-center">
         <Text role="heading" className={`flex-1 font-bold text-ink ${size}`}>
           <MarkedWord highlights={highlights}>{word}</MarkedWord>
-          {lead !== undefined && (
-            <Text className={`font-normal text-muted ${size === 'text-3xl' ? 'text-xl' : ''}`}>
-              {feminineMark(lead)}
-            </Text>
-          )}
+          {lead !== undefined && <FeminineEnding lemma={lead} wordSize={size} />}
         </Text>
         <SpeakButton large text={word} />
       </View>

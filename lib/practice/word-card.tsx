@@ -13,7 +13,8 @@ import { Text, View } from '../platform/primitives';
 import { openEntry } from '../shell/links';
 import { SpeakButton } from '../speech/speak-button';
 import { useFittingSize } from '../theme/large-text';
-import { citationForm, classMark, feminineMark } from '../words/notation';
+import { FeminineEnding } from '../words/feminine-ending';
+import { citationForm, classMark } from '../words/notation';
 import { challengeText } from './challenge-text';
 
 const CLASSES_SHOWN = 2;
@@ -67,11 +68,7 @@ export const WordCard = memo(function WordCard({ entry, challenge }: WordCardPro
             className={`shrink text-center font-bold text-ink ${size}`}
           >
             {word}
-            {lead !== undefined && (
-              <Text className={`font-normal text-muted ${size === 'text-3xl' ? 'text-xl' : ''}`}>
-                {feminineMark(lead)}
-              </Text>
-            )}
+            {lead !== undefined && <FeminineEnding lemma={lead} wordSize={size} />}
           </Text>
           <SpeakButton large text={word} />
         </View>

@@ -6,7 +6,8 @@ import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
 import { linkTo, openEntry } from '../shell/links';
 import { useFittingSize } from '../theme/large-text';
-import { classMark, feminineMark } from '../words/notation';
+import { FeminineEnding } from '../words/feminine-ending';
+import { classMark } from '../words/notation';
 import { HistoryList } from './history-list';
 import { useDailyWord } from './use-daily-word';
 
@@ -29,9 +30,7 @@ function DailyWord(): ReactElement | null {
       <Text className="text-xs font-semibold text-on-accent">{t('search.wordOfDay')}</Text>
       <Text className={`font-bold text-on-accent ${size}`}>
         {lemma.headword}
-        <Text className={`font-normal ${size === 'text-3xl' ? 'text-xl' : ''}`}>
-          {feminineMark(lemma)}
-        </Text>
+        <FeminineEnding lemma={lemma} wordSize={size} color="text-on-accent" />
       </Text>
       <Text className="text-base text-on-accent">
         <Text className="italic">{classMark(lemma)}</Text> {sense.zh}

@@ -15,7 +15,7 @@ const PIXELS = {
   'text-sm': 14,
   'text-xs': 12,
 };
-type TextSize = keyof typeof PIXELS;
+export type TextSize = keyof typeof PIXELS;
 const SIZES = Object.keys(PIXELS) as TextSize[];
 
 /** A bold letter's average width, in ems. */

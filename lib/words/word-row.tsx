@@ -6,6 +6,7 @@ import type { Analysis } from '@/core/dictionary/search/readings';
 import { Touchable } from '../components/touchable';
 import { useText } from '../i18n/text-context';
 import { Text, View } from '../platform/primitives';
+import { useIsCramped } from '../theme/large-text';
 import { describeForm } from './describe-form';
 import { citationForm, classMark, feminineMark } from './notation';
 
@@ -25,8 +26,12 @@ export function WordTitle({ lemma, aside = '' }: { lemma: Lemma; aside?: string 
 
 export function FormLine({ lemma, via }: { lemma: Lemma; via: Analysis }): ReactElement {
   const t = useText();
+  const line = `${via.form} · ${describeForm(via, lemma, t)}`;
+  // A list of subjects may then break at a slash.
   return (
-    <Text className="text-sm text-link">{`${via.form} · ${describeForm(via, lemma, t)}`}</Text>
+    <Text className="text-sm text-link">
+      {useIsCramped() ? line.replaceAll('/', '/\u200b') : line}
+    </Text>
   );
 }
 
