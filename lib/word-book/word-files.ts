@@ -10,6 +10,7 @@ import {
 
 import { packManager } from '../packs/packs';
 import type { PickedFile } from '../platform/picked-file';
+import { runRead } from '../platform/run-read';
 import { shareFile } from '../platform/share-file';
 import { changeRecords, userDatabase } from '../storage/user-database';
 import { addWords, readWords } from './word-book';
@@ -37,7 +38,7 @@ export async function importWords(file: PickedFile): Promise<ImportReport | Impo
   const items = parseWordList(text);
   if (items.length === 0) return 'empty';
   if (items.length > MOST_LISTED_WORDS) return 'tooLong';
-  const { lemmas, missing } = await findListed(packManager.store.getState().packs, items);
+  const { lemmas, missing } = await runRead(findListed, packManager.store.getState().packs, items);
   const folder = file.name
     .replace(/\.\w+$/, '')
     .slice(0, LONGEST_FOLDER_NAME)

@@ -1,5 +1,6 @@
 import { readPage } from '@/core/dictionary/entry-page';
 import type { Pack } from '@/core/dictionary/pack';
+import { findListed } from '@/core/study/word-list';
 
 import { beginAnswer, finishAnswer } from '../../search/answers';
 
@@ -8,4 +9,5 @@ export const WORKER_READS: ((packs: Pack[], ...args: never[]) => Promise<unknown
   beginAnswer,
   finishAnswer,
   readPage,
+  findListed,
 ];
