@@ -28,3 +28,7 @@ export function sortBy<Item>(items: Iterable<Item>, scoreOf: (item: Item) => num
     .sort((a, b) => a.score - b.score)
     .map(({ item }) => item);
 }
+
+export function sum(numbers: readonly number[]): number {
+  return numbers.reduce((total, each) => total + each, 0);
+}

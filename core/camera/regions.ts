@@ -1,12 +1,8 @@
 /** Which recognised words a user means, by a region or by aiming. */
 import { sortBy } from '../collections';
+import type { Point } from '../geometry';
 import type { Box, OcrLines, OcrWord } from '../protocol/ocr';
 import { joinLines } from '../reader/join-lines';
-
-export interface Point {
-  x: number;
-  y: number;
-}
 
 const CENTRE: Point = { x: 0.5, y: 0.5 };
 /** How far from the centre a word may lie and still be aimed at. */

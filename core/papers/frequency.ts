@@ -1,5 +1,5 @@
 /** How often the installed papers use a word, in any of its forms. */
-import { groupBy, sortBy } from '../collections';
+import { groupBy, sortBy, sum } from '../collections';
 import { queryPacks } from '../dictionary/pack';
 import type { Pack } from '../dictionary/pack';
 import { PAPER_KINDS } from './papers';
@@ -26,14 +26,16 @@ SELECT headword, kind, sum(times) AS times, count(*) AS papers
 FROM paper_word CROSS JOIN paper ON position = paper
 WHERE headword IN (SELECT value FROM json_each(:headwords)) GROUP BY headword, kind`;
 
-const sum = (counts: ExamCount[], field: 'times' | 'papers'): number =>
-  counts.reduce((total, count) => total + count[field], 0);
+const total = (counts: ExamCount[], field: 'times' | 'papers'): number =>
+  sum(counts.map((count) => count[field]));
 
 /** Past and practice papers are never added together. */
 function byKind(counts: ExamCount[]): ExamCount[] {
   return PAPER_KINDS.flatMap((kind) => {
     const own = counts.filter((count) => count.kind === kind);
-    return own.length === 0 ? [] : [{ kind, times: sum(own, 'times'), papers: sum(own, 'papers') }];
+    return own.length === 0
+      ? []
+      : [{ kind, times: total(own, 'times'), papers: total(own, 'papers') }];
   });
 }
 
@@ -69,8 +71,8 @@ export async function readFrequentWords(
       forms: JSON.parse(forms) as string[],
       counts: byKind(counted.get(headword) ?? []),
     }))
-    .filter(({ counts }) => sum(counts, 'times') >= FEWEST_TIMES);
-  const byTimes = sortBy(words, ({ counts }) => -sum(counts, 'times'));
-  const widest = sortBy(byTimes, ({ counts }) => -sum(counts, 'papers')).slice(0, FREQUENT_WORDS);
+    .filter(({ counts }) => total(counts, 'times') >= FEWEST_TIMES);
+  const byTimes = sortBy(words, ({ counts }) => -total(counts, 'times'));
+  const widest = sortBy(byTimes, ({ counts }) => -total(counts, 'papers')).slice(0, FREQUENT_WORDS);
   return byTimes.filter((word) => widest.includes(word));
 }

@@ -1,4 +1,5 @@
 /** Turns a judgement into points. docs/practice.md has the same figures as tables. */
+import { sum } from '../collections';
 import { tokensOf } from '../corrections/locate';
 import { errorsOf } from '../protocol/ai/corrections';
 import type { Correction, CorrectionKind } from '../protocol/ai/corrections';
@@ -50,8 +51,6 @@ const LEFT_BY_FAULT: Record<Fault, Shares & { rest: number }> = {
   nonsense: { meaning: 0, rest: 0.5 },
   wrongSense: { word: 0, meaning: 0, challenge: 0.5, rest: 1 },
 };
-
-const sum = (numbers: number[]): number => numbers.reduce((total, each) => total + each, 0);
 
 function sharesOf({
   sentence,

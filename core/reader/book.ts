@@ -1,4 +1,5 @@
 /** What every format is read into: sections of a few screens, each made only when it is shown. */
+import { sum } from '../collections';
 import { comparePlaces } from './place';
 import type { Place } from './place';
 import type { Section } from './section';
@@ -21,7 +22,6 @@ export interface Book {
 
 /** How much of the book lies before a place whose section has `length` characters. */
 export function progressAt({ sizes }: Book, { section, offset }: Place, length: number): number {
-  const sum = (some: number[]): number => some.reduce((a, b) => a + b, 0);
   const within = ((sizes[section] ?? 0) * offset) / Math.max(1, length);
   return (sum(sizes.slice(0, section)) + within) / Math.max(1, sum(sizes));
 }

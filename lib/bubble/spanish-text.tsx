@@ -1,11 +1,11 @@
 import { use } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
+import type { Point } from '@/core/geometry';
 import { wordSpans } from '@/core/spanish/text';
 
 import { TappableWord } from '../components/tappable-word';
 import { IsFirstDraft } from '../hooks/use-gradual';
-import type { Point } from '../keyboard/stops';
 import { openBubble } from './bubble-store';
 
 interface SpanishTextProps {

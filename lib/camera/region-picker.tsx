@@ -4,7 +4,7 @@ import { Image, StyleSheet } from 'react-native';
 import type { GestureResponderEvent, ViewStyle } from 'react-native';
 
 import { boxBetween, linesWithin } from '@/core/camera/regions';
-import type { Point } from '@/core/camera/regions';
+import type { Point } from '@/core/geometry';
 import type { Box, OcrLines } from '@/core/protocol/ocr';
 
 import { useText } from '../i18n/text-context';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
+import type { Point } from '@/core/geometry';
+
 import { useStop } from '../keyboard/stops';
-import type { Point } from '../keyboard/stops';
 import { Text } from '../platform/primitives';
 
 interface TappableWordProps {

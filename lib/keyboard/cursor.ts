@@ -10,8 +10,10 @@ import { stops } from './stops';
 import type { PageElement, Stop } from './stops';
 import { firstInSight, firstWithin, isOnFrontPage, nextAfter } from './walk';
 
-function kindOf(element: PageElement): Stop['kind'] | undefined {
-  return isField(element) ? 'control' : stops.get(element)?.kind;
+function isStop(element: PageElement, kind: Stop['kind']): boolean {
+  if (isField(element)) return kind === 'control';
+  const stop = stops.get(element);
+  return stop?.kind === kind && stop.press !== undefined;
 }
 
 export class Cursor {
@@ -21,7 +23,9 @@ export class Cursor {
 
   /** The screen's `shortcuts` come after a press and before a move. Says whether the key did anything. */
   hear(key: Keystroke, root: PageElement, shortcuts: Handlers[]): boolean {
-    const here = this.chosen && isOnFrontPage(this.chosen, root) ? this.chosen : undefined;
+    const inFront = (element?: PageElement | null): PageElement | undefined =>
+      element && isOnFrontPage(element, root) ? element : undefined;
+    const here = inFront(this.chosen);
     if (here !== undefined && handleKey(key, { press: () => this.press(here) })) return true;
     if (handleKey(key, ...shortcuts)) {
       // A screen's own arrows choose something else for Enter to open.
@@ -29,7 +33,7 @@ export class Cursor {
       return true;
     }
     return handleKey(key, {
-      chooseControl: (place) => this.move('control', place, root, focusedField() ?? here),
+      chooseControl: (place) => this.move('control', place, root, inFront(focusedField()) ?? here),
       chooseWord: (place) => this.move('word', place, root, here),
       scroll: (place) => {
         this.clear();
@@ -53,13 +57,11 @@ export class Cursor {
   private move(kind: Stop['kind'], place: number, root: PageElement, from?: PageElement): void {
     const quest = {
       isForward: goesForward(place),
-      accepts: (each: PageElement) =>
-        kindOf(each) === kind && (isField(each) || stops.get(each)?.press !== undefined),
+      accepts: (each: PageElement) => isStop(each, kind),
     };
     const next =
-      (from !== undefined && isOnFrontPage(from, root)
-        ? nextAfter(from, root, quest)
-        : firstInSight(root, quest)) ?? (kind === 'control' ? firstWithin(root, quest) : undefined);
+      (from !== undefined ? nextAfter(from, root, quest) : firstInSight(root, quest)) ??
+      (kind === 'control' ? firstWithin(root, quest) : undefined);
     if (next === undefined) return;
     takeFocus(next);
     this.choose(next);

@@ -1,4 +1,5 @@
 /** What each key of a hardware keyboard does. */
+import { unique } from '@/core/collections';
 
 /** What has the focus: no control of the system's, a browser's button, or a field of one line or more. */
 export type Holder = 'page' | 'button' | 'line' | 'text';
@@ -81,7 +82,7 @@ export function keysWantedFrom(holder: Holder): string[] {
   const heard = SHORTCUTS.flatMap((each) =>
     each.keys.filter((name) => isHeard(each, { name, holder })),
   );
-  return [...new Set(heard)];
+  return unique(heard);
 }
 
 /** Runs the first handler that has a use for the key, and says whether there was one. */

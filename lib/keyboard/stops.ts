@@ -1,18 +1,7 @@
 /** What the keyboard can rest on, by the element that shows it. */
 import { useState } from 'react';
 
-/** On the screen. */
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Box {
-  top: number;
-  bottom: number;
-  left: number;
-  right: number;
-}
+import type { Box, Point } from '@/core/geometry';
 
 /** The part of the DOM that React Native's elements have too. */
 export interface PageElement {

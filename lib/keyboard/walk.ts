@@ -1,6 +1,9 @@
-/** Finds elements in reading order. It looks only when a key is pressed, so drawing pays nothing. */
+/** Finds elements in reading order. */
+import { showsWithin } from '@/core/geometry';
+import type { Box } from '@/core/geometry';
+
 import { boxOf, isPageBehind, isScroller } from '../platform/elements';
-import type { Box, PageElement } from './stops';
+import type { PageElement } from './stops';
 
 export interface Quest {
   accepts: (element: PageElement) => boolean;
@@ -15,12 +18,11 @@ function childrenOf({ children }: PageElement, { isForward }: Quest): PageElemen
 
 /** With `sight`, only what shows within it counts. */
 function firstAmong(elements: PageElement[], quest: Quest, sight?: Box): PageElement | undefined {
+  const isUnseen = (box: Box): boolean => sight !== undefined && !showsWithin(sight, box);
   for (const element of elements) {
     if (isPageBehind(element)) continue;
     // Hidden elements have empty boxes, but so do some wrappers of what shows.
     const box = element.getBoundingClientRect();
-    const isUnseen = ({ top, bottom }: Box): boolean =>
-      sight !== undefined && (bottom <= sight.top || top >= sight.bottom);
     if (!isEmpty(box) && isUnseen(box)) continue;
     if (quest.accepts(element)) {
       const shown = boxOf(element);

@@ -2,7 +2,9 @@
 import { AccessibilityInfo, Keyboard, TextInput } from 'react-native';
 import type { HostInstance, ScrollView } from 'react-native';
 
-import type { Box, PageElement } from '../keyboard/stops';
+import type { Box } from '@/core/geometry';
+
+import type { PageElement } from '../keyboard/stops';
 
 const USUAL_LINE_HEIGHT = 24;
 

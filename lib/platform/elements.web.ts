@@ -1,4 +1,4 @@
-import type { Box } from '../keyboard/stops';
+import type { Box } from '@/core/geometry';
 
 export const isPageBehind = ({ ariaHidden }: Element): boolean => ariaHidden === 'true';
 

@@ -9,6 +9,7 @@ import { IconButton } from '../components/buttons';
 import { Dock } from '../components/screen';
 import { SearchField } from '../components/search-field';
 import { useText } from '../i18n/text-context';
+import { goesForward } from '../keyboard/shortcuts';
 import { useShortcuts } from '../keyboard/use-shortcuts';
 import { View } from '../platform/primitives';
 import { linkTo } from '../shell/links';
@@ -51,7 +52,10 @@ export function SearchBox({ hasPane }: { hasPane: boolean }): ReactElement {
     }, [wantsFocus]),
   );
   const openResult = (): void => void openChosen(hasPane);
-  useShortcuts({ openResult, chooseResult: (key) => moveChoice(key === 0 ? -1 : 1, hasPane) });
+  useShortcuts({
+    openResult,
+    chooseResult: (key) => moveChoice(goesForward(key) ? 1 : -1, hasPane),
+  });
   return (
     <Dock>
       <DockedSuggestions />

@@ -1,5 +1,5 @@
 /** How common each lemma is, worked out from spellings that several lemmas may have. */
-import { groupBy } from '@/core/collections';
+import { groupBy, sum } from '@/core/collections';
 import type { WordClass } from '@/core/dictionary/model';
 import type { Form } from '@/core/spanish/slots';
 
@@ -26,11 +26,7 @@ const ROUNDS = 16;
 /** About the share of the last spellings that the lists hold. */
 const LEAST_SHARE = 1e-5;
 
-function sumBy<T>(items: readonly T[], valueOf: (item: T) => number): number {
-  return items.reduce((total, item) => total + valueOf(item), 0);
-}
-
-const held = (claims: Claim[]): number => sumBy(claims, ({ part }) => part);
+const held = (claims: Claim[]): number => sum(claims.map(({ part }) => part));
 
 /** One spelling that outweighs all a verb's others is a name or part of a phrase: Luis, a partir de. */
 function believableShare({ pos }: Claimant, claims: Claim[]): number {
@@ -74,7 +70,7 @@ export function lemmaShares(lemmas: Claimant[]): number[] {
   const bySpelling = groupBy(claims, ({ spelling }) => spelling);
   const divide = (expected: (claim: Claim) => number): void => {
     for (const [spelling, rivals] of bySpelling) {
-      const scale = (counted.get(spelling) ?? 0) / sumBy(rivals, expected);
+      const scale = (counted.get(spelling) ?? 0) / sum(rivals.map(expected));
       for (const claim of rivals) claim.part = scale * expected(claim);
     }
   };

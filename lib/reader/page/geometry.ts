@@ -1,7 +1,6 @@
 /** Between points on the screen and places in the text. Each run is a `[data-at]` with one text node. */
+import type { Point } from '@/core/geometry';
 import type { Place } from '@/core/reader/place';
-
-import type { Point } from './page-props';
 
 const startOf = (run: HTMLElement): number => Number(run.dataset.at);
 const lengthOf = (run: HTMLElement): number => run.textContent.length;

@@ -2,10 +2,10 @@
  * Taps, double taps, and presses that are held and perhaps dragged. The system's own selection is
  * off, since it would take the long press for itself.
  */
+import type { Point } from '@/core/geometry';
 import type { Place } from '@/core/reader/place';
 
 import { placeAtPoint } from './geometry';
-import type { Point } from './page-props';
 
 export interface Gestures {
   /** Null beside the text. */

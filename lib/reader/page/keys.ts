@@ -1,11 +1,12 @@
 /** A hardware keyboard in the book. */
+import { showsWithin } from '@/core/geometry';
+import type { Point } from '@/core/geometry';
 import { wordBeside } from '@/core/reader/passages';
 import type { BookRange } from '@/core/reader/place';
 
 import { goesForward, scrollDistance } from '../../keyboard/shortcuts';
 import type { Handlers } from '../../keyboard/shortcuts';
 import { firstPlaceBelow } from './geometry';
-import type { Point } from './page-props';
 import type { ShownSection } from './section-window';
 
 export interface KeyActions {
@@ -29,16 +30,13 @@ function stepFrom(from: BookRange, isForward: boolean, shown: ShownSection[]): B
   return null;
 }
 
-const isWithin = (screen: DOMRect, { top, bottom }: DOMRect): boolean =>
-  bottom > screen.top && top < screen.bottom;
-
 /** Tab would scroll to a link or a gloss that is out of sight, and so lose the reader's place. */
 export function skipUnseenControls(book: HTMLElement, signal: AbortSignal): void {
   const prepare = ({ key }: { key: string }): void => {
     if (key !== 'Tab') return;
     const screen = book.getBoundingClientRect();
     for (const control of book.querySelectorAll<HTMLElement>('button, [role=link]'))
-      control.tabIndex = isWithin(screen, control.getBoundingClientRect()) ? 0 : -1;
+      control.tabIndex = showsWithin(screen, control.getBoundingClientRect()) ? 0 : -1;
   };
   addEventListener('keydown', prepare, { capture: true, signal });
 }
@@ -53,7 +51,7 @@ export function bookShortcuts(
   const boxes = Array.from(book.querySelectorAll('.selected'), (run) =>
     run.getBoundingClientRect(),
   );
-  const box = boxes.find((each) => isWithin(screen, each));
+  const box = boxes.find((each) => showsWithin(screen, each));
   // A selection that was scrolled away is left behind. One under a translation has no box at all.
   const chosen =
     box !== undefined || (boxes.length === 0 && shown.some((s) => s.index === selection?.section))

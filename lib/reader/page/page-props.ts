@@ -2,18 +2,13 @@
 import type { DOMImperativeFactory, DOMProps } from 'expo/dom';
 import type { Ref } from 'react';
 
+import type { Point } from '@/core/geometry';
 import type { ContentsEntry } from '@/core/reader/book';
 import type { GlossedWord } from '@/core/reader/gloss';
 import type { Cause, DocumentType } from '@/core/reader/limits';
 import type { BookRange, Passage } from '@/core/reader/place';
 
 import type { Palette } from '../../theme/palette';
-
-/** From the page's top left corner. */
-export interface Point {
-  x: number;
-  y: number;
-}
 
 export interface Mark extends BookRange {
   id: string;
@@ -59,6 +54,7 @@ export interface ReadingProps {
   /** An index into the contents, or -1. */
   onChapter: (chapter: number) => void;
   onLink: (link: string) => void;
+  /** The point is from the page's top left corner. */
   onWord: (word: string, point: Point) => void;
   onSelect: (passage: Passage | null) => void;
   onTranslate: (passage: Passage) => void;
