@@ -99,7 +99,16 @@ test('Enter leaves the field ready, and an earlier line is translated in place',
     await page.keyboard.press('Enter');
     await expect(shown(page, reply)).toBeInViewport();
   }
-  await button(page, '显示译文').nth(1).click();
+  // A flick takes several frames, and the tap comes before the scrolling has settled.
+  const translate = button(page, '显示译文').nth(1);
+  await translate.evaluate(async (target) => {
+    const thread = target.closest('[class*="contain:strict"]');
+    thread.scrollBy(0, -1);
+    await new Promise(requestAnimationFrame);
+    target.scrollIntoView();
+    await new Promise(requestAnimationFrame);
+    target.click();
+  });
   await expect(shown(page, REPLY.translation)).toBeInViewport();
   await expectAccessible(page);
   await expect(shown(page, 'Cuarto.')).not.toBeInViewport();

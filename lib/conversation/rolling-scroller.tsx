@@ -33,7 +33,8 @@ export function RollingScroller({ cue, children }: RollingScrollerProps): ReactE
   return (
     <Scroller
       ref={scroller}
-      scrollEventThrottle={50}
+      // No move may be skipped, or text that grows just after it pulls the user back to the end.
+      scrollEventThrottle={1}
       onScroll={({ nativeEvent }) => track(nativeEvent)}
       onLayout={roll}
       onContentSizeChange={roll}
