@@ -1,4 +1,3 @@
-import { readEntry } from '@/core/dictionary/entry';
 import { commentary, explain } from '@/core/protocol/ai/explain';
 import type { ExplainInput, ExplainOutput } from '@/core/protocol/ai/explain';
 import type { Language } from '@/core/protocol/languages';
@@ -7,6 +6,7 @@ import { askIfAble } from '../ask-if-able';
 import { groundingOf } from '../grounding';
 import type { AiHandler } from '../handler';
 import { LANGUAGE_NAMES } from '../prompt-languages';
+import { findAskedWord } from './asked-word';
 import { readWordFacts } from './word-facts';
 
 const instructionsFor = (language: Language): string =>
@@ -18,9 +18,9 @@ const instructionsFor = (language: Language): string =>
 
 export const explainHandler: AiHandler<ExplainInput, ExplainOutput> = {
   kind: explain,
-  async answer({ word }, context) {
+  async answer(input, context) {
     const { packs, language } = context;
-    const entry = (await readEntry(packs, word)) ?? { headword: word, sections: [] };
+    const { word, entry } = await findAskedWord(packs, input.word);
     const facts = await readWordFacts(packs, entry, language);
     const written = await askIfAble(context, {
       instructions: instructionsFor(language),

@@ -21,6 +21,16 @@ describe('with no model', () => {
     const { output } = (await rig.post('explain', { word: '%_"' })).data;
     expect(output).toMatchObject({ parts: [], family: [], synonyms: [] });
   });
+
+  test.each([
+    ['图书馆', 'biblioteca'],
+    ['圖書館', 'biblioteca'],
+    ['kitchen', 'cocina'],
+    ['办手续', 'hacer trámites'],
+    ['pie', 'pie'],
+  ])('%s is explained as the Spanish %s', async (word, headword) => {
+    expect((await rig.post('explain', { word })).data.output.headword).toBe(headword);
+  });
 });
 
 describe('with a model', () => {
