@@ -18,6 +18,7 @@ const GREETING =
   /^(?:buen[oa]?s? (?:días?|tardes|noches|suerte|viaje|provecho|fin)|feli(?:z|ces)|hasta (?:luego|pronto|mañana))(?: |$)/;
 /** From this length on, a text that starts like a noun phrase (cambio de…) seldom is only that. */
 const LONG_PHRASE = 5;
+const FUSED_WITH_CON = list('conmigo contigo');
 const NOUN_MARKERS: WordClass[] = ['determiner', 'preposition', 'numeral'];
 
 /** A sentence's only verb often is a word such as trabajo, which the tagger may take for a noun. */
@@ -42,13 +43,15 @@ export function mayBeMainVerb(word: Word, place: number, words: Word[]): boolean
     word.spelling === 'como' &&
     (before?.pos === 'verb' || before?.pos === 'adjective');
   if (compares && before.marks === '') return false;
-  if (word.pos === 'preposition')
-    return next.pos === 'preposition' || (word.spelling === 'bajo' && words.length > 3);
+  const mayBeAdverb = next.readings.some(({ lemma }) => lemma.pos === 'adverb');
+  if (word.pos === 'preposition') {
+    if (next.pos === 'preposition' || FUSED_WITH_CON.has(next.spelling)) return true;
+    return word.spelling === 'bajo' && (mayBeAdverb || words.length > 3);
+  }
   const isModified =
     next.pos === 'adjective' ||
     ['de', 'del'].includes(next.spelling) ||
     (next.spelling === 'y' && !canFill(words[place + 2], isFiniteSlot));
-  const mayBeAdverb = next.readings.some(({ lemma }) => lemma.pos === 'adverb');
   return !isModified || mayBeAdverb || words.length >= LONG_PHRASE;
 }
 

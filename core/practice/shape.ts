@@ -5,6 +5,7 @@ import { fold } from '../spanish/text';
 import { wordOrderOdds } from '../spanish/word-order/model';
 import { countClashes } from './clashes';
 import { isFragment } from './completeness';
+import { canFill } from './words';
 import type { Word } from './words';
 
 const OTHER_SCRIPT = /(?:(?!\p{Script=Latin})\p{L})+/gu;
@@ -18,7 +19,7 @@ const STUTTER = /(?<!\p{L})(?:(\p{L}+) \1 \1|(\p{L}+(?: \p{L}+)+) \2)(?!\p{L})/u
 const ORDER_LIMITS = { scrambled: -6, oddOrder: -2.5 };
 /** What each impossible pair takes off those odds. */
 const CLASH_ODDS = 3;
-/** The model takes the first word of Vivo aquí for an adjective, and a short sentence cannot make up for it. */
+/** The model takes the first word of Vivo bien for an adjective, and a short sentence cannot make up for it. */
 const SHORT_FIRST_PERSON_ODDS = 1.5;
 
 const commonWords = (words: Word[]): Word[] =>
@@ -59,8 +60,8 @@ export async function shapeFault(
   if (isRepetitive(text, words)) return 'repetition';
 
   const clashes = countClashes(words);
-  const allowance =
-    words.length <= 3 && words[0]?.slot === 'indicative.present/1' ? SHORT_FIRST_PERSON_ODDS : 0;
+  const mayOpenWithVerb = canFill(words[0], (slot) => slot === 'indicative.present/1');
+  const allowance = words.length <= 3 && mayOpenWithVerb ? SHORT_FIRST_PERSON_ODDS : 0;
   const odds = (await wordOrderOdds(packs, text)) - CLASH_ODDS * clashes + allowance;
   if (odds < ORDER_LIMITS.scrambled && words.length > 3) return 'scrambled';
   if (isFragment(words)) return 'fragment';
