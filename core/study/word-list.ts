@@ -1,5 +1,6 @@
 /** A plain word list, as students keep them: numbered or not, often with classes and Chinese. */
 import { groupBy, unique, uniqueBy } from '../collections';
+import { MARKED_CLASSES } from '../dictionary/class-marks';
 import { withoutBrackets } from '../dictionary/glosses';
 import { lemmaId } from '../dictionary/model';
 import type { Lemma, WordClass } from '../dictionary/model';
@@ -21,25 +22,13 @@ const NUMBERING = /^[\s"(（]*\d+\s*(?:[.)）、,;\s]|"[,;\t])+/;
 const CELL_BORDER = /\t|"[,;]"/;
 const SEPARATOR = /[,;:=|/、。\p{Script=Han}]+| [-–—] /u;
 const LATIN = /\p{Script=Latin}/u;
-const MARKED_CLASSES: [marks: string, WordClass][] = [
-  ['n. pr', 'properNoun'],
-  ['m|f|n|s', 'noun'],
-  ['v|vt|vi|vr|tr|intr|prnl', 'verb'],
-  ['det', 'determiner'],
-  ['adj', 'adjective'],
-  ['adv', 'adverb'],
-  ['pron', 'pronoun'],
-  ['prep', 'preposition'],
-  ['conj', 'conjunction'],
-  ['interj', 'interjection'],
-  ['art', 'article'],
-  ['num', 'numeral'],
-];
-const CLASS_OF_MARK = new Map(
-  MARKED_CLASSES.flatMap(([marks, pos]) => marks.split('|').map((mark) => [mark, pos])),
-);
-const MARKS = [...CLASS_OF_MARK.keys(), 'pl', 'loc'].join('|').replaceAll('.', '\\.');
-const CLASS_MARK = new RegExp(`(?<![A-Za-zÀ-ÿ])(?:${MARKS})\\.`, 'g');
+const CLASS_OF_MARK = new Map<string, WordClass>([
+  ...MARKED_CLASSES,
+  ...['m.', 'f.', 'n.', 's.'].map((mark) => [mark, 'noun'] as const),
+  ...['vt.', 'vi.', 'vr.', 'tr.', 'intr.', 'prnl.'].map((mark) => [mark, 'verb'] as const),
+]);
+const MARKS = [...CLASS_OF_MARK.keys(), 'pl.', 'loc.'].join('|').replaceAll('.', '\\.');
+const CLASS_MARK = new RegExp(`(?<![A-Za-zÀ-ÿ])(?:${MARKS})`, 'g');
 /** As in tener que + inf. */
 const COMPLEMENT = /\+ ?(?:inf|subj|ind|ger)[a-z]*\.?/g;
 /** As in el/la estudiante. */
@@ -84,12 +73,12 @@ export function parseWordList(text: string): string[] {
 
 function fitsMark({ pos, gender, feminine }: Lemma, mark: string): boolean {
   if (pos !== CLASS_OF_MARK.get(mark)) return false;
-  return mark === 'f' ? gender !== 'm' || feminine !== null : mark !== 'm' || gender !== 'f';
+  return mark === 'f.' ? gender !== 'm' || feminine !== null : mark !== 'm.' || gender !== 'f';
 }
 
 /** A list holds mostly headwords, so vino is the noun before it is a form of venir. */
 function listedLemma(found: FoundForms['found'], item: string): Lemma | undefined {
-  const mark = item.match(CLASS_MARK)?.[0].slice(0, -1) ?? '';
+  const mark = item.match(CLASS_MARK)?.[0] ?? '';
   const readings = readingsOf(found);
   const marked = readings.filter(
     ({ lemma, exact }) => exact && lemma.gloss !== '' && fitsMark(lemma, mark),

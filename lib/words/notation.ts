@@ -1,25 +1,14 @@
 /** Words and classes written as Chinese dictionaries of Spanish write them. */
 import type { TFunction } from 'i18next';
 
+import { CLASS_MARKS } from '@/core/dictionary/class-marks';
 import { labelKind } from '@/core/dictionary/labels';
 import type { Label } from '@/core/dictionary/labels';
 import type { Lemma, WordClass } from '@/core/dictionary/model';
 import { removeAcute, syllabify } from '@/core/spanish/syllables';
 
-const CLASS_MARKS: Record<Exclude<WordClass, 'noun'>, string> = {
-  verb: 'v.',
-  adjective: 'adj.',
-  adverb: 'adv.',
-  pronoun: 'pron.',
-  determiner: 'det.',
-  article: 'art.',
-  preposition: 'prep.',
-  conjunction: 'conj.',
-  interjection: 'interj.',
-  numeral: 'num.',
-  contraction: 'contr.',
-  properNoun: 'n. pr.',
-  expression: 'expr.',
+const MARKS: Record<Exclude<WordClass, 'noun'>, string> = {
+  ...CLASS_MARKS,
   abbreviation: 'abrev.',
   affix: 'afijo',
   unclassed: '',
@@ -42,7 +31,7 @@ export function classMark(lemma: Lemma): string {
   if (pos === 'noun')
     return `${gender === null ? 's.' : GENDER_MARKS[gender]}${pluralOnly ? ' pl.' : ''}`;
   if (pronominal === 'only') return 'prnl.';
-  return `${isPhrase(lemma) ? 'loc. ' : ''}${CLASS_MARKS[pos]}`;
+  return `${isPhrase(lemma) ? 'loc. ' : ''}${MARKS[pos]}`;
 }
 
 /** What `classMark` stands for. */

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { parse } from 'csv-parse/sync';
 
+import { MARKED_CLASSES } from '@/core/dictionary/class-marks';
 import { isLabel } from '@/core/dictionary/labels';
 import type { Label } from '@/core/dictionary/labels';
 import type { Example, Gender, LemmaName, Sense, WordClass } from '@/core/dictionary/model';
@@ -36,19 +37,7 @@ const CLASS_CODES: Record<string, [WordClass, Gender?]> = {
   'm.f.': ['noun', 'mf'],
   'm.pl.': ['noun', 'm'],
   'f.pl.': ['noun', 'f'],
-  'v.': ['verb'],
-  'adj.': ['adjective'],
-  'adv.': ['adverb'],
-  'pron.': ['pronoun'],
-  'det.': ['determiner'],
-  'art.': ['article'],
-  'prep.': ['preposition'],
-  'conj.': ['conjunction'],
-  'interj.': ['interjection'],
-  'num.': ['numeral'],
-  'contr.': ['contraction'],
-  'n.pr.': ['properNoun'],
-  'expr.': ['expression'],
+  ...Object.fromEntries(MARKED_CLASSES.map(([mark, pos]) => [mark.replace(' ', ''), [pos]])),
 };
 const FORM_KEYS = { pl: 'plurals', short: 'short', sup: 'superlatives', var: 'variants' } as const;
 
