@@ -53,3 +53,12 @@ for (const language of ['zh', 'es']) {
     }
   });
 }
+
+test('a book grows with text at 200%, and still fits', async ({ page }) => {
+  await doubleText(page);
+  await page.goto('/');
+  await page.getByRole('tab', { name: '阅读' }).click();
+  await page.getByRole('link', { name: 'El paraguas amarillo' }).click();
+  await expect(page.locator('.book p').first()).toHaveCSS('font-size', '36px');
+  expect(await misfits(page)).toEqual([]);
+});

@@ -13,7 +13,7 @@ export function TextField({ label, className, ...props }: TextFieldProps): React
       aria-label={label}
       placeholder={label}
       placeholderTextColor={usePalette().muted}
-      className={`min-h-11 min-w-0 flex-1 text-ink web:placeholder-shown:text-muted ${className}`}
+      className={`min-h-11 min-w-0 flex-1 text-ink web:text-ellipsis web:placeholder-shown:text-muted ${className}`}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

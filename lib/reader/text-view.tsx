@@ -16,6 +16,7 @@ import type { Highlight } from '../notes/highlights';
 import { readFilePiece } from '../platform/file-piece';
 import { userFiles } from '../platform/files';
 import { useSettings } from '../settings/settings';
+import { useWebViewTextScale } from '../theme/large-text';
 import { usePalette } from '../theme/theme';
 import { documentPath } from './documents';
 import type { LibraryDocument } from './documents';
@@ -62,6 +63,8 @@ type TextViewProps = Omit<
 export function TextView({ document, highlights, ...props }: TextViewProps): ReactElement {
   const t = useText();
   const frame = useRef<View>(null);
+  const chosenSize = Number(useSettings(({ readerTextSize }) => readerTextSize));
+  const textScale = useWebViewTextScale();
   const marks = useMemo(
     () =>
       highlights.map((highlight) => ({
@@ -82,7 +85,7 @@ export function TextView({ document, highlights, ...props }: TextViewProps): Rea
           size={document.size}
           marks={marks}
           palette={usePalette()}
-          textSize={Number(useSettings(({ readerTextSize }) => readerTextSize))}
+          textSize={chosenSize * textScale}
           labels={{
             title: document.title,
             damaged: t('reader.damaged'),

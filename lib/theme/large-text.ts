@@ -1,6 +1,6 @@
 /** Room for text, which a large font setting takes away just as a narrow window or a zoom does. */
 import { useSyncExternalStore } from 'react';
-import { Dimensions } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import type { ScaledSize } from 'react-native';
 
 /** Below this width at the usual text size, two columns of Spanish words do not fit. */
@@ -34,6 +34,11 @@ function useWindow<Answer>(ask: (window: ScaledSize) => Answer): Answer {
 /** Whether what usually stands side by side must be stacked. `needed` is for wider content. */
 export function useIsCramped(needed = 0): boolean {
   return useWindow(({ width, fontScale }) => width / fontScale < Math.max(TWO_COLUMNS, needed));
+}
+
+/** What text in a web view is multiplied by. Android's applies the font setting by itself. */
+export function useWebViewTextScale(): number {
+  return useWindow(({ fontScale }) => (Platform.OS === 'android' ? 1 : fontScale));
 }
 
 /**
