@@ -81,10 +81,12 @@ interface Key {
 const RELATIONAL =
   /^(?:De \p{Lu}|Del (?!color)|De l[aeo]s? |Natural de|Relacionado|Relativo|Perteneciente)/u;
 
+/** The word that is typed for a longer gloss: 快 for 快的, 以南 for 在……以南. 目的 and 别的 stay whole. */
+const BARE_WORDS = [/^(?![目标有别]的$|..+目的$)(.+)的$/, /^(..+)地$/, /^在…+([以之].)$/];
+
 function chineseKeys(text: string, cost: number, definition: string): Key[] {
   if (!hasChinese(text) || text.length > LONGEST_CHINESE) return [];
-  // 快 should find rápido, whose gloss is 快的.
-  const bare = /^(?:.+(?<![目标有别])的|..+地)$/.test(text) ? [text.slice(0, -1)] : [];
+  const bare = BARE_WORDS.flatMap((pattern) => pattern.exec(text)?.[1] ?? []);
   const bareCost = RELATIONAL.test(definition) ? COSTS.nounOfAdjective : COSTS.withoutParticle;
   return [text, ...bare].flatMap((word): Key[] => {
     const reading = pinyin(word, { nonZh: 'consecutive' });

@@ -67,6 +67,9 @@ test.each([
   ['我', 'yo'],
   ['和', 'y'],
   ['高兴', 'contento'],
+  ['所有', 'todo'],
+  ['属于', 'pertenecer'],
+  ['以南', 'sur'],
   ['当时', 'entonces'],
   ['办手续', 'trámite'],
 ])('%s finds first: %s', async (query, expected) => {
