@@ -62,10 +62,11 @@ function predicate(adjective: Token): Mismatch | undefined {
     return undefined;
   if (adjective.is('mejor|peor|igual|fatal|genial|regular') && copula?.is('!~ser'))
     return undefined;
-  // Mi comida favorita es helado names a thing, and nos fuimos is of ir.
+  // Mi comida favorita es helado and es baja por lesión name things, and nos fuimos is of ir.
   if (
     copula?.is('~ser') === true &&
     (copula.prev.is('nos|se|~favorito') ||
+      (adjective.is('baja') && adjective.next.is('por')) ||
       (adjective.is('@colour') && subjectOf(verb)?.head.is('~color') === true))
   )
     return undefined;
